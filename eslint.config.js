@@ -1,0 +1,134 @@
+// Lint rules for the whole repository, including the direction of imports.
+
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
+
+const DEV_IMPORTS = {
+  group: ['@hereabouts/dev', '**/dev/**', 'react-native-web', 'react-dom'],
+  message: 'Production code must not import dev/ or the browser renderer.',
+};
+
+const NATIVE_IMPORTS = {
+  group: [
+    '**/native/*',
+    '@bam.tech/react-native-image-resizer',
+    '@notifee/react-native',
+    '@react-native-community/datetimepicker',
+    '@react-native-community/geolocation',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-maps',
+    'react-native-share',
+  ],
+  allowTypeImports: true,
+  message: 'Use native-only libraries through useDeviceServices().',
+};
+
+function forbidLayers(...layers) {
+  return {
+    group: layers.map(layer => `../**/${layer}/**`),
+    allowTypeImports: true,
+    message: 'This import points the wrong way; see docs/architecture.md.',
+  };
+}
+
+function restrictImports(files, ...patterns) {
+  return {
+    files: [files],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_IMPORTS, ...patterns] },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/test-results/',
+    'dev/.data/',
+    'packages/mobile/{android,ios}/',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.strictTypeChecked,
+  {
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-confusing-void-expression': [
+        'error',
+        { ignoreArrowShorthand: true },
+      ],
+      '@typescript-eslint/restrict-template-expressions': [
+        'error',
+        { allowNumber: true },
+      ],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['packages/mobile/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}', '**/*.config.ts', ...TEST_FILES],
+    extends: [tseslint.configs.disableTypeChecked],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+
+  restrictImports('packages/**/*.{js,ts,tsx}'),
+  restrictImports(
+    'packages/server/src/{routes,realtime,jobs,middleware}/**',
+    forbidLayers('db')
+  ),
+  restrictImports(
+    'packages/server/src/services/**',
+    forbidLayers('routes', 'realtime', 'jobs', 'middleware')
+  ),
+  restrictImports(
+    'packages/server/src/db/**',
+    forbidLayers('routes', 'realtime', 'jobs', 'middleware', 'services')
+  ),
+  restrictImports(
+    'packages/mobile/src/{screens,navigation}/**',
+    NATIVE_IMPORTS,
+    forbidLayers('services')
+  ),
+  restrictImports(
+    'packages/mobile/src/components/**',
+    NATIVE_IMPORTS,
+    forbidLayers('screens', 'services')
+  ),
+  restrictImports(
+    'packages/mobile/src/{hooks,context}/**',
+    NATIVE_IMPORTS,
+    forbidLayers('screens', 'components')
+  ),
+  restrictImports(
+    'packages/mobile/src/{services,helpers,theme}/**',
+    NATIVE_IMPORTS,
+    forbidLayers('screens', 'components', 'hooks', 'context')
+  )
+);
