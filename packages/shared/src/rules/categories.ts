@@ -1,0 +1,58 @@
+// The rules that differ between post categories.
+
+import type { Category, CloseReason } from '../schemas/postKinds';
+
+interface CategoryRules {
+  /** The position is always approximate and faces in photos are blurred. */
+  isAlwaysSensitive: boolean;
+  hasDuplicateSuggestions: boolean;
+  closeReasons: readonly CloseReason[];
+}
+
+export const CATEGORY_RULES: Record<Category, CategoryRules> = {
+  food_truck: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['departed', 'sold_out'],
+  },
+  traffic: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['cleared'],
+  },
+  safety: {
+    isAlwaysSensitive: true,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['resolved'],
+  },
+  lost_pet: {
+    isAlwaysSensitive: true,
+    hasDuplicateSuggestions: false,
+    closeReasons: ['reunited'],
+  },
+  garage_sale: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['sold_out', 'cancelled'],
+  },
+  popup: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['ended', 'cancelled'],
+  },
+  deal: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['ended', 'sold_out'],
+  },
+  event: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['ended', 'cancelled'],
+  },
+  other: {
+    isAlwaysSensitive: false,
+    hasDuplicateSuggestions: true,
+    closeReasons: ['ended'],
+  },
+};

@@ -1,0 +1,55 @@
+// Distances on the sphere, which is also what PostGIS's <-> operator measures.
+
+import { destination } from '@turf/destination';
+import { distance } from '@turf/distance';
+import type { Position } from '../schemas/position';
+
+const SENSITIVE_DISTANCE_STEP_M = 500;
+const STORED_DISTANCE_STEP_M = 100;
+
+export function calculateDistanceM(from: Position, to: Position): number {
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });
+}
+
+/** Maps any longitude into [-180, 180). */
+export function wrapLongitude(lng: number): number {
+  return lng - 360 * Math.floor((lng + 180) / 360);
+}
+
+/** Moves `origin` along `bearingDegrees`, measured clockwise from north. */
+export function offsetPosition(
+  origin: Position,
+  distanceM: number,
+  bearingDegrees: number
+): Position {
+  const { geometry } = destination(
+    [origin.lng, origin.lat],
+    distanceM,
+    bearingDegrees,
+    { units: 'meters' }
+  );
+  const [lng, lat] = geometry.coordinates as [number, number];
+  return { lat, lng: wrapLongitude(lng) };
+}
+
+function roundUp(value: number, step: number): number {
+  return Math.ceil(value / step) * step;
+}
+
+/** The distance that a viewer sees: in 500 m steps for a sensitive post. */
+export function roundDisplayDistanceM(
+  distanceM: number,
+  isSensitive: boolean
+): number {
+  return isSensitive
+    ? Math.max(
+        roundUp(distanceM, SENSITIVE_DISTANCE_STEP_M),
+        SENSITIVE_DISTANCE_STEP_M
+      )
+    : Math.round(distanceM);
+}
+
+/** The distance that a vote or an answer stores in place of a position. */
+export function roundStoredDistanceM(distanceM: number): number {
+  return roundUp(distanceM, STORED_DISTANCE_STEP_M);
+}

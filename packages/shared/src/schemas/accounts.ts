@@ -1,0 +1,103 @@
+// Sign-in, the user's own account and blocks.
+
+import { z } from 'zod';
+import { HANDLE_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits';
+import { createTextSchema, idSchema } from './fields';
+
+const MAX_EMAIL_LENGTH = 254;
+
+export const roleSchema = z.enum(['member', 'moderator']);
+export type Role = z.infer<typeof roleSchema>;
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, 'That e-mail address is too long')
+  .pipe(z.email('Enter an e-mail address like name@example.org'));
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+export const sessionRequestSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .regex(
+      new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
+      `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail`
+    ),
+});
+export type SessionRequest = z.infer<typeof sessionRequestSchema>;
+
+export const handleSchema = z
+  .string()
+  .trim()
+  .overwrite(handle => handle.replace(/^@/, ''))
+  .pipe(
+    createTextSchema(HANDLE_LENGTH).regex(
+      /^\w*$/,
+      'Use only letters A to Z, digits and underscores'
+    )
+  );
+
+export const updateUserRequestSchema = z
+  .object({
+    handle: handleSchema,
+    notify_follows: z.boolean(),
+    notify_pulse: z.boolean(),
+    notify_safety: z.boolean(),
+  })
+  .partial();
+export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
+
+export const DELETION_CONFIRMATION = 'DELETE';
+
+export const deletionRequestSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .pipe(
+      z.literal(
+        DELETION_CONFIRMATION,
+        `Type ${DELETION_CONFIRMATION} to confirm`
+      )
+    ),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const userParamsSchema = z.object({ userId: idSchema });
+
+/** What anyone may know about a user. */
+export interface Author {
+  id: string;
+  handle: string;
+}
+
+/** The signed-in user's own account. */
+export interface User {
+  id: string;
+  handle: string | null;
+  role: Role;
+  notify_follows: boolean;
+  notify_pulse: boolean;
+  notify_safety: boolean;
+  suspended_until: string | null;
+  created_at: string;
+}
+
+export interface SessionResponse {
+  token: string;
+  user: User;
+}
+
+/** GET /me/blocks */
+export interface BlocksResponse {
+  users: Author[];
+}
+
+/** GET /about */
+export interface AboutResponse {
+  contact_email: string;
+}

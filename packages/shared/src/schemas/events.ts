@@ -1,0 +1,45 @@
+// The WebSocket events in both directions.
+
+import { z } from 'zod';
+import type { CityCell } from './city';
+import type { ErrorResponse } from './errors';
+import type { UserNotification } from './notifications';
+import type { Post, PostTrust } from './posts';
+import type {
+  CloseQuestionRequest,
+  CreateAnswerRequest,
+  PulseAnswer,
+  PulseQuestion,
+} from './pulse';
+
+/** Matches public rooms only: the server assigns the private ones. */
+export const roomRequestSchema = z.object({
+  room_id: z
+    .string()
+    .regex(/^((area|city):[0-9a-f]{15}|question:[0-9a-f-]{36})$/),
+});
+export type RoomRequest = z.infer<typeof roomRequestSchema>;
+
+export interface ServerEventPayloads {
+  /** The post as a signed-out viewer without a position sees it. */
+  'post:created': Post;
+  'post:state': PostTrust & { post_id: string };
+  'post:removed': { post_id: string };
+  'answer:created': PulseAnswer;
+  'answer:removed': { answer_id: string; question_id: string };
+  'question:closed': { question_id: string; closes_at: string };
+  'question:removed': { question_id: string };
+  'city:cell': CityCell;
+  'notification:created': UserNotification;
+}
+export type ServerEventName = keyof ServerEventPayloads;
+
+export interface ClientEvents {
+  'room:join': { request: RoomRequest; response: RoomRequest };
+  'room:leave': { request: RoomRequest; response: RoomRequest };
+  'answer:new': { request: CreateAnswerRequest; response: PulseAnswer };
+  'question:close': { request: CloseQuestionRequest; response: PulseQuestion };
+}
+export type ClientEventName = keyof ClientEvents;
+
+export type Acknowledgement<Data> = { data: Data } | ErrorResponse;

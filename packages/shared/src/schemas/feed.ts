@@ -1,0 +1,51 @@
+// The feed and the map, which share their filters.
+
+import { z } from 'zod';
+import type { TrustState } from '../rules/trust';
+import { cursorSchema } from './fields';
+import { areaQuerySchema } from './position';
+import { categorySchema, type Category } from './postKinds';
+import type { Post } from './posts';
+
+export const FEED_TABS = ['now', 'today', 'tomorrow'] as const;
+export type FeedTab = (typeof FEED_TABS)[number];
+
+// The server also checks that time_zone and h3_cell exist.
+export const mapQuerySchema = areaQuerySchema.extend({
+  tab: z.enum(FEED_TABS),
+  time_zone: z.string().min(1).max(64),
+  category: categorySchema.optional(),
+  followed: z.stringbool().optional(),
+  h3_cell: z
+    .string()
+    .regex(/^[0-9a-f]{15}$/)
+    .optional(),
+});
+export type MapQuery = z.infer<typeof mapQuerySchema>;
+
+export const feedQuerySchema = mapQuerySchema.extend({
+  cursor: cursorSchema.optional(),
+});
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
+
+export interface FeedResponse {
+  posts: Post[];
+  nearest_posts: Post[];
+  next_cursor: string | null;
+  room_ids: string[];
+}
+
+export interface MapPin {
+  id: string;
+  category: Category;
+  state: TrustState;
+  display_lat: number;
+  display_lng: number;
+  is_sensitive: boolean;
+}
+
+export interface MapResponse {
+  pins: MapPin[];
+  is_truncated: boolean;
+  room_ids: string[];
+}

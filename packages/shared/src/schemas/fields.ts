@@ -1,0 +1,39 @@
+// Field schemas that several requests share. Forms show their messages as they
+// are, so the messages are in the user's words.
+
+import { z } from 'zod';
+import type { LengthRange } from '../limits';
+import { countCharacters, normalizeText } from '../rules/text';
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+
+export function createTextSchema({ min, max }: LengthRange) {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine(
+      text => !UNSTORABLE_CHARACTER.test(text),
+      'Remove the unsupported characters'
+    )
+    .refine(
+      text => countCharacters(text) >= min,
+      min === 1 ? 'This can’t be empty' : `Use at least ${min} characters`
+    )
+    .refine(
+      text => countCharacters(text) <= max,
+      `Use at most ${max} characters`
+    );
+}
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+/** Unlike z.coerce.number(), refuses an empty string instead of reading 0. */
+export const queryNumberSchema = z.string().trim().min(1).transform(Number);
+
+export const cursorSchema = z.base64url().min(1).max(300);
+
+export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
+export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -1,0 +1,108 @@
+// The post categories and the optional `details` of each. A new category starts
+// here; the compiler then names every table that lacks it.
+
+import { z } from 'zod';
+import { DETAIL_TEXT_LENGTH } from '../limits';
+import { createTextSchema, timestampSchema } from './fields';
+
+const detailTextSchema = createTextSchema(DETAIL_TEXT_LENGTH);
+
+function createEnumSetSchema<const Value extends string>(values: Value[]) {
+  return z.array(z.enum(values)).overwrite(items => [...new Set(items)]);
+}
+
+function createKindSchema<Name extends string, Shape extends z.ZodRawShape>(
+  category: Name,
+  shape: Shape
+) {
+  const detailsSchema = z.strictObject(shape).partial();
+  return z.object({
+    category: z.literal(category),
+    details: detailsSchema.prefault({} as z.input<typeof detailsSchema>),
+  });
+}
+
+export const postKindSchema = z.discriminatedUnion('category', [
+  createKindSchema('food_truck', {
+    vendor_name: detailTextSchema,
+    cuisine: detailTextSchema,
+    queue_length: z.enum(['none', 'short', 'long']),
+  }),
+  createKindSchema('traffic', {
+    incident_type: z.enum([
+      'collision',
+      'congestion',
+      'roadworks',
+      'closure',
+      'hazard',
+    ]),
+    road_name: detailTextSchema,
+    severity: z.enum(['minor', 'major', 'blocked']),
+  }),
+  createKindSchema('safety', {
+    hazard_type: z.enum([
+      'fire',
+      'flooding',
+      'power_line',
+      'ice',
+      'animal',
+      'other',
+    ]),
+    is_reported_to_authorities: z.boolean(),
+  }),
+  createKindSchema('lost_pet', {
+    report_type: z.enum(['lost', 'found']),
+    species: z.enum(['dog', 'cat', 'bird', 'other']),
+    pet_name: detailTextSchema,
+    last_seen_at: timestampSchema,
+    contact_text: detailTextSchema,
+  }),
+  createKindSchema('garage_sale', {
+    item_types: createEnumSetSchema([
+      'furniture',
+      'clothes',
+      'kids',
+      'tools',
+      'books',
+      'electronics',
+    ]),
+    payment_methods: createEnumSetSchema(['cash', 'card', 'app']),
+  }),
+  createKindSchema('popup', {
+    organizer_name: detailTextSchema,
+    popup_type: z.enum(['shop', 'food', 'art', 'market', 'other']),
+  }),
+  createKindSchema('deal', {
+    merchant_name: detailTextSchema,
+    offer_text: detailTextSchema,
+    coupon_code: detailTextSchema,
+  }),
+  createKindSchema('event', {
+    venue_name: detailTextSchema,
+    admission_text: detailTextSchema,
+    is_wheelchair_accessible: z.boolean(),
+  }),
+  createKindSchema('other', {}),
+]);
+
+export type PostKind = z.infer<typeof postKindSchema>;
+export type Category = PostKind['category'];
+export type DetailsByCategory = {
+  [Kind in PostKind as Kind['category']]: Kind['details'];
+};
+
+export const CATEGORIES: Category[] = postKindSchema.options.map(
+  kind => kind.shape.category.value
+);
+export const categorySchema = z.enum(CATEGORIES);
+
+export const closeReasonSchema = z.enum([
+  'departed',
+  'sold_out',
+  'cleared',
+  'resolved',
+  'reunited',
+  'cancelled',
+  'ended',
+]);
+export type CloseReason = z.infer<typeof closeReasonSchema>;

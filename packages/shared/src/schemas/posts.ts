@@ -1,0 +1,116 @@
+// Posts and votes.
+
+import { z } from 'zod';
+import { BODY_LENGTH, MAX_PHOTOS_PER_POST, TITLE_LENGTH } from '../limits';
+import type { PostState, VoteCounts } from '../rules/trust';
+import type { Author } from './accounts';
+import { createTextSchema, idSchema, timestampSchema } from './fields';
+import type { HiddenStatus } from './moderation';
+import type { Photo } from './photos';
+import { positionQuerySchema, positionSchema } from './position';
+import {
+  categorySchema,
+  closeReasonSchema,
+  postKindSchema,
+  type CloseReason,
+  type PostKind,
+} from './postKinds';
+
+export const titleSchema = createTextSchema(TITLE_LENGTH);
+export const bodySchema = createTextSchema(BODY_LENGTH);
+
+export const postParamsSchema = z.object({ postId: idSchema });
+
+export const createPostRequestSchema = positionSchema
+  .extend({
+    id: idSchema,
+    title: titleSchema,
+    body: bodySchema.default(''),
+    is_sensitive: z.boolean().default(false),
+    starts_at: timestampSchema.optional(),
+    ends_at: timestampSchema.optional(),
+    photo_ids: z
+      .array(idSchema)
+      .overwrite(ids => [...new Set(ids)])
+      .max(MAX_PHOTOS_PER_POST, `Add at most ${MAX_PHOTOS_PER_POST} photos`)
+      .default([]),
+  })
+  .and(postKindSchema);
+export type CreatePostRequest = z.infer<typeof createPostRequestSchema>;
+
+export const updatePostRequestSchema = z
+  .object({
+    title: titleSchema,
+    body: bodySchema,
+    // Parsed with postKindSchema once the post's category is known.
+    details: z.record(z.string(), z.unknown()),
+    starts_at: timestampSchema,
+    ends_at: timestampSchema,
+  })
+  .partial();
+export type UpdatePostRequest = z.infer<typeof updatePostRequestSchema>;
+
+export const closePostRequestSchema = z.object({
+  close_reason: closeReasonSchema,
+});
+
+const voteKindSchema = z.enum(['confirm', 'dispute']);
+export type VoteKind = z.infer<typeof voteKindSchema>;
+
+export const voteRequestSchema = positionSchema.extend({
+  kind: voteKindSchema,
+});
+export type VoteRequest = z.infer<typeof voteRequestSchema>;
+
+export const similarPostsQuerySchema = positionQuerySchema.extend({
+  category: categorySchema,
+  is_sensitive: z.stringbool().default(false),
+});
+export type SimilarPostsQuery = z.infer<typeof similarPostsQuerySchema>;
+
+/** The fields of a post that a vote changes for every viewer. */
+export interface PostTrust extends VoteCounts {
+  state: PostState;
+  trust_score: number;
+  last_confirmed_at: string | null;
+  /** Increases with every change, so that a client can drop a stale update. */
+  revision: number;
+}
+
+interface PostFields extends PostTrust {
+  id: string;
+  author: Author;
+  title: string;
+  body: string;
+  display_lat: number;
+  display_lng: number;
+  is_sensitive: boolean;
+  /** Null without a viewer position. */
+  distance_m: number | null;
+  starts_at: string;
+  ends_at: string;
+  close_reason: CloseReason | null;
+  viewer_vote: VoteKind | null;
+  photos: Photo[];
+  /** The room that carries this post's `post:*` events. */
+  room_id: string;
+  created_at: string;
+  /** The true position. Sent to the author only. */
+  lat?: number;
+  lng?: number;
+  /** Sent to the author of a hidden post only. */
+  hidden_status?: HiddenStatus;
+}
+
+export type Post = PostFields & PostKind;
+
+/** GET /similar-posts */
+export interface SimilarPostsResponse {
+  posts: Post[];
+}
+
+/** GET /me/posts */
+export interface OwnPostsResponse {
+  posts: Post[];
+  next_cursor: string | null;
+}
