@@ -1,0 +1,224 @@
+// What the app needs from the device. The entry point hands an implementation
+// to <App>; the phone's adapters are in src/native.
+
+import type {
+  Acknowledgement,
+  ClientEventName,
+  ClientEvents,
+  DevicePlatform,
+  NotificationTarget,
+  Position,
+  ServerEventPayloads,
+} from '@hereabouts/shared';
+import type { ComponentType, Ref } from 'react';
+import type NativeMapView from 'react-native-maps';
+import type {
+  MapCircleProps,
+  MapMarkerProps,
+  MapPolygonProps,
+  MapViewProps,
+} from 'react-native-maps';
+
+export const POSITION_TIMEOUT_MS = 10_000;
+
+export interface PositionFix {
+  position: Position;
+  accuracyM: number;
+  timestampMs: number;
+}
+
+/** `blocked`: only the system settings can grant the permission. */
+export type LocationFailure = 'denied' | 'blocked' | 'unavailable' | 'timeout';
+
+export class LocationError extends Error {
+  readonly failure: LocationFailure;
+
+  constructor(failure: LocationFailure) {
+    super(`Reading the device position failed: ${failure}`);
+    this.failure = failure;
+  }
+}
+
+/**
+ * Both reads resolve with a fix at most MAX_POSITION_AGE_MS old, or reject with
+ * a LocationError, at the latest after POSITION_TIMEOUT_MS.
+ */
+export interface LocationService {
+  /** Prompts for the while-in-use permission if it is undecided. */
+  requestPosition: () => Promise<PositionFix>;
+  /** Reads without a prompt. Call it only after requestPosition has run once. */
+  getPosition: () => Promise<PositionFix>;
+  /** Returns the function that stops the watch. */
+  watchPosition: (
+    onFix: (fix: PositionFix) => void,
+    onError: (error: LocationError) => void
+  ) => () => void;
+}
+
+export type MapHandle = Pick<NativeMapView, 'animateToRegion'>;
+
+/** The react-native-maps components, narrowed to the props that the app uses. */
+export interface MapPrimitives {
+  MapView: ComponentType<
+    Pick<
+      MapViewProps,
+      | 'children'
+      | 'style'
+      | 'testID'
+      | 'initialRegion'
+      | 'region'
+      | 'customMapStyle'
+      | 'mapPadding'
+      | 'scrollEnabled'
+      | 'zoomEnabled'
+      | 'rotateEnabled'
+      | 'pitchEnabled'
+      | 'toolbarEnabled'
+      | 'moveOnMarkerPress'
+      | 'onMapReady'
+      | 'onPress'
+      | 'onRegionChangeComplete'
+    > & { ref?: Ref<MapHandle> }
+  >;
+  Marker: ComponentType<
+    Pick<
+      MapMarkerProps,
+      | 'children'
+      | 'testID'
+      | 'coordinate'
+      | 'anchor'
+      | 'zIndex'
+      | 'draggable'
+      | 'tracksViewChanges'
+      | 'accessibilityLabel'
+      | 'accessibilityRole'
+      | 'onPress'
+      | 'onDragEnd'
+    >
+  >;
+  Circle: ComponentType<
+    Pick<
+      MapCircleProps,
+      | 'testID'
+      | 'center'
+      | 'radius'
+      | 'fillColor'
+      | 'strokeColor'
+      | 'strokeWidth'
+      | 'zIndex'
+    >
+  >;
+  Polygon: ComponentType<
+    Pick<
+      MapPolygonProps,
+      | 'testID'
+      | 'coordinates'
+      | 'fillColor'
+      | 'strokeColor'
+      | 'strokeWidth'
+      | 'tappable'
+      | 'onPress'
+    >
+  >;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickResult =
+  | { status: 'picked'; uris: string[] }
+  | { status: 'cancelled' | 'permission_denied' | 'camera_unavailable' };
+
+export interface PhotoService {
+  pickPhotos: (
+    source: PhotoSource,
+    maxCount: number
+  ) => Promise<PhotoPickResult>;
+  /**
+   * Re-encodes to a JPEG of at most MAX_PHOTO_EDGE_PX without metadata. The
+   * returned URI survives a restart, until deletePhoto is called with it.
+   */
+  importPhoto: (pickedUri: string) => Promise<string>;
+  deletePhoto: (uri: string) => Promise<void>;
+  /** Appends an imported photo as the `photo` part of a multipart body. */
+  appendPhotoPart: (formData: FormData, uri: string) => Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  title: string;
+  initialValue: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface LocalNotification extends NotificationTarget {
+  /** A second notification with the same id replaces the first. */
+  id: string;
+  title: string;
+  body: string;
+}
+
+export interface NotificationService {
+  hasPermission: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  clearNotifications: () => Promise<void>;
+  /** Also reports the tap that launched the app. Returns the unsubscriber. */
+  subscribeToPresses: (
+    listener: (target: NotificationTarget) => void
+  ) => () => void;
+}
+
+export interface TokenStorage {
+  loadToken: () => Promise<string | null>;
+  saveToken: (token: string) => Promise<void>;
+  clearToken: () => Promise<void>;
+}
+
+export interface SocketEventPayloads extends ServerEventPayloads {
+  connect: undefined;
+  disconnect: string;
+  connect_error: Error;
+}
+
+/** The part of socket.io-client's Socket that the app uses. */
+export interface RealtimeSocket {
+  /** False once Socket.IO has stopped reconnecting by itself. */
+  readonly active: boolean;
+  connect(): void;
+  disconnect(): void;
+  on<Name extends keyof SocketEventPayloads>(
+    name: Name,
+    listener: (payload: SocketEventPayloads[Name]) => void
+  ): void;
+  off<Name extends keyof SocketEventPayloads>(
+    name: Name,
+    listener: (payload: SocketEventPayloads[Name]) => void
+  ): void;
+  emitWithAck<Name extends ClientEventName>(
+    name: Name,
+    request: ClientEvents[Name]['request']
+  ): Promise<Acknowledgement<ClientEvents[Name]['response']>>;
+}
+
+export interface DeviceServices {
+  platform: DevicePlatform;
+  /** Absolute, without a trailing slash. */
+  apiBaseUrl: string;
+  location: LocationService;
+  map: MapPrimitives;
+  photos: PhotoService;
+  /** Open for as long as it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  notifications: NotificationService;
+  tokenStorage: TokenStorage;
+  /** Returns a socket that is not yet connected. */
+  createSocket: (token: string | null) => RealtimeSocket;
+  /** Also resolves when the user dismisses the share sheet. */
+  shareText: (text: string) => Promise<void>;
+  openDirections: (destination: Position) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+  getTimeZone: () => string;
+  uses24HourClock: () => boolean;
+}
