@@ -6,7 +6,12 @@ import { build } from 'esbuild';
 await rm('dist', { recursive: true, force: true });
 
 await build({
-  entryPoints: ['src/main.ts', 'src/scripts/*.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/scripts/*.ts',
+    // The photo checker starts ./photoWorker.js, relative to its own module.
+    { in: 'src/services/photos/checker/worker/main.ts', out: 'photoWorker' },
+  ],
   outdir: 'dist',
   bundle: true,
   splitting: true,
