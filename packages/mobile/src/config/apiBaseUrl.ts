@@ -1,0 +1,30 @@
+// Decides which server the phone talks to.
+
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+/** Inlined by babel.config.js. Never null in a release build. */
+declare const HEREABOUTS_API_URL: string | null;
+
+const DEBUG_API_PORT = 3000;
+
+interface SourceCodeModule extends TurboModule {
+  getConstants(): { scriptURL: string };
+}
+
+/** The address at which this simulator, emulator or phone reached Metro. */
+function getMetroHostname(): string {
+  const { scriptURL } =
+    TurboModuleRegistry.getEnforcing<SourceCodeModule>(
+      'SourceCode'
+    ).getConstants();
+  if (!scriptURL.startsWith('http')) {
+    throw new Error(
+      'HEREABOUTS_API_URL is unset and the bundle was not loaded from Metro. Run `npm run dev` on the same network and restart the app.'
+    );
+  }
+  return new URL(scriptURL).hostname;
+}
+
+export function resolveApiBaseUrl(configuredUrl = HEREABOUTS_API_URL): string {
+  return configuredUrl ?? `http://${getMetroHostname()}:${DEBUG_API_PORT}`;
+}

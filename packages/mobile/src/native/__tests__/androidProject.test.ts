@@ -1,0 +1,65 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const ANDROID_DIRECTORY = path.join(__dirname, '../../../android');
+
+function readProjectFile(relativePath) {
+  return readFileSync(path.join(ANDROID_DIRECTORY, relativePath), 'utf8');
+}
+
+function findAll(text, pattern) {
+  return [...text.matchAll(pattern)].map(match => match[1]);
+}
+
+const manifest = readProjectFile('app/src/main/AndroidManifest.xml');
+
+it('declares only the network, foreground location and notifications', () => {
+  expect(
+    findAll(manifest, /<uses-permission(?![^>]*"remove")[^>]*\.(\w+)"/g)
+  ).toEqual([
+    'INTERNET',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'POST_NOTIFICATIONS',
+  ]);
+});
+
+it('removes background location if a library declares it', () => {
+  expect(manifest).toMatch(/ACCESS_BACKGROUND_LOCATION"\s+tools:node="remove"/);
+});
+
+it('lets the build type decide on http://, which a release blocks', () => {
+  expect(manifest).toContain('usesCleartextTraffic="${usesCleartextTraffic}"');
+});
+
+it('takes the Maps key from the build', () => {
+  expect(findAll(manifest, /geo\.API_KEY"\s+android:value="(.*)"/g)).toEqual([
+    '${googleMapsKey}',
+  ]);
+});
+
+it('delivers the keyboard insets that react-native-keyboard-controller needs', () => {
+  expect(manifest).toContain('windowSoftInputMode="adjustResize"');
+  expect(readProjectFile('gradle.properties')).toContain(
+    'edgeToEdgeEnabled=true'
+  );
+});
+
+it('refers to packages where npm installed them', () => {
+  const scripts =
+    readProjectFile('settings.gradle') + readProjectFile('app/build.gradle');
+  const packagePaths = findAll(
+    scripts,
+    /(?:node_modules|\$nodeModules)\/([^"%]+)/g
+  );
+
+  const missingPaths = packagePaths.filter(
+    packagePath =>
+      !existsSync(
+        path.join(ANDROID_DIRECTORY, '../../../node_modules', packagePath)
+      )
+  );
+
+  expect(packagePaths).toContain('@react-native/gradle-plugin');
+  expect(missingPaths).toEqual([]);
+});

@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import plist from 'plist';
+
+const IOS_DIRECTORY = path.join(__dirname, '../../../ios');
+
+function readProjectFile(relativePath) {
+  return readFileSync(path.join(IOS_DIRECTORY, relativePath), 'utf8');
+}
+
+const info = plist.parse(readProjectFile('Hereabouts/Info.plist'));
+
+it('has purpose strings only for the camera, photos and while-in-use location', () => {
+  const purposes = Object.entries(info).filter(([key]) =>
+    key.includes('UsageDescription')
+  );
+
+  expect(Object.fromEntries(purposes)).toEqual({
+    NSCameraUsageDescription: expect.stringContaining('camera'),
+    NSLocationWhenInUseUsageDescription: expect.stringContaining(
+      'while the app is open'
+    ),
+    NSPhotoLibraryUsageDescription: expect.stringContaining('photos'),
+  });
+});
+
+it('declares no background mode', () => {
+  expect(info.UIBackgroundModes).toBeUndefined();
+});
+
+it('compiles no handler for background location', () => {
+  expect(readProjectFile('Podfile')).toContain(
+    'setup_permissions(%w[Camera LocationWhenInUse])'
+  );
+});
+
+it('allows http:// only on the local network', () => {
+  expect(info.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
+it('takes the Maps key from the build', () => {
+  expect(info.GMSApiKey).toBe('$(GOOGLE_MAPS_IOS_KEY)');
+});
+
+it('declares no tracking in the privacy manifest', () => {
+  const privacy = plist.parse(
+    readProjectFile('Hereabouts/PrivacyInfo.xcprivacy')
+  );
+
+  expect(privacy.NSPrivacyTracking).toBe(false);
+});
