@@ -1,0 +1,101 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { Platform } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import { appendPhotoPart, deletePhoto, importPhoto } from '../photoFiles';
+
+jest.mock('@bam.tech/react-native-image-resizer', () => ({
+  createResizedImage: jest.fn(),
+}));
+jest.mock('react-native-file-access', () => ({ Dirs: {}, FileSystem: {} }));
+jest.mock('uuid', () => ({ v4: () => 'photo-id' }));
+
+const PICKED_URI = 'file:///tmp/picked.jpg';
+const filePaths = new Set();
+
+beforeEach(() => {
+  Platform.OS = 'android';
+  Dirs.DocumentDir = '/files';
+  filePaths.clear();
+  ImageResizer.createResizedImage.mockImplementation(async () => {
+    filePaths.add('/cache/resized.JPEG');
+    return { path: '/cache/resized.JPEG' };
+  });
+  FileSystem.exists = async path => filePaths.has(path);
+  FileSystem.unlink = async path => {
+    if (!filePaths.delete(path)) throw new Error(`${path} does not exist`);
+  };
+  FileSystem.mv = async (source, target) => {
+    await FileSystem.unlink(source);
+    filePaths.add(target);
+  };
+});
+
+describe('importPhoto', () => {
+  it('re-encodes a file named .jpg too, since it can hold HEIC bytes', async () => {
+    await importPhoto(PICKED_URI);
+
+    expect(ImageResizer.createResizedImage.mock.lastCall.slice(0, 4)).toEqual([
+      PICKED_URI,
+      2_048,
+      2_048,
+      'JPEG',
+    ]);
+  });
+
+  it('drops the metadata', async () => {
+    await importPhoto(PICKED_URI);
+
+    const keepMeta = ImageResizer.createResizedImage.mock.lastCall[7];
+    expect(keepMeta).toBe(false);
+  });
+
+  it('does not enlarge a small photo', async () => {
+    await importPhoto(PICKED_URI);
+
+    const options = ImageResizer.createResizedImage.mock.lastCall[8];
+    expect(options).toEqual({ mode: 'contain', onlyScaleDown: true });
+  });
+
+  it('moves the photo out of the cache directory', async () => {
+    expect(await importPhoto(PICKED_URI)).toBe('file:///files/photo-id.jpeg');
+    expect([...filePaths]).toEqual(['/files/photo-id.jpeg']);
+  });
+
+  it("omits the container's path from the URI on iOS", async () => {
+    Platform.OS = 'ios';
+
+    expect(await importPhoto(PICKED_URI)).toBe('~/Documents/photo-id.jpeg');
+  });
+});
+
+describe('deletePhoto', () => {
+  it.each(['ios', 'android'])('deletes the file on %s', async platform => {
+    Platform.OS = platform;
+
+    await deletePhoto(await importPhoto(PICKED_URI));
+
+    expect([...filePaths]).toEqual([]);
+  });
+
+  it('accepts a photo that is already deleted', async () => {
+    await expect(
+      deletePhoto('file:///files/photo-id.jpeg')
+    ).resolves.toBeUndefined();
+  });
+});
+
+it('appends a part with the uri, name and type that Android requires', async () => {
+  const formData = new NativeFormData();
+
+  await appendPhotoPart(formData, 'file:///files/photo-id.jpeg');
+
+  expect(formData.getParts()).toMatchObject([
+    {
+      fieldName: 'photo',
+      uri: 'file:///files/photo-id.jpeg',
+      name: 'photo-id.jpeg',
+      headers: { 'content-type': 'image/jpeg' },
+    },
+  ]);
+});

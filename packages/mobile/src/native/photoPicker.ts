@@ -1,0 +1,49 @@
+// Takes a photo or picks some with the system's own screens.
+
+import { Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
+import type { PhotoPickResult, PhotoSource } from '../services/deviceServices';
+
+async function takePhoto(): Promise<ImagePickerResponse> {
+  // Without the permission, the library shows a black viewfinder on iOS.
+  // Android delegates to the camera app, which needs no permission of ours.
+  if (
+    Platform.OS === 'ios' &&
+    (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked'
+  ) {
+    return { errorCode: 'permission' };
+  }
+  return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' });
+}
+
+export async function pickPhotos(
+  source: PhotoSource,
+  maxCount: number
+): Promise<PhotoPickResult> {
+  const response = await (source === 'camera'
+    ? takePhoto()
+    : launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount }));
+
+  if (response.errorCode === 'permission') {
+    return { status: 'permission_denied' };
+  }
+  if (response.errorCode === 'camera_unavailable') {
+    return { status: 'camera_unavailable' };
+  }
+  if (response.errorCode) {
+    throw new Error(
+      `Picking a photo from the ${source} failed: ${response.errorMessage ?? response.errorCode}`
+    );
+  }
+
+  // The file chooser of older Android versions ignores selectionLimit.
+  const uris = (response.assets ?? [])
+    .flatMap(asset => asset.uri ?? [])
+    .slice(0, maxCount);
+  return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
+}

@@ -1,0 +1,7 @@
+// Opens the system share sheet.
+
+import Share from 'react-native-share';
+
+export async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
+}
