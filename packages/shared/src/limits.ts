@@ -38,6 +38,7 @@ export const MAX_PHOTO_PIXELS = 50_000_000;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MAX_OPEN_QUESTIONS = 3;
+export const SUSPENSION_DAYS = 30;
 export const MAX_FOLLOWS = 500;
 export const MAX_BLOCKS = 500;
 export const MAX_ROOMS_PER_SOCKET = 100;

@@ -3,6 +3,7 @@
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 import type { Position } from '../schemas/position';
+import type { Post } from '../schemas/posts';
 
 const SENSITIVE_DISTANCE_STEP_M = 500;
 const STORED_DISTANCE_STEP_M = 100;
@@ -36,17 +37,26 @@ function roundUp(value: number, step: number): number {
   return Math.ceil(value / step) * step;
 }
 
+export function getDisplayPosition(
+  post: Pick<Post, 'display_lat' | 'display_lng'>
+): Position {
+  return { lat: post.display_lat, lng: post.display_lng };
+}
+
 /** The distance that a viewer sees: in 500 m steps for a sensitive post. */
-export function roundDisplayDistanceM(
-  distanceM: number,
-  isSensitive: boolean
+export function calculateDisplayDistanceM(
+  viewerPosition: Position,
+  post: Pick<Post, 'display_lat' | 'display_lng' | 'is_sensitive'>
 ): number {
-  return isSensitive
-    ? Math.max(
-        roundUp(distanceM, SENSITIVE_DISTANCE_STEP_M),
-        SENSITIVE_DISTANCE_STEP_M
-      )
-    : Math.round(distanceM);
+  const distanceM = calculateDistanceM(
+    viewerPosition,
+    getDisplayPosition(post)
+  );
+  if (!post.is_sensitive) return Math.round(distanceM);
+  return Math.max(
+    roundUp(distanceM, SENSITIVE_DISTANCE_STEP_M),
+    SENSITIVE_DISTANCE_STEP_M
+  );
 }
 
 /** The distance that a vote or an answer stores in place of a position. */

@@ -23,6 +23,8 @@ export type RoomRequest = z.infer<typeof roomRequestSchema>;
 export interface ServerEventPayloads {
   /** The post as a signed-out viewer without a position sees it. */
   'post:created': Post;
+  /** Sent after an edit, in the same form. */
+  'post:updated': Post;
   'post:state': PostTrust & { post_id: string };
   'post:removed': { post_id: string };
   'answer:created': PulseAnswer;

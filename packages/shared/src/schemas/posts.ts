@@ -7,7 +7,7 @@ import type { Author } from './accounts';
 import { createTextSchema, idSchema, timestampSchema } from './fields';
 import type { HiddenStatus } from './moderation';
 import type { Photo } from './photos';
-import { positionQuerySchema, positionSchema } from './position';
+import { positionQuerySchema, positionSchema, type Position } from './position';
 import {
   categorySchema,
   closeReasonSchema,
@@ -62,11 +62,11 @@ export const voteRequestSchema = positionSchema.extend({
 });
 export type VoteRequest = z.infer<typeof voteRequestSchema>;
 
-export const similarPostsQuerySchema = positionQuerySchema.extend({
+export const postPreviewQuerySchema = positionQuerySchema.extend({
   category: categorySchema,
   is_sensitive: z.stringbool().default(false),
 });
-export type SimilarPostsQuery = z.infer<typeof similarPostsQuerySchema>;
+export type PostPreviewQuery = z.infer<typeof postPreviewQuerySchema>;
 
 /** The fields of a post that a vote changes for every viewer. */
 export interface PostTrust extends VoteCounts {
@@ -104,9 +104,12 @@ interface PostFields extends PostTrust {
 
 export type Post = PostFields & PostKind;
 
-/** GET /similar-posts */
-export interface SimilarPostsResponse {
-  posts: Post[];
+/** GET /post-preview */
+export interface PostPreviewResponse {
+  /** Where others would see a post made at the given position. */
+  display_position: Position;
+  /** Live posts that it might duplicate. */
+  similar_posts: Post[];
 }
 
 /** GET /me/posts */

@@ -1,0 +1,182 @@
+// Row types of the tables that the migrations create. Geography columns are
+// left out: only SQL expressions read them.
+
+import type {
+  Category,
+  CloseReason,
+  ContentType,
+  DevicePlatform,
+  FlagReason,
+  FollowTarget,
+  HiddenBy,
+  ModerationAction,
+  NotificationKind,
+  NotificationTarget,
+  PhotoRejectReason,
+  PostKind,
+  PostState,
+  Role,
+  VoteKind,
+} from '@hereabouts/shared';
+import type { Generated, Selectable } from 'kysely';
+
+export interface Tables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    handle: string | null;
+    role: Generated<Role>;
+    notify_follows: Generated<boolean>;
+    notify_pulse: Generated<boolean>;
+    notify_safety: Generated<boolean>;
+    suspended_until: Date | null;
+    deletion_requested_at: Date | null;
+    created_at: Date;
+  };
+  sign_in_codes: {
+    id: Generated<string>;
+    email_hmac: string;
+    code_hmac: string;
+    failed_attempt_count: Generated<number>;
+    expires_at: Date;
+  };
+  sessions: { token_hash: string; user_id: string; created_at: Date };
+  blocks: { blocker_id: string; blocked_id: string };
+  posts: {
+    id: string;
+    author_id: string;
+    category: Category;
+    title: string;
+    body: Generated<string>;
+    details: Generated<PostKind['details']>;
+    lat: number;
+    lng: number;
+    display_lat: number;
+    display_lng: number;
+    h3_cell: string;
+    is_sensitive: boolean;
+    starts_at: Date;
+    ends_at: Date;
+    state: Generated<PostState>;
+    hidden_by: HiddenBy | null;
+    close_reason: CloseReason | null;
+    confirm_count: Generated<number>;
+    dispute_count: Generated<number>;
+    trust_score: Generated<number>;
+    last_confirmed_at: Date | null;
+    revision: Generated<number>;
+    created_at: Date;
+    updated_at: Date;
+  };
+  votes: {
+    post_id: string;
+    user_id: string;
+    kind: VoteKind;
+    distance_m: number;
+    created_at: Date;
+  };
+  photos: {
+    id: string;
+    owner_id: string;
+    post_id: string | null;
+    sort_index: Generated<number>;
+    storage_key: Generated<string>;
+    width: Generated<number>;
+    height: Generated<number>;
+    check_status: Generated<'pending' | 'passed' | 'rejected'>;
+    reject_reason: PhotoRejectReason | null;
+    is_face_checked: Generated<boolean>;
+    is_flagged: Generated<boolean>;
+    created_at: Date;
+  };
+  questions: {
+    id: string;
+    author_id: string;
+    text: string;
+    lat: number;
+    lng: number;
+    closes_at: Date;
+    hidden_by: HiddenBy | null;
+    created_at: Date;
+  };
+  answers: {
+    id: string;
+    question_id: string;
+    author_id: string;
+    text: string;
+    distance_m: number;
+    hidden_by: HiddenBy | null;
+    created_at: Date;
+  };
+  /** A view of posts, questions and answers. */
+  contents: {
+    type: ContentType;
+    id: string;
+    author_id: string;
+    hidden_by: HiddenBy | null;
+    created_at: Date;
+  };
+  reports: {
+    id: Generated<string>;
+    target_type: ContentType;
+    target_id: string;
+    reporter_id: string | null;
+    reason: FlagReason;
+    status: Generated<'open' | 'actioned' | 'dismissed'>;
+  };
+  moderation_actions: {
+    id: Generated<string>;
+    moderator_id: string | null;
+    author_id: string;
+    target_type: ContentType;
+    target_id: string;
+    action: ModerationAction;
+    created_at: Date;
+  };
+  follows: {
+    id: Generated<string>;
+    user_id: string;
+    target_type: FollowTarget['target_type'];
+    topic: Category | null;
+    place_name: string | null;
+    place_lat: number | null;
+    place_lng: number | null;
+    place_radius_m: number | null;
+    person_id: string | null;
+    created_at: Date;
+  };
+  device_tokens: {
+    token: string;
+    user_id: string;
+    platform: DevicePlatform;
+    updated_at: Date;
+  };
+  notifications: {
+    id: Generated<string>;
+    user_id: string;
+    kind: NotificationKind;
+    title: string;
+    body: string;
+    target_type: NotificationTarget['target_type'];
+    target_id: string;
+    post_id: string | null;
+    answer_id: string | null;
+    is_read: Generated<boolean>;
+    created_at: Date;
+  };
+  places: {
+    id: number;
+    name: string;
+    region: string | null;
+    country_code: string;
+    qualifiers: string;
+    population: number;
+    is_town: boolean;
+    lat: number;
+    lng: number;
+  };
+  place_names: { search_name: string; place_id: number; weight: number };
+  rate_limits: { key: string; points: number; expire: string | null };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
