@@ -1,0 +1,119 @@
+// Account deletion: an immediate freeze, then a purge of every row and file.
+
+import { HOUR_MS } from '@hereabouts/shared';
+import { calculateEmailHmac } from '../auth/signInCodes';
+import { getCityWindowStart } from '../city/cityCells';
+import type { Dependencies } from '../dependencies';
+import { deletePhotos } from '../photos/deletePhotos';
+import { publishPostRemoved, publishPostState } from '../posts/postEvents';
+import {
+  publishAnswerRemoved,
+  publishQuestionRemoved,
+} from '../pulse/pulseEvents';
+import { getUserRoomId } from '../rooms';
+import { withdrawVotes } from '../votes/withdrawVotes';
+
+// Long enough for the account's requests in flight to finish.
+const PURGE_DELAY_MS = HOUR_MS;
+
+async function publishContentRemoved(
+  dependencies: Dependencies,
+  authorId: string,
+  now: Date
+): Promise<void> {
+  const { database } = dependencies;
+
+  const posts = await database
+    .selectFrom('posts')
+    .selectAll()
+    .where('author_id', '=', authorId)
+    .where(eb =>
+      eb('ends_at', '>', now).or('created_at', '>', getCityWindowStart(now))
+    )
+    .execute();
+  for (const post of posts) await publishPostRemoved(dependencies, post);
+
+  const questions = await database
+    .selectFrom('questions')
+    .select('id')
+    .where('author_id', '=', authorId)
+    .where('closes_at', '>', now)
+    .execute();
+  for (const question of questions)
+    publishQuestionRemoved(dependencies, question.id);
+
+  const answers = await database
+    .selectFrom('answers')
+    .innerJoin('questions', 'questions.id', 'answers.question_id')
+    .select(['answers.id', 'answers.question_id'])
+    .where('answers.author_id', '=', authorId)
+    .where('closes_at', '>', now)
+    .execute();
+  for (const answer of answers) publishAnswerRemoved(dependencies, answer);
+}
+
+export async function freezeAccount(
+  dependencies: Dependencies,
+  userId: string
+): Promise<void> {
+  const { clock, database, events } = dependencies;
+  const now = clock.getNow();
+
+  const recountedPosts = await database
+    .transaction()
+    .execute(async transaction => {
+      await transaction
+        .updateTable('users')
+        .set({ deletion_requested_at: now })
+        .where('id', '=', userId)
+        .execute();
+      await transaction
+        .deleteFrom('sessions')
+        .where('user_id', '=', userId)
+        .execute();
+      return withdrawVotes(transaction, userId, now);
+    });
+
+  events.disconnectRoom(getUserRoomId(userId));
+  await publishContentRemoved(dependencies, userId, now);
+  for (const post of recountedPosts)
+    await publishPostState(dependencies, post.id);
+}
+
+export async function purgeFrozenAccounts(
+  dependencies: Dependencies
+): Promise<void> {
+  const { clock, config, database } = dependencies;
+  const users = await database
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where(
+      'deletion_requested_at',
+      '<=',
+      new Date(clock.getNow().getTime() - PURGE_DELAY_MS)
+    )
+    .execute();
+
+  for (const user of users) {
+    const emailHmac = calculateEmailHmac(config.authSecret, user.email);
+    const photos = await database
+      .selectFrom('photos')
+      .select(['id', 'storage_key'])
+      .where('owner_id', '=', user.id)
+      .execute();
+    await deletePhotos(dependencies, photos);
+    await database
+      .deleteFrom('sign_in_codes')
+      .where('email_hmac', '=', emailHmac)
+      .execute();
+    await database
+      .deleteFrom('rate_limits')
+      .where(eb => eb.fn('split_part', ['key', eb.val(':'), eb.lit(2)]), 'in', [
+        user.id,
+        emailHmac,
+      ])
+      .execute();
+    // Last, so that an interrupted purge runs again. All other rows cascade.
+    await database.deleteFrom('users').where('id', '=', user.id).execute();
+  }
+}

@@ -1,0 +1,129 @@
+// Issues and redeems the single-use codes that prove an e-mail address.
+
+import { randomInt } from 'node:crypto';
+import {
+  MINUTE_MS,
+  SIGN_IN_CODE_LENGTH,
+  type SessionRequest,
+} from '@hereabouts/shared';
+import { ApiError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { calculateHmac } from './hashes';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_FAILED_ATTEMPT_COUNT = 5;
+
+/** Drops a `+tag`. The schema has already trimmed and lowercased `email`. */
+export function canonicalizeEmail(email: string): string {
+  return email.replace(/(?<=.)\+[^@]*/, '');
+}
+
+export function calculateEmailHmac(authSecret: string, email: string): string {
+  return calculateHmac(authSecret, 'email', canonicalizeEmail(email));
+}
+
+function calculateCodeHmac(
+  authSecret: string,
+  { email, code }: SessionRequest
+): string {
+  return calculateHmac(authSecret, 'code', canonicalizeEmail(email), code);
+}
+
+/** Earlier codes stay valid, because mails can arrive late or out of order. */
+export async function sendSignInCode(
+  { config, clock, database, logger, mailer, rateLimiter }: Dependencies,
+  email: string,
+  ipAddress: string
+): Promise<void> {
+  const emailHmac = calculateEmailHmac(config.authSecret, email);
+  await rateLimiter.consume(
+    'code_per_ip',
+    calculateHmac(config.authSecret, 'ip', ipAddress)
+  );
+  await rateLimiter.consume('code_per_email', emailHmac);
+
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+    SIGN_IN_CODE_LENGTH,
+    '0'
+  );
+  await database
+    .insertInto('sign_in_codes')
+    .values({
+      email_hmac: emailHmac,
+      code_hmac: calculateCodeHmac(config.authSecret, { email, code }),
+      expires_at: new Date(
+        clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS
+      ),
+    })
+    .execute();
+
+  try {
+    await mailer.sendSignInCode({
+      recipient: email,
+      code,
+      lifetimeMinutes: CODE_LIFETIME_MINUTES,
+    });
+  } catch (error) {
+    // An SMTP error's message can quote the recipient.
+    logger.error(
+      { smtpErrorCode: (error as NodeJS.ErrnoException).code },
+      'Sending a sign-in mail failed'
+    );
+    throw new ApiError(
+      'service_unavailable',
+      'The SMTP server did not accept the mail'
+    );
+  }
+}
+
+export async function redeemSignInCode(
+  { config, clock, database }: Dependencies,
+  request: SessionRequest
+): Promise<void> {
+  const emailHmac = calculateEmailHmac(config.authSecret, request.email);
+  const codeHmac = calculateCodeHmac(config.authSecret, request);
+
+  const isRedeemed = await database.transaction().execute(async transaction => {
+    // The lock makes concurrent guesses count one after the other.
+    const validCodes = await transaction
+      .selectFrom('sign_in_codes')
+      .select('code_hmac')
+      .where('email_hmac', '=', emailHmac)
+      .where('expires_at', '>', clock.getNow())
+      .where('failed_attempt_count', '<', MAX_FAILED_ATTEMPT_COUNT)
+      .orderBy('id')
+      .forUpdate()
+      .execute();
+    if (validCodes.length === 0) return false;
+
+    if (validCodes.some(code => code.code_hmac === codeHmac)) {
+      await transaction
+        .deleteFrom('sign_in_codes')
+        .where('email_hmac', '=', emailHmac)
+        .execute();
+      return true;
+    }
+    await transaction
+      .updateTable('sign_in_codes')
+      .set(eb => ({ failed_attempt_count: eb('failed_attempt_count', '+', 1) }))
+      .where('email_hmac', '=', emailHmac)
+      .execute();
+    return false;
+  });
+
+  if (!isRedeemed)
+    throw new ApiError(
+      'invalid_code',
+      'code is wrong, expired or already used'
+    );
+}
+
+export async function deleteExpiredSignInCodes({
+  clock,
+  database,
+}: Dependencies): Promise<void> {
+  await database
+    .deleteFrom('sign_in_codes')
+    .where('expires_at', '<=', clock.getNow())
+    .execute();
+}

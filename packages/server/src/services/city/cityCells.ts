@@ -1,0 +1,85 @@
+// Counts the visible posts of the last 24 hours by H3 cell.
+
+import {
+  calculateDistanceM,
+  CITY_RADIUS_M,
+  DAY_MS,
+  SENSITIVE_AREA_RADIUS_M,
+  type CityCell,
+  type CityResponse,
+  type Position,
+} from '@hereabouts/shared';
+import { sql } from 'kysely';
+import { isWithinRadius } from '../../db/geography';
+import { getCellCenter, getCellVertices } from '../cells';
+import type { Dependencies } from '../dependencies';
+import type { PostRow } from '../posts/postChanges';
+import { getCellRoomId, listCoveringRoomIds } from '../rooms';
+import { isVisibleTo } from '../visibility';
+
+export function getCityWindowStart(now: Date): Date {
+  return new Date(now.getTime() - DAY_MS);
+}
+
+function selectCellCounts({ clock, database }: Dependencies) {
+  return database
+    .selectFrom('posts')
+    .select(['h3_cell', sql<number>`count(*)::int`.as('post_count')])
+    .where('created_at', '>', getCityWindowStart(clock.getNow()))
+    .where(isVisibleTo(null, 'posts'))
+    .groupBy('h3_cell');
+}
+
+function toCityCell(cell: string, postCount: number): CityCell {
+  return {
+    h3_cell: cell,
+    post_count: postCount,
+    boundary: getCellVertices(cell),
+  };
+}
+
+export async function getCity(
+  dependencies: Dependencies,
+  center: Position
+): Promise<CityResponse> {
+  // The margin completes the count of a cell that lies on the city's edge.
+  const [place, rows] = await Promise.all([
+    dependencies.gazetteer.reverseGeocode(center),
+    selectCellCounts(dependencies)
+      .where(
+        isWithinRadius(
+          'display_position',
+          center,
+          CITY_RADIUS_M + SENSITIVE_AREA_RADIUS_M
+        )
+      )
+      .execute(),
+  ]);
+
+  return {
+    place,
+    cells: rows
+      .filter(
+        row =>
+          calculateDistanceM(center, getCellCenter(row.h3_cell)) <=
+          CITY_RADIUS_M
+      )
+      .map(row => toCityCell(row.h3_cell, row.post_count)),
+    room_ids: listCoveringRoomIds('city', center, CITY_RADIUS_M),
+  };
+}
+
+/** Publishes the new count after `post` has appeared or disappeared. */
+export async function publishCityCell(
+  dependencies: Dependencies,
+  { h3_cell: cell }: PostRow
+): Promise<void> {
+  const row = await selectCellCounts(dependencies)
+    .where('h3_cell', '=', cell)
+    .executeTakeFirst();
+  dependencies.events.publish(
+    { roomId: getCellRoomId('city', getCellCenter(cell)) },
+    'city:cell',
+    toCityCell(cell, row?.post_count ?? 0)
+  );
+}

@@ -1,0 +1,17 @@
+// How services reach the sockets of every server process.
+
+import type { ServerEventName, ServerEventPayloads } from '@hereabouts/shared';
+
+export interface Audience {
+  roomId: string;
+  excludedUserIds?: string[];
+}
+
+export interface EventPublisher {
+  publish<Name extends ServerEventName>(
+    audience: Audience,
+    name: Name,
+    payload: ServerEventPayloads[Name]
+  ): void;
+  disconnectRoom(roomId: string): void;
+}

@@ -1,0 +1,58 @@
+// What Compose shows before posting: where others will see the post, and the
+// live posts that it might duplicate.
+
+import {
+  CATEGORY_RULES,
+  getDisplayPosition,
+  type PostPreviewQuery,
+  type PostPreviewResponse,
+} from '@hereabouts/shared';
+import type { Dependencies } from '../dependencies';
+import { derivePostLocation } from '../posts/postLocation';
+import { toPost } from '../posts/postView';
+import { searchPosts } from './searchPosts';
+import { getCurrentWindow } from './tabWindow';
+
+const DUPLICATE_RADIUS_M = 300;
+const MAX_SIMILAR_POST_COUNT = 3;
+const SEARCH_OPTIONS = { order: 'distance', limit: 20 } as const;
+
+export async function getPostPreview(
+  dependencies: Dependencies,
+  viewerId: string | null,
+  query: PostPreviewQuery
+): Promise<PostPreviewResponse> {
+  const location = derivePostLocation(query);
+  const displayPosition = getDisplayPosition(location);
+  if (!CATEGORY_RULES[query.category].hasDuplicateSuggestions) {
+    return { display_position: displayPosition, similar_posts: [] };
+  }
+
+  const center = { lat: query.lat, lng: query.lng };
+  const search = {
+    viewerId,
+    center,
+    category: query.category,
+    window: getCurrentWindow(dependencies.clock.getNow()),
+  };
+  const [rowsInRadius, rowsInCell] = await Promise.all([
+    searchPosts(
+      dependencies,
+      { ...search, radiusM: DUPLICATE_RADIUS_M },
+      SEARCH_OPTIONS
+    ),
+    searchPosts(
+      dependencies,
+      { ...search, cell: location.h3_cell },
+      SEARCH_OPTIONS
+    ),
+  ]);
+  const similarPosts = [
+    ...rowsInRadius.filter(row => !row.is_sensitive),
+    ...rowsInCell.filter(row => row.is_sensitive),
+  ]
+    .slice(0, MAX_SIMILAR_POST_COUNT)
+    .map(row => toPost(dependencies, row, { id: viewerId, position: center }));
+
+  return { display_position: displayPosition, similar_posts: similarPosts };
+}

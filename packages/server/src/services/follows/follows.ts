@@ -1,0 +1,104 @@
+// A user's followed topics, places and people.
+
+import { isDeepStrictEqual } from 'node:util';
+import {
+  followTargetSchema,
+  MAX_FOLLOWS,
+  type Follow,
+  type FollowTarget,
+} from '@hereabouts/shared';
+import type { Database } from '../../db/database';
+import { assertAuthorVisible, lockActiveUser } from '../accounts/users';
+import { ApiError, createValidationError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { isUserVisibleTo } from '../visibility';
+
+function selectFollows(database: Database, userId: string) {
+  return database
+    .selectFrom('follows')
+    .leftJoin('users as people', 'people.id', 'follows.person_id')
+    .select([
+      'follows.id',
+      'target_type',
+      'topic',
+      'place_name',
+      'place_lat',
+      'place_lng',
+      'place_radius_m',
+      'person_id',
+      'people.handle as person_handle',
+    ])
+    .where('user_id', '=', userId)
+    .where(eb =>
+      eb('person_id', 'is', null).or(
+        isUserVisibleTo(userId, 'follows.person_id')
+      )
+    );
+}
+
+function toFollow(row: { id: string; person_handle: string | null }): Follow {
+  const target = followTargetSchema.parse(row);
+  return target.target_type === 'person'
+    ? { id: row.id, ...target, person_handle: row.person_handle ?? '' }
+    : { id: row.id, ...target };
+}
+
+export async function listFollows(
+  { database }: Dependencies,
+  userId: string
+): Promise<Follow[]> {
+  const rows = await selectFollows(database, userId)
+    .orderBy('follows.created_at')
+    .execute();
+  return rows.map(toFollow);
+}
+
+/** Following a target again returns the stored follow. */
+export async function createFollow(
+  { clock, database }: Dependencies,
+  userId: string,
+  target: FollowTarget
+): Promise<Follow> {
+  return database.transaction().execute(async transaction => {
+    await lockActiveUser(transaction, userId);
+    if (target.target_type === 'person') {
+      if (target.person_id === userId)
+        throw createValidationError({ person_id: 'You can’t follow yourself' });
+      await assertAuthorVisible(transaction, userId, target.person_id);
+    }
+
+    const rows = await selectFollows(transaction, userId).execute();
+    const storedRow = rows.find(row =>
+      isDeepStrictEqual(followTargetSchema.parse(row), target)
+    );
+    if (storedRow) return toFollow(storedRow);
+    if (rows.length >= MAX_FOLLOWS)
+      throw new ApiError(
+        'follow_limit_exceeded',
+        `A user can have at most ${MAX_FOLLOWS} follows`
+      );
+
+    const { id } = await transaction
+      .insertInto('follows')
+      .values({ ...target, user_id: userId, created_at: clock.getNow() })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return toFollow(
+      await selectFollows(transaction, userId)
+        .where('follows.id', '=', id)
+        .executeTakeFirstOrThrow()
+    );
+  });
+}
+
+export async function deleteFollow(
+  { database }: Dependencies,
+  userId: string,
+  followId: string
+): Promise<void> {
+  await database
+    .deleteFrom('follows')
+    .where('id', '=', followId)
+    .where('user_id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,112 @@
+// Locks, hides and shows a post, a question or an answer.
+
+import type { ContentTarget, HiddenBy } from '@hereabouts/shared';
+import type { Database } from '../../db/database';
+import { createNotFoundError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { applyPostChanges, hasPostEnded, lockPost } from '../posts/postChanges';
+import { publishPostCreated, publishPostRemoved } from '../posts/postEvents';
+import { publishCityCell } from '../city/cityCells';
+import {
+  publishAnswerCreated,
+  publishAnswerRemoved,
+  publishQuestionRemoved,
+} from '../pulse/pulseEvents';
+
+const TABLE_BY_CONTENT_TYPE = {
+  post: 'posts',
+  question: 'questions',
+  answer: 'answers',
+} as const;
+
+export async function lockContent(
+  transaction: Database,
+  { target_type, target_id }: ContentTarget
+) {
+  return transaction
+    .selectFrom(TABLE_BY_CONTENT_TYPE[target_type])
+    .select(['author_id', 'hidden_by'])
+    .where('id', '=', target_id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError(target_type, target_id));
+}
+
+/** A null `hiddenBy` makes the content visible. */
+export async function setHiddenBy(
+  transaction: Database,
+  { target_type, target_id }: ContentTarget,
+  hiddenBy: HiddenBy | null,
+  now: Date
+): Promise<void> {
+  if (target_type === 'post') {
+    await applyPostChanges(
+      transaction,
+      await lockPost(transaction, target_id),
+      { hidden_by: hiddenBy },
+      now
+    );
+  } else {
+    await transaction
+      .updateTable(TABLE_BY_CONTENT_TYPE[target_type])
+      .set({ hidden_by: hiddenBy })
+      .where('id', '=', target_id)
+      .execute();
+  }
+}
+
+async function publishPostVisibility(
+  dependencies: Dependencies,
+  postId: string
+): Promise<void> {
+  const post = await dependencies.database
+    .selectFrom('posts')
+    .selectAll()
+    .where('id', '=', postId)
+    .executeTakeFirst();
+  if (!post) return;
+
+  if (post.hidden_by) await publishPostRemoved(dependencies, post);
+  else if (hasPostEnded(post, dependencies.clock.getNow()))
+    await publishCityCell(dependencies, post);
+  else await publishPostCreated(dependencies, post);
+}
+
+async function publishAnswerVisibility(
+  dependencies: Dependencies,
+  answerId: string
+): Promise<void> {
+  const answer = await dependencies.database
+    .selectFrom('answers')
+    .select(['id', 'question_id', 'hidden_by'])
+    .where('id', '=', answerId)
+    .executeTakeFirst();
+
+  if (answer?.hidden_by) publishAnswerRemoved(dependencies, answer);
+  else await publishAnswerCreated(dependencies, answerId);
+}
+
+async function publishQuestionVisibility(
+  dependencies: Dependencies,
+  questionId: string
+): Promise<void> {
+  const question = await dependencies.database
+    .selectFrom('questions')
+    .select('hidden_by')
+    .where('id', '=', questionId)
+    .executeTakeFirst();
+  if (question?.hidden_by) publishQuestionRemoved(dependencies, questionId);
+}
+
+export async function publishVisibilityChange(
+  dependencies: Dependencies,
+  { target_type, target_id }: ContentTarget
+): Promise<void> {
+  switch (target_type) {
+    case 'post':
+      return publishPostVisibility(dependencies, target_id);
+    case 'question':
+      return publishQuestionVisibility(dependencies, target_id);
+    case 'answer':
+      return publishAnswerVisibility(dependencies, target_id);
+  }
+}

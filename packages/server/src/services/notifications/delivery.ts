@@ -1,0 +1,106 @@
+// Decides who is notified of a new post or answer. Both run as background jobs.
+
+import { sql } from 'kysely';
+import { selectAuthor } from '../accounts/users';
+import type { Dependencies } from '../dependencies';
+import { FOLLOW_MATCHES_POST } from '../follows/followMatch';
+import { hasPostEnded } from '../posts/postChanges';
+import { isUserVisibleTo, isVisibleTo } from '../visibility';
+
+/** Excludes the author, frozen accounts, and both sides of a block. */
+function isEligibleRecipient(authorId: string) {
+  return sql<boolean>`(
+    recipients.id <> ${authorId}
+    and ${isUserVisibleTo(authorId, 'recipients.id')}
+    and recipients.id not in (select blocker_id from blocks where blocked_id = ${authorId})
+  )`;
+}
+
+export async function notifyFollowers(
+  { clock, database, pushGateway }: Dependencies,
+  postId: string
+): Promise<void> {
+  const post = await database
+    .selectFrom('posts')
+    .selectAll()
+    .select(selectAuthor('posts.author_id'))
+    .where('id', '=', postId)
+    .where(isVisibleTo(null, 'posts'))
+    .executeTakeFirst();
+  if (!post || hasPostEnded(post, clock.getNow())) return;
+
+  const recipients = await database
+    .selectFrom('posts')
+    .innerJoin('follows', join => join.on(FOLLOW_MATCHES_POST))
+    .innerJoin('users as recipients', 'recipients.id', 'follows.user_id')
+    .select([
+      'recipients.id',
+      'recipients.notify_follows',
+      'recipients.notify_safety',
+      sql<boolean>`bool_or(follows.target_type = 'place')`.as(
+        'is_in_followed_place'
+      ),
+    ])
+    .where('posts.id', '=', postId)
+    .where(isEligibleRecipient(post.author_id))
+    .groupBy('recipients.id')
+    .execute();
+
+  const payload = {
+    body: post.title,
+    target_type: 'post',
+    target_id: postId,
+    post_id: postId,
+    answer_id: null,
+  } as const;
+  for (const recipient of recipients) {
+    if (post.category === 'safety' && recipient.is_in_followed_place) {
+      if (recipient.notify_safety)
+        await pushGateway.send(recipient.id, {
+          ...payload,
+          kind: 'safety_alert',
+          title: 'Safety alert in a place you follow',
+        });
+    } else if (recipient.notify_follows) {
+      await pushGateway.send(recipient.id, {
+        ...payload,
+        kind: 'follow',
+        title: `New post from @${post.author.handle}`,
+      });
+    }
+  }
+}
+
+export async function notifyAsker(
+  { database, pushGateway }: Dependencies,
+  answerId: string
+): Promise<void> {
+  const answer = await database
+    .selectFrom('answers')
+    .select(['question_id', 'text', selectAuthor('answers.author_id')])
+    .where('id', '=', answerId)
+    .where(isVisibleTo(null, 'answers'))
+    .executeTakeFirst();
+  if (!answer) return;
+
+  const asker = await database
+    .selectFrom('questions')
+    .innerJoin('users as recipients', 'recipients.id', 'questions.author_id')
+    .select('recipients.id')
+    .where('questions.id', '=', answer.question_id)
+    .where(isVisibleTo(null, 'questions'))
+    .where('recipients.notify_pulse', '=', true)
+    .where(isEligibleRecipient(answer.author.id))
+    .executeTakeFirst();
+  if (!asker) return;
+
+  await pushGateway.send(asker.id, {
+    kind: 'pulse_answer',
+    title: `@${answer.author.handle} answered your question`,
+    body: answer.text,
+    target_type: 'question',
+    target_id: answer.question_id,
+    post_id: null,
+    answer_id: answerId,
+  });
+}

@@ -1,0 +1,33 @@
+// Deletes photos. Files go before rows, so that a failure can be retried.
+
+import { DAY_MS } from '@hereabouts/shared';
+import type { Dependencies } from '../dependencies';
+
+const UNATTACHED_PHOTO_LIFETIME_MS = DAY_MS;
+
+export async function deletePhotos(
+  { database, photoStorage }: Dependencies,
+  photos: { id: string; storage_key: string }[]
+): Promise<void> {
+  for (const photo of photos) {
+    await photoStorage.deletePhoto(photo.storage_key);
+    await database.deleteFrom('photos').where('id', '=', photo.id).execute();
+  }
+}
+
+export async function deleteUnattachedPhotos(
+  dependencies: Dependencies
+): Promise<void> {
+  const { clock, database } = dependencies;
+  const photos = await database
+    .selectFrom('photos')
+    .select(['id', 'storage_key'])
+    .where('post_id', 'is', null)
+    .where(
+      'created_at',
+      '<=',
+      new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_MS)
+    )
+    .execute();
+  await deletePhotos(dependencies, photos);
+}

@@ -1,0 +1,76 @@
+// Photo URLs: public while the post is, otherwise signed and short-lived,
+// because <Image> sends no bearer header.
+
+import { timingSafeEqual } from 'node:crypto';
+import { MINUTE_MS, type Photo } from '@hereabouts/shared';
+import { sql } from 'kysely';
+import { calculateHmac } from '../auth/hashes';
+import type { Dependencies } from '../dependencies';
+
+type PhotoRow = Pick<Photo, 'id' | 'width' | 'height'>;
+
+export interface UrlSignature {
+  expires?: string;
+  signature?: string;
+}
+
+const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
+
+export function selectPhotos(postIdColumn: string) {
+  return sql<PhotoRow[]>`(
+    select coalesce(json_agg(
+      json_build_object('id', id, 'width', width, 'height', height)
+      order by sort_index
+    ), '[]')
+    from photos where photos.post_id = ${sql.ref(postIdColumn)}
+  )`.as('photos');
+}
+
+function toPhoto({ id, width, height }: PhotoRow, queryString: string): Photo {
+  return {
+    id,
+    url: `/photos/${id}/image${queryString}`,
+    thumbnail_url: `/photos/${id}/thumbnail${queryString}`,
+    width,
+    height,
+  };
+}
+
+function signUrl(
+  { config }: Dependencies,
+  photoId: string,
+  expires: string
+): string {
+  return calculateHmac(config.authSecret, 'photo', photoId, expires);
+}
+
+export function toPublicPhoto(row: PhotoRow): Photo {
+  return toPhoto(row, '');
+}
+
+export function toSignedPhoto(
+  dependencies: Dependencies,
+  row: PhotoRow
+): Photo {
+  const expires = String(
+    dependencies.clock.getNow().getTime() + SIGNED_URL_LIFETIME_MS
+  );
+  return toPhoto(
+    row,
+    `?expires=${expires}&signature=${signUrl(dependencies, row.id, expires)}`
+  );
+}
+
+export function isSignatureValid(
+  dependencies: Dependencies,
+  photoId: string,
+  { expires = '', signature = '' }: UrlSignature
+): boolean {
+  const expected = Buffer.from(signUrl(dependencies, photoId, expires));
+  const actual = Buffer.from(signature);
+  return (
+    actual.length === expected.length &&
+    timingSafeEqual(actual, expected) &&
+    Number(expires) > dependencies.clock.getNow().getTime()
+  );
+}

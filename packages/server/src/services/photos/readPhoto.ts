@@ -1,0 +1,39 @@
+// Reads a photo's file for anyone who may load it.
+
+import { createNotFoundError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { isUserVisibleTo, isVisibleTo } from '../visibility';
+import type { PhotoVariant } from './photoStorage';
+import { isSignatureValid, type UrlSignature } from './photoView';
+
+export async function readPhoto(
+  dependencies: Dependencies,
+  photoId: string,
+  variant: PhotoVariant,
+  signature: UrlSignature
+): Promise<Buffer> {
+  const photo = await dependencies.database
+    .selectFrom('photos')
+    .select(eb => [
+      'storage_key',
+      eb
+        .exists(
+          eb
+            .selectFrom('posts')
+            .whereRef('posts.id', '=', 'photos.post_id')
+            .where(isVisibleTo(null, 'posts'))
+        )
+        .as('is_public'),
+    ])
+    .where('id', '=', photoId)
+    .where('check_status', '=', 'passed')
+    .where(isUserVisibleTo(null, 'photos.owner_id'))
+    .executeTakeFirst();
+
+  if (
+    !photo ||
+    !(photo.is_public || isSignatureValid(dependencies, photoId, signature))
+  )
+    throw createNotFoundError('photo', photoId);
+  return dependencies.photoStorage.readPhoto(photo.storage_key, variant);
+}

@@ -1,0 +1,13 @@
+// Refuses a time window that breaks the shared rules.
+
+import { findTimeWindowError } from '@hereabouts/shared';
+import { createValidationError } from '../ApiError';
+
+export function assertValidTimeWindow(
+  startsAt: Date,
+  endsAt: Date,
+  now: Date
+): void {
+  const error = findTimeWindowError(startsAt, endsAt, now);
+  if (error) throw createValidationError({ [error.field]: error.message });
+}

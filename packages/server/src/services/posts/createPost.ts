@@ -1,0 +1,81 @@
+// Publishes a post. Repeating a request with the same id returns the stored post.
+
+import {
+  DEFAULT_POST_DURATION_MS,
+  type Author,
+  type CreatePostRequest,
+  type Post,
+} from '@hereabouts/shared';
+import { createIdConflictError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { enqueueJob } from '../jobQueue';
+import { flagAbusivePost } from '../moderation/autoFlags';
+import { attachPhotos } from '../photos/attachPhotos';
+import { assertValidTimeWindow } from './assertValidTimeWindow';
+import type { PostRow } from './postChanges';
+import { publishPostCreated } from './postEvents';
+import { derivePostLocation } from './postLocation';
+import { findPost } from './readPosts';
+
+/** Resolves with undefined when a post with this id already exists. */
+async function insertPost(
+  { clock, database, rateLimiter }: Dependencies,
+  author: Author,
+  request: CreatePostRequest
+): Promise<PostRow | undefined> {
+  const now = clock.getNow();
+  const startsAt = new Date(request.starts_at ?? now);
+  const endsAt = new Date(
+    request.ends_at ?? startsAt.getTime() + DEFAULT_POST_DURATION_MS
+  );
+  assertValidTimeWindow(startsAt, endsAt, now);
+  await rateLimiter.consume('post', author.id);
+
+  return database.transaction().execute(async transaction => {
+    const post = await transaction
+      .insertInto('posts')
+      .values({
+        id: request.id,
+        author_id: author.id,
+        category: request.category,
+        title: request.title,
+        body: request.body,
+        details: request.details,
+        ...derivePostLocation(request),
+        starts_at: startsAt,
+        ends_at: endsAt,
+        created_at: now,
+        updated_at: now,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!post) return undefined;
+
+    await attachPhotos(transaction, post, request.photo_ids);
+    await flagAbusivePost(transaction, post);
+    await enqueueJob(transaction, 'notify_followers', { postId: post.id });
+    return post;
+  });
+}
+
+export async function createPost(
+  dependencies: Dependencies,
+  author: Author,
+  request: CreatePostRequest
+): Promise<Post> {
+  const viewer = {
+    id: author.id,
+    position: { lat: request.lat, lng: request.lng },
+  };
+
+  let post = await findPost(dependencies, viewer, request.id);
+  if (!post) {
+    const insertedPost = await insertPost(dependencies, author, request);
+    if (insertedPost) await publishPostCreated(dependencies, insertedPost);
+    post = await findPost(dependencies, viewer, request.id);
+  }
+
+  if (post?.author.id !== author.id) throw createIdConflictError(request.id);
+  return post;
+}

@@ -1,0 +1,80 @@
+// Edits a post. The votes were cast on the old content, so they are deleted.
+
+import { isDeepStrictEqual } from 'node:util';
+import {
+  EDIT_WINDOW_MS,
+  isEditWindowOpen,
+  MINUTE_MS,
+  postKindSchema,
+  type Author,
+  type Post,
+  type UpdatePostRequest,
+} from '@hereabouts/shared';
+import { ApiError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { flagAbusivePost } from '../moderation/autoFlags';
+import { assertValidTimeWindow } from './assertValidTimeWindow';
+import {
+  applyPostChanges,
+  assertPostNotEnded,
+  lockOwnPost,
+  type PostRow,
+} from './postChanges';
+import { publishPostUpdated } from './postEvents';
+import { getPost } from './readPosts';
+
+function mergeContent(post: PostRow, request: UpdatePostRequest) {
+  return {
+    title: request.title ?? post.title,
+    body: request.body ?? post.body,
+    details: postKindSchema.parse({
+      category: post.category,
+      details: request.details ?? post.details,
+    }).details,
+    starts_at: new Date(request.starts_at ?? post.starts_at),
+    ends_at: new Date(request.ends_at ?? post.ends_at),
+  };
+}
+
+export async function editPost(
+  dependencies: Dependencies,
+  author: Author,
+  postId: string,
+  request: UpdatePostRequest
+): Promise<Post> {
+  const now = dependencies.clock.getNow();
+
+  const hasChanged = await dependencies.database
+    .transaction()
+    .execute(async transaction => {
+      const post = await lockOwnPost(transaction, author.id, postId);
+      const storedContent = mergeContent(post, {});
+      const content = mergeContent(post, request);
+      if (isDeepStrictEqual(content, storedContent)) return false;
+
+      if (!isEditWindowOpen(post.created_at, now)) {
+        throw new ApiError(
+          'edit_window_closed',
+          `A post can be edited for ${EDIT_WINDOW_MS / MINUTE_MS} minutes after created_at`
+        );
+      }
+      assertPostNotEnded(post, now);
+      assertValidTimeWindow(content.starts_at, content.ends_at, now);
+
+      await transaction
+        .deleteFrom('votes')
+        .where('post_id', '=', postId)
+        .execute();
+      const editedPost = await applyPostChanges(
+        transaction,
+        post,
+        content,
+        now
+      );
+      await flagAbusivePost(transaction, editedPost);
+      return true;
+    });
+
+  if (hasChanged) await publishPostUpdated(dependencies, postId);
+  return getPost(dependencies, { id: author.id, position: null }, postId);
+}

@@ -1,0 +1,72 @@
+// The two ways in which a post ends: its author closes it, or its time runs out.
+
+import {
+  CATEGORY_RULES,
+  TRUST_STATES,
+  type Author,
+  type CloseReason,
+  type Post,
+} from '@hereabouts/shared';
+import { createValidationError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import {
+  applyPostChanges,
+  assertPostNotEnded,
+  lockOwnPost,
+} from './postChanges';
+import { publishPostEnded } from './postEvents';
+import { getPost } from './readPosts';
+
+export async function closePost(
+  dependencies: Dependencies,
+  author: Author,
+  postId: string,
+  closeReason: CloseReason
+): Promise<Post> {
+  const now = dependencies.clock.getNow();
+
+  const closedPost = await dependencies.database
+    .transaction()
+    .execute(async transaction => {
+      const post = await lockOwnPost(transaction, author.id, postId);
+      if (post.close_reason === closeReason) return post;
+
+      const { closeReasons } = CATEGORY_RULES[post.category];
+      if (!closeReasons.includes(closeReason)) {
+        throw createValidationError({
+          close_reason: `Expected one of: ${closeReasons.join(', ')}`,
+        });
+      }
+      assertPostNotEnded(post, now);
+      return applyPostChanges(
+        transaction,
+        post,
+        { close_reason: closeReason },
+        now
+      );
+    });
+
+  await publishPostEnded(dependencies, closedPost);
+  return getPost(dependencies, { id: author.id, position: null }, postId);
+}
+
+/** Reads never wait for this job; it keeps the feed's indexes small. */
+export async function expirePosts(dependencies: Dependencies): Promise<void> {
+  const now = dependencies.clock.getNow();
+
+  // One statement per state, so that each uses that state's partial index.
+  for (const state of TRUST_STATES) {
+    const posts = await dependencies.database
+      .updateTable('posts')
+      .set(eb => ({
+        state: 'expired',
+        revision: eb('revision', '+', 1),
+        updated_at: now,
+      }))
+      .where('state', '=', state)
+      .where('ends_at', '<=', now)
+      .returningAll()
+      .execute();
+    for (const post of posts) await publishPostEnded(dependencies, post);
+  }
+}

@@ -1,0 +1,97 @@
+// Asks and closes questions.
+
+import {
+  HOUR_MS,
+  MAX_OPEN_QUESTIONS,
+  type Author,
+  type CreateQuestionRequest,
+  type PulseQuestion,
+} from '@hereabouts/shared';
+import { lockActiveUser } from '../accounts/users';
+import { ApiError, createIdConflictError } from '../ApiError';
+import { assertIsAuthor } from '../auth/permissions';
+import { findCell, getCellCenter } from '../cells';
+import type { Dependencies } from '../dependencies';
+import { flagAbusiveText } from '../moderation/autoFlags';
+import { publishQuestionClosed } from './pulseEvents';
+import { getQuestion } from './readPulse';
+
+const QUESTION_CELL_RESOLUTION = 9;
+
+/** Repeating a request with the same id returns the stored question. */
+export async function createQuestion(
+  dependencies: Dependencies,
+  author: Author,
+  request: CreateQuestionRequest
+): Promise<PulseQuestion> {
+  const { clock, database, rateLimiter } = dependencies;
+  await rateLimiter.consume('question', author.id);
+
+  await database.transaction().execute(async transaction => {
+    await lockActiveUser(transaction, author.id);
+    const now = clock.getNow();
+    const insertedQuestion = await transaction
+      .insertInto('questions')
+      .values({
+        id: request.id,
+        author_id: author.id,
+        text: request.text,
+        ...getCellCenter(findCell(request, QUESTION_CELL_RESOLUTION)),
+        closes_at: new Date(now.getTime() + request.lifetime_hours * HOUR_MS),
+        created_at: now,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    const ownQuestions = transaction
+      .selectFrom('questions')
+      .select('id')
+      .where('author_id', '=', author.id);
+    if (!insertedQuestion) {
+      await ownQuestions
+        .where('id', '=', request.id)
+        .executeTakeFirstOrThrow(() => createIdConflictError(request.id));
+      return;
+    }
+
+    const openQuestions = await ownQuestions
+      .where('closes_at', '>', now)
+      .execute();
+    if (openQuestions.length > MAX_OPEN_QUESTIONS) {
+      throw new ApiError(
+        'open_question_limit_exceeded',
+        `A user can have at most ${MAX_OPEN_QUESTIONS} open questions`
+      );
+    }
+    await flagAbusiveText(
+      transaction,
+      { target_type: 'question', target_id: request.id },
+      request.text
+    );
+  });
+
+  return getQuestion(dependencies, author.id, request.id);
+}
+
+/** Closing a closed question succeeds. */
+export async function closeQuestion(
+  dependencies: Dependencies,
+  author: Author,
+  questionId: string
+): Promise<PulseQuestion> {
+  const now = dependencies.clock.getNow();
+  const question = await getQuestion(dependencies, author.id, questionId);
+  assertIsAuthor({ author_id: question.author.id }, author.id);
+
+  await dependencies.database
+    .updateTable('questions')
+    .set({ closes_at: now })
+    .where('id', '=', questionId)
+    .where('closes_at', '>', now)
+    .execute();
+
+  const closedQuestion = await getQuestion(dependencies, author.id, questionId);
+  publishQuestionClosed(dependencies, closedQuestion);
+  return closedQuestion;
+}

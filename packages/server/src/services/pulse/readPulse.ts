@@ -1,0 +1,94 @@
+// Reads open questions, one thread, and a user's own answers.
+
+import type {
+  AreaQuery,
+  OwnAnswersResponse,
+  PageQuery,
+  PulseQuestion,
+  PulseThread,
+  QuestionsResponse,
+} from '@hereabouts/shared';
+import { isWithinRadius, measureDistanceM } from '../../db/geography';
+import { createNotFoundError } from '../ApiError';
+import type { Dependencies } from '../dependencies';
+import { fetchNewestFirst } from '../pagination';
+import { isVisibleTo } from '../visibility';
+import {
+  selectAnswers,
+  selectVisibleQuestions,
+  toAnswer,
+  toQuestion,
+} from './pulseView';
+
+const MAX_LISTED_QUESTION_COUNT = 200;
+
+/** Nearest first. */
+export async function listOpenQuestions(
+  { clock, database }: Dependencies,
+  viewerId: string | null,
+  area: AreaQuery
+): Promise<QuestionsResponse> {
+  const rows = await selectVisibleQuestions(database, viewerId)
+    .where('closes_at', '>', clock.getNow())
+    .where(isWithinRadius('position', area, area.radius_km * 1_000))
+    .orderBy(measureDistanceM('position', area))
+    .orderBy('created_at', 'desc')
+    .limit(MAX_LISTED_QUESTION_COUNT)
+    .execute();
+  return { questions: rows.map(toQuestion) };
+}
+
+export async function getQuestion(
+  { database }: Dependencies,
+  viewerId: string | null,
+  questionId: string
+): Promise<PulseQuestion> {
+  const row = await selectVisibleQuestions(database, viewerId)
+    .where('id', '=', questionId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('question', questionId));
+  return toQuestion(row);
+}
+
+export async function getThread(
+  dependencies: Dependencies,
+  viewerId: string | null,
+  questionId: string
+): Promise<PulseThread> {
+  const question = await getQuestion(dependencies, viewerId, questionId);
+  const rows = await selectAnswers(dependencies.database)
+    .where('question_id', '=', questionId)
+    .where(isVisibleTo(viewerId, 'answers'))
+    .orderBy('created_at')
+    .orderBy('id')
+    .execute();
+  return {
+    ...question,
+    answer_count: rows.length,
+    answers: rows.map(toAnswer),
+  };
+}
+
+export async function listOwnAnswers(
+  { database }: Dependencies,
+  userId: string,
+  { cursor }: PageQuery
+): Promise<OwnAnswersResponse> {
+  const query = selectAnswers(database)
+    .leftJoin('questions', join =>
+      join
+        .onRef('questions.id', '=', 'answers.question_id')
+        .on(isVisibleTo(userId, 'questions'))
+    )
+    .select(['questions.text as question_text', 'answers.hidden_by'])
+    .where('answers.author_id', '=', userId);
+  const page = await fetchNewestFirst(query, 'answers', cursor);
+
+  return {
+    answers: page.rows.map(row => ({
+      ...toAnswer(row),
+      question_text: row.question_text,
+      is_hidden: row.hidden_by !== null,
+    })),
+    next_cursor: page.nextCursor,
+  };
+}

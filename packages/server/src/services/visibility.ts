@@ -1,0 +1,41 @@
+// The one rule for what a viewer may see: content that is not hidden, whose
+// author is neither frozen nor blocked by the viewer.
+
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import type { Audience } from './eventPublisher';
+
+type ContentTable = 'posts' | 'questions' | 'answers';
+
+/** `viewerId` is null for a signed-out viewer. */
+export function isUserVisibleTo(viewerId: string | null, userIdColumn: string) {
+  const userId = sql.ref(userIdColumn);
+  return sql<boolean>`(
+    ${userId} not in (select id from users where deletion_requested_at is not null)
+    and ${userId} not in (select blocked_id from blocks where blocker_id = ${viewerId})
+  )`;
+}
+
+export function isVisibleTo(viewerId: string | null, table: ContentTable) {
+  return sql<boolean>`(
+    ${sql.ref(`${table}.hidden_by`)} is null
+    and ${isUserVisibleTo(viewerId, `${table}.author_id`)}
+  )`;
+}
+
+/**
+ * The rule for a broadcast. Content that a signed-out viewer may see goes to
+ * everyone in the room but those who block one of its authors.
+ */
+export async function findAudience(
+  database: Database,
+  roomId: string,
+  authorIds: string[]
+): Promise<Audience> {
+  const blocks = await database
+    .selectFrom('blocks')
+    .select('blocker_id')
+    .where('blocked_id', 'in', authorIds)
+    .execute();
+  return { roomId, excludedUserIds: blocks.map(block => block.blocker_id) };
+}
