@@ -1,0 +1,56 @@
+// The Express app: middleware in order, then one router per resource.
+
+import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { authenticate } from './middleware/authenticate';
+import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
+import { limitRequests } from './middleware/limitRequests';
+import { logRequests } from './middleware/logRequests';
+import { createAuthRouter } from './routes/auth';
+import { createCityRouter } from './routes/city';
+import { createFeedRouter } from './routes/feed';
+import { createFollowsRouter } from './routes/follows';
+import { createMeRouter } from './routes/me';
+import { createModerationRouter } from './routes/moderation';
+import { createNotificationsRouter } from './routes/notifications';
+import { createPhotosRouter } from './routes/photos';
+import { createPlacesRouter } from './routes/places';
+import { createPostsRouter } from './routes/posts';
+import { createQuestionsRouter } from './routes/questions';
+import { createStatusRouter } from './routes/status';
+import type { Dependencies } from './services/dependencies';
+
+export function createApp(dependencies: Dependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(logRequests(dependencies));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // An HTTP cache would store URLs, which hold the viewer's position.
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(limitRequests(dependencies));
+  app.use(authenticate(dependencies));
+  app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
+
+  app.use(createFeedRouter(dependencies));
+  app.use(createPostsRouter(dependencies));
+  app.use(createPhotosRouter(dependencies));
+  app.use(createQuestionsRouter(dependencies));
+  app.use(createCityRouter(dependencies));
+  app.use(createPlacesRouter(dependencies));
+  app.use(createAuthRouter(dependencies));
+  app.use(createMeRouter(dependencies));
+  app.use(createNotificationsRouter(dependencies));
+  app.use(createFollowsRouter(dependencies));
+  app.use(createModerationRouter(dependencies));
+  app.use(createStatusRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(handleErrors(dependencies));
+  return app;
+}

@@ -1,0 +1,56 @@
+// Builds the real dependencies from the configuration.
+
+import type { Logger } from 'pino';
+import type { Config } from './config/config';
+import { createLogger } from './config/logger';
+import { createDatabase, createPool } from './db/database';
+import {
+  createEventPublisher,
+  createSocketServer,
+} from './realtime/socketServer';
+import { createSmtpMailer } from './services/auth/mailer';
+import type { Clock } from './services/dependencies';
+import { createSocketPushGateway } from './services/notifications/pushGateway';
+import { createModelPhotoChecker } from './services/photos/checker/modelPhotoChecker';
+import { createDirectoryPhotoStorage } from './services/photos/photoStorage';
+import { createDatabaseGazetteer } from './services/places/gazetteer';
+import { createRateLimiter } from './services/rateLimiter';
+import type { ServerDependencies } from './startServer';
+
+/** The dependencies that need nothing but PostgreSQL. */
+export function createDatabaseDependencies(
+  config: Config,
+  logger: Logger,
+  clock: Clock
+) {
+  const pool = createPool(config.databaseUrl, error =>
+    logger.warn({ err: error }, 'A database connection failed')
+  );
+  const database = createDatabase(pool);
+  const socketServer = createSocketServer(pool, logger);
+  const events = createEventPublisher(socketServer);
+
+  return {
+    config,
+    logger,
+    clock,
+    pool,
+    database,
+    socketServer,
+    events,
+    rateLimiter: createRateLimiter(pool, config.readLimitPerMinute),
+    pushGateway: createSocketPushGateway({ clock, database, events }),
+    gazetteer: createDatabaseGazetteer(database),
+  };
+}
+
+export function createDependencies(config: Config): ServerDependencies {
+  return {
+    ...createDatabaseDependencies(config, createLogger(config.logLevel), {
+      getNow: () => new Date(),
+    }),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    photoStorage: createDirectoryPhotoStorage(config.photoDirectory),
+    photoChecker: createModelPhotoChecker(),
+  };
+}

@@ -1,0 +1,49 @@
+// Turns every error into the API's error body.
+
+import {
+  HTTP_STATUS_BY_ERROR_CODE,
+  MAX_MESSAGE_BYTES,
+} from '@hereabouts/shared';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import { ApiError } from '../services/ApiError';
+import type { Dependencies } from '../services/dependencies';
+import { toApiError, toErrorResponse } from '../services/toApiError';
+
+/** Express gives a 4xx `status` to errors of a malformed path or body. */
+function translateExpressError(error: unknown): unknown {
+  if (!(error instanceof Error && 'status' in error)) return error;
+  if (error.status === 413)
+    return new ApiError(
+      'payload_too_large',
+      `The JSON body exceeds ${MAX_MESSAGE_BYTES} bytes`
+    );
+  if (error.status === 400 || error.status === 415)
+    return new ApiError(
+      'validation_failed',
+      'The path or the JSON body is malformed'
+    );
+  return error;
+}
+
+export const rejectUnknownRoute: RequestHandler = request => {
+  throw new ApiError(
+    'not_found',
+    `No route for ${request.method} ${request.path}`
+  );
+};
+
+export function handleErrors({ logger }: Dependencies): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+
+    const apiError = toApiError(translateExpressError(error), logger);
+    if (apiError.retryAfterSeconds !== undefined)
+      response.set('Retry-After', String(apiError.retryAfterSeconds));
+    response
+      .status(HTTP_STATUS_BY_ERROR_CODE[apiError.code])
+      .json(toErrorResponse(apiError));
+  };
+}

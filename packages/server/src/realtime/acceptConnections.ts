@@ -1,0 +1,92 @@
+// Authenticates sockets and runs their events with the checks of HTTP requests.
+
+import type { Acknowledgement } from '@hereabouts/shared';
+import proxyAddress from 'proxy-addr';
+import type { Server, Socket } from 'socket.io';
+import { resolveSession } from '../services/auth/sessions';
+import type { Dependencies } from '../services/dependencies';
+import { getSessionRoomId, getUserRoomId } from '../services/rooms';
+import { toApiError, toErrorResponse } from '../services/toApiError';
+import {
+  CLIENT_EVENT_HANDLERS,
+  type ClientEventHandler,
+} from './clientEventHandlers';
+
+type Acknowledge = (acknowledgement: Acknowledgement<unknown>) => void;
+
+async function limitRequests(
+  { config, rateLimiter }: Dependencies,
+  socket: Socket
+): Promise<void> {
+  const ipAddress = proxyAddress(
+    socket.request,
+    (_address, hopIndex) => hopIndex < config.trustedProxyCount
+  );
+  await rateLimiter.consume('request', ipAddress);
+}
+
+async function authenticateHandshake(
+  dependencies: Dependencies,
+  socket: Socket
+): Promise<void> {
+  await limitRequests(dependencies, socket);
+  const session = await resolveSession(
+    dependencies,
+    socket.handshake.headers.authorization
+  );
+  if (session)
+    await socket.join([
+      getUserRoomId(session.user.id),
+      getSessionRoomId(session.tokenHash),
+    ]);
+}
+
+async function runHandler(
+  dependencies: Dependencies,
+  socket: Socket,
+  handler: ClientEventHandler,
+  payload: unknown
+): Promise<Acknowledgement<unknown>> {
+  try {
+    await limitRequests(dependencies, socket);
+    return { data: await handler(dependencies, socket, payload) };
+  } catch (error) {
+    return toErrorResponse(toApiError(error, dependencies.logger));
+  }
+}
+
+export function acceptConnections(
+  dependencies: Dependencies,
+  socketServer: Server
+): void {
+  socketServer.use((socket, next) => {
+    authenticateHandshake(dependencies, socket).then(
+      () => next(),
+      (error: unknown) => {
+        const apiError = toApiError(error, dependencies.logger);
+        next(
+          Object.assign(new Error(apiError.code), {
+            data: toErrorResponse(apiError),
+          })
+        );
+      }
+    );
+  });
+
+  socketServer.on('connection', socket => {
+    for (const [name, handler] of Object.entries(CLIENT_EVENT_HANDLERS)) {
+      socket.on(name, async (...args: unknown[]) => {
+        const acknowledge = args.find(
+          (arg): arg is Acknowledge => typeof arg === 'function'
+        );
+        const acknowledgement = await runHandler(
+          dependencies,
+          socket,
+          handler,
+          args[0]
+        );
+        acknowledge?.(acknowledgement);
+      });
+    }
+  });
+}

@@ -1,0 +1,84 @@
+// One handler per client event: parse, call one service, return the data.
+
+import {
+  closeQuestionRequestSchema,
+  createAnswerRequestSchema,
+  MAX_ROOMS_PER_SOCKET,
+  roomRequestSchema,
+  type Author,
+  type ClientEventName,
+  type ClientEvents,
+} from '@hereabouts/shared';
+import type { Socket } from 'socket.io';
+import { ApiError } from '../services/ApiError';
+import { requireMember } from '../services/auth/permissions';
+import { resolveSession } from '../services/auth/sessions';
+import type { Dependencies } from '../services/dependencies';
+import { createAnswer } from '../services/pulse/createAnswer';
+import { closeQuestion } from '../services/pulse/questions';
+
+export type ClientEventHandler<Data = unknown> = (
+  dependencies: Dependencies,
+  socket: Socket,
+  payload: unknown
+) => Promise<Data>;
+
+/** Reads the session anew, so that a suspension applies to open sockets. */
+async function requireSocketMember(
+  dependencies: Dependencies,
+  socket: Socket
+): Promise<Author> {
+  return requireMember({
+    session: await resolveSession(
+      dependencies,
+      socket.handshake.headers.authorization
+    ),
+  });
+}
+
+function countPublicRooms(socket: Socket): number {
+  return [...socket.rooms].filter(
+    roomId => roomRequestSchema.safeParse({ room_id: roomId }).success
+  ).length;
+}
+
+export const CLIENT_EVENT_HANDLERS: {
+  [Name in ClientEventName]: ClientEventHandler<ClientEvents[Name]['response']>;
+} = {
+  async 'room:join'(_dependencies, socket, payload) {
+    const room = roomRequestSchema.parse(payload);
+    if (
+      !socket.rooms.has(room.room_id) &&
+      countPublicRooms(socket) >= MAX_ROOMS_PER_SOCKET
+    ) {
+      throw new ApiError(
+        'room_limit_exceeded',
+        `A socket can join at most ${MAX_ROOMS_PER_SOCKET} rooms`
+      );
+    }
+
+    await socket.join(room.room_id);
+    return room;
+  },
+
+  async 'room:leave'(_dependencies, socket, payload) {
+    const room = roomRequestSchema.parse(payload);
+
+    await socket.leave(room.room_id);
+    return room;
+  },
+
+  async 'answer:new'(dependencies, socket, payload) {
+    const author = await requireSocketMember(dependencies, socket);
+    const answer = createAnswerRequestSchema.parse(payload);
+
+    return createAnswer(dependencies, author, answer);
+  },
+
+  async 'question:close'(dependencies, socket, payload) {
+    const author = await requireSocketMember(dependencies, socket);
+    const { question_id } = closeQuestionRequestSchema.parse(payload);
+
+    return closeQuestion(dependencies, author, question_id);
+  },
+};

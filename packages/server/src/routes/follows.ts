@@ -1,0 +1,40 @@
+// The signed-in user's follows.
+
+import { followParamsSchema, followTargetSchema } from '@hereabouts/shared';
+import { Router } from 'express';
+import { requireMember, requireUser } from '../services/auth/permissions';
+import type { Dependencies } from '../services/dependencies';
+import {
+  createFollow,
+  deleteFollow,
+  listFollows,
+} from '../services/follows/follows';
+
+export function createFollowsRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/follows', async (request, response) => {
+    const user = requireUser(request);
+
+    response.json({ follows: await listFollows(dependencies, user.id) });
+  });
+
+  router.post('/follows', async (request, response) => {
+    const member = requireMember(request);
+    const target = followTargetSchema.parse(request.body);
+
+    response
+      .status(201)
+      .json(await createFollow(dependencies, member.id, target));
+  });
+
+  router.delete('/follows/:followId', async (request, response) => {
+    const member = requireMember(request);
+    const { followId } = followParamsSchema.parse(request.params);
+
+    await deleteFollow(dependencies, member.id, followId);
+    response.sendStatus(204);
+  });
+
+  return router;
+}
