@@ -1,0 +1,16 @@
+// A PushGateway that logs each call, then passes it on so that the app shows it.
+
+import type { PushGateway } from '@hereabouts/server/services/notifications/pushGateway';
+
+export function createLoggingPushGateway(delegate: PushGateway): PushGateway {
+  return {
+    registerToken(token, platform, userId) {
+      console.log(`Push: registered an ${platform} device for user ${userId}`);
+      return delegate.registerToken(token, platform, userId);
+    },
+    send(userId, payload) {
+      console.log(`Push: "${payload.title}" to user ${userId}`);
+      return delegate.send(userId, payload);
+    },
+  };
+}

@@ -1,0 +1,170 @@
+// Test data. create* functions return the stored resource; send* and fetch*
+// functions return the HTTP response.
+
+import { randomUUID } from 'node:crypto';
+import { offsetPosition } from '@hereabouts/shared';
+import { issueSessionToken } from '../../services/auth/sessions';
+import { dependencies, requestAs } from './testServer';
+
+export const CITY_CENTER = { lat: 41.908, lng: -87.677 };
+
+let userCount = 0;
+
+export function offsetNorth(position, distanceM) {
+  return offsetPosition(position, distanceM, 0);
+}
+
+export async function createUser(columns = {}) {
+  userCount += 1;
+  const user = await dependencies.database
+    .insertInto('users')
+    .values({
+      email: `user${userCount}@example.org`,
+      handle: `user_${userCount}`,
+      created_at: dependencies.clock.getNow(),
+      ...columns,
+    })
+    .returning(['id', 'email', 'handle'])
+    .executeTakeFirstOrThrow();
+  return { ...user, token: await issueSessionToken(dependencies, user.id) };
+}
+
+export function sendPost(author, { position = CITY_CENTER, ...fields } = {}) {
+  return requestAs(author)
+    .post('/posts')
+    .send({
+      id: randomUUID(),
+      category: 'food_truck',
+      title: 'Tacos on Damen',
+      ...position,
+      ...fields,
+    });
+}
+
+export async function createPost({ author = null, ...fields } = {}) {
+  const response = await sendPost(
+    author ?? (await createUser()),
+    fields
+  ).expect(201);
+  return response.body;
+}
+
+export function fetchPost(viewer, post, position = {}) {
+  return requestAs(viewer).get(`/posts/${post.id}`).query(position);
+}
+
+export function sendVote(
+  voter,
+  post,
+  { kind = 'confirm', position = CITY_CENTER } = {}
+) {
+  return requestAs(voter)
+    .put(`/posts/${post.id}/vote`)
+    .send({ kind, ...position });
+}
+
+/** Casts `count` votes from new users who stand at the post. */
+export async function createVotes(post, kind, count) {
+  const position = { lat: post.display_lat, lng: post.display_lng };
+  for (let index = 0; index < count; index++) {
+    await sendVote(await createUser(), post, { kind, position }).expect(200);
+  }
+}
+
+function searchArea(path, { viewer = null, position = CITY_CENTER, ...query }) {
+  return requestAs(viewer)
+    .get(path)
+    .query({
+      ...position,
+      radius_km: 3,
+      tab: 'now',
+      time_zone: 'America/Chicago',
+      ...query,
+    });
+}
+
+export function fetchFeed(options = {}) {
+  return searchArea('/feed', options);
+}
+
+export function fetchMap(options = {}) {
+  return searchArea('/map', options);
+}
+
+export async function listFeedTitles(options = {}) {
+  const response = await fetchFeed(options).expect(200);
+  return response.body.posts.map(post => post.title);
+}
+
+export function sendPhoto(
+  owner,
+  { bytes = Buffer.from('photo bytes'), fileName = 'photo.jpg', ...fields } = {}
+) {
+  return requestAs(owner)
+    .post('/photos')
+    .field({ category: 'food_truck', ...fields })
+    .attach('photo', bytes, fileName);
+}
+
+export async function createPhoto(owner, options = {}) {
+  const response = await sendPhoto(owner, options).expect(201);
+  return response.body;
+}
+
+export function sendQuestion(
+  author,
+  { position = CITY_CENTER, ...fields } = {}
+) {
+  return requestAs(author)
+    .post('/questions')
+    .send({
+      id: randomUUID(),
+      text: 'Is the market open?',
+      lifetime_hours: 1,
+      ...position,
+      ...fields,
+    });
+}
+
+export async function createQuestion({ author = null, ...fields } = {}) {
+  const response = await sendQuestion(
+    author ?? (await createUser()),
+    fields
+  ).expect(201);
+  return response.body;
+}
+
+export function sendAnswer(
+  author,
+  question,
+  { position = CITY_CENTER, ...fields } = {}
+) {
+  return requestAs(author)
+    .post(`/questions/${question.id}/answers`)
+    .send({
+      id: randomUUID(),
+      text: 'Yes, until two.',
+      ...position,
+      ...fields,
+    });
+}
+
+export async function createAnswer(
+  question,
+  { author = null, ...fields } = {}
+) {
+  const response = await sendAnswer(
+    author ?? (await createUser()),
+    question,
+    fields
+  ).expect(201);
+  return response.body;
+}
+
+/** Applies `action` to a post, a question or an answer as a new moderator. */
+export async function moderateContent(action, targetType, target) {
+  await requestAs(await createUser({ role: 'moderator' }))
+    .post('/moderation/actions')
+    .send({ target_type: targetType, target_id: target.id, action })
+    .expect(204);
+}
