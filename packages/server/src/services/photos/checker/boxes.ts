@@ -14,6 +14,10 @@ export function getArea({ width, height }: Size): number {
   return width * height;
 }
 
+export function getLongEdge({ width, height }: Size): number {
+  return Math.max(width, height);
+}
+
 /** The fraction of `inner` that lies in `outer`, from 0 to 1. */
 export function getCoverage(inner: Box, outer: Box): number {
   return getArea(intersectBoxes(inner, outer)) / getArea(inner);

@@ -5,6 +5,8 @@ import type { RgbImage } from './rgbImage';
 
 export const CLASSIFIER_INPUT_PX = 224;
 export const DETECTOR_INPUT_PX = 512;
+/** Low, because even a weak detection shows where to run a close-up. */
+export const MIN_DETECTION_SCORE = 0.1;
 
 export interface Detection extends Box {
   /** From 0 to 1. */

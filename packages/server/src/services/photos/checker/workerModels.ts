@@ -8,11 +8,10 @@ import type { RgbImage } from './rgbImage';
 
 // Requests get the CPU first, and a saturated host still completes a check.
 const WORKER_NICE_INCREMENT = 5;
+// Includes the start of the worker and the loading of a model on a busy host.
+const INFERENCE_TIMEOUT_MS = 60_000;
 
-export function createWorkerModels(
-  workerUrl: URL,
-  timeoutMs: number
-): PhotoModels {
+export function createWorkerModels(workerUrl: URL): PhotoModels {
   let pool: Piscina | undefined;
   let isClosed = false;
 
@@ -40,7 +39,7 @@ export function createWorkerModels(
     input: RgbImage
   ): Promise<Output> {
     try {
-      const signal = AbortSignal.timeout(timeoutMs);
+      const signal = AbortSignal.timeout(INFERENCE_TIMEOUT_MS);
       return (await getPool().run(input, { name, signal })) as Output;
     } catch (cause) {
       // An exception can leave the WASM runtime unusable in a live thread.

@@ -2,11 +2,10 @@
 
 import { fileURLToPath } from 'node:url';
 import { nets } from '@vladmandic/face-api/dist/face-api.node-wasm.js';
-import type { Detection } from '../photoModels';
+import { MIN_DETECTION_SCORE, type Detection } from '../photoModels';
 import type { RgbImage } from '../rgbImage';
 import { runWithTensor } from './runWithTensor';
 
-const MIN_FACE_SCORE = 0.2;
 const MODEL_DIRECTORY = fileURLToPath(
   new URL('../model', import.meta.resolve('@vladmandic/face-api'))
 );
@@ -16,7 +15,7 @@ export async function detectFaces(input: RgbImage): Promise<Detection[]> {
   if (!model.isLoaded) await model.loadFromDisk(MODEL_DIRECTORY);
 
   const faces = await runWithTensor(input, tensor =>
-    model.locateFaces(tensor, { minConfidence: MIN_FACE_SCORE })
+    model.locateFaces(tensor, { minConfidence: MIN_DETECTION_SCORE })
   );
 
   return faces.map(({ box: { left, top, width, height }, score }) => ({

@@ -9,11 +9,14 @@ import {
   type io,
   type Tensor,
 } from '@tensorflow/tfjs';
-import type { Detection, Subjects } from '../photoModels';
+import {
+  MIN_DETECTION_SCORE,
+  type Detection,
+  type Subjects,
+} from '../photoModels';
 import type { RgbImage } from '../rgbImage';
 import { runWithTensor } from './runWithTensor';
 
-const MIN_SUBJECT_SCORE = 0.2;
 // COCO class indices. The animals run from bird to giraffe; all count, because
 // the model often takes a dog for a sheep or a bear.
 const PERSON_CLASSES = [0];
@@ -63,7 +66,7 @@ async function loadModel(): Promise<GraphModel<io.IOHandlerSync>> {
 
 function selectDetections(rows: OutputRow[], classes: number[]): Detection[] {
   return rows.flatMap(([left, top, right, bottom, score, classIndex]) =>
-    score >= MIN_SUBJECT_SCORE && classes.includes(classIndex)
+    score >= MIN_DETECTION_SCORE && classes.includes(classIndex)
       ? { left, top, width: right - left, height: bottom - top, score }
       : []
   );

@@ -1,0 +1,66 @@
+// Decides whether a detection is a human face. The face detector also fires on
+// about half of all pets, and a blurred pet defeats a lost-pet post.
+
+import { getCoverage, getLongEdge, type Box, type Size } from './boxes';
+import type { Detection, Subjects } from './photoModels';
+
+const MIN_FACE_SCORES = {
+  // Distant, turned or partly occluded faces score low.
+  small: 0.2,
+  large: 0.5,
+  // Where the boxes of a person and an animal overlap, as when a pet is held.
+  firstOnPersonAndAnimal: 0.5,
+  furtherOnPersonAndAnimal: 0.75,
+  // Above what animals reach, so that an undetected person is still blurred.
+  onAnimal: 0.95,
+};
+const MIN_PERSON_SCORE = 0.2;
+const MIN_ANIMAL_SCORE = 0.12;
+const MIN_SUBJECT_COVERAGE = 0.5;
+const LARGE_FACE_FRACTION = 1 / 6;
+
+/** The detections in the whole frame. */
+interface Scene extends Subjects {
+  faceCandidates: Detection[];
+}
+
+export function isHumanFace(
+  face: Detection,
+  image: Size,
+  scene: Scene
+): boolean {
+  return face.score >= MIN_FACE_SCORES[classifyFace(face, image, scene)];
+}
+
+function classifyFace(
+  face: Detection,
+  image: Size,
+  scene: Scene
+): keyof typeof MIN_FACE_SCORES {
+  const isOnAnimal = scene.animals.some(
+    animal => animal.score >= MIN_ANIMAL_SCORE && isOnSubject(face, animal)
+  );
+  if (!isOnAnimal) {
+    const isLarge = face.width > getLongEdge(image) * LARGE_FACE_FRACTION;
+    return isLarge ? 'large' : 'small';
+  }
+
+  const people = scene.people.filter(
+    person => person.score >= MIN_PERSON_SCORE && isOnSubject(face, person)
+  );
+  if (people.length === 0) return 'onAnimal';
+
+  const strongerFaces = scene.faceCandidates.filter(
+    candidate => candidate.score > face.score
+  );
+  const hasEachPersonAFace = people.every(person =>
+    strongerFaces.some(candidate => isOnSubject(candidate, person))
+  );
+  return hasEachPersonAFace
+    ? 'furtherOnPersonAndAnimal'
+    : 'firstOnPersonAndAnimal';
+}
+
+function isOnSubject(face: Box, subject: Box): boolean {
+  return getCoverage(face, subject) >= MIN_SUBJECT_COVERAGE;
+}
