@@ -1,0 +1,11 @@
+// The entry of the page that holds the phone frame and its controls.
+
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { renderRoot } from '../renderRoot';
+import { PreviewPage } from './PreviewPage';
+
+renderRoot(
+  <QueryClientProvider client={new QueryClient()}>
+    <PreviewPage />
+  </QueryClientProvider>
+);

@@ -1,0 +1,33 @@
+// Gives markers and shapes the map that contains them.
+
+import type { MapPrimitives } from '@hereabouts/mobile/src/services/deviceServices';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { createContext, useContext, type ComponentProps } from 'react';
+import type { NativeSyntheticEvent } from 'react-native';
+
+export type PrimitiveProps<Name extends keyof MapPrimitives> = ComponentProps<
+  MapPrimitives[Name]
+>;
+
+export interface MapInstance {
+  map: MapLibreMap;
+  /** Holds circles and polygons, above the streets and below the markers. */
+  shapeLayer: HTMLElement;
+}
+
+export const MapContext = createContext<MapInstance | null>(null);
+
+export function useMapInstance(): MapInstance {
+  const instance = useContext(MapContext);
+  if (!instance) throw new Error('Map overlays must be children of MapView');
+  return instance;
+}
+
+/** Only `nativeEvent` and `stopPropagation` of a synthetic event are provided. */
+export function createMapEvent<const Payload>(nativeEvent: Payload) {
+  const event: Partial<NativeSyntheticEvent<Payload>> = {
+    nativeEvent,
+    stopPropagation: () => undefined,
+  };
+  return event as NativeSyntheticEvent<Payload>;
+}

@@ -1,0 +1,104 @@
+// The Vite configuration of the browser preview, for serving and for building.
+
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig, ProxyOptions } from 'vite';
+import { API_PATH, CONTROL_PATH } from '../previewContract';
+import { DATA_DIRECTORY, getLoopbackUrl, LOOPBACK_HOST } from '../settings';
+import { createBasemapPlugin } from './basemapPlugin';
+import { createWorkletsPlugin } from './workletsPlugin';
+
+const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../preview');
+
+// Libraries ship their browser code as `.web.js`. The app has no such file.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+const APP_PATHS = /\/packages\/mobile\//;
+const WORKLET_LIBRARY_PATHS =
+  /\/(@gorhom\/bottom-sheet|react-native-keyboard-controller)\//;
+
+interface Ports {
+  apiPort: number;
+  controlPort: number;
+  previewPort: number;
+}
+
+/** A browser cannot set headers on a WebSocket, so it sends `token` in the URL. */
+const setBearerHeader: ProxyOptions['configure'] = proxy => {
+  proxy.on('proxyReqWs', (proxyRequest, request) => {
+    const query = new URLSearchParams(request.url?.split('?')[1]);
+    const token = query.get('token');
+    if (token) {
+      proxyRequest.setHeader('Authorization', `Bearer ${encodeURI(token)}`);
+    }
+  });
+};
+
+function createPrefixProxy(prefix: string, port: number): ProxyOptions {
+  return {
+    target: getLoopbackUrl(port),
+    rewrite: url => url.slice(prefix.length),
+  };
+}
+
+export function createViteConfig(
+  mode: 'development' | 'production',
+  { apiPort, controlPort, previewPort }: Ports
+): InlineConfig {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode === 'development'),
+  };
+  const server = {
+    host: LOOPBACK_HOST,
+    port: previewPort,
+    strictPort: true,
+    proxy: {
+      [`${API_PATH}/`]: createPrefixProxy(API_PATH, apiPort),
+      [`${CONTROL_PATH}/`]: createPrefixProxy(CONTROL_PATH, controlPort),
+      '/socket.io/': {
+        target: getLoopbackUrl(apiPort),
+        ws: true,
+        configure: setBearerHeader,
+      },
+    },
+  };
+
+  return {
+    configFile: false,
+    mode,
+    root: PREVIEW_DIRECTORY,
+    cacheDir: path.join(DATA_DIRECTORY, 'vite'),
+    appType: 'mpa',
+    logLevel: 'warn',
+    clearScreen: false,
+    define,
+    plugins: [
+      react({ include: /\.tsx?$/ }),
+      createWorkletsPlugin(APP_PATHS),
+      createWorkletsPlugin(WORKLET_LIBRARY_PATHS),
+      createBasemapPlugin(),
+    ],
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      // Otherwise each newly imported icon would rebundle every dependency.
+      exclude: ['lucide-react-native'],
+      include: ['react-native-svg'],
+      rolldownOptions: {
+        plugins: [createWorkletsPlugin(WORKLET_LIBRARY_PATHS)],
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+      },
+    },
+    build: {
+      chunkSizeWarningLimit: Infinity,
+      reportCompressedSize: false,
+      rolldownOptions: { input: path.join(PREVIEW_DIRECTORY, 'app.html') },
+    },
+    server,
+    preview: server,
+  };
+}
