@@ -1,0 +1,117 @@
+// Demo events.
+
+import { CONCERT, OUTDOOR_CINEMA } from '../../illustrations/streets';
+import type { DemoPost } from '../types';
+
+export const EVENT_POSTS: DemoPost[] = [
+  {
+    category: 'event',
+    title: 'Bluegrass trio on the 606',
+    body: 'Playing at the Damen overlook. There is room to sit on the steps.',
+    details: {
+      venue_name: 'The 606 at Damen',
+      admission_text: 'Free, tips welcome',
+      is_wheelchair_accessible: true,
+    },
+    author: 'the606runner',
+    position: { lat: 41.9141, lng: -87.6768 },
+    schedule: { startedHoursAgo: 0.5, durationHours: 2.5 },
+    confirmCount: 8,
+    disputeCount: 1,
+    illustrations: [CONCERT],
+  },
+  {
+    category: 'event',
+    title: 'Open chess tables at Pulaski Park',
+    body: 'Boards and clocks are provided. A nine-year-old is beating everyone.',
+    details: {
+      venue_name: 'Pulaski Park fieldhouse',
+      admission_text: 'Free',
+      is_wheelchair_accessible: true,
+    },
+    author: 'noble_sq_nina',
+    position: { lat: 41.9064, lng: -87.6626 },
+    schedule: { startedHoursAgo: 1, durationHours: 4 },
+    confirmCount: 2,
+  },
+  {
+    category: 'event',
+    title: 'Salsa lesson at the boathouse',
+    body: 'Beginners first, then open dancing. No partner needed.',
+    details: {
+      venue_name: 'Humboldt Park boathouse',
+      admission_text: '$5 suggested',
+      is_wheelchair_accessible: true,
+    },
+    author: 'marisol_v',
+    position: { lat: 41.9054, lng: -87.701 },
+    schedule: { startedHoursAgo: 0.25, durationHours: 3 },
+    confirmCount: 4,
+  },
+  {
+    category: 'event',
+    title: 'Movie on the lawn',
+    body: 'The neighbourhood voted for a western. Bring a blanket; popcorn is a dollar.',
+    details: {
+      venue_name: 'Wicker Park ball field',
+      admission_text: 'Free',
+      is_wheelchair_accessible: true,
+    },
+    author: 'maple_walks',
+    position: { lat: 41.9076, lng: -87.6764 },
+    schedule: { startsInHours: 4, durationHours: 2.5 },
+    confirmCount: 5,
+    illustrations: [OUTDOOR_CINEMA],
+  },
+  {
+    category: 'event',
+    title: 'Trivia for the school library fund',
+    body: 'Teams of up to six. One whole round is about the L.',
+    details: {
+      venue_name: 'The Brass Transom',
+      admission_text: '$10 a team',
+      is_wheelchair_accessible: false,
+    },
+    author: 'cortland_jo',
+    position: { lat: 41.9161, lng: -87.6735 },
+    schedule: { startsInHours: 2.5, durationHours: 2 },
+    confirmCount: 1,
+  },
+  {
+    category: 'event',
+    title: 'Community garden work day',
+    body: 'Gloves and coffee are provided. We are rebuilding four raised beds.',
+    details: {
+      venue_name: 'Walsh Park',
+      admission_text: 'Free',
+      is_wheelchair_accessible: true,
+    },
+    author: 'sam_and_scout',
+    position: { lat: 41.9139, lng: -87.6683 },
+    schedule: { tomorrowAtHour: 9, durationHours: 3 },
+    confirmCount: 3,
+  },
+  {
+    category: 'event',
+    title: 'Easy 5K along the trail',
+    body: 'Conversation pace, and nobody gets left behind.',
+    details: {
+      venue_name: 'The 606, Western Ave ramp',
+      admission_text: 'Free',
+    },
+    author: 'the606runner',
+    position: { lat: 41.9139, lng: -87.6873 },
+    schedule: { tomorrowAtHour: 7.5, durationHours: 1.5 },
+    confirmCount: 2,
+  },
+  {
+    category: 'event',
+    title: 'Brass band rehearsal in Union Park',
+    body: 'Twenty players and a very good sousaphone.',
+    details: { venue_name: 'Union Park', admission_text: 'Free' },
+    author: 'dee_on_division',
+    position: { lat: 41.8843, lng: -87.6648 },
+    schedule: { startedHoursAgo: 0.5, durationHours: 2.5 },
+    confirmCount: 3,
+  },
+];

@@ -1,0 +1,46 @@
+// The shapes in which demo content is written. Times are relative to the refresh.
+
+import type {
+  CloseReason,
+  HiddenBy,
+  Position,
+  PostKind,
+  ReportReason,
+} from '@hereabouts/shared';
+import type { DemoHandle } from './users';
+
+export type Schedule =
+  | { startedHoursAgo: number; durationHours: number }
+  /** Starts sooner when that is needed to start before local midnight. */
+  | { startsInHours: number; durationHours: number }
+  | { tomorrowAtHour: number; durationHours: number };
+
+export interface DemoContent {
+  author: DemoHandle;
+  /** One report for each entry. */
+  reportReasons?: ReportReason[];
+  hiddenBy?: HiddenBy;
+}
+
+export type PostText = PostKind & { title: string; body: string };
+
+export type DemoPost = DemoContent &
+  PostText & {
+    position: Position;
+    schedule: Schedule;
+    confirmCount?: number;
+    disputeCount?: number;
+    illustrations?: string[];
+    closeReason?: CloseReason;
+  };
+
+export interface DemoAnswer extends DemoContent {
+  text: string;
+  ageMinutes: number;
+}
+
+export interface DemoQuestion extends DemoAnswer {
+  position: Position;
+  lifetimeHours: number;
+  answers: DemoAnswer[];
+}

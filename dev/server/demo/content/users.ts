@@ -1,0 +1,33 @@
+// The demo accounts that are not test logins. They cast every demo vote, so each
+// test login can still vote on every post.
+
+import type { TEST_LOGINS } from '../../../previewContract';
+
+export const NEIGHBOR_HANDLES = [
+  'hoyne_hannah',
+  'bucktown_ben',
+  'priya_on_pierce',
+  'the606runner',
+  'marisol_v',
+  'blue_line_dev',
+  'oakley_omar',
+  'two_flat_tess',
+  'wojtek_w',
+  'cortland_jo',
+  'dee_on_division',
+  'leavitt_lou',
+  'noble_sq_nina',
+  'sam_and_scout',
+] as const;
+
+export const SPAMMER_HANDLE = 'ez_cash_4u';
+
+export type DemoHandle =
+  | (typeof TEST_LOGINS)[number]['handle']
+  | (typeof NEIGHBOR_HANDLES)[number]
+  | typeof SPAMMER_HANDLE;
+
+/** The neighbours who may vote on or report content by `author`. */
+export function listOtherNeighbors(author: DemoHandle): DemoHandle[] {
+  return NEIGHBOR_HANDLES.filter(handle => handle !== author);
+}

@@ -1,0 +1,17 @@
+// Demo rows have stable ids with a common prefix. A refresh finds them by it and
+// updates them in place, so that other rows that refer to them survive.
+
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
+
+const DEMO_ID_PREFIX = 'de300000-0000-4000-8000-';
+
+/** `key` is a user's handle, or another text that is unique among demo rows. */
+export function createDemoId(key: string): string {
+  const hash = createHash('sha256').update(key).digest('hex');
+  return DEMO_ID_PREFIX + hash.slice(0, 12);
+}
+
+export function isDemoId(column: string) {
+  return sql<boolean>`starts_with(${sql.ref(column)}::text, ${DEMO_ID_PREFIX})`;
+}

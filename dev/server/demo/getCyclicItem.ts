@@ -1,0 +1,10 @@
+// Indexes a list as if it repeated without end.
+
+export function getCyclicItem<Item>(
+  items: readonly Item[],
+  index: number
+): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new RangeError('items must not be empty');
+  return item;
+}
