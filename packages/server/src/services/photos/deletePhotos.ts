@@ -21,7 +21,7 @@ export async function deleteUnattachedPhotos(
   const { clock, database } = dependencies;
   const photos = await database
     .selectFrom('photos')
-    .select(['id', 'storage_key'])
+    .select('id')
     .where('post_id', 'is', null)
     .where(
       'created_at',
@@ -29,5 +29,22 @@ export async function deleteUnattachedPhotos(
       new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_MS)
     )
     .execute();
-  await deletePhotos(dependencies, photos);
+  for (const { id } of photos) await deleteIfUnattached(dependencies, id);
+}
+
+/** The row lock keeps a post from attaching a photo that is being deleted. */
+async function deleteIfUnattached(
+  dependencies: Dependencies,
+  photoId: string
+): Promise<void> {
+  await dependencies.database.transaction().execute(async transaction => {
+    const photos = await transaction
+      .selectFrom('photos')
+      .select(['id', 'storage_key'])
+      .where('id', '=', photoId)
+      .where('post_id', 'is', null)
+      .forUpdate()
+      .execute();
+    await deletePhotos({ ...dependencies, database: transaction }, photos);
+  });
 }

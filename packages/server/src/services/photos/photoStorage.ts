@@ -11,7 +11,11 @@ export interface PhotoStorage {
     storageKey: string,
     files: Record<PhotoVariant, Uint8Array>
   ): Promise<void>;
-  readPhoto(storageKey: string, variant: PhotoVariant): Promise<Buffer>;
+  /** Resolves with undefined when the file does not exist. */
+  readPhoto(
+    storageKey: string,
+    variant: PhotoVariant
+  ): Promise<Buffer | undefined>;
   /** Succeeds when the files are already gone. */
   deletePhoto(storageKey: string): Promise<void>;
 }
@@ -31,7 +35,15 @@ export function createDirectoryPhotoStorage(directory: string): PhotoStorage {
         )
       );
     },
-    readPhoto: (storageKey, variant) => readFile(getPath(storageKey, variant)),
+    async readPhoto(storageKey, variant) {
+      try {
+        return await readFile(getPath(storageKey, variant));
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === 'ENOENT')
+          return undefined;
+        throw error;
+      }
+    },
     async deletePhoto(storageKey) {
       await Promise.all(
         PHOTO_VARIANTS.map(variant =>

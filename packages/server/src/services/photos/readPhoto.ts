@@ -35,5 +35,12 @@ export async function readPhoto(
     !(photo.is_public || isSignatureValid(dependencies, photoId, signature))
   )
     throw createNotFoundError('photo', photoId);
-  return dependencies.photoStorage.readPhoto(photo.storage_key, variant);
+
+  // A deletion in progress has removed the files but not yet the row.
+  const bytes = await dependencies.photoStorage.readPhoto(
+    photo.storage_key,
+    variant
+  );
+  if (!bytes) throw createNotFoundError('photo', photoId);
+  return bytes;
 }

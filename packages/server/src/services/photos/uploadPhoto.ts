@@ -8,7 +8,7 @@ import {
   type PhotoUploadResponse,
 } from '@hereabouts/shared';
 import type { Row } from '../../db/tables';
-import { createIdConflictError } from '../ApiError';
+import { ApiError, createIdConflictError } from '../ApiError';
 import type { Dependencies } from '../dependencies';
 import type { PhotoCheckResult, UploadedFile } from './photoChecker';
 import { toSignedPhoto } from './photoView';
@@ -25,18 +25,25 @@ function rejectIfExplicit(result: PhotoCheckResult): PhotoCheckResult {
 
 /** The row comes before the files, so that no crash leaves an untracked file. */
 async function findOrInsertPhoto(
-  { clock, database }: Dependencies,
+  { clock, database, rateLimiter }: Dependencies,
   ownerId: string,
   id: string
 ): Promise<Row<'photos'>> {
-  const photo = await database
+  const checkedPhoto = await database
+    .selectFrom('photos')
+    .selectAll()
+    .where('id', '=', id)
+    .where('check_status', '!=', 'pending')
+    .executeTakeFirst();
+  if (checkedPhoto) return checkedPhoto;
+
+  await rateLimiter.consume('photo', ownerId);
+  return database
     .insertInto('photos')
     .values({ id, owner_id: ownerId, created_at: clock.getNow() })
     .onConflict(conflict => conflict.column('id').doUpdateSet({ id }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (photo.owner_id !== ownerId) throw createIdConflictError(id);
-  return photo;
 }
 
 /** Of concurrent uploads with one id, the first to finish is stored. */
@@ -78,26 +85,47 @@ async function storeCheckResult(
   });
 }
 
+/** A failure leaves the photo pending, so that a repeat checks it again. */
+async function checkAndStorePhoto(
+  dependencies: Dependencies,
+  photoId: string,
+  file: UploadedFile,
+  shouldBlurFaces: boolean
+): Promise<Row<'photos'>> {
+  const { logger, photoChecker } = dependencies;
+  try {
+    const result = rejectIfExplicit(
+      await photoChecker.checkPhoto(file, { shouldBlurFaces })
+    );
+    return await storeCheckResult(
+      dependencies,
+      photoId,
+      result,
+      shouldBlurFaces
+    );
+  } catch (error) {
+    logger.error({ err: error, photoId }, 'Checking or storing a photo failed');
+    throw error instanceof ApiError
+      ? error
+      : new ApiError(
+          'service_unavailable',
+          `Photo ${photoId} could not be checked or stored`
+        );
+  }
+}
+
 export async function uploadPhoto(
   dependencies: Dependencies,
   owner: Author,
   file: UploadedFile,
   { id = randomUUID(), category }: PhotoUploadFields
 ): Promise<PhotoUploadResponse> {
-  await dependencies.rateLimiter.consume('photo', owner.id);
-
   let photo = await findOrInsertPhoto(dependencies, owner.id, id);
+  if (photo.owner_id !== owner.id) throw createIdConflictError(id);
+
   if (photo.check_status === 'pending') {
     const shouldBlurFaces = CATEGORY_RULES[category].isAlwaysSensitive;
-    const result = await dependencies.photoChecker.checkPhoto(file, {
-      shouldBlurFaces,
-    });
-    photo = await storeCheckResult(
-      dependencies,
-      id,
-      rejectIfExplicit(result),
-      shouldBlurFaces
-    );
+    photo = await checkAndStorePhoto(dependencies, id, file, shouldBlurFaces);
   }
 
   return photo.reject_reason

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { createPhotoPipeline } from '../photoPipeline';
 import { checkBytes } from './support/checkBytes';
 import {
+  createGpsJpeg,
   createJpeg,
   drawQuadrants,
   getQuadrantColors,
@@ -27,13 +28,7 @@ function listMetadataMarkers(jpeg) {
 
 describe('metadata', () => {
   const fixtures = {
-    'GPS EXIF': () =>
-      drawQuadrants()
-        .withExif({
-          IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 54/1 29/1' },
-        })
-        .jpeg()
-        .toBuffer(),
+    'GPS EXIF': createGpsJpeg,
     XMP: () =>
       drawQuadrants()
         .withXmp(

@@ -27,6 +27,11 @@ export function createJpeg(width = 120, height = 80) {
   return drawQuadrants(width, height).jpeg().toBuffer();
 }
 
+export function createGpsJpeg() {
+  const gps = { GPSLatitudeRef: 'N', GPSLatitude: '41/1 54/1 29/1' };
+  return drawQuadrants().withExif({ IFD3: gps }).jpeg().toBuffer();
+}
+
 /** Has fine detail everywhere, which a blur turns into flat grey. */
 export function createCheckerboardJpeg(width, height) {
   const pixels = new Uint8Array(width * height).map((_, index) =>
