@@ -94,9 +94,16 @@ export function createViteConfig(
       },
     },
     build: {
+      emptyOutDir: true,
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
-      rolldownOptions: { input: path.join(PREVIEW_DIRECTORY, 'app.html') },
+      rolldownOptions: {
+        // NetInfo requests the index page to test reachability.
+        input: ['index.html', 'app.html'].map(page =>
+          path.join(PREVIEW_DIRECTORY, page)
+        ),
+        checks: { bundlerTimings: false },
+      },
     },
     server,
     preview: server,
