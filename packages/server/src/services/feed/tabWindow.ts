@@ -10,17 +10,29 @@ export interface TabWindow {
   endsAfter: Date;
 }
 
+// Validating a name builds an Intl.DateTimeFormat, which is slow.
+const validZoneNames = new Set<string>();
+
+function parseTimeZone(timeZone: string): IANAZone {
+  // Luxon caches every name that it is given, so it gets valid names only, in
+  // one spelling.
+  const name = timeZone.toLowerCase();
+  if (!validZoneNames.has(name) && !IANAZone.isValidZone(name))
+    throw createValidationError({ time_zone: 'Expected an IANA time zone' });
+
+  validZoneNames.add(name);
+  return IANAZone.create(name);
+}
+
 export function getCurrentWindow(now: Date): TabWindow {
   // Timestamps have millisecond precision, so this includes starts_at = now.
   return { startsBefore: new Date(now.getTime() + 1), endsAfter: now };
 }
 
-function getStartOfDay(now: Date, timeZone: string, dayOffset: number): Date {
-  // Luxon caches every spelling of a zone's name, so it gets only one.
-  return DateTime.fromJSDate(now, {
-    zone: IANAZone.create(timeZone.toLowerCase()),
-  })
-    .set({ hour: 12 })
+/** Rounds down twice, because a day that skips midnight starts at 01:00. */
+function getStartOfDay(now: Date, zone: IANAZone, dayOffset: number): Date {
+  return DateTime.fromJSDate(now, { zone })
+    .startOf('day')
     .plus({ days: dayOffset })
     .startOf('day')
     .toJSDate();
@@ -31,18 +43,17 @@ export function getTabWindow(
   timeZone: string,
   now: Date
 ): TabWindow {
-  if (!IANAZone.isValidZone(timeZone))
-    throw createValidationError({ time_zone: 'Expected an IANA time zone' });
+  const zone = parseTimeZone(timeZone);
 
   switch (tab) {
     case 'now':
       return getCurrentWindow(now);
     case 'today':
-      return { startsBefore: getStartOfDay(now, timeZone, 1), endsAfter: now };
+      return { startsBefore: getStartOfDay(now, zone, 1), endsAfter: now };
     case 'tomorrow':
       return {
-        startsBefore: getStartOfDay(now, timeZone, 2),
-        endsAfter: getStartOfDay(now, timeZone, 1),
+        startsBefore: getStartOfDay(now, zone, 2),
+        endsAfter: getStartOfDay(now, zone, 1),
       };
   }
 }

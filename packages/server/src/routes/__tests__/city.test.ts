@@ -1,0 +1,174 @@
+import { calculateDistanceM, DAY_MS } from '@hereabouts/shared';
+import { describe, expect, it } from 'vitest';
+import {
+  CITY_CENTER,
+  createPost,
+  createUser,
+  moderateContent,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import {
+  advanceClock,
+  baseUrl,
+  requestAs,
+} from '../../__tests__/support/testServer';
+import { connectSocket } from '../../__tests__/support/testSocket';
+import { findCell, getCellCenter } from '../../services/cells';
+
+const CENTRAL_CELL = findCell(CITY_CENTER, 8);
+const CELL_CENTER = getCellCenter(CENTRAL_CELL);
+
+async function getCity(position = CITY_CENTER) {
+  const response = await requestAs().get('/city').query(position).expect(200);
+  return response.body;
+}
+
+async function listPostCounts(position = CITY_CENTER) {
+  const { cells } = await getCity(position);
+  return cells.map(cell => cell.post_count).sort();
+}
+
+async function connectCityListener() {
+  const { room_ids } = await getCity();
+  return connectSocket(baseUrl, { roomIds: room_ids });
+}
+
+describe('counts', () => {
+  it('groups posts by cell', async () => {
+    await createPost({ position: CELL_CENTER });
+    await createPost({ position: offsetNorth(CELL_CENTER, 300) });
+    await createPost({ position: offsetNorth(CELL_CENTER, 5_000) });
+
+    expect(await listPostCounts()).toEqual([1, 2]);
+  });
+
+  it('counts an ended post for 24 hours from its creation', async () => {
+    await createPost();
+
+    advanceClock(DAY_MS - 1);
+
+    expect(await listPostCounts()).toEqual([1]);
+  });
+
+  it('drops a post after 24 hours', async () => {
+    await createPost();
+
+    advanceClock(DAY_MS);
+
+    expect(await listPostCounts()).toEqual([]);
+  });
+
+  it('does not count a hidden post', async () => {
+    await moderateContent('hide', 'post', await createPost());
+
+    expect(await listPostCounts()).toEqual([]);
+  });
+
+  it('does not count a deleted post', async () => {
+    const author = await createUser();
+    const post = await createPost({ author });
+
+    await requestAs(author).delete(`/posts/${post.id}`);
+
+    expect(await listPostCounts()).toEqual([]);
+  });
+
+  it('does not count a post of a frozen account', async () => {
+    const author = await createUser();
+    await createPost({ author });
+
+    await requestAs(author)
+      .post('/me/deletion')
+      .send({ confirmation: 'DELETE' });
+
+    expect(await listPostCounts()).toEqual([]);
+  });
+});
+
+describe('area', () => {
+  it('counts the whole of a cell whose centre lies within 20 km', async () => {
+    await createPost({ position: offsetNorth(CELL_CENTER, -300) });
+
+    expect(await listPostCounts(offsetNorth(CELL_CENTER, 19_990))).toEqual([1]);
+  });
+
+  it('leaves out a cell whose centre lies beyond 20 km', async () => {
+    await createPost({ position: offsetNorth(CELL_CENTER, 300) });
+
+    expect(await listPostCounts(offsetNorth(CELL_CENTER, 20_010))).toEqual([]);
+  });
+
+  it('names the city', async () => {
+    expect((await getCity()).place.name).toBe('Chicago');
+  });
+
+  it('has cells but no place far from any town', async () => {
+    const position = { lat: -40, lng: -130 };
+    await createPost({ position });
+
+    expect(await getCity(position)).toMatchObject({
+      place: null,
+      cells: [{ post_count: 1 }],
+    });
+  });
+
+  it('reaches across the antimeridian', async () => {
+    await createPost({ position: { lat: -16.8, lng: -179.95 } });
+
+    expect(await listPostCounts({ lat: -16.8, lng: 179.95 })).toEqual([1]);
+  });
+
+  it('outlines a cell on the antimeridian with six vertices around its post', async () => {
+    const position = { lat: -16.8, lng: 180 };
+    await createPost({ position });
+
+    const { cells } = await getCity(position);
+
+    expect(
+      cells[0].boundary.filter(
+        vertex => calculateDistanceM(position, vertex) < 1_200
+      )
+    ).toHaveLength(6);
+  });
+
+  it('refuses an empty latitude', async () => {
+    const response = await requestAs().get('/city?lat=&lng=0');
+
+    expect(response.body.error.fields).toHaveProperty('lat');
+  });
+});
+
+describe('city:cell', () => {
+  it('carries the new count after a post', async () => {
+    await createPost();
+    const listener = await connectCityListener();
+
+    await createPost();
+
+    expect(await listener.waitForEvent('city:cell')).toMatchObject({
+      h3_cell: CENTRAL_CELL,
+      post_count: 2,
+    });
+  });
+
+  it('carries a cell near the edge exactly as GET /city does', async () => {
+    const listener = await connectCityListener();
+
+    await createPost({ position: offsetNorth(CITY_CENTER, 19_000) });
+
+    expect([await listener.waitForEvent('city:cell')]).toEqual(
+      (await getCity()).cells
+    );
+  });
+
+  it('carries 0 after the only post of a cell is hidden', async () => {
+    const post = await createPost();
+    const listener = await connectCityListener();
+
+    await moderateContent('hide', 'post', post);
+
+    expect(await listener.waitForEvent('city:cell')).toMatchObject({
+      post_count: 0,
+    });
+  });
+});

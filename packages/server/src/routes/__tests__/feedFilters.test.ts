@@ -1,0 +1,154 @@
+import { latLngToCell } from 'h3-js';
+import { describe, expect, it } from 'vitest';
+import {
+  CITY_CENTER,
+  createPost,
+  createUser,
+  createVotes,
+  fetchFeed,
+  listFeedTitles,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import { requestAs } from '../../__tests__/support/testServer';
+
+const DEAL_TOPIC = { target_type: 'topic', topic: 'deal' };
+const CENTRAL_PLACE = {
+  target_type: 'place',
+  place_name: 'Home',
+  place_lat: CITY_CENTER.lat,
+  place_lng: CITY_CENTER.lng,
+  place_radius_m: 500,
+};
+const SUBURB = offsetNorth(CITY_CENTER, 18_000);
+const SUBURB_CELL = latLngToCell(SUBURB.lat, SUBURB.lng, 8);
+
+async function createFollower(...targets) {
+  const user = await createUser();
+  for (const target of targets)
+    await requestAs(user).post('/follows').send(target).expect(201);
+  return user;
+}
+
+function listFollowedTitles(viewer) {
+  return listFeedTitles({ viewer, followed: true });
+}
+
+describe('category', () => {
+  it('lists that category only', async () => {
+    await createPost({ title: 'Espresso', category: 'deal' });
+    await createPost({ title: 'Tacos', category: 'food_truck' });
+
+    expect(await listFeedTitles({ category: 'deal' })).toEqual(['Espresso']);
+  });
+});
+
+describe('followed', () => {
+  it('matches a followed topic', async () => {
+    const viewer = await createFollower(DEAL_TOPIC);
+    await createPost({ title: 'Espresso', category: 'deal' });
+    await createPost({ title: 'Tacos', category: 'food_truck' });
+
+    expect(await listFollowedTitles(viewer)).toEqual(['Espresso']);
+  });
+
+  it('matches a followed author', async () => {
+    const post = await createPost({ title: 'By a friend' });
+    await createPost({ title: 'By a stranger' });
+    const viewer = await createFollower({
+      target_type: 'person',
+      person_id: post.author.id,
+    });
+
+    expect(await listFollowedTitles(viewer)).toEqual(['By a friend']);
+  });
+
+  it('matches a followed place up to its radius', async () => {
+    const viewer = await createFollower(CENTRAL_PLACE);
+    await createPost({
+      title: 'Inside',
+      position: offsetNorth(CITY_CENTER, 499),
+    });
+    await createPost({
+      title: 'Outside',
+      position: offsetNorth(CITY_CENTER, 501),
+    });
+
+    expect(await listFollowedTitles(viewer)).toEqual(['Inside']);
+  });
+
+  it('lists a post once when several follows match it', async () => {
+    const viewer = await createFollower(DEAL_TOPIC, CENTRAL_PLACE);
+    await createPost({ title: 'Espresso', category: 'deal' });
+
+    expect(await listFollowedTitles(viewer)).toEqual(['Espresso']);
+  });
+
+  it('ignores the follows of other users', async () => {
+    await createFollower(DEAL_TOPIC, CENTRAL_PLACE);
+    await createPost({ category: 'deal' });
+
+    expect(await listFollowedTitles(await createUser())).toEqual([]);
+  });
+
+  it('orders by distance alone', async () => {
+    const viewer = await createFollower(CENTRAL_PLACE);
+    const farPost = await createPost({
+      title: 'Far',
+      position: offsetNorth(CITY_CENTER, 400),
+    });
+    await createVotes(farPost, 'confirm', 3);
+    await createVotes(await createPost({ title: 'Near' }), 'dispute', 2);
+
+    expect(await listFollowedTitles(viewer)).toEqual(['Near', 'Far']);
+  });
+
+  it('lists nothing outside the radius, not even as a nearest post', async () => {
+    const viewer = await createFollower(DEAL_TOPIC);
+    await createPost({ category: 'deal', position: SUBURB });
+
+    const response = await fetchFeed({ viewer, followed: true });
+
+    expect(response.body).toMatchObject({ posts: [], nearest_posts: [] });
+  });
+
+  it('refuses a signed-out viewer', async () => {
+    const response = await fetchFeed({ followed: true });
+
+    expect(response.body.error.code).toBe('unauthenticated');
+  });
+});
+
+describe('h3_cell', () => {
+  it('replaces the radius', async () => {
+    await createPost({ title: 'In the cell', position: SUBURB });
+    await createPost({ title: 'In the radius', position: CITY_CENTER });
+
+    expect(await listFeedTitles({ h3_cell: SUBURB_CELL })).toEqual([
+      'In the cell',
+    ]);
+  });
+
+  it('measures distances from the viewer', async () => {
+    await createPost({ position: SUBURB });
+
+    const response = await fetchFeed({ h3_cell: SUBURB_CELL });
+
+    expect(response.body.posts).toMatchObject([{ distance_m: 18_000 }]);
+  });
+
+  it('names the room of the cell', async () => {
+    const post = await createPost({ position: SUBURB });
+
+    const response = await fetchFeed({ h3_cell: SUBURB_CELL });
+
+    expect(response.body.room_ids).toContain(post.room_id);
+  });
+
+  it('adds no nearest posts to an empty cell', async () => {
+    await createPost({ position: CITY_CENTER });
+
+    const response = await fetchFeed({ h3_cell: SUBURB_CELL });
+
+    expect(response.body).toMatchObject({ posts: [], nearest_posts: [] });
+  });
+});

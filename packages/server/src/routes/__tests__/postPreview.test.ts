@@ -1,0 +1,122 @@
+import { HOUR_MS } from '@hereabouts/shared';
+import { describe, expect, it } from 'vitest';
+import {
+  CITY_CENTER,
+  createPost,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import { insertPosts } from '../../__tests__/support/insertPosts';
+import { advanceClock, requestAs } from '../../__tests__/support/testServer';
+import { findCell, getCellCenter } from '../../services/cells';
+
+const CELL_CENTER = getCellCenter(findCell(CITY_CENTER, 8));
+
+function fetchPreview({ position = CITY_CENTER, ...query } = {}) {
+  return requestAs()
+    .get('/post-preview')
+    .query({ category: 'food_truck', ...position, ...query });
+}
+
+async function listSimilarTitles(options = {}) {
+  const response = await fetchPreview(options).expect(200);
+  return response.body.similar_posts.map(post => post.title);
+}
+
+describe('display position', () => {
+  it('is the exact position of a post that is not sensitive', async () => {
+    const response = await fetchPreview({ position: CITY_CENTER });
+
+    expect(response.body.display_position).toEqual(CITY_CENTER);
+  });
+
+  it.each([{ is_sensitive: true }, { category: 'safety' }])(
+    'is the cell centre for %j',
+    async query => {
+      const response = await fetchPreview(query);
+
+      expect(response.body.display_position).toEqual(CELL_CENTER);
+    }
+  );
+});
+
+describe('similar posts', () => {
+  it('lie within 300 m', async () => {
+    await createPost({
+      title: 'Inside',
+      position: offsetNorth(CELL_CENTER, 299),
+    });
+    await createPost({
+      title: 'Outside',
+      position: offsetNorth(CELL_CENTER, 301),
+    });
+
+    expect(await listSimilarTitles({ position: CELL_CENTER })).toEqual([
+      'Inside',
+    ]);
+  });
+
+  it('are the nearest three', async () => {
+    await insertPosts(
+      [40, 10, 30, 20].map(distanceM => ({
+        title: `At ${distanceM} m`,
+        position: offsetNorth(CITY_CENTER, distanceM),
+      }))
+    );
+
+    expect(await listSimilarTitles()).toEqual([
+      'At 10 m',
+      'At 20 m',
+      'At 30 m',
+    ]);
+  });
+
+  it('have the same category', async () => {
+    await createPost({ category: 'deal' });
+
+    expect(await listSimilarTitles({ category: 'event' })).toEqual([]);
+  });
+
+  it('have not ended', async () => {
+    await createPost();
+    advanceClock(3 * HOUR_MS);
+
+    expect(await listSimilarTitles()).toEqual([]);
+  });
+
+  it.each([0, 400])(
+    'include a sensitive post of the same cell once, %i m from its centre',
+    async distanceM => {
+      await createPost({ title: 'Ice', category: 'safety' });
+
+      const titles = await listSimilarTitles({
+        category: 'safety',
+        position: offsetNorth(CELL_CENTER, distanceM),
+      });
+
+      expect(titles).toEqual(['Ice']);
+    }
+  );
+
+  it('exclude a sensitive post of the next cell', async () => {
+    await createPost({ category: 'safety' });
+
+    const titles = await listSimilarTitles({
+      category: 'safety',
+      position: offsetNorth(CELL_CENTER, 600),
+    });
+
+    expect(titles).toEqual([]);
+  });
+
+  it('are never suggested for a lost pet', async () => {
+    await createPost({ category: 'lost_pet' });
+
+    expect(await listSimilarTitles({ category: 'lost_pet' })).toEqual([]);
+  });
+});
+
+it('refuses an unknown category', async () => {
+  const response = await fetchPreview({ category: 'tacos' });
+
+  expect(response.body.error.fields).toHaveProperty('category');
+});
