@@ -23,7 +23,8 @@ export const sessionRequestSchema = z.object({
   email: emailSchema,
   code: z
     .string()
-    .overwrite(code => code.replace(/[\s-]/g, ''))
+    // NFKC turns the full-width digits of East Asian keyboards into ASCII.
+    .overwrite(code => code.normalize('NFKC').replace(/[\s-]/g, ''))
     .regex(
       new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
       `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail`

@@ -11,11 +11,23 @@ function createEnumSetSchema<const Value extends string>(values: Value[]) {
   return z.array(z.enum(values)).overwrite(items => [...new Set(items)]);
 }
 
+/** A cleared field equals an absent one, so sending it is not an edit. */
+function omitEmptyFields<Details extends object>(details: Details): Details {
+  const isEmpty = (value: unknown) =>
+    value === '' || (Array.isArray(value) && value.length === 0);
+  return Object.fromEntries(
+    Object.entries(details).filter(([, value]) => !isEmpty(value))
+  ) as Details;
+}
+
 function createKindSchema<Name extends string, Shape extends z.ZodRawShape>(
   category: Name,
   shape: Shape
 ) {
-  const detailsSchema = z.strictObject(shape).partial();
+  const detailsSchema = z
+    .strictObject(shape)
+    .partial()
+    .overwrite(omitEmptyFields);
   return z.object({
     category: z.literal(category),
     details: detailsSchema.prefault({} as z.input<typeof detailsSchema>),

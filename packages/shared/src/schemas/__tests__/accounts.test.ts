@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import {
+  codeRequestSchema,
+  deletionRequestSchema,
+  handleSchema,
+  sessionRequestSchema,
+} from '../accounts';
+
+describe('e-mail addresses', () => {
+  it('trims and lowercases an address', () => {
+    expect(
+      codeRequestSchema.parse({ email: ' Resident@Example.org ' })
+    ).toEqual({ email: 'resident@example.org' });
+  });
+
+  it.each([
+    ['no domain', 'resident@'],
+    ['two addresses', 'a@example.org, b@example.org'],
+    ['a line break', 'a@example.org\r\nBcc: b@example.org'],
+    ['more than 254 characters', `${'a'.repeat(250)}@example.org`],
+  ])('refuses input with %s', (_name, email) => {
+    expect(codeRequestSchema.safeParse({ email }).success).toBe(false);
+  });
+});
+
+describe('sign-in codes', () => {
+  const codeSchema = sessionRequestSchema.shape.code;
+
+  it.each(['123456', '123 456', ' 123-456\n', '１２３４５６'])(
+    'reads %j as 123456',
+    code => {
+      expect(codeSchema.parse(code)).toBe('123456');
+    }
+  );
+
+  it.each(['12345', '1234567', '12345a'])('refuses %j', code => {
+    expect(codeSchema.safeParse(code).success).toBe(false);
+  });
+});
+
+describe('handles', () => {
+  it.each(['abc', 'Maple_42', 'a'.repeat(20)])('accepts %j', handle => {
+    expect(handleSchema.parse(handle)).toBe(handle);
+  });
+
+  it('drops surrounding spaces and a leading @', () => {
+    expect(handleSchema.parse(' @maple ')).toBe('maple');
+  });
+
+  it.each(['ab', 'a'.repeat(21), 'maple street', 'maple-st', 'josé'])(
+    'refuses %j',
+    handle => {
+      expect(handleSchema.safeParse(handle).success).toBe(false);
+    }
+  );
+});
+
+describe('the deletion confirmation', () => {
+  it('accepts the trailing space that a keyboard adds', () => {
+    expect(deletionRequestSchema.parse({ confirmation: 'DELETE ' })).toEqual({
+      confirmation: 'DELETE',
+    });
+  });
+
+  it('refuses another letter case', () => {
+    const result = deletionRequestSchema.safeParse({ confirmation: 'delete' });
+
+    expect(result.error.issues[0].message).toBe('Type DELETE to confirm');
+  });
+});
