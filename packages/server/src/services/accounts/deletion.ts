@@ -11,6 +11,7 @@ import {
   publishQuestionRemoved,
 } from '../pulse/pulseEvents';
 import { getUserRoomId } from '../rooms';
+import { runForEach } from '../runForEach';
 import { withdrawVotes } from '../votes/withdrawVotes';
 
 // Long enough for the account's requests in flight to finish.
@@ -80,10 +81,37 @@ export async function freezeAccount(
     await publishPostState(dependencies, post.id);
 }
 
+async function purgeAccount(
+  dependencies: Dependencies,
+  user: { id: string; email: string }
+): Promise<void> {
+  const { config, database } = dependencies;
+  const emailHmac = calculateEmailHmac(config.authSecret, user.email);
+  const photos = await database
+    .selectFrom('photos')
+    .select(['id', 'storage_key'])
+    .where('owner_id', '=', user.id)
+    .execute();
+  await deletePhotos(dependencies, photos);
+  await database
+    .deleteFrom('sign_in_codes')
+    .where('email_hmac', '=', emailHmac)
+    .execute();
+  await database
+    .deleteFrom('rate_limits')
+    .where(eb => eb.fn('split_part', ['key', eb.val(':'), eb.lit(2)]), 'in', [
+      user.id,
+      emailHmac,
+    ])
+    .execute();
+  // Last, so that an interrupted purge runs again. All other rows cascade.
+  await database.deleteFrom('users').where('id', '=', user.id).execute();
+}
+
 export async function purgeFrozenAccounts(
   dependencies: Dependencies
 ): Promise<void> {
-  const { clock, config, database } = dependencies;
+  const { clock, database } = dependencies;
   const users = await database
     .selectFrom('users')
     .select(['id', 'email'])
@@ -94,26 +122,5 @@ export async function purgeFrozenAccounts(
     )
     .execute();
 
-  for (const user of users) {
-    const emailHmac = calculateEmailHmac(config.authSecret, user.email);
-    const photos = await database
-      .selectFrom('photos')
-      .select(['id', 'storage_key'])
-      .where('owner_id', '=', user.id)
-      .execute();
-    await deletePhotos(dependencies, photos);
-    await database
-      .deleteFrom('sign_in_codes')
-      .where('email_hmac', '=', emailHmac)
-      .execute();
-    await database
-      .deleteFrom('rate_limits')
-      .where(eb => eb.fn('split_part', ['key', eb.val(':'), eb.lit(2)]), 'in', [
-        user.id,
-        emailHmac,
-      ])
-      .execute();
-    // Last, so that an interrupted purge runs again. All other rows cascade.
-    await database.deleteFrom('users').where('id', '=', user.id).execute();
-  }
+  await runForEach(users, user => purgeAccount(dependencies, user));
 }

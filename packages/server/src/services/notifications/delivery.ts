@@ -5,6 +5,7 @@ import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { FOLLOW_MATCHES_POST } from '../follows/followMatch';
 import { hasPostEnded } from '../posts/postChanges';
+import { runForEach } from '../runForEach';
 import { isUserVisibleTo, isVisibleTo } from '../visibility';
 
 /** Excludes the author, frozen accounts, and both sides of a block. */
@@ -37,8 +38,9 @@ export async function notifyFollowers(
       'recipients.id',
       'recipients.notify_follows',
       'recipients.notify_safety',
-      sql<boolean>`bool_or(follows.target_type = 'place')`.as(
-        'is_in_followed_place'
+      sql<boolean>`bool_or(follows.target_type = 'place')`.as('is_place_match'),
+      sql<boolean>`bool_or(follows.target_type <> 'place')`.as(
+        'is_topic_or_person_match'
       ),
     ])
     .where('posts.id', '=', postId)
@@ -53,22 +55,26 @@ export async function notifyFollowers(
     post_id: postId,
     answer_id: null,
   } as const;
-  for (const recipient of recipients) {
-    if (post.category === 'safety' && recipient.is_in_followed_place) {
-      if (recipient.notify_safety)
-        await pushGateway.send(recipient.id, {
-          ...payload,
-          kind: 'safety_alert',
-          title: 'Safety alert in a place you follow',
-        });
-    } else if (recipient.notify_follows) {
+  const isSafetyPost = post.category === 'safety';
+  await runForEach(recipients, async recipient => {
+    // A safety post that matches by place alone obeys notify_safety alone.
+    const isSafetyAlert = isSafetyPost && recipient.is_place_match;
+    const isFollowUpdate = !isSafetyPost || recipient.is_topic_or_person_match;
+
+    if (isSafetyAlert && recipient.notify_safety) {
+      await pushGateway.send(recipient.id, {
+        ...payload,
+        kind: 'safety_alert',
+        title: 'Safety alert in a place you follow',
+      });
+    } else if (isFollowUpdate && recipient.notify_follows) {
       await pushGateway.send(recipient.id, {
         ...payload,
         kind: 'follow',
         title: `New post from @${post.author.handle}`,
       });
     }
-  }
+  });
 }
 
 export async function notifyAsker(
