@@ -41,6 +41,8 @@ type LimitName = keyof ReturnType<typeof createLimiters>;
 export interface RateLimiter {
   /** Counts one use by `key`. Rejects with `rate_limited` past the limit. */
   consume(limitName: LimitName, key: string): Promise<void>;
+  /** Takes back one counted use. */
+  refund(limitName: LimitName, key: string): Promise<void>;
 }
 
 export function createRateLimiter(
@@ -64,6 +66,10 @@ export function createRateLimiter(
           }
         );
       }
+    },
+
+    async refund(limitName, key) {
+      await limiters[limitName].reward(key);
     },
   };
 }

@@ -29,12 +29,30 @@ function calculateCodeHmac(
   return calculateHmac(authSecret, 'code', canonicalizeEmail(email), code);
 }
 
+/**
+ * Keeps an SMTP outage from locking an address out for an hour. A code that
+ * received a guess still counts, or failing mails would allow unlimited guesses.
+ */
+async function revokeUnsentCode(
+  { database, rateLimiter }: Dependencies,
+  codeId: string
+): Promise<void> {
+  const code = await database
+    .deleteFrom('sign_in_codes')
+    .where('id', '=', codeId)
+    .returning(['email_hmac', 'failed_attempt_count'])
+    .executeTakeFirst();
+  if (code?.failed_attempt_count === 0)
+    await rateLimiter.refund('code_per_email', code.email_hmac);
+}
+
 /** Earlier codes stay valid, because mails can arrive late or out of order. */
 export async function sendSignInCode(
-  { config, clock, database, logger, mailer, rateLimiter }: Dependencies,
+  dependencies: Dependencies,
   email: string,
   ipAddress: string
 ): Promise<void> {
+  const { config, clock, database, logger, mailer, rateLimiter } = dependencies;
   const emailHmac = calculateEmailHmac(config.authSecret, email);
   await rateLimiter.consume(
     'code_per_ip',
@@ -46,7 +64,7 @@ export async function sendSignInCode(
     SIGN_IN_CODE_LENGTH,
     '0'
   );
-  await database
+  const storedCode = await database
     .insertInto('sign_in_codes')
     .values({
       email_hmac: emailHmac,
@@ -55,7 +73,8 @@ export async function sendSignInCode(
         clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS
       ),
     })
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
 
   try {
     await mailer.sendSignInCode({
@@ -69,6 +88,7 @@ export async function sendSignInCode(
       { smtpErrorCode: (error as NodeJS.ErrnoException).code },
       'Sending a sign-in mail failed'
     );
+    await revokeUnsentCode(dependencies, storedCode.id);
     throw new ApiError(
       'service_unavailable',
       'The SMTP server did not accept the mail'
