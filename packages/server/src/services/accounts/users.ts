@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { ApiError, createNotFoundError } from '../ApiError';
+import { assertNotSuspended } from '../auth/permissions';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';
 
@@ -82,6 +83,9 @@ export async function updateUser(
   changes: UpdateUserRequest
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return user;
+  // A handle is public text, unlike the notification switches.
+  if (changes.handle && changes.handle !== user.handle)
+    assertNotSuspended(user);
 
   try {
     const row = await database

@@ -22,17 +22,21 @@ export function requireUser(caller: Caller): User {
   return requireSession(caller).user;
 }
 
-/** A user who may write: one with a handle, who is not suspended. */
-export function requireMember(caller: Caller): Author {
-  const { id, handle, suspended_until } = requireUser(caller);
-  if (handle === null)
-    throw new ApiError('handle_required', 'Set a handle with PATCH /me first');
+export function assertNotSuspended({ suspended_until }: User): void {
   if (suspended_until)
     throw new ApiError(
       'account_suspended',
       `The account is suspended until ${suspended_until}`
     );
-  return { id, handle };
+}
+
+/** A user who may write: one with a handle, who is not suspended. */
+export function requireMember(caller: Caller): Author {
+  const user = requireUser(caller);
+  if (user.handle === null)
+    throw new ApiError('handle_required', 'Set a handle with PATCH /me first');
+  assertNotSuspended(user);
+  return { id: user.id, handle: user.handle };
 }
 
 export function requireModerator(caller: Caller): Author {

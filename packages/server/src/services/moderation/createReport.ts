@@ -28,7 +28,12 @@ export async function createReport(
 
       await transaction
         .insertInto('reports')
-        .values({ ...request, reporter_id: reporter.id })
+        .values({
+          ...request,
+          reporter_id: reporter.id,
+          // A late report must not queue content that is already decided.
+          status: content.hidden_by === 'moderator' ? 'actioned' : 'open',
+        })
         .onConflict(conflict => conflict.doNothing())
         .execute();
       const openReports = await transaction

@@ -1,4 +1,4 @@
-// The moderation queue: content with open reports, or hidden content.
+// The moderation queue: content that awaits review, or hidden content.
 
 import type {
   ModerationItem,
@@ -62,8 +62,12 @@ function selectItems(database: Database, now: Date) {
     .where(isUserVisibleTo(null, 'contents.author_id'));
 }
 
-const HAS_OPEN_REPORT = sql<boolean>`(contents.id, contents.type) in (
+// Content hidden by reports still awaits review after its reporters' accounts,
+// and so their reports, are purged.
+const IS_AWAITING_REVIEW = sql<boolean>`(contents.id, contents.type) in (
   select target_id, target_type from reports where status = 'open'
+  union all
+  select id, type from contents where hidden_by = 'reports'
 )`;
 
 export async function listModerationQueue(
@@ -73,7 +77,7 @@ export async function listModerationQueue(
   const items = selectItems(dependencies.database, dependencies.clock.getNow());
   const page = await fetchNewestFirst(
     status === 'open'
-      ? items.where(HAS_OPEN_REPORT)
+      ? items.where(IS_AWAITING_REVIEW)
       : items.where('contents.hidden_by', 'is not', null),
     'contents',
     cursor
