@@ -1,6 +1,5 @@
 // A user's followed topics, places and people.
 
-import { isDeepStrictEqual } from 'node:util';
 import {
   followTargetSchema,
   MAX_FOLLOWS,
@@ -49,6 +48,7 @@ export async function listFollows(
 ): Promise<Follow[]> {
   const rows = await selectFollows(database, userId)
     .orderBy('follows.created_at')
+    .orderBy('follows.id')
     .execute();
   return rows.map(toFollow);
 }
@@ -67,27 +67,24 @@ export async function createFollow(
       await assertAuthorVisible(transaction, userId, target.person_id);
     }
 
-    const rows = await selectFollows(transaction, userId).execute();
-    const storedRow = rows.find(row =>
-      isDeepStrictEqual(followTargetSchema.parse(row), target)
+    const followQuery = selectFollows(transaction, userId).where(eb =>
+      eb.and(target)
     );
+    const storedRow = await followQuery.executeTakeFirst();
     if (storedRow) return toFollow(storedRow);
+
+    const rows = await selectFollows(transaction, userId).execute();
     if (rows.length >= MAX_FOLLOWS)
       throw new ApiError(
         'follow_limit_exceeded',
         `A user can have at most ${MAX_FOLLOWS} follows`
       );
 
-    const { id } = await transaction
+    await transaction
       .insertInto('follows')
       .values({ ...target, user_id: userId, created_at: clock.getNow() })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    return toFollow(
-      await selectFollows(transaction, userId)
-        .where('follows.id', '=', id)
-        .executeTakeFirstOrThrow()
-    );
+      .execute();
+    return toFollow(await followQuery.executeTakeFirstOrThrow());
   });
 }
 

@@ -13,30 +13,25 @@ import { selectAuthor } from '../accounts/users';
 import { getQuestionRoomId } from '../rooms';
 import { isVisibleTo } from '../visibility';
 
-export function selectVisibleQuestions(
-  database: Database,
-  viewerId: string | null
-) {
-  return database
-    .selectFrom('questions')
-    .select([
-      'id',
-      'text',
-      'lat',
-      'lng',
-      'closes_at',
-      'created_at',
-      selectAuthor('questions.author_id'),
-      sql<number>`(
+/** Applies the visibility rule to `answer_count` only. */
+export function selectQuestions(database: Database, viewerId: string | null) {
+  return database.selectFrom('questions').select([
+    'id',
+    'text',
+    'lat',
+    'lng',
+    'closes_at',
+    'created_at',
+    selectAuthor('questions.author_id'),
+    sql<number>`(
         select count(*)::int from answers
         where question_id = questions.id and ${isVisibleTo(viewerId, 'answers')}
       )`.as('answer_count'),
-    ])
-    .where(isVisibleTo(viewerId, 'questions'));
+  ]);
 }
 
 export function toQuestion(
-  row: InferResult<ReturnType<typeof selectVisibleQuestions>>[number]
+  row: InferResult<ReturnType<typeof selectQuestions>>[number]
 ): PulseQuestion {
   return {
     id: row.id,

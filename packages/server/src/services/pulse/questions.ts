@@ -14,17 +14,17 @@ import { findCell, getCellCenter } from '../cells';
 import type { Dependencies } from '../dependencies';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { publishQuestionClosed } from './pulseEvents';
+import { selectQuestions, toQuestion } from './pulseView';
 import { getQuestion } from './readPulse';
 
 const QUESTION_CELL_RESOLUTION = 9;
 
-/** Repeating a request with the same id returns the stored question. */
-export async function createQuestion(
-  dependencies: Dependencies,
+/** Does nothing when a question with this id already exists. */
+async function insertQuestion(
+  { clock, database, rateLimiter }: Dependencies,
   author: Author,
   request: CreateQuestionRequest
-): Promise<PulseQuestion> {
-  const { clock, database, rateLimiter } = dependencies;
+): Promise<void> {
   await rateLimiter.consume('question', author.id);
 
   await database.transaction().execute(async transaction => {
@@ -43,19 +43,12 @@ export async function createQuestion(
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
+    if (!insertedQuestion) return;
 
-    const ownQuestions = transaction
+    const openQuestions = await transaction
       .selectFrom('questions')
       .select('id')
-      .where('author_id', '=', author.id);
-    if (!insertedQuestion) {
-      await ownQuestions
-        .where('id', '=', request.id)
-        .executeTakeFirstOrThrow(() => createIdConflictError(request.id));
-      return;
-    }
-
-    const openQuestions = await ownQuestions
+      .where('author_id', '=', author.id)
       .where('closes_at', '>', now)
       .execute();
     if (openQuestions.length > MAX_OPEN_QUESTIONS) {
@@ -70,8 +63,29 @@ export async function createQuestion(
       request.text
     );
   });
+}
 
-  return getQuestion(dependencies, author.id, request.id);
+/** Repeating a request with the same id returns the stored question. */
+export async function createQuestion(
+  dependencies: Dependencies,
+  author: Author,
+  request: CreateQuestionRequest
+): Promise<PulseQuestion> {
+  const questionQuery = selectQuestions(dependencies.database, author.id).where(
+    'id',
+    '=',
+    request.id
+  );
+
+  let question = await questionQuery.executeTakeFirst();
+  if (!question) {
+    await insertQuestion(dependencies, author, request);
+    question = await questionQuery.executeTakeFirst();
+  }
+
+  if (question?.author.id !== author.id)
+    throw createIdConflictError(request.id);
+  return toQuestion(question);
 }
 
 /** Closing a closed question succeeds. */

@@ -15,7 +15,7 @@ import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';
 import {
   selectAnswers,
-  selectVisibleQuestions,
+  selectQuestions,
   toAnswer,
   toQuestion,
 } from './pulseView';
@@ -28,7 +28,8 @@ export async function listOpenQuestions(
   viewerId: string | null,
   area: AreaQuery
 ): Promise<QuestionsResponse> {
-  const rows = await selectVisibleQuestions(database, viewerId)
+  const rows = await selectQuestions(database, viewerId)
+    .where(isVisibleTo(viewerId, 'questions'))
     .where('closes_at', '>', clock.getNow())
     .where(isWithinRadius('position', area, area.radius_km * 1_000))
     .orderBy(measureDistanceM('position', area))
@@ -43,7 +44,8 @@ export async function getQuestion(
   viewerId: string | null,
   questionId: string
 ): Promise<PulseQuestion> {
-  const row = await selectVisibleQuestions(database, viewerId)
+  const row = await selectQuestions(database, viewerId)
+    .where(isVisibleTo(viewerId, 'questions'))
     .where('id', '=', questionId)
     .executeTakeFirstOrThrow(() => createNotFoundError('question', questionId));
   return toQuestion(row);
