@@ -7,13 +7,9 @@ import {
   type CloseReason,
   type Post,
 } from '@hereabouts/shared';
-import { createValidationError } from '../ApiError';
+import { ApiError, createValidationError } from '../ApiError';
 import type { Dependencies } from '../dependencies';
-import {
-  applyPostChanges,
-  assertPostNotEnded,
-  lockOwnPost,
-} from './postChanges';
+import { applyPostChanges, lockOwnPost } from './postChanges';
 import { publishPostEnded } from './postEvents';
 import { getPost } from './readPosts';
 
@@ -37,7 +33,12 @@ export async function closePost(
           close_reason: `Expected one of: ${closeReasons.join(', ')}`,
         });
       }
-      assertPostNotEnded(post, now);
+      // A post past ends_at can still get its reason, but only one.
+      if (post.close_reason)
+        throw new ApiError(
+          'post_expired',
+          `Post ${postId} is already closed as ${post.close_reason}`
+        );
       return applyPostChanges(
         transaction,
         post,
@@ -56,6 +57,15 @@ export async function expirePosts(dependencies: Dependencies): Promise<void> {
 
   // One statement per state, so that each uses that state's partial index.
   for (const state of TRUST_STATES) {
+    // Waiting for locks could deadlock with withdrawVotes, which also holds
+    // several. The next run expires a skipped post.
+    const endedPostIds = dependencies.database
+      .selectFrom('posts')
+      .select('id')
+      .where('state', '=', state)
+      .where('ends_at', '<=', now)
+      .forNoKeyUpdate()
+      .skipLocked();
     const posts = await dependencies.database
       .updateTable('posts')
       .set(eb => ({
@@ -63,8 +73,7 @@ export async function expirePosts(dependencies: Dependencies): Promise<void> {
         revision: eb('revision', '+', 1),
         updated_at: now,
       }))
-      .where('state', '=', state)
-      .where('ends_at', '<=', now)
+      .where('id', 'in', endedPostIds)
       .returningAll()
       .execute();
     for (const post of posts) await publishPostEnded(dependencies, post);
