@@ -4,7 +4,7 @@
 import { randomUUID } from 'node:crypto';
 import { offsetPosition } from '@hereabouts/shared';
 import { issueSessionToken } from '../../services/auth/sessions';
-import { dependencies, requestAs } from './testServer';
+import { dependencies, requestAs, waitForJobs } from './testServer';
 
 export const CITY_CENTER = { lat: 41.908, lng: -87.677 };
 
@@ -163,8 +163,117 @@ export async function createAnswer(
 
 /** Applies `action` to a post, a question or an answer as a new moderator. */
 export async function moderateContent(action, targetType, target) {
-  await requestAs(await createUser({ role: 'moderator' }))
+  const moderator = await createUser({ role: 'moderator' });
+  await sendModerationAction(moderator, action, targetType, target).expect(204);
+}
+
+export function createUsers(count, columns = {}) {
+  return Promise.all(Array.from({ length: count }, () => createUser(columns)));
+}
+
+export function sendPostEdit(author, post, changes) {
+  return requestAs(author).patch(`/posts/${post.id}`).send(changes);
+}
+
+export function sendPostClose(author, post, closeReason = 'departed') {
+  return requestAs(author)
+    .post(`/posts/${post.id}/close`)
+    .send({ close_reason: closeReason });
+}
+
+export function sendPostDeletion(author, post) {
+  return requestAs(author).delete(`/posts/${post.id}`);
+}
+
+export function fetchPostPreview({
+  viewer = null,
+  position = CITY_CENTER,
+  category = 'food_truck',
+} = {}) {
+  return requestAs(viewer)
+    .get('/post-preview')
+    .query({ ...position, category });
+}
+
+export function fetchQuestions({ viewer = null, position = CITY_CENTER } = {}) {
+  return requestAs(viewer)
+    .get('/questions')
+    .query({ ...position, radius_km: 3 });
+}
+
+export function fetchThread(viewer, question) {
+  return requestAs(viewer).get(`/questions/${question.id}`);
+}
+
+export function sendQuestionClose(author, question) {
+  return requestAs(author).post(`/questions/${question.id}/close`);
+}
+
+export function sendTopicFollow(user, topic = 'food_truck') {
+  return requestAs(user).post('/follows').send({ target_type: 'topic', topic });
+}
+
+export function sendPersonFollow(user, person) {
+  return requestAs(user)
+    .post('/follows')
+    .send({ target_type: 'person', person_id: person.id });
+}
+
+export function sendPlaceFollow(
+  user,
+  { position = CITY_CENTER, ...fields } = {}
+) {
+  return requestAs(user)
+    .post('/follows')
+    .send({
+      target_type: 'place',
+      place_name: 'Home',
+      place_lat: position.lat,
+      place_lng: position.lng,
+      place_radius_m: 1_000,
+      ...fields,
+    });
+}
+
+/** The user's notifications, once every queued delivery has run. */
+export async function listNotifications(user) {
+  await waitForJobs();
+  const response = await requestAs(user).get('/me/notifications').expect(200);
+  return response.body.notifications;
+}
+
+export function sendBlock(blocker, blockedUser) {
+  return requestAs(blocker).put(`/me/blocks/${blockedUser.id}`);
+}
+
+export function sendAccountDeletion(user, confirmation = 'DELETE') {
+  return requestAs(user).post('/me/deletion').send({ confirmation });
+}
+
+export function sendReport(reporter, targetType, target, reason = 'spam') {
+  return requestAs(reporter)
+    .post('/reports')
+    .send({ target_type: targetType, target_id: target.id, reason });
+}
+
+/** Reports `target` as spam from `count` new users, and returns those users. */
+export async function createReports(targetType, target, count) {
+  const reporters = await createUsers(count);
+  for (const reporter of reporters)
+    await sendReport(reporter, targetType, target).expect(204);
+  return reporters;
+}
+
+export function sendModerationAction(moderator, action, targetType, target) {
+  return requestAs(moderator)
     .post('/moderation/actions')
-    .send({ target_type: targetType, target_id: target.id, action })
-    .expect(204);
+    .send({ target_type: targetType, target_id: target.id, action });
+}
+
+export async function listQueueItems(status = 'open') {
+  const response = await requestAs(await createUser({ role: 'moderator' }))
+    .get('/moderation/queue')
+    .query({ status })
+    .expect(200);
+  return response.body.items;
 }

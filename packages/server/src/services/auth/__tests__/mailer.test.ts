@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createSmtpMailer } from '../mailer';
+
+const MAIL = {
+  recipient: 'resident+2@example.org',
+  code: '012345',
+  lifetimeMinutes: 10,
+};
+
+/** Returns a mailer for a new SMTP server on loopback, and what that receives. */
+async function startSmtpServer({ password = 'p@ss word', ...handlers } = {}) {
+  const messages = [];
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth(credentials, _session, callback) {
+      if (credentials.password === 'p@ss word')
+        callback(null, { user: credentials.username });
+      else callback(new Error('Invalid password'));
+    },
+    async onData(stream, { envelope }, callback) {
+      messages.push({ envelope, source: await text(stream) });
+      callback();
+    },
+    ...handlers,
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => new Promise(resolve => server.close(resolve)));
+
+  const smtpUrl = `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${listener.address().port}`;
+  return {
+    messages,
+    mailer: createSmtpMailer(smtpUrl, 'Hereabouts <hello@example.org>'),
+  };
+}
+
+describe('the SMTP mailer', () => {
+  it('sends one mail from MAIL_FROM to the recipient', async () => {
+    const { mailer, messages } = await startSmtpServer();
+
+    await mailer.sendSignInCode(MAIL);
+
+    expect(messages).toMatchObject([
+      {
+        envelope: {
+          mailFrom: { address: 'hello@example.org' },
+          rcptTo: [{ address: 'resident+2@example.org' }],
+        },
+      },
+    ]);
+  });
+
+  it('puts the code and its lifetime in a plain-text body', async () => {
+    const { mailer, messages } = await startSmtpServer();
+
+    await mailer.sendSignInCode(MAIL);
+
+    expect(messages[0].source).toContain('Content-Type: text/plain');
+    expect(messages[0].source).toContain('sign-in code is 012345');
+    expect(messages[0].source).toContain('within 10 minutes');
+  });
+
+  it('rejects when the password in SMTP_URL is wrong', async () => {
+    const { mailer } = await startSmtpServer({ password: 'wrong' });
+
+    await expect(mailer.sendSignInCode(MAIL)).rejects.toMatchObject({
+      code: 'EAUTH',
+    });
+  });
+
+  it('rejects when the server refuses the recipient', async () => {
+    const { mailer } = await startSmtpServer({
+      onRcptTo: (_address, _session, callback) =>
+        callback(new Error('No such mailbox')),
+    });
+
+    await expect(mailer.sendSignInCode(MAIL)).rejects.toMatchObject({
+      code: 'EENVELOPE',
+    });
+  });
+});
