@@ -1,0 +1,12 @@
+// The reasons for a report or an auto-flag, in the user's words.
+
+import type { FlagReason } from '@hereabouts/shared';
+
+export const FLAG_REASON_LABELS: Record<FlagReason, string> = {
+  false: 'False or misleading',
+  unsafe: 'Unsafe or abusive',
+  spam: 'Spam',
+  private_info: 'Private information',
+  explicit_photo: 'Photo may be explicit',
+  abusive_language: 'Words may be abusive',
+};

@@ -1,0 +1,32 @@
+// Deals: the shop, its offer and any code.
+
+import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import type { PostKindDefinition } from './types';
+
+export const DEAL: PostKindDefinition<'deal'> = {
+  label: 'Deal',
+  pluralLabel: 'deals',
+  icon: BadgePercent,
+  titleHint: 'Two-for-one bagels',
+  durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, DAY_MS, 7 * DAY_MS],
+  votePrompt: 'Does the deal work?',
+  fields: {
+    merchant_name: { control: 'text', label: 'Shop', placeholder: 'Its name' },
+    offer_text: {
+      control: 'text',
+      label: 'Offer',
+      placeholder: '20% off everything',
+    },
+    coupon_code: {
+      control: 'text',
+      label: 'Code',
+      placeholder: 'If one is needed',
+      isVerbatim: true,
+    },
+  },
+  listSummaryParts: ({ merchant_name, offer_text }) => [
+    merchant_name,
+    offer_text,
+  ],
+};

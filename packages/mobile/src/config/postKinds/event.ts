@@ -1,0 +1,35 @@
+// Community events: the venue, the price and access.
+
+import { HOUR_MS } from '@hereabouts/shared';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { PostKindDefinition } from './types';
+
+export const EVENT: PostKindDefinition<'event'> = {
+  label: 'Event',
+  pluralLabel: 'events',
+  icon: CalendarDays,
+  titleHint: 'Jazz in the park',
+  durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 8 * HOUR_MS],
+  votePrompt: 'Is the event happening?',
+  fields: {
+    venue_name: { control: 'text', label: 'Venue', placeholder: 'Where to go' },
+    admission_text: {
+      control: 'text',
+      label: 'Entry',
+      placeholder: 'Free, or the price',
+    },
+    is_wheelchair_accessible: {
+      control: 'switch',
+      label: 'Wheelchair accessible',
+    },
+  },
+  listSummaryParts: ({
+    venue_name,
+    admission_text,
+    is_wheelchair_accessible,
+  }) => [
+    venue_name,
+    admission_text,
+    is_wheelchair_accessible && 'Wheelchair accessible',
+  ],
+};

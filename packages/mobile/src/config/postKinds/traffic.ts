@@ -1,0 +1,45 @@
+// Traffic: what happened on which road, and how bad it is.
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import type { PostKindDefinition } from './types';
+
+const INCIDENT_TYPES = {
+  collision: 'Collision',
+  congestion: 'Congestion',
+  roadworks: 'Roadworks',
+  closure: 'Closure',
+  hazard: 'Hazard',
+};
+const SEVERITIES = {
+  minor: 'Minor delay',
+  major: 'Major delay',
+  blocked: 'Road blocked',
+};
+
+export const TRAFFIC: PostKindDefinition<'traffic'> = {
+  label: 'Traffic',
+  pluralLabel: 'traffic reports',
+  icon: TrafficCone,
+  titleHint: 'Right lane closed',
+  durationPresetsMs: [30 * MINUTE_MS, HOUR_MS, 3 * HOUR_MS, DAY_MS],
+  votePrompt: 'Is it still affecting traffic?',
+  fields: {
+    incident_type: {
+      control: 'choice',
+      label: 'Incident',
+      options: INCIDENT_TYPES,
+    },
+    road_name: {
+      control: 'text',
+      label: 'Road',
+      placeholder: 'Name and direction',
+    },
+    severity: { control: 'choice', label: 'Impact', options: SEVERITIES },
+  },
+  listSummaryParts: ({ incident_type, road_name, severity }) => [
+    incident_type && INCIDENT_TYPES[incident_type],
+    road_name,
+    severity && SEVERITIES[severity],
+  ],
+};

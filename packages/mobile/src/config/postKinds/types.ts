@@ -1,0 +1,68 @@
+// How one kind of post presents itself in the form, the card and the detail.
+
+import type { Category, DetailsByCategory } from '@hereabouts/shared';
+import type { LucideIcon } from 'lucide-react-native';
+
+interface TextField {
+  control: 'text';
+  label: string;
+  placeholder: string;
+  /** Shown under the field. */
+  hint?: string;
+  /** The keyboard must neither capitalise nor correct the value. */
+  isVerbatim?: boolean;
+}
+
+interface TimeField {
+  control: 'time';
+  label: string;
+}
+
+interface SwitchField {
+  control: 'switch';
+  label: string;
+}
+
+interface ChoiceField<Control, Value extends string> {
+  control: Control;
+  label: string;
+  /** Labels by stored value. */
+  options: Record<Value, string>;
+}
+
+export type DetailField =
+  | TextField
+  | TimeField
+  | SwitchField
+  | ChoiceField<'choice', string>
+  | ChoiceField<'multi_choice', string>;
+
+type FieldFor<Value> = [Value] extends [boolean]
+  ? SwitchField
+  : [Value] extends [(infer Item extends string)[]]
+    ? ChoiceField<'multi_choice', Item>
+    : string extends Value
+      ? TextField | TimeField
+      : ChoiceField<'choice', Value & string>;
+
+export interface PostKindDefinition<Name extends Category> {
+  label: string;
+  pluralLabel: string;
+  icon: LucideIcon;
+  titleHint: string;
+  /** Advice at the top of the form. */
+  formNotice?: string;
+  durationPresetsMs: number[];
+  /** What Confirm and Dispute mean for this kind. */
+  votePrompt: string;
+  /** One entry per key of the kind's `details`, in display order. */
+  fields: {
+    [Key in keyof DetailsByCategory[Name]]-?: FieldFor<
+      NonNullable<DetailsByCategory[Name][Key]>
+    >;
+  };
+  /** The parts of the card's summary line. Empty parts are dropped. */
+  listSummaryParts: (
+    details: DetailsByCategory[Name]
+  ) => (string | false | undefined)[];
+}

@@ -1,0 +1,61 @@
+// A post's `details` as text: the card's summary line and the list of facts.
+
+import type { Category, DetailsByCategory, PostKind } from '@hereabouts/shared';
+import { POST_KINDS } from '../config/postKinds';
+import type { DetailField } from '../config/postKinds/types';
+import { joinParts } from './formatText';
+import { formatDateTime, type Clock } from './formatTime';
+
+export type DetailValue = string | string[] | boolean;
+
+export interface PostFact {
+  label: string;
+  value: string;
+}
+
+export function summarizePost<Name extends Category>(kind: {
+  category: Name;
+  details: DetailsByCategory[Name];
+}): string {
+  return joinParts(POST_KINDS[kind.category].listSummaryParts(kind.details));
+}
+
+/** The [key, field] pairs of a category's `details`, in display order. */
+export function listDetailFields(category: Category): [string, DetailField][] {
+  return Object.entries<DetailField>(POST_KINDS[category].fields);
+}
+
+function formatDetailValue(
+  field: DetailField,
+  value: DetailValue,
+  clock: Clock
+): string {
+  switch (field.control) {
+    case 'text':
+      return String(value);
+    case 'time':
+      return formatDateTime(new Date(String(value)), clock);
+    case 'switch':
+      return value ? 'Yes' : 'No';
+    case 'choice':
+    case 'multi_choice':
+      return [value]
+        .flat()
+        .map(option => field.options[String(option)])
+        .join(', ');
+  }
+}
+
+export function listPostFacts(kind: PostKind, clock: Clock): PostFact[] {
+  const details: Partial<Record<string, DetailValue>> = kind.details;
+  return listDetailFields(kind.category)
+    .map(([key, field]) => {
+      const value = details[key];
+      return {
+        label: field.label,
+        value:
+          value === undefined ? '' : formatDetailValue(field, value, clock),
+      };
+    })
+    .filter(fact => fact.value !== '');
+}

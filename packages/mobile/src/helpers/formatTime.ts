@@ -1,0 +1,82 @@
+// Times as text, in the phone's time zone and 12- or 24-hour format.
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatCount } from './formatText';
+
+export interface Clock {
+  now: Date;
+  is24Hour: boolean;
+}
+
+const DAY_NAMES_BY_OFFSET = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+/** "40 min", "3 hours" or "2 days". */
+export function formatDuration(durationMs: number): string {
+  const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
+  if (minuteCount < 60) return `${minuteCount} min`;
+  const hourCount = Math.round(durationMs / HOUR_MS);
+  if (hourCount < 24) return formatCount(hourCount, 'hour');
+  return formatCount(Math.round(durationMs / DAY_MS), 'day');
+}
+
+/** "just now" or "4 min ago". */
+export function formatAge(timestamp: string, { now }: Clock): string {
+  const ageMs = now.getTime() - Date.parse(timestamp);
+  return ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`;
+}
+
+function formatTimeOfDay(date: Date, { is24Hour }: Clock): string {
+  return format(date, is24Hour ? 'HH:mm' : 'h:mm a');
+}
+
+function formatDay(date: Date, { now }: Clock): string {
+  return (
+    DAY_NAMES_BY_OFFSET.get(differenceInCalendarDays(date, now)) ??
+    format(date, 'EEE, MMM d,')
+  );
+}
+
+/** "2:00 PM" today, otherwise with the day: "Tomorrow 9:00 AM". */
+export function formatDateTime(date: Date, clock: Clock): string {
+  const time = formatTimeOfDay(date, clock);
+  return differenceInCalendarDays(date, clock.now) === 0
+    ? time
+    : `${formatDay(date, clock)} ${time}`;
+}
+
+/** "Today 9:00 AM to 2:00 PM". */
+export function formatTimeRange(
+  startsAt: Date,
+  endsAt: Date,
+  clock: Clock
+): string {
+  const start = `${formatDay(startsAt, clock)} ${formatTimeOfDay(startsAt, clock)}`;
+  const endDay =
+    differenceInCalendarDays(endsAt, startsAt) === 0
+      ? ''
+      : `${formatDay(endsAt, clock)} `;
+  return `${start} to ${endDay}${formatTimeOfDay(endsAt, clock)}`;
+}
+
+/** The short form on a card: "Until 2:00 PM", "40 min left" or a future range. */
+export function formatTimeWindow(
+  startsAt: Date,
+  endsAt: Date,
+  clock: Clock
+): string {
+  if (startsAt.getTime() - clock.now.getTime() > MINUTE_MS)
+    return formatTimeRange(startsAt, endsAt, clock);
+
+  const remainingMs = endsAt.getTime() - clock.now.getTime();
+  if (remainingMs <= 0)
+    return `Ended ${formatAge(endsAt.toISOString(), clock)}`;
+  if (remainingMs >= HOUR_MS && remainingMs < 12 * HOUR_MS)
+    return `Until ${formatTimeOfDay(endsAt, clock)}`;
+  return `${formatDuration(remainingMs)} left`;
+}

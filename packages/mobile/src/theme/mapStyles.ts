@@ -1,0 +1,59 @@
+// Quiet Google Maps styles, so that pins are the only saturated colour.
+
+import type { MapStyleElement } from 'react-native-maps';
+
+type MapPalette = Record<
+  'land' | 'water' | 'park' | 'road' | 'highway' | 'label',
+  string
+>;
+
+const HIDDEN = [{ visibility: 'off' }];
+
+function createMapStyle(palette: MapPalette): MapStyleElement[] {
+  return [
+    { elementType: 'geometry', stylers: [{ color: palette.land }] },
+    { elementType: 'labels.icon', stylers: HIDDEN },
+    { elementType: 'labels.text.fill', stylers: [{ color: palette.label }] },
+    { elementType: 'labels.text.stroke', stylers: [{ color: palette.land }] },
+    { featureType: 'poi.business', stylers: HIDDEN },
+    { featureType: 'transit', stylers: HIDDEN },
+    {
+      featureType: 'poi.park',
+      elementType: 'geometry',
+      stylers: [{ color: palette.park }],
+    },
+    {
+      featureType: 'water',
+      elementType: 'geometry',
+      stylers: [{ color: palette.water }],
+    },
+    {
+      featureType: 'road',
+      elementType: 'geometry',
+      stylers: [{ color: palette.road }],
+    },
+    {
+      featureType: 'road.highway',
+      elementType: 'geometry',
+      stylers: [{ color: palette.highway }],
+    },
+  ];
+}
+
+export const LIGHT_MAP_STYLE = createMapStyle({
+  land: '#EFEFEA',
+  water: '#B5D6F5',
+  park: '#D0E8CB',
+  road: '#FFFFFF',
+  highway: '#FBE3AC',
+  label: '#63636B',
+});
+
+export const DARK_MAP_STYLE = createMapStyle({
+  land: '#1A1B1F',
+  water: '#12233A',
+  park: '#18291D',
+  road: '#2B2C32',
+  highway: '#3C3D44',
+  label: '#A4A4AD',
+});
