@@ -184,6 +184,7 @@ export interface SocketEventPayloads extends ServerEventPayloads {
 
 /** The part of socket.io-client's Socket that the app uses. */
 export interface RealtimeSocket {
+  readonly connected: boolean;
   /** False once Socket.IO has stopped reconnecting by itself. */
   readonly active: boolean;
   connect(): void;

@@ -1,0 +1,74 @@
+// Toasts and confirmation prompts. <FeedbackHost> draws them.
+
+import { useMemo, useState, type ReactNode } from 'react';
+import { createRequiredContext } from '../helpers/createRequiredContext';
+import { describeError } from '../helpers/describeError';
+
+export interface ToastMessage {
+  text: string;
+  isError: boolean;
+}
+
+interface ConfirmationOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface Confirmation extends ConfirmationOptions {
+  respond: (isConfirmed: boolean) => void;
+}
+
+interface FeedbackActions {
+  showToast: (text: string) => void;
+  showWarning: (text: string) => void;
+  showError: (error: unknown) => void;
+  hideToast: () => void;
+  askConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+}
+
+interface FeedbackState {
+  toast: ToastMessage | null;
+  confirmation: Confirmation | null;
+}
+
+// Two contexts, so that a toast does not re-render everything that can show one.
+const [FeedbackActionsContext, useFeedback] =
+  createRequiredContext<FeedbackActions>('FeedbackActionsContext');
+const [FeedbackStateContext, useFeedbackState] =
+  createRequiredContext<FeedbackState>('FeedbackStateContext');
+export { useFeedback, useFeedbackState };
+
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastMessage | null>(null);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+
+  const actions = useMemo<FeedbackActions>(
+    () => ({
+      showToast: text => setToast({ text, isError: false }),
+      showWarning: text => setToast({ text, isError: true }),
+      showError: error =>
+        setToast({ text: describeError(error), isError: true }),
+      hideToast: () => setToast(null),
+      askConfirmation: options =>
+        new Promise(resolve => {
+          function respond(isConfirmed: boolean) {
+            setConfirmation(null);
+            resolve(isConfirmed);
+          }
+          setConfirmation({ ...options, respond });
+        }),
+    }),
+    []
+  );
+
+  return (
+    <FeedbackActionsContext value={actions}>
+      <FeedbackStateContext value={{ toast, confirmation }}>
+        {children}
+      </FeedbackStateContext>
+    </FeedbackActionsContext>
+  );
+}

@@ -1,0 +1,49 @@
+// The socket, connected while the app is online and in the foreground.
+
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createRequiredContext } from '../helpers/createRequiredContext';
+import { useIsForeground, useIsOnline } from '../hooks/useAppStatus';
+import {
+  createRealtimeClient,
+  type RealtimeClient,
+} from '../services/realtimeClient';
+import { useDeviceServices } from './DeviceServicesContext';
+import { useSession } from './SessionContext';
+
+interface RealtimeValue extends Pick<RealtimeClient, 'socket' | 'joinRoom'> {
+  isConnected: boolean;
+}
+
+const [RealtimeContext, useRealtime] =
+  createRequiredContext<RealtimeValue>('RealtimeContext');
+export { useRealtime };
+
+export function RealtimeProvider({ children }: { children: ReactNode }) {
+  const { createSocket } = useDeviceServices();
+  const { token, expireSession } = useSession();
+  const queryClient = useQueryClient();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const [isConnected, setIsConnected] = useState(false);
+  const client = useMemo(
+    () => createRealtimeClient(createSocket(token)),
+    [createSocket, token]
+  );
+
+  useEffect(() => {
+    if (!isForeground || !isOnline) return undefined;
+    return client.open({
+      onConnectionChange: setIsConnected,
+      onReconnect: () => void queryClient.invalidateQueries(),
+      onUnauthenticated: expireSession,
+    });
+  }, [client, expireSession, isForeground, isOnline, queryClient]);
+
+  const value = useMemo(
+    () => ({ socket: client.socket, joinRoom: client.joinRoom, isConnected }),
+    [client, isConnected]
+  );
+
+  return <RealtimeContext value={value}>{children}</RealtimeContext>;
+}

@@ -1,0 +1,68 @@
+// The area that Feed, Map, Pulse and City show. It never counts as the user's
+// position for a vote or an answer.
+
+import type { Place, Position, RadiusKm } from '@hereabouts/shared';
+import { useMemo, useState, type ReactNode } from 'react';
+import { createRequiredContext } from '../helpers/createRequiredContext';
+import { useDeviceCenter } from '../hooks/area/useDeviceCenter';
+import { usePreferences } from './PreferencesContext';
+
+interface SearchAreaValue {
+  /** Null while there is neither a device position nor a manual area. */
+  center: Position | null;
+  /** True when `center` does not follow the device. */
+  isManual: boolean;
+  /** The name of the town chosen in place search, while it is the centre. */
+  placeName: string | null;
+  radiusKm: RadiusKm;
+  setRadiusKm: (radiusKm: RadiusKm) => void;
+  centerOnPlace: (place: Place) => void;
+  /** Lasts until the app restarts. */
+  centerOnMapPosition: (position: Position) => void;
+  centerOnDevice: () => void;
+  /** Moves a centre that follows the device to the latest fix. */
+  recenter: () => void;
+}
+
+const [SearchAreaContext, useSearchArea] =
+  createRequiredContext<SearchAreaValue>('SearchAreaContext');
+export { useSearchArea };
+
+export function SearchAreaProvider({ children }: { children: ReactNode }) {
+  const { preferences, updatePreferences } = usePreferences();
+  const { manualPlace, radiusKm } = preferences;
+  const { center: deviceCenter, hasFix, recenter } = useDeviceCenter();
+  const [mapCenter, setMapCenter] = useState<Position | null>(null);
+  const placeCenter = useMemo(
+    () => manualPlace && { lat: manualPlace.lat, lng: manualPlace.lng },
+    [manualPlace]
+  );
+  const manualCenter = mapCenter ?? placeCenter;
+  const center = manualCenter ?? deviceCenter;
+  const isManual = manualCenter !== null || (center !== null && !hasFix);
+  const placeName = mapCenter ? null : (manualPlace?.name ?? null);
+
+  const value = useMemo<SearchAreaValue>(
+    () => ({
+      center,
+      isManual,
+      placeName,
+      radiusKm,
+      setRadiusKm: newRadiusKm => updatePreferences({ radiusKm: newRadiusKm }),
+      centerOnPlace(place) {
+        setMapCenter(null);
+        updatePreferences({ manualPlace: place, hasPassedLocationGate: true });
+      },
+      centerOnMapPosition: setMapCenter,
+      centerOnDevice() {
+        setMapCenter(null);
+        updatePreferences({ manualPlace: null, hasPassedLocationGate: true });
+        recenter();
+      },
+      recenter,
+    }),
+    [center, isManual, placeName, radiusKm, recenter, updatePreferences]
+  );
+
+  return <SearchAreaContext value={value}>{children}</SearchAreaContext>;
+}

@@ -1,0 +1,123 @@
+// Who is signed in.
+
+import type { SessionResponse, User } from '@hereabouts/shared';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { createRequiredContext } from '../helpers/createRequiredContext';
+import { RequestError } from '../helpers/RequestError';
+import { subscribeToUnauthenticated } from '../services/apiClient';
+import { deleteSession, fetchUser } from '../services/auth';
+import { clearAccountData } from '../services/clearAccountData';
+import { QUERY_KEYS } from '../services/queryKeys';
+import { activateSession, storedUser } from '../services/storedSession';
+import { useDeviceServices } from './DeviceServicesContext';
+import { useFeedback } from './FeedbackContext';
+
+interface SessionValue {
+  token: string | null;
+  user: User | null;
+  signIn: (session: SessionResponse) => Promise<void>;
+  /** Also removes the account's cache and drafts from the phone. */
+  signOut: () => Promise<void>;
+  /** Signs out after a 401. Drafts stay, for when the user signs in again. */
+  expireSession: () => void;
+  /** Stores a changed account, such as the response to PATCH /me. */
+  setUser: (user: User) => void;
+}
+
+interface SessionProviderProps {
+  initialSession: SessionResponse | null;
+  children: ReactNode;
+}
+
+const [SessionContext, useSession] =
+  createRequiredContext<SessionValue>('SessionContext');
+export { useSession };
+
+export function SessionProvider({
+  initialSession,
+  children,
+}: SessionProviderProps) {
+  const deviceServices = useDeviceServices();
+  const queryClient = useQueryClient();
+  const { showError } = useFeedback();
+  const [session, setSession] = useState(initialSession);
+
+  // Refetched like any query, so that a new role or a suspension shows.
+  const userQuery = useQuery({
+    queryKey: [QUERY_KEYS.user, session?.user.id],
+    queryFn: fetchUser,
+    enabled: session !== null,
+  });
+  const user = session && (userQuery.data ?? session.user);
+
+  useEffect(() => {
+    if (user) void storedUser.save(user);
+  }, [user]);
+
+  const setUser = useCallback(
+    (changedUser: User) =>
+      void queryClient.setQueryData(
+        [QUERY_KEYS.user, changedUser.id],
+        changedUser
+      ),
+    [queryClient]
+  );
+
+  const signIn = useCallback(
+    async (newSession: SessionResponse) => {
+      await activateSession(deviceServices.tokenStorage, newSession);
+      setSession(newSession);
+      void queryClient.invalidateQueries();
+    },
+    [deviceServices, queryClient]
+  );
+
+  const clearSession = useCallback(async () => {
+    setSession(null);
+    await activateSession(deviceServices.tokenStorage, null);
+    void queryClient.resetQueries();
+  }, [deviceServices, queryClient]);
+
+  const signOut = useCallback(async () => {
+    if (!session) return;
+    await clearSession();
+    // Signing out works offline too: the phone has discarded the token.
+    deleteSession(session.token).catch(() => null);
+    await clearAccountData(deviceServices, session.user.id);
+    await deviceServices.notifications.clearNotifications();
+  }, [clearSession, deviceServices, session]);
+
+  const expireSession = useCallback(() => {
+    if (!session) return;
+    void clearSession();
+    showError(
+      new RequestError({
+        code: 'unauthenticated',
+        message: 'The server refused the session token',
+      })
+    );
+  }, [clearSession, session, showError]);
+
+  useEffect(() => subscribeToUnauthenticated(expireSession), [expireSession]);
+
+  const value = useMemo(
+    () => ({
+      token: session?.token ?? null,
+      user,
+      signIn,
+      signOut,
+      expireSession,
+      setUser,
+    }),
+    [session, user, signIn, signOut, expireSession, setUser]
+  );
+
+  return <SessionContext value={value}>{children}</SessionContext>;
+}

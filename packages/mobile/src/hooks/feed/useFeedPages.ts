@@ -1,0 +1,44 @@
+// The pages of GET /feed, kept current by socket events or by polling.
+
+import type { FeedResponse, MapQuery } from '@hereabouts/shared';
+import { hashKey, skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { useSession } from '../../context/SessionContext';
+import { fetchFeed } from '../../services/feed';
+import { QUERY_KEYS } from '../../services/queryKeys';
+import {
+  usePollingInterval,
+  useRooms,
+  useSocketEvent,
+} from '../useLiveUpdates';
+import { mayMatchQuery } from './useAreaQuery';
+
+export function useFeedPages(query: MapQuery | null) {
+  const userId = useSession().user?.id;
+  const { isManual } = useSearchArea();
+  // Identifies the list as the user sees it: walking on does not make a new one.
+  const listId = hashKey([
+    userId,
+    isManual ? query : { ...query, lat: null, lng: null },
+  ]);
+
+  const feed = useInfiniteQuery({
+    queryKey: [QUERY_KEYS.feed, listId, query],
+    queryFn: query
+      ? ({ pageParam }) => fetchFeed({ ...query, cursor: pageParam })
+      : skipToken,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: FeedResponse) => page.next_cursor,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === listId ? previousData : undefined,
+    refetchInterval: usePollingInterval(),
+  });
+
+  const firstPage = feed.data?.pages[0];
+  useRooms(firstPage?.room_ids);
+  useSocketEvent('post:created', post => {
+    if (query && mayMatchQuery(post, query)) void feed.refetch();
+  });
+
+  return { feed, listId };
+}

@@ -1,0 +1,49 @@
+// The user's follows, and the mutations that change them.
+
+import type { Follow } from '@hereabouts/shared';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useSession } from '../../context/SessionContext';
+import {
+  createFollow,
+  deleteFollow,
+  fetchFollows,
+} from '../../services/follows';
+import { invalidatePostLists } from '../../services/postCache';
+import { QUERY_KEYS } from '../../services/queryKeys';
+
+export function useFollows() {
+  const { user } = useSession();
+  return useQuery({
+    queryKey: [QUERY_KEYS.follows],
+    queryFn: fetchFollows,
+    enabled: user !== null,
+  });
+}
+
+export function useFollowMutations() {
+  const queryClient = useQueryClient();
+  const { showError } = useFeedback();
+
+  function replaceFollow(followId: string, replacements: Follow[]) {
+    queryClient.setQueryData<Follow[]>([QUERY_KEYS.follows], (follows = []) => [
+      ...follows.filter(({ id }) => id !== followId),
+      ...replacements,
+    ]);
+    void queryClient.invalidateQueries({ queryKey: [QUERY_KEYS.follows] });
+    invalidatePostLists(queryClient);
+  }
+
+  return {
+    follow: useMutation({
+      mutationFn: createFollow,
+      onSuccess: follow => replaceFollow(follow.id, [follow]),
+      onError: showError,
+    }),
+    unfollow: useMutation({
+      mutationFn: deleteFollow,
+      onSuccess: (_result, followId) => replaceFollow(followId, []),
+      onError: showError,
+    }),
+  };
+}

@@ -1,0 +1,44 @@
+// What a user can do about someone else's content.
+
+import type { Author } from '@hereabouts/shared';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useFeedback } from '../../context/FeedbackContext';
+import { blockUser } from '../../services/blocks';
+import { sendReport } from '../../services/moderation';
+
+export function useReport() {
+  const { showError, showToast } = useFeedback();
+
+  return useMutation({
+    mutationFn: sendReport,
+    onSuccess: () => showToast('Thanks. A moderator will take a look.'),
+    onError: showError,
+  }).mutate;
+}
+
+/** The returned function asks before it blocks. */
+export function useBlockAuthor(onBlocked?: () => void) {
+  const queryClient = useQueryClient();
+  const { askConfirmation, showError, showToast } = useFeedback();
+
+  const { mutate } = useMutation({
+    mutationFn: (author: Author) => blockUser(author.id),
+    onSuccess(_result, author) {
+      showToast(`Blocked @${author.handle}`);
+      onBlocked?.();
+      void queryClient.invalidateQueries();
+    },
+    onError: showError,
+  });
+
+  return async (author: Author) => {
+    const isConfirmed = await askConfirmation({
+      title: `Block @${author.handle}?`,
+      message:
+        'You won’t see their posts, questions or answers, and they won’t be told. You can unblock them in Settings.',
+      confirmLabel: 'Block',
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate(author);
+  };
+}

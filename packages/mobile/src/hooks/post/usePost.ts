@@ -1,0 +1,20 @@
+// One post, kept current by socket events or by polling.
+
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { findListedPost } from '../../services/postCache';
+import { fetchPost } from '../../services/posts';
+import { QUERY_KEYS } from '../../services/queryKeys';
+import { usePollingInterval, useRooms } from '../useLiveUpdates';
+
+export function usePost(postId: string) {
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: [QUERY_KEYS.post, postId],
+    queryFn: () => fetchPost(postId),
+    initialData: () => findListedPost(queryClient, postId),
+    refetchInterval: usePollingInterval(),
+  });
+  useRooms(query.data && [query.data.room_id]);
+
+  return query;
+}

@@ -1,0 +1,42 @@
+// API calls for sign-in and the user's own account.
+
+import type {
+  CodeRequest,
+  SessionRequest,
+  SessionResponse,
+  UpdateUserRequest,
+  User,
+} from '@hereabouts/shared';
+import { apiClient } from './apiClient';
+
+export async function requestSignInCode(request: CodeRequest): Promise<void> {
+  await apiClient.post('/auth/codes', request);
+}
+
+export async function createSession(
+  request: SessionRequest
+): Promise<SessionResponse> {
+  // The code is single-use, so a retry would read as a wrong code.
+  const response = await apiClient.post<SessionResponse>(
+    '/auth/sessions',
+    request,
+    { 'axios-retry': { retries: 0 } }
+  );
+  return response.data;
+}
+
+export async function deleteSession(token: string): Promise<void> {
+  await apiClient.delete('/auth/sessions/current', {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+}
+
+export async function fetchUser(): Promise<User> {
+  const response = await apiClient.get<User>('/me');
+  return response.data;
+}
+
+export async function updateUser(changes: UpdateUserRequest): Promise<User> {
+  const response = await apiClient.patch<User>('/me', changes);
+  return response.data;
+}

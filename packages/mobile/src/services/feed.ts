@@ -1,0 +1,21 @@
+// API calls for the feed and the map.
+
+import type {
+  FeedQuery,
+  FeedResponse,
+  MapQuery,
+  MapResponse,
+} from '@hereabouts/shared';
+import { apiClient } from './apiClient';
+
+export async function fetchFeed(query: FeedQuery): Promise<FeedResponse> {
+  const response = await apiClient.get<FeedResponse>('/feed', {
+    params: query,
+  });
+  return response.data;
+}
+
+export async function fetchMap(query: MapQuery): Promise<MapResponse> {
+  const response = await apiClient.get<MapResponse>('/map', { params: query });
+  return response.data;
+}

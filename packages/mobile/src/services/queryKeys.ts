@@ -1,0 +1,25 @@
+// The first element of each react-query key. A query appends its parameters.
+
+export const QUERY_KEYS = {
+  user: 'user',
+  about: 'about',
+  feed: 'feed',
+  offlineFeed: 'offline-feed',
+  map: 'map',
+  post: 'post',
+  pendingVote: 'pending-vote',
+  postPreview: 'post-preview',
+  ownPosts: 'own-posts',
+  ownAnswers: 'own-answers',
+  places: 'places',
+  geocode: 'geocode',
+  questions: 'questions',
+  thread: 'thread',
+  city: 'city',
+  follows: 'follows',
+  blocks: 'blocks',
+  notifications: 'notifications',
+  moderationQueue: 'moderation-queue',
+  draft: 'draft',
+  photoUpload: 'photo-upload',
+} as const;

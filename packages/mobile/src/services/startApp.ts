@@ -1,0 +1,52 @@
+// Configures the services and loads what the first render needs.
+
+import type { SessionResponse } from '@hereabouts/shared';
+import { QueryClient } from '@tanstack/react-query';
+import { apiClient } from './apiClient';
+import type { DeviceServices } from './deviceServices';
+import { watchAppState, watchConnectivity } from './network';
+import { preferNewerPosts } from './postCache';
+import {
+  DEFAULT_PREFERENCES,
+  storedPreferences,
+  type Preferences,
+} from './preferences';
+import { restoreSession } from './storedSession';
+
+export interface StartupState {
+  queryClient: QueryClient;
+  preferences: Preferences;
+  session: SessionResponse | null;
+}
+
+function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // apiClient already retries.
+      queries: { retry: false },
+      // A write made offline fails at once instead of being sent much later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  preferNewerPosts(queryClient);
+  return queryClient;
+}
+
+export async function startApp({
+  apiBaseUrl,
+  tokenStorage,
+}: DeviceServices): Promise<StartupState> {
+  apiClient.defaults.baseURL = apiBaseUrl;
+  watchConnectivity(apiBaseUrl);
+  watchAppState();
+
+  const [preferences, session] = await Promise.all([
+    storedPreferences.load(),
+    restoreSession(tokenStorage),
+  ]);
+  return {
+    queryClient: createQueryClient(),
+    preferences: { ...DEFAULT_PREFERENCES, ...preferences },
+    session,
+  };
+}
