@@ -1,0 +1,40 @@
+// The last step of a first sign-in: the handle, which accepts the guidelines.
+
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useHandleForm } from '../../hooks/auth/useSignInForms';
+import { Button } from '../common/Button';
+import { FormLayout } from '../common/FormLayout';
+import { Notice } from '../common/Notice';
+import { HandleField } from './HandleField';
+import { StepIntro } from './StepIntro';
+
+export function HandleStep() {
+  const navigation = useNavigation();
+  const { control, isSubmitting, submit } = useHandleForm();
+
+  return (
+    <FormLayout
+      actions={
+        <Button label="Continue" isLoading={isSubmitting} onPress={submit} />
+      }
+    >
+      <StepIntro
+        icon={AtSign}
+        title="Pick a handle"
+        message="It appears on your posts and answers. It doesn’t have to be your name."
+      />
+      <HandleField control={control} onSubmit={submit} />
+      <Notice
+        icon={HeartHandshake}
+        tone="primary"
+        message="By picking a handle, you accept the community guidelines."
+        action={{
+          label: 'Read them',
+          onPress: () => navigation.navigate('Guidelines'),
+        }}
+      />
+    </FormLayout>
+  );
+}

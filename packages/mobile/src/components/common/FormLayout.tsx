@@ -1,0 +1,47 @@
+// A scrolling form over its action bar. The bar rides on the keyboard and the
+// focused field scrolls above both, also where Android ignores adjustResize.
+
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/metrics';
+import { BottomBar } from './BottomBar';
+
+interface FormLayoutProps {
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+// Room under the focused field for its error message.
+const FIELD_CLEARANCE = 48;
+
+export function FormLayout({ actions, children }: FormLayoutProps) {
+  const insets = useSafeAreaInsets();
+  const [barHeight, setBarHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={barHeight - insets.bottom + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+      >
+        <BottomBar>{actions}</BottomBar>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,39 @@
+// A short piece of metadata after its icon.
+
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface IconLabelProps {
+  icon: LucideIcon;
+  label: string;
+  color?: ColorName;
+}
+
+export function IconLabel({
+  icon,
+  label,
+  color = 'secondaryText',
+}: IconLabelProps) {
+  return (
+    <View style={styles.row}>
+      <Icon icon={icon} size={13} color={color} />
+      <AppText variant="meta" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+  },
+  label: { flexShrink: 1 },
+});

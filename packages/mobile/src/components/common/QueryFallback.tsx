@@ -1,0 +1,39 @@
+// What stands in for a query without data: a skeleton, offline, or an error.
+
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { describeError } from '../../helpers/describeError';
+import { useIsOnline } from '../../hooks/useAppStatus';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface QueryFallbackProps {
+  query: { error: Error | null; refetch: () => Promise<unknown> };
+  skeleton: ReactNode;
+}
+
+export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
+  const isOnline = useIsOnline();
+
+  if (!isOnline)
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title="You’re offline"
+        message="This will load as soon as you’re connected again."
+      />
+    );
+  if (!query.error) return skeleton;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="disputed"
+      title="Couldn’t load this"
+      message={describeError(query.error)}
+    >
+      <Button label="Retry" size="small" onPress={() => void query.refetch()} />
+    </EmptyState>
+  );
+}

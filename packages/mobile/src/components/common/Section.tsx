@@ -1,0 +1,38 @@
+// A titled part of a form or a settings list.
+
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+
+interface SectionProps {
+  title: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+export function Section({ title, footnote, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <AppText
+        role="heading"
+        variant="chip"
+        color="secondaryText"
+        style={styles.text}
+      >
+        {title}
+      </AppText>
+      {children}
+      {footnote !== undefined && (
+        <AppText variant="secondary" color="secondaryText" style={styles.text}>
+          {footnote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+  text: { paddingHorizontal: SPACING.xs },
+});

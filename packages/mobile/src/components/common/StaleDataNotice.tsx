@@ -1,0 +1,25 @@
+// Says that the content under it is not current: offline, or a refetch failed.
+
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useIsOnline } from '../../hooks/useAppStatus';
+import { Notice } from './Notice';
+
+interface StaleDataNoticeProps {
+  query: { isError: boolean; refetch: () => Promise<unknown> };
+}
+
+export function StaleDataNotice({ query }: StaleDataNoticeProps) {
+  const isOnline = useIsOnline();
+
+  if (!isOnline)
+    return <Notice icon={WifiOff} message="Offline, showing last update" />;
+  if (!query.isError) return null;
+  return (
+    <Notice
+      icon={CircleAlert}
+      message="Couldn’t refresh, showing last update"
+      action={{ label: 'Retry', onPress: () => void query.refetch() }}
+    />
+  );
+}

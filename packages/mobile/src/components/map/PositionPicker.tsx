@@ -1,0 +1,68 @@
+// A small map on which the user drags a pin, or taps to move it.
+
+import type { Position } from '@hereabouts/shared';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getRegionAround, toLatLng, toPosition } from '../../helpers/mapRegion';
+import type { MapHandle } from '../../services/deviceServices';
+import { RADII } from '../../theme/metrics';
+import { ThemedMap } from './ThemedMap';
+import { ViewMarker } from './ViewMarker';
+
+interface PositionPickerProps {
+  position: Position;
+  onChange: (position: Position) => void;
+  /** The camera keeps this much around the pin in view. */
+  visibleRadiusM: number;
+  pin: ReactNode;
+  /** Changes whenever `pin` looks different. */
+  pinKey: string;
+  /** Other map features, such as a circle. */
+  children?: ReactNode;
+}
+
+export function PositionPicker({
+  position,
+  onChange,
+  visibleRadiusM,
+  pin,
+  pinKey,
+  children,
+}: PositionPickerProps) {
+  const mapRef = useRef<MapHandle>(null);
+  const { lat, lng } = position;
+
+  useEffect(() => {
+    mapRef.current?.animateToRegion(
+      getRegionAround({ lat, lng }, visibleRadiusM)
+    );
+  }, [lat, lng, visibleRadiusM]);
+
+  return (
+    <View style={styles.frame}>
+      <ThemedMap
+        ref={mapRef}
+        testID="position-picker"
+        initialRegion={getRegionAround(position, visibleRadiusM)}
+        onPress={event => onChange(toPosition(event.nativeEvent.coordinate))}
+      >
+        {children}
+        <ViewMarker
+          key={pinKey}
+          draggable
+          accessibilityLabel="Pin"
+          coordinate={toLatLng(position)}
+          onDragEnd={event =>
+            onChange(toPosition(event.nativeEvent.coordinate))
+          }
+        >
+          {pin}
+        </ViewMarker>
+      </ThemedMap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 200, overflow: 'hidden', borderRadius: RADII.card },
+});

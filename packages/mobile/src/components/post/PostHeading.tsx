@@ -1,0 +1,42 @@
+// The top line of a post: its category and its trust badge.
+
+import type { Post } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { CLOSE_REASON_LABELS, POST_KINDS } from '../../config/postKinds';
+import { POST_STATES } from '../../config/postStates';
+import { useTheme } from '../../context/ThemeContext';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { CategoryIcon } from './CategoryIcon';
+
+export function PostHeading({ post }: { post: Post }) {
+  const { categoryColors } = useTheme();
+  const { label, icon, tone } = POST_STATES[post.state];
+  const closeLabel =
+    post.state === 'expired' && post.close_reason
+      ? CLOSE_REASON_LABELS[post.close_reason]
+      : null;
+
+  return (
+    <View style={styles.row}>
+      <CategoryIcon category={post.category} />
+      <AppText
+        variant="chip"
+        isCompact
+        style={[
+          styles.category,
+          { color: categoryColors[post.category].color },
+        ]}
+      >
+        {POST_KINDS[post.category].label}
+      </AppText>
+      <Badge label={closeLabel ?? label} icon={icon} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  category: { flex: 1, fontSize: 13 },
+});

@@ -1,0 +1,41 @@
+// A post's distance and time window. The distance is computed on the phone, so
+// that saved posts show the right one at a new position.
+
+import { calculateDisplayDistanceM, type Post } from '@hereabouts/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { StyleSheet, View } from 'react-native';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { formatDistance, joinParts } from '../../helpers/formatText';
+import { formatAge, formatTimeWindow } from '../../helpers/formatTime';
+import { useClock } from '../../hooks/useClock';
+import { SPACING } from '../../theme/metrics';
+import { IconLabel } from '../common/IconLabel';
+
+export function PostMeta({ post }: { post: Post }) {
+  const clock = useClock();
+  const { center } = useSearchArea();
+  const distance = joinParts([
+    post.is_sensitive && 'Approx. area',
+    center && formatDistance(calculateDisplayDistanceM(center, post)),
+  ]);
+  const time = post.close_reason
+    ? `Posted ${formatAge(post.created_at, clock)}`
+    : formatTimeWindow(new Date(post.starts_at), new Date(post.ends_at), clock);
+
+  return (
+    <View style={styles.row}>
+      {distance !== '' && <IconLabel icon={Navigation} label={distance} />}
+      <IconLabel icon={Clock} label={time} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: 2,
+  },
+});

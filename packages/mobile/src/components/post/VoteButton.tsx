@@ -1,0 +1,100 @@
+// Confirm or Dispute, with its count.
+
+import type { VoteKind } from '@hereabouts/shared';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+interface VoteButtonProps {
+  kind: VoteKind;
+  count: number;
+  isChosen: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+const VOTE_KINDS = {
+  confirm: {
+    label: 'Confirm',
+    chosenLabel: 'Confirmed',
+    icon: Check,
+    tone: 'verified',
+  },
+  dispute: {
+    label: 'Dispute',
+    chosenLabel: 'Disputed',
+    icon: X,
+    tone: 'disputed',
+  },
+} as const;
+
+export function VoteButton({
+  kind,
+  count,
+  isChosen,
+  isDisabled,
+  onPress,
+}: VoteButtonProps) {
+  const { colors } = useTheme();
+  const { icon, tone, ...labels } = VOTE_KINDS[kind];
+  const label = isChosen ? labels.chosenLabel : labels.label;
+  const color = isChosen ? tone : 'text';
+  const tint = colors[`${tone}Tint`];
+
+  return (
+    <Touchable
+      aria-label={`${label}, ${count}`}
+      aria-selected={isChosen}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isChosen
+          ? { backgroundColor: tint, borderColor: tint }
+          : { borderColor: colors.border },
+      ]}
+    >
+      <Icon icon={icon} size={16} color={color} strokeWidth={2.6} />
+      <AppText
+        variant="label"
+        color={color}
+        isCompact
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant="label"
+        color={isChosen ? tone : 'secondaryText'}
+        isCompact
+        style={styles.count}
+      >
+        {count}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+  label: { flexShrink: 1 },
+  count: { fontWeight: '500' },
+});

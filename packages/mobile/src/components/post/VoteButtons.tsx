@@ -1,0 +1,68 @@
+// The vote buttons of a post, or only its counts where the viewer cannot vote.
+
+import { isTrustState, type Post, type VoteKind } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useSession } from '../../context/SessionContext';
+import { useTheme } from '../../context/ThemeContext';
+import { joinParts } from '../../helpers/formatText';
+import { useVote } from '../../hooks/post/useVote';
+import { useIsOnline } from '../../hooks/useAppStatus';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { VoteButton } from './VoteButton';
+
+const VOTE_KINDS = ['confirm', 'dispute'] as const;
+
+export function VoteButtons({ post }: { post: Post }) {
+  const { colors } = useTheme();
+  const { showToast } = useFeedback();
+  const isOwnPost = useSession().user?.id === post.author.id;
+  const isOnline = useIsOnline();
+  const castVote = useVote();
+
+  function handlePress(kind: VoteKind) {
+    if (post.viewer_vote === kind)
+      showToast('Your vote is counted. Tap the other button to change it.');
+    else castVote(post, kind);
+  }
+
+  if (isOwnPost || !isTrustState(post.state)) {
+    return (
+      <View style={[styles.counts, { backgroundColor: colors.background }]}>
+        <AppText variant="meta" color="secondaryText" style={styles.countsText}>
+          {joinParts([
+            isOwnPost && 'Your post',
+            `${post.confirm_count} confirmed`,
+            `${post.dispute_count} disputed`,
+          ])}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {VOTE_KINDS.map(kind => (
+        <VoteButton
+          key={kind}
+          kind={kind}
+          count={post[`${kind}_count`]}
+          isChosen={post.viewer_vote === kind}
+          isDisabled={!isOnline}
+          onPress={() => handlePress(kind)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  counts: {
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
+    borderRadius: RADII.control,
+  },
+  countsText: { textAlign: 'center' },
+});

@@ -1,0 +1,72 @@
+// The root stack: the location gate or the tabs, pushed screens, and modals.
+
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePreferences } from '../context/PreferencesContext';
+import { LocationGateScreen } from '../screens/auth/LocationGateScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AboutScreen } from '../screens/main/AboutScreen';
+import { AskScreen } from '../screens/main/AskScreen';
+import { BlockedUsersScreen } from '../screens/main/BlockedUsersScreen';
+import { ComposeScreen } from '../screens/main/ComposeScreen';
+import { DeleteAccountScreen } from '../screens/main/DeleteAccountScreen';
+import { EditHandleScreen } from '../screens/main/EditHandleScreen';
+import { EditPostScreen } from '../screens/main/EditPostScreen';
+import { FollowingScreen } from '../screens/main/FollowingScreen';
+import { FollowPlaceScreen } from '../screens/main/FollowPlaceScreen';
+import { GuidelinesScreen } from '../screens/main/GuidelinesScreen';
+import { NotificationsScreen } from '../screens/main/NotificationsScreen';
+import { PhotoViewerScreen } from '../screens/main/PhotoViewerScreen';
+import { PlaceSearchScreen } from '../screens/main/PlaceSearchScreen';
+import { PostDetailScreen } from '../screens/main/PostDetailScreen';
+import { PrivacyScreen } from '../screens/main/PrivacyScreen';
+import { PulseThreadScreen } from '../screens/main/PulseThreadScreen';
+import { SettingsScreen } from '../screens/main/SettingsScreen';
+import { ModerationQueueScreen } from '../screens/moderation/ModerationQueueScreen';
+import { TabNavigator } from './TabNavigator';
+import type { StackRoutes } from './types';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator() {
+  const { hasPassedLocationGate } = usePreferences().preferences;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasPassedLocationGate ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="LocationGate" component={LocationGateScreen} />
+      )}
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="PulseThread" component={PulseThreadScreen} />
+      <Stack.Screen name="Following" component={FollowingScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <Stack.Group
+        screenOptions={{
+          presentation: 'fullScreenModal',
+          animation: 'slide_from_bottom',
+        }}
+      >
+        <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
+        <Stack.Screen name="Compose" component={ComposeScreen} />
+        <Stack.Screen name="EditPost" component={EditPostScreen} />
+        <Stack.Screen name="Ask" component={AskScreen} />
+        <Stack.Screen name="FollowPlace" component={FollowPlaceScreen} />
+        <Stack.Screen name="EditHandle" component={EditHandleScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ animation: 'fade' }}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

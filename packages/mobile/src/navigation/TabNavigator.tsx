@@ -1,0 +1,79 @@
+// The five tabs. It also mounts the listeners that serve every screen.
+
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Hexagon from 'lucide-react-native/icons/hexagon';
+import MapIcon from 'lucide-react-native/icons/map';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Rows3 from 'lucide-react-native/icons/rows-3';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import { usePostEvents } from '../hooks/post/usePostEvents';
+import { CityScreen } from '../screens/main/CityScreen';
+import { FeedScreen } from '../screens/main/FeedScreen';
+import { MapScreen } from '../screens/main/MapScreen';
+import { ProfileScreen } from '../screens/main/ProfileScreen';
+import { PulseScreen } from '../screens/main/PulseScreen';
+import type { TabRoutes } from './types';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 54;
+
+function createIconOptions(Glyph: LucideIcon) {
+  return {
+    tabBarIcon: ({ color }: { color: string }) => (
+      <Glyph size={24} color={color} />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  usePostEvents();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={createIconOptions(Rows3)}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={createIconOptions(MapIcon)}
+      />
+      <Tab.Screen
+        name="Pulse"
+        component={PulseScreen}
+        options={createIconOptions(MessagesSquare)}
+      />
+      <Tab.Screen
+        name="City"
+        component={CityScreen}
+        options={createIconOptions(Hexagon)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createIconOptions(CircleUserRound)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+});

@@ -1,0 +1,54 @@
+// Every route and its parameters.
+
+import type { Photo } from '@hereabouts/shared';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Feed: undefined;
+  /** With `postId`, the map opens on that post. */
+  Map: { postId?: string } | undefined;
+  Pulse: undefined;
+  City: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  LocationGate: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PlaceSearch: undefined;
+  SignIn: undefined;
+  PostDetail: { postId: string };
+  PhotoViewer: { photos: Photo[]; initialIndex: number };
+  Compose: undefined;
+  EditPost: { postId: string };
+  PulseThread: { questionId: string };
+  Ask: undefined;
+  Following: undefined;
+  FollowPlace: undefined;
+  Notifications: undefined;
+  Settings: undefined;
+  EditHandle: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  Guidelines: undefined;
+  Privacy: undefined;
+  About: undefined;
+  ModerationQueue: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<
+  TabRoutes,
+  Name
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type
+   -- React Navigation types useNavigation() through this global interface. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
