@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  createPost,
+  createUser,
+  fetchPost,
+  sendBlock,
+  sendPersonFollow,
+  sendVote,
+} from '../../__tests__/support/factories';
+import { requestAs, selectRows } from '../../__tests__/support/testServer';
+
+let blocker;
+let blockedUser;
+
+beforeEach(async () => {
+  blocker = await createUser();
+  blockedUser = await createUser({ handle: 'maple' });
+});
+
+async function listBlockedUsers(user) {
+  const response = await requestAs(user).get('/me/blocks').expect(200);
+  return response.body.users;
+}
+
+describe('blocking a user', () => {
+  it('lists them for the blocker only', async () => {
+    await sendBlock(blocker, blockedUser);
+
+    expect(await listBlockedUsers(blocker)).toEqual([
+      { id: blockedUser.id, handle: 'maple' },
+    ]);
+    expect(await listBlockedUsers(blockedUser)).toEqual([]);
+  });
+
+  it('unfollows them', async () => {
+    await sendPersonFollow(blocker, blockedUser).expect(201);
+
+    await sendBlock(blocker, blockedUser);
+
+    expect(await selectRows('follows')).toEqual([]);
+  });
+
+  it('leaves their posts visible to other users', async () => {
+    const post = await createPost({ author: blockedUser });
+
+    await sendBlock(blocker, blockedUser).expect(204);
+
+    expect((await fetchPost(await createUser(), post)).status).toBe(200);
+  });
+
+  it('leaves the posts of the blocker visible to them', async () => {
+    const post = await createPost({ author: blocker });
+
+    await sendBlock(blocker, blockedUser).expect(204);
+
+    expect((await fetchPost(blockedUser, post)).status).toBe(200);
+  });
+
+  it('does not let an author suppress their dispute', async () => {
+    const post = await createPost({ author: blocker });
+    await sendBlock(blocker, blockedUser).expect(204);
+
+    const response = await sendVote(blockedUser, post, { kind: 'dispute' });
+
+    expect(response.body.dispute_count).toBe(1);
+  });
+
+  it('refuses the user themselves', async () => {
+    const response = await sendBlock(blocker, blocker);
+
+    expect(response.body.error.fields).toEqual({
+      userId: 'You can’t block yourself',
+    });
+  });
+
+  it('refuses an unknown id', async () => {
+    const response = await sendBlock(blocker, { id: randomUUID() });
+
+    expect(response.body.error.code).toBe('not_found');
+  });
+});
+
+describe('unblocking a user', () => {
+  it('shows their posts again', async () => {
+    const post = await createPost({ author: blockedUser });
+    await sendBlock(blocker, blockedUser).expect(204);
+
+    await requestAs(blocker).delete(`/me/blocks/${blockedUser.id}`);
+
+    expect((await fetchPost(blocker, post)).status).toBe(200);
+  });
+});
