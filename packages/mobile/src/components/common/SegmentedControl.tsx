@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '28%',
+    minWidth: '31%',
     minHeight: MIN_TOUCH_SIZE,
     padding: 3,
   },

@@ -83,15 +83,12 @@ export function VoteButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '40%',
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+    gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADII.control,
   },
