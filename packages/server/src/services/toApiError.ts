@@ -4,6 +4,9 @@ import type { ErrorResponse } from '@hereabouts/shared';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 import { ApiError, createValidationError } from './ApiError';
+import { isTransientFault } from './isTransientFault';
+
+const RETRY_AFTER_SECONDS = 5;
 
 function listFieldMessages(error: ZodError): Record<string, string> {
   // Reversed, so that the first issue of each field wins.
@@ -14,11 +17,22 @@ function listFieldMessages(error: ZodError): Record<string, string> {
   );
 }
 
-/** Logs an unexpected error, whose details never reach the client. */
+/** Logs a fault, whose details never reach the client. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
-  if (error instanceof ApiError) return error;
+  if (error instanceof ApiError) {
+    if (error.cause) logger.error({ err: error.cause }, error.message);
+    return error;
+  }
   if (error instanceof ZodError)
     return createValidationError(listFieldMessages(error));
+
+  if (isTransientFault(error)) {
+    const message = 'The database or the photo storage is unavailable';
+    logger.error({ err: error }, message);
+    return new ApiError('service_unavailable', message, {
+      retryAfterSeconds: RETRY_AFTER_SECONDS,
+    });
+  }
 
   logger.error({ err: error }, 'Unexpected error');
   return new ApiError('internal_error', 'Internal server error');
