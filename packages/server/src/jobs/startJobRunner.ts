@@ -1,56 +1,74 @@
 // Runs background jobs. The queue is in PostgreSQL, so each job runs in exactly
 // one server process.
 
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
-import { purgeFrozenAccounts } from '../services/accounts/deletion';
-import { deleteExpiredSignInCodes } from '../services/auth/signInCodes';
+import { Logger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../services/dependencies';
-import type { JobPayloads } from '../services/jobQueue';
-import {
-  notifyAsker,
-  notifyFollowers,
-} from '../services/notifications/delivery';
-import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
-import { expirePosts } from '../services/posts/endPosts';
+import { unlockAbandonedJobs } from '../services/unlockAbandonedJobs';
+import { createTaskList, CRONTAB } from './tasks';
 
-// A failed run is not retried (max=1): the next run does its work.
-const CRONTAB = `
-  * * * * * expire_posts ?max=1
-  10 * * * * delete_unattached_photos ?max=1
-  20 * * * * purge_frozen_accounts ?max=1
-  30 * * * * delete_expired_sign_in_codes ?max=1
-`;
-
-function createTaskList(dependencies: Dependencies): TaskList {
-  return {
-    notify_followers: payload =>
-      notifyFollowers(
-        dependencies,
-        (payload as JobPayloads['notify_followers']).postId
-      ),
-    notify_asker: payload =>
-      notifyAsker(
-        dependencies,
-        (payload as JobPayloads['notify_asker']).answerId
-      ),
-    expire_posts: () => expirePosts(dependencies),
-    delete_unattached_photos: () => deleteUnattachedPhotos(dependencies),
-    purge_frozen_accounts: () => purgeFrozenAccounts(dependencies),
-    delete_expired_sign_in_codes: () => deleteExpiredSignInCodes(dependencies),
-  };
+interface JobRunner {
+  /** Lets running jobs finish. */
+  stop(): Promise<void>;
 }
 
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+const RESTART_DELAY_MS = 1_000;
+
+async function startWorkers(dependencies: Dependencies): Promise<Runner> {
   const { logger, pool } = dependencies;
+  await unlockAbandonedJobs(dependencies);
+
   return run({
     pgPool: pool,
     taskList: createTaskList(dependencies),
     crontab: CRONTAB,
     concurrency: 3,
     noHandleSignals: true,
+    // Unbatched, a failure to store a job's outcome is an unhandled rejection,
+    // which ends the process. Batched, it only stops the workers.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error') logger.error(message);
       else logger.debug(message);
     }),
   });
+}
+
+/** Restarts the workers whenever a database fault stops them. */
+export async function startJobRunner(
+  dependencies: Dependencies
+): Promise<JobRunner> {
+  let workers: Runner | undefined;
+  let restartTimer: NodeJS.Timeout | undefined;
+  let isStopping = false;
+
+  function scheduleRestart(): void {
+    workers = undefined;
+    if (isStopping) return;
+    restartTimer = setTimeout(() => {
+      pendingStart = superviseWorkers().catch((error: unknown) => {
+        dependencies.logger.error(
+          { err: error },
+          'Restarting the job runner failed'
+        );
+        scheduleRestart();
+      });
+    }, RESTART_DELAY_MS);
+  }
+
+  async function superviseWorkers(): Promise<void> {
+    workers = await startWorkers(dependencies);
+    workers.events.once('stop', scheduleRestart);
+  }
+
+  let pendingStart = superviseWorkers();
+  await pendingStart;
+
+  return {
+    async stop() {
+      isStopping = true;
+      clearTimeout(restartTimer);
+      await pendingStart;
+      await workers?.stop();
+    },
+  };
 }

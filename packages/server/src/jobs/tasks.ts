@@ -1,0 +1,43 @@
+// The background tasks and the schedule of the recurring ones.
+
+import type { TaskList } from 'graphile-worker';
+import { purgeFrozenAccounts } from '../services/accounts/deletion';
+import { deleteExpiredSignInCodes } from '../services/auth/signInCodes';
+import type { Dependencies } from '../services/dependencies';
+import type { JobPayloads } from '../services/jobQueue';
+import {
+  notifyAsker,
+  notifyFollowers,
+} from '../services/notifications/delivery';
+import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
+import { expirePosts } from '../services/posts/endPosts';
+import { unlockAbandonedJobs } from '../services/unlockAbandonedJobs';
+
+// A failed run is not retried (max=1): the next run does its work.
+export const CRONTAB = `
+  * * * * * expire_posts ?max=1
+  * * * * * unlock_abandoned_jobs ?max=1
+  10 * * * * delete_unattached_photos ?max=1
+  20 * * * * purge_frozen_accounts ?max=1
+  30 * * * * delete_expired_sign_in_codes ?max=1
+`;
+
+export function createTaskList(dependencies: Dependencies): TaskList {
+  return {
+    notify_followers: payload =>
+      notifyFollowers(
+        dependencies,
+        (payload as JobPayloads['notify_followers']).postId
+      ),
+    notify_asker: payload =>
+      notifyAsker(
+        dependencies,
+        (payload as JobPayloads['notify_asker']).answerId
+      ),
+    expire_posts: () => expirePosts(dependencies),
+    unlock_abandoned_jobs: () => unlockAbandonedJobs(dependencies),
+    delete_unattached_photos: () => deleteUnattachedPhotos(dependencies),
+    purge_frozen_accounts: () => purgeFrozenAccounts(dependencies),
+    delete_expired_sign_in_codes: () => deleteExpiredSignInCodes(dependencies),
+  };
+}
