@@ -11,6 +11,8 @@ export type Database = Kysely<Tables>;
 // The job runner and the socket adapter each hold one connection for LISTEN.
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(
   databaseUrl: string,
@@ -20,6 +22,11 @@ export function createPool(
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a LISTEN connection that the network dropped silently.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // Releases the row locks of a process whose host froze or vanished.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // PostGIS's cost estimates start the JIT compiler for millisecond queries.
     options: '-c jit=off',
   });

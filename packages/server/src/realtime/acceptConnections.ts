@@ -1,16 +1,14 @@
 // Authenticates sockets and runs their events with the checks of HTTP requests.
 
-import type { Acknowledgement } from '@hereabouts/shared';
+import type { Acknowledgement, ClientEventName } from '@hereabouts/shared';
 import proxyAddress from 'proxy-addr';
 import type { Server, Socket } from 'socket.io';
+import { ApiError } from '../services/ApiError';
 import { resolveSession } from '../services/auth/sessions';
 import type { Dependencies } from '../services/dependencies';
 import { getSessionRoomId, getUserRoomId } from '../services/rooms';
 import { toApiError, toErrorResponse } from '../services/toApiError';
-import {
-  CLIENT_EVENT_HANDLERS,
-  type ClientEventHandler,
-} from './clientEventHandlers';
+import { CLIENT_EVENT_HANDLERS } from './clientEventHandlers';
 
 type Acknowledge = (acknowledgement: Acknowledgement<unknown>) => void;
 
@@ -41,14 +39,22 @@ async function authenticateHandshake(
     ]);
 }
 
-async function runHandler(
+function isClientEventName(name: string): name is ClientEventName {
+  return Object.hasOwn(CLIENT_EVENT_HANDLERS, name);
+}
+
+async function handleEvent(
   dependencies: Dependencies,
   socket: Socket,
-  handler: ClientEventHandler,
+  eventName: string,
   payload: unknown
 ): Promise<Acknowledgement<unknown>> {
   try {
     await limitRequests(dependencies, socket);
+    if (!isClientEventName(eventName))
+      throw new ApiError('not_found', `No handler for the event ${eventName}`);
+
+    const handler = CLIENT_EVENT_HANDLERS[eventName];
     return { data: await handler(dependencies, socket, payload) };
   } catch (error) {
     return toErrorResponse(toApiError(error, dependencies.logger));
@@ -74,19 +80,13 @@ export function acceptConnections(
   });
 
   socketServer.on('connection', socket => {
-    for (const [name, handler] of Object.entries(CLIENT_EVENT_HANDLERS)) {
-      socket.on(name, async (...args: unknown[]) => {
-        const acknowledge = args.find(
-          (arg): arg is Acknowledge => typeof arg === 'function'
-        );
-        const acknowledgement = await runHandler(
-          dependencies,
-          socket,
-          handler,
-          args[0]
-        );
-        acknowledge?.(acknowledgement);
-      });
-    }
+    socket.onAny((eventName: string, ...args: unknown[]) => {
+      const acknowledge = args.find(
+        (arg): arg is Acknowledge => typeof arg === 'function'
+      );
+      void handleEvent(dependencies, socket, eventName, args[0]).then(
+        acknowledge
+      );
+    });
   });
 }

@@ -17,7 +17,7 @@ import type { Dependencies } from '../services/dependencies';
 import { createAnswer } from '../services/pulse/createAnswer';
 import { closeQuestion } from '../services/pulse/questions';
 
-export type ClientEventHandler<Data = unknown> = (
+type ClientEventHandler<Data> = (
   dependencies: Dependencies,
   socket: Socket,
   payload: unknown

@@ -1,24 +1,29 @@
-// The Socket.IO server. Its adapter relays events between server processes
-// through PostgreSQL.
+// The Socket.IO server, and the publisher through which services reach it.
 
 import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { EventPublisher } from '../services/eventPublisher';
 import { getUserRoomId } from '../services/rooms';
+import { createRelayAdapter } from './createRelayAdapter';
 
 export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
-  return new Server({
+  const socketServer = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
-      errorHandler: error =>
-        logger.error({ err: error }, 'Relaying a socket event failed'),
-    }),
+    adapter: createRelayAdapter(pool, logger, reconnectClients),
   });
+
+  // The events and sign-outs that other processes sent while this one was not
+  // listening are lost. A client that reconnects authenticates and refetches.
+  function reconnectClients(): void {
+    for (const socket of socketServer.sockets.sockets.values())
+      socket.conn.close();
+  }
+
+  return socketServer;
 }
 
 export function createEventPublisher(socketServer: Server): EventPublisher {
