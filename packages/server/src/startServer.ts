@@ -4,10 +4,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Server as SocketServer } from 'socket.io';
+import { StartupError } from './config/StartupError';
 import { createApp } from './createApp';
 import { startJobRunner } from './jobs/startJobRunner';
 import { acceptConnections } from './realtime/acceptConnections';
 import type { Dependencies } from './services/dependencies';
+import { trackConnections } from './trackConnections';
 
 export interface ServerDependencies extends Dependencies {
   socketServer: SocketServer;
@@ -19,29 +21,46 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+// Longer than a proxy's usual 60 s, so that the proxy never reuses a connection
+// that the server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 export async function startServer(
   dependencies: ServerDependencies
 ): Promise<RunningServer> {
   const { config, logger, photoChecker, pool, socketServer } = dependencies;
 
   const jobRunner = await startJobRunner(dependencies);
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies)
+  );
   socketServer.attach(httpServer);
   acceptConnections(dependencies, socketServer);
-  await once(httpServer.listen(config.port), 'listening');
+  const connectionTracker = trackConnections(httpServer);
+
+  async function stop(): Promise<void> {
+    logger.info('Server stopping');
+    httpServer.close();
+    await Promise.all([connectionTracker.drainConnections(), jobRunner.stop()]);
+    await socketServer.close();
+    await photoChecker.close();
+    await pool.end();
+    logger.info('Server stopped');
+  }
+
+  try {
+    await once(httpServer.listen(config.port, config.listenHost), 'listening');
+  } catch (cause) {
+    await stop();
+    const { code } = cause as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot listen on ${config.listenHost ?? '*'}:${config.port} (${String(code)}): free the port, or change PORT or LISTEN_HOST.`,
+      { cause }
+    );
+  }
 
   const { port } = httpServer.address() as AddressInfo;
   logger.info({ port }, 'Server listening');
-
-  return {
-    port,
-    async stop() {
-      await jobRunner.stop();
-      // This also closes httpServer.
-      await socketServer.close();
-      await photoChecker.close();
-      await pool.end();
-      logger.info('Server stopped');
-    },
-  };
+  return { port, stop };
 }

@@ -5,30 +5,53 @@ import addressParser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { StartupError } from './StartupError';
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
 const requiredSchema = z.string('is missing');
 
+function createUrlSchema(...schemes: string[]) {
+  const prefixes = schemes.map(scheme => `${scheme}://`);
+  return requiredSchema
+    .refine(url => prefixes.some(prefix => url.startsWith(prefix)), {
+      error: `must start with ${prefixes.join(' or ')}`,
+      abort: true,
+    })
+    .refine(
+      // The address of a Unix socket has credentials but no host.
+      url => URL.canParse(url.replace('@/', '@localhost/')),
+      'must be a URL, with special characters in its password percent-encoded'
+    );
+}
+
+function createIntegerSchema(min: number, max: number) {
+  return z.coerce
+    .number(`must be an integer from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max);
+}
+
 const databaseSchema = z.object({
-  DATABASE_URL: requiredSchema.regex(
-    /^postgres(ql)?:\/\//,
-    'must start with postgres://'
-  ),
+  DATABASE_URL: createUrlSchema('postgres', 'postgresql'),
 });
 
 const configSchema = databaseSchema
   .extend({
-    SMTP_URL: requiredSchema.regex(
-      /^smtps?:\/\//,
-      'must start with smtp:// or smtps://'
-    ),
+    SMTP_URL: createUrlSchema('smtp', 'smtps'),
     MAIL_FROM: requiredSchema.includes('@', 'must hold an e-mail address'),
     AUTH_SECRET: requiredSchema.min(16, 'must have at least 16 characters'),
     PHOTO_DIRECTORY: requiredSchema,
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3_000),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-    READ_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(3_000),
-    CONTACT_EMAIL: z.email().optional(),
+    PORT: createIntegerSchema(0, 65_535).default(3_000),
+    LISTEN_HOST: z.string().optional(),
+    TRUSTED_PROXY_COUNT: createIntegerSchema(0, 100).default(0),
+    READ_LIMIT_PER_MINUTE: z.coerce
+      .number('must be a positive integer')
+      .int()
+      .min(1)
+      .default(3_000),
+    CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
     LOG_LEVEL: z
-      .enum(['debug', 'info', 'warn', 'error', 'silent'])
+      .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
       .default('info'),
   })
   .transform(variables => ({
@@ -38,6 +61,7 @@ const configSchema = databaseSchema
     authSecret: variables.AUTH_SECRET,
     photoDirectory: resolve(variables.PHOTO_DIRECTORY),
     port: variables.PORT,
+    listenHost: variables.LISTEN_HOST,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     readLimitPerMinute: variables.READ_LIMIT_PER_MINUTE,
     contactEmail:

@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { parseConfig, parseDatabaseUrl } from '../config';
+import { StartupError } from '../StartupError';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://app:secret@db.example.org/hereabouts',
+  SMTP_URL: 'smtps://mail.example.org',
+  MAIL_FROM: 'Hereabouts <hello@example.org>',
+  AUTH_SECRET: 'sixteen-or-more-characters',
+  PHOTO_DIRECTORY: '/srv/photos',
+};
+
+describe('parseConfig', () => {
+  it('uses the defaults for absent and empty variables', () => {
+    expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: '' })).toMatchObject({
+      port: 3_000,
+      trustedProxyCount: 0,
+      readLimitPerMinute: 3_000,
+      contactEmail: 'hello@example.org',
+      logLevel: 'info',
+    });
+  });
+
+  it.each([
+    ['AUTH_SECRET', 'short', 'must have at least 16 characters'],
+    ['SMTP_URL', 'mail.example.org', 'must start with smtp:// or smtps://'],
+    [
+      'DATABASE_URL',
+      'postgres://app:se#cret@db.example.org/hereabouts',
+      'must be a URL, with special characters in its password percent-encoded',
+    ],
+    ['PORT', 'http', 'must be an integer from 0 to 65535'],
+    ['PORT', '70000', 'must be an integer from 0 to 65535'],
+    ['TRUSTED_PROXY_COUNT', 'true', 'must be an integer from 0 to 100'],
+    ['READ_LIMIT_PER_MINUTE', '0', 'must be a positive integer'],
+    ['LOG_LEVEL', 'all', 'must be one of debug, info, warn, error, silent'],
+  ])('refuses %s=%s without quoting it', (name, value, problem) => {
+    expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
+      new StartupError(`Invalid environment: ${name} ${problem}.`)
+    );
+  });
+});
+
+describe('parseDatabaseUrl', () => {
+  it('accepts the address of a Unix socket', () => {
+    const url = 'postgresql://app@/hereabouts?host=/run/postgresql';
+
+    expect(parseDatabaseUrl({ DATABASE_URL: url })).toBe(url);
+  });
+});
