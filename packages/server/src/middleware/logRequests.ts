@@ -1,16 +1,22 @@
-// Logs one line per request. Query strings hold positions and headers hold
-// tokens, so neither is logged.
+// Logs one line per request. It names the route's pattern and nothing that the
+// client sent, because URLs hold positions and headers hold tokens.
 
-import type { RequestHandler } from 'express';
+import type { IRoute, RequestHandler } from 'express';
 import type { Dependencies } from '../services/dependencies';
 
 export function logRequests({ logger }: Dependencies): RequestHandler {
-  return ({ method, path }, response, next) => {
+  return (request, response, next) => {
     const startTime = performance.now();
     response.on('finish', () => {
       const durationMs = Math.round(performance.now() - startTime);
+      const route = (request.route as IRoute | undefined)?.path;
       logger.info(
-        { method, path, status: response.statusCode, durationMs },
+        {
+          method: request.method,
+          route,
+          status: response.statusCode,
+          durationMs,
+        },
         'Request completed'
       );
     });
