@@ -2,8 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    globalSetup: 'src/__tests__/support/globalSetup.ts',
-    // Each worker's server holds a connection pool; PostgreSQL allows 100.
+    globalSetup: [
+      'src/__tests__/support/buildServer.ts',
+      'src/__tests__/support/globalSetup.ts',
+    ],
+    // A worker runs up to two servers of 12 connections; PostgreSQL allows 100.
     maxWorkers: 3,
     restoreMocks: true,
     testTimeout: 60_000,

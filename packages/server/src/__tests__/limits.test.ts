@@ -1,0 +1,147 @@
+import { describe, expect, it, vi } from 'vitest';
+import { createUser, sendPhoto, sendPost } from './support/factories';
+import { sendRequest } from './support/sendRequest';
+import { dependencies, requestAs } from './support/testServer';
+import { createScenario, ROUTE_REQUESTS } from './support/validRequests';
+
+function setUseCount(limitName, useCount) {
+  return dependencies.database
+    .updateTable('rate_limits')
+    .set({ points: useCount })
+    .where('key', 'like', `${limitName}:%`)
+    .execute();
+}
+
+/** Runs `insertStatement` over 499 new users, with the id of `user` as $1. */
+function insertFor499Users(user, insertStatement) {
+  return dependencies.pool.query(
+    `with new_users as (
+      insert into users (email, handle, created_at)
+      select n || '@example.org', 'other_' || n, now()
+      from generate_series(1, 499) n
+      returning id
+    ) ${insertStatement} from new_users`,
+    [user.id]
+  );
+}
+
+describe('hourly limits', () => {
+  it.each([
+    ['code_per_email', 5, 'POST /auth/codes'],
+    ['code_per_ip', 300, 'POST /auth/codes'],
+    ['post', 30, 'POST /posts'],
+    ['photo', 120, 'POST /photos'],
+    ['vote', 200, 'PUT /posts/:postId/vote'],
+    ['answer', 60, 'POST /questions/:questionId/answers'],
+    ['report', 30, 'POST /reports'],
+  ])(
+    '%s allows %i uses, then names the wait',
+    async (limitName, limit, route) => {
+      const scenario = await createScenario();
+      function sendNextRequest() {
+        const request = ROUTE_REQUESTS[route](scenario);
+        // A photo can be attached once only.
+        delete request.body?.photo_ids;
+        return sendRequest(scenario.user, route, request);
+      }
+      await sendNextRequest();
+      await setUseCount(limitName, limit - 1);
+
+      const lastAllowed = await sendNextRequest();
+      const refusal = await sendNextRequest();
+
+      expect(lastAllowed.ok).toBe(true);
+      expect(refusal.status).toBe(429);
+      expect(refusal.body.error.code).toBe('rate_limited');
+      expect(Number(refusal.get('Retry-After'))).toBeGreaterThan(3_500);
+      expect(Number(refusal.get('Retry-After'))).toBeLessThanOrEqual(3_600);
+    }
+  );
+
+  it('refuses a photo before checking it', async () => {
+    const owner = await createUser();
+    await sendPhoto(owner);
+    await setUseCount('photo', 120);
+    const checkPhoto = vi.spyOn(dependencies.photoChecker, 'checkPhoto');
+
+    await sendPhoto(owner).expect(429);
+
+    expect(checkPhoto).not.toHaveBeenCalled();
+  });
+
+  it('counts each user separately', async () => {
+    await sendPost(await createUser());
+    await setUseCount('post', 30);
+
+    expect((await sendPost(await createUser())).status).toBe(201);
+  });
+
+  it('allows writes again after the hour', async () => {
+    const author = await createUser();
+    await sendPost(author);
+    await setUseCount('post', 30);
+
+    await dependencies.pool.query(
+      'update rate_limits set expire = expire - 3600000'
+    );
+
+    expect((await sendPost(author)).status).toBe(201);
+  });
+});
+
+describe('size limits', () => {
+  it.each([
+    [32_768, 200],
+    [32_769, 413],
+  ])('answers a JSON body of %i bytes with %i', async (byteCount, status) => {
+    const response = await requestAs(await createUser())
+      .patch('/me')
+      .type('json')
+      .send('{"notify_pulse":false}'.padEnd(byteCount));
+
+    expect(response.status).toBe(status);
+  });
+
+  it.each([
+    [10 * 1024 * 1024, 201],
+    [10 * 1024 * 1024 + 1, 413],
+  ])('answers a photo of %i bytes with %i', async (byteCount, status) => {
+    const bytes = Buffer.alloc(byteCount);
+
+    const response = await sendPhoto(await createUser(), { bytes });
+
+    expect(response.status).toBe(status);
+  });
+});
+
+describe('list limits', () => {
+  it('refuses the 501st follow', async () => {
+    const user = await createUser();
+    await insertFor499Users(
+      user,
+      `insert into follows (user_id, target_type, person_id, created_at)
+       select $1, 'person', id, now()`
+    );
+    const followTopic = topic =>
+      requestAs(user).post('/follows').send({ target_type: 'topic', topic });
+    await followTopic('deal').expect(201);
+
+    const response = await followTopic('event');
+
+    expect(response.body.error.code).toBe('follow_limit_exceeded');
+  });
+
+  it('refuses the 501st block', async () => {
+    const user = await createUser();
+    await insertFor499Users(
+      user,
+      'insert into blocks (blocker_id, blocked_id) select $1, id'
+    );
+    const blockUser = ({ id }) => requestAs(user).put(`/me/blocks/${id}`);
+    await blockUser(await createUser()).expect(204);
+
+    const response = await blockUser(await createUser());
+
+    expect(response.body.error.code).toBe('block_limit_exceeded');
+  });
+});

@@ -1,0 +1,151 @@
+import { MINUTE_MS } from '@hereabouts/shared';
+import { describe, expect, it } from 'vitest';
+import {
+  createDeployment,
+  createPost,
+  followDeals,
+} from '../support/deployment';
+import { getPreloadOption } from '../support/serverProcess';
+
+// A server that misses the start of one minute runs the job at the next.
+const SCHEDULE_POLL_OPTIONS = { timeout: 1.5 * MINUTE_MS };
+const RETRY_POLL_OPTIONS = { timeout: 40_000 };
+
+/** The variables that make a server's next minute start after `delayMs`. */
+function createClockVariables(delayMs) {
+  return {
+    NODE_OPTIONS: getPreloadOption('shiftClock.js'),
+    CLOCK_LAG_MS: (Date.now() + delayMs) % MINUTE_MS,
+  };
+}
+
+function countCompletedJobs(servers, taskName) {
+  const log = servers.map(server => server.output.stdout).join('');
+  const pattern = new RegExp(`Completed task \\d+ \\(${taskName}`, 'g');
+  return [...log.matchAll(pattern)].length;
+}
+
+/** Resolves, once a job is stalled, with the function that lets it continue. */
+async function startStalledJob(database, server) {
+  await followDeals(server, await database.createUser());
+  const unlockTable = await database.lockTable('notifications');
+  await createPost(server, await database.createUser());
+  await database.waitForStalledWrite();
+  return unlockTable;
+}
+
+function backdateJobLocks(database) {
+  return database.runQuery(`
+    update graphile_worker._private_jobs
+    set locked_at = locked_at - interval '1 minute'
+  `);
+}
+
+describe('queued jobs', () => {
+  it('run once each on two servers', async () => {
+    const { database, startServer } = await createDeployment();
+    const servers = await Promise.all([startServer(), startServer()]);
+    const author = await database.createUser();
+
+    await Promise.all(
+      Array.from({ length: 20 }, (_, index) =>
+        createPost(servers[index % 2], author)
+      )
+    );
+    await expect.poll(() => database.countRows('graphile_worker.jobs')).toBe(0);
+    await Promise.all(servers.map(server => server.sendSignal('SIGTERM')));
+
+    expect(countCompletedJobs(servers, 'notify_followers')).toBe(20);
+  });
+
+  it('stay with a running server when another one starts', async () => {
+    const { database, startServer } = await createDeployment();
+    await startStalledJob(database, await startServer());
+
+    await startServer();
+
+    expect(
+      await database.runQuery(`
+        select attempts, locked_at is not null as is_locked
+        from graphile_worker.jobs where task_identifier = 'notify_followers'
+      `)
+    ).toEqual([{ attempts: 1, is_locked: true }]);
+  });
+
+  it('run again a minute after their server was killed', async () => {
+    const { database, startServer } = await createDeployment();
+    const server = await startServer();
+    const unlockTable = await startStalledJob(database, server);
+
+    await server.sendSignal('SIGKILL');
+    await database.terminateConnections();
+    await unlockTable();
+    await backdateJobLocks(database);
+    await startServer();
+
+    await expect.poll(() => database.countRows('graphile_worker.jobs')).toBe(0);
+    expect(await database.countRows('notifications')).toBe(1);
+  });
+
+  it('run again after a database outage interrupted them', async () => {
+    const { database, startServer } = await createDeployment();
+    const proxy = await database.startProxy();
+    const server = await startServer({ DATABASE_URL: proxy.url });
+    const unlockTable = await startStalledJob(database, server);
+
+    proxy.startOutage();
+    await server.waitForLog('Restarting the job runner failed');
+    await database.terminateConnections();
+    await unlockTable();
+    await backdateJobLocks(database);
+    proxy.endOutage();
+
+    await expect
+      .poll(() => database.countRows('notifications'), RETRY_POLL_OPTIONS)
+      .toBe(1);
+  });
+});
+
+describe('scheduled jobs', { timeout: 3 * MINUTE_MS }, () => {
+  it('run once on two servers', async () => {
+    const { database, startServer } = await createDeployment();
+    const variables = createClockVariables(6_000);
+    const servers = await Promise.all([
+      startServer(variables),
+      startServer(variables),
+    ]);
+    const countRuns = () => countCompletedJobs(servers, 'expire_posts');
+
+    await expect.poll(countRuns, SCHEDULE_POLL_OPTIONS).toBeGreaterThan(0);
+    await expect.poll(() => database.countRows('graphile_worker.jobs')).toBe(0);
+    await Promise.all(servers.map(server => server.sendSignal('SIGTERM')));
+
+    expect(countRuns()).toBe(1);
+  });
+
+  it('resume after a database outage', async () => {
+    const { database, startServer } = await createDeployment();
+    const proxy = await database.startProxy();
+    const server = await startServer({
+      DATABASE_URL: proxy.url,
+      ...createClockVariables(10_000),
+    });
+    const unlockTable = await startStalledJob(database, server);
+
+    proxy.startOutage();
+    await server.waitForLog('Restarting the job runner failed');
+    await unlockTable();
+    await database.runQuery(`
+      update posts
+      set starts_at = now() - interval '2 hours', ends_at = now() - interval '1 hour'
+    `);
+    proxy.endOutage();
+
+    await expect
+      .poll(
+        () => database.runQuery('select state from posts'),
+        SCHEDULE_POLL_OPTIONS
+      )
+      .toEqual([{ state: 'expired' }]);
+  });
+});

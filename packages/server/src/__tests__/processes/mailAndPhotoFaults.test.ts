@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { createDeployment } from '../support/deployment';
+import { getPreloadOption } from '../support/serverProcess';
+
+const EMAIL = 'resident@example.org';
+const JPEG = await sharp({
+  create: { width: 64, height: 64, channels: 3, background: 'teal' },
+})
+  .jpeg()
+  .toBuffer();
+
+function requestCode(server) {
+  return server.requestAs().post('/auth/codes').send({ email: EMAIL });
+}
+
+function sendPhoto(server, owner, id) {
+  return server
+    .requestAs(owner)
+    .post('/photos')
+    .field({ id, category: 'deal' })
+    .attach('photo', JPEG, 'photo.jpg');
+}
+
+describe('an SMTP outage', () => {
+  it('gives a 503, and sign-in works once it ends', async () => {
+    const { smtp, startServer } = await createDeployment();
+    const server = await startServer();
+
+    smtp.startOutage();
+    await requestCode(server).expect(503);
+    smtp.endOutage();
+    await requestCode(server).expect(204);
+    const [, code] = /code is (\d{6})/.exec(smtp.mails[0]);
+    const response = await server
+      .requestAs()
+      .post('/auth/sessions')
+      .send({ email: EMAIL, code });
+
+    expect(response.status).toBe(200);
+    expect(server.output.stdout).not.toContain(EMAIL);
+  });
+
+  it('does not use up the codes of an address', async () => {
+    const { smtp, startServer } = await createDeployment();
+    const server = await startServer();
+
+    smtp.startOutage();
+    for (let index = 0; index < 5; index++)
+      await requestCode(server).expect(503);
+    smtp.endOutage();
+
+    expect((await requestCode(server)).status).toBe(204);
+  });
+});
+
+// These load the real model.
+describe('a photo upload', { timeout: 180_000 }, () => {
+  it('gets a 503 until the photo directory is writable again', async () => {
+    const { database, photoDirectory, startServer } = await createDeployment();
+    const server = await startServer();
+    const owner = await database.createUser();
+    const id = randomUUID();
+
+    // Root ignores permissions, so a file replaces the directory.
+    await rm(photoDirectory, { recursive: true });
+    await writeFile(photoDirectory, '');
+    const failure = await sendPhoto(server, owner, id);
+    await rm(photoDirectory);
+    await mkdir(photoDirectory);
+    const retry = await sendPhoto(server, owner, id).expect(201);
+
+    expect(failure.body.error.code).toBe('service_unavailable');
+    await server.requestAs().get(retry.body.url).expect(200);
+    expect(await database.countRows('photos')).toBe(1);
+  });
+
+  it('gets a 503 when the photo worker crashes, and passes on a retry', async () => {
+    const { database, startServer } = await createDeployment();
+    const server = await startServer({
+      NODE_OPTIONS: getPreloadOption('crashFirstWorker.js'),
+    });
+    const owner = await database.createUser();
+    const id = randomUUID();
+
+    const failure = await sendPhoto(server, owner, id);
+    const retry = await sendPhoto(server, owner, id);
+
+    expect(failure.body.error.code).toBe('service_unavailable');
+    expect(retry.body.check_status).toBe('passed');
+    expect(await database.countRows('photos')).toBe(1);
+  });
+});

@@ -1,0 +1,85 @@
+// What the server processes of one test share: a database, a photo directory
+// and an SMTP server. All of it is removed after the test.
+
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { inject, onTestFinished } from 'vitest';
+import { startTcpProxy } from './loopback';
+import { startServerProcess } from './serverProcess';
+import { createTestDatabase } from './testDatabase';
+
+export const POSITION = { lat: 41.908, lng: -87.677 };
+
+async function startSmtpServer() {
+  const mails = [];
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, accept) {
+      mails.push(await text(stream));
+      accept();
+    },
+  });
+  // A killed server process resets its connection.
+  server.on('error', () => undefined);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => new Promise(resolve => server.close(resolve)));
+
+  const proxy = await startTcpProxy('127.0.0.1', server.server.address().port);
+  return { ...proxy, mails };
+}
+
+export async function createDeployment() {
+  const database = await createTestDatabase(inject('templateUrl'));
+  const smtp = await startSmtpServer();
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'hereabouts-photos-'));
+  onTestFinished(() => rm(photoDirectory, { recursive: true, force: true }));
+
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,
+    MAIL_FROM: 'hello@example.org',
+    AUTH_SECRET: 'secret-of-the-deployment',
+    PHOTO_DIRECTORY: photoDirectory,
+    LISTEN_HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'debug',
+  };
+  const startServer = (overrides = {}) =>
+    startServerProcess({ ...environment, ...overrides });
+
+  return { database, smtp, photoDirectory, environment, startServer };
+}
+
+export function sendPost(server, author, fields = {}) {
+  const post = { id: randomUUID(), category: 'deal', title: 'Free coffee' };
+  return server
+    .requestAs(author)
+    .post('/posts')
+    .send({ ...post, ...POSITION, ...fields });
+}
+
+export async function createPost(server, author, fields = {}) {
+  return (await sendPost(server, author, fields).expect(201)).body;
+}
+
+export function sendVote(server, voter, post, kind = 'confirm') {
+  return server
+    .requestAs(voter)
+    .put(`/posts/${post.id}/vote`)
+    .send({ kind, ...POSITION });
+}
+
+/** Makes `user` follow the category of sendPost. */
+export function followDeals(server, user) {
+  return server
+    .requestAs(user)
+    .post('/follows')
+    .send({ target_type: 'topic', topic: 'deal' })
+    .expect(201);
+}

@@ -1,0 +1,99 @@
+import { io } from 'socket.io-client';
+import supertest from 'supertest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { dependencies } from '../../__tests__/support/testServer';
+import { connectSocket } from '../../__tests__/support/testSocket';
+import { createDatabaseDependencies } from '../../createDependencies';
+import { startServer } from '../../startServer';
+
+/** Resolves with the address of a server that allows one request a minute. */
+async function startLimitedServer(trustedProxyCount = 0) {
+  const { config, logger, clock } = dependencies;
+  const server = await startServer({
+    ...dependencies,
+    ...createDatabaseDependencies(
+      { ...config, trustedProxyCount, readLimitPerMinute: 1 },
+      logger,
+      clock
+    ),
+  });
+  onTestFinished(server.stop);
+  return `http://127.0.0.1:${server.port}`;
+}
+
+async function getRequestErrorCode(url, headers) {
+  const response = await supertest(url).get('/about').set(headers);
+  return response.body.error?.code;
+}
+
+function getHandshakeErrorCode(url, extraHeaders) {
+  const socket = io(url, {
+    transports: ['websocket'],
+    forceNew: true,
+    extraHeaders,
+  });
+  onTestFinished(() => void socket.disconnect());
+  return new Promise(resolve => {
+    socket.once('connect', resolve);
+    socket.once('connect_error', error => resolve(error.message));
+  });
+}
+
+describe('the limit per IP address', () => {
+  it('names the wait in Retry-After', async () => {
+    const url = await startLimitedServer();
+    await supertest(url).get('/about').expect(200);
+
+    const response = await supertest(url).get('/about').expect(429);
+
+    expect(Number(response.get('Retry-After'))).toBeGreaterThan(0);
+    expect(Number(response.get('Retry-After'))).toBeLessThanOrEqual(60);
+  });
+
+  it('refuses before it looks up the token', async () => {
+    const url = await startLimitedServer();
+    const headers = { Authorization: 'Bearer unknown' };
+
+    expect(await getRequestErrorCode(url, headers)).toBe('unauthenticated');
+    expect(await getRequestErrorCode(url, headers)).toBe('rate_limited');
+  });
+
+  it('counts socket events', async () => {
+    const { socket } = await connectSocket(await startLimitedServer());
+
+    const { error } = await socket.emitWithAck('room:join', {
+      room_id: 'area:852664cbfffffff',
+    });
+
+    expect(error.code).toBe('rate_limited');
+  });
+});
+
+describe.each([
+  ['a request', getRequestErrorCode],
+  ['a socket handshake', getHandshakeErrorCode],
+])('X-Forwarded-For on %s', (_name, getErrorCode) => {
+  const sendFrom = (url, addresses) =>
+    getErrorCode(url, { 'X-Forwarded-For': addresses });
+
+  it('is ignored without a trusted proxy', async () => {
+    const url = await startLimitedServer(0);
+    await sendFrom(url, '192.0.2.1');
+
+    expect(await sendFrom(url, '192.0.2.2')).toBe('rate_limited');
+  });
+
+  it('separates the clients of a trusted proxy', async () => {
+    const url = await startLimitedServer(1);
+    await sendFrom(url, '192.0.2.1');
+
+    expect(await sendFrom(url, '192.0.2.2')).toBeUndefined();
+  });
+
+  it('counts only the address that the trusted proxy appended', async () => {
+    const url = await startLimitedServer(1);
+    await sendFrom(url, '192.0.2.1');
+
+    expect(await sendFrom(url, '192.0.2.2, 192.0.2.1')).toBe('rate_limited');
+  });
+});
