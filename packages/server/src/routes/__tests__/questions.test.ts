@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@hereabouts/shared';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   CITY_CENTER,
   createAnswer,
@@ -14,6 +14,7 @@ import {
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
+  dependencies,
   requestAs,
   selectRows,
   setClock,
@@ -23,6 +24,14 @@ import { findCell, getCellCenter } from '../../services/cells';
 async function listQuestionTexts() {
   const response = await fetchQuestions().expect(200);
   return response.body.questions.map(question => question.text);
+}
+
+async function countBlockedQueries() {
+  const result = await dependencies.pool.query(`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'
+  `);
+  return result.rowCount;
 }
 
 describe('asking a question', () => {
@@ -84,8 +93,17 @@ describe('the limit of 3 open questions', () => {
 
   it('holds under concurrent requests', async () => {
     const author = await createUser();
+    // The table lock holds the requests back until their transactions overlap.
+    const client = await dependencies.pool.connect();
+    onTestFinished(() => client.release(true));
+    await client.query('begin; lock table questions in share mode');
 
-    await Promise.all(Array.from({ length: 8 }, () => sendQuestion(author)));
+    const responses = Promise.all(
+      Array.from({ length: 5 }, () => sendQuestion(author))
+    );
+    await expect.poll(countBlockedQueries).toBe(5);
+    await client.query('commit');
+    await responses;
 
     expect(await selectRows('questions')).toHaveLength(3);
   });
