@@ -2,7 +2,12 @@
 
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import type { InlineConfig, ProxyOptions } from 'vite';
+import {
+  createLogger,
+  type InlineConfig,
+  type Logger,
+  type ProxyOptions,
+} from 'vite';
 import { API_PATH, CONTROL_PATH } from '../previewContract';
 import { DATA_DIRECTORY, getLoopbackUrl, LOOPBACK_HOST } from '../settings';
 import { createBasemapPlugin } from './basemapPlugin';
@@ -41,6 +46,18 @@ function createPrefixProxy(prefix: string, port: number): ProxyOptions {
   };
 }
 
+/** Omits the proxy error that closing a page with an open socket causes. */
+function createPreviewLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message))
+        logger.error(message, options);
+    },
+  };
+}
+
 export function createViteConfig(
   mode: 'development' | 'production',
   { apiPort, controlPort, previewPort }: Ports
@@ -71,7 +88,7 @@ export function createViteConfig(
     cacheDir: path.join(DATA_DIRECTORY, 'vite'),
     appType: 'mpa',
     logLevel: 'warn',
-    clearScreen: false,
+    customLogger: createPreviewLogger(),
     define,
     plugins: [
       react({ include: /\.tsx?$/ }),

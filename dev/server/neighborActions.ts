@@ -76,7 +76,7 @@ async function addConfirmation(dependencies: Dependencies, position: Position) {
         .where('post_id', '=', post.id)
     )
     .executeTakeFirst();
-  if (!voter) return `Every neighbour has voted on “${post.title}”`;
+  if (!voter) return `Every neighbor has voted on “${post.title}”`;
 
   await castVote(dependencies, voter, post.id, {
     kind: 'confirm',

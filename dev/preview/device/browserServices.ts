@@ -1,7 +1,7 @@
 // The browser's implementation of DeviceServices.
 
 import type { DeviceServices } from '@hereabouts/mobile/src/services/deviceServices';
-import { API_PATH, TOKEN_STORAGE_KEY } from '../../previewContract';
+import { API_PATH } from '../../previewContract';
 import { Circle } from '../map/Circle';
 import { MapView } from '../map/MapView';
 import { Marker } from '../map/Marker';
@@ -12,6 +12,7 @@ import { locationService } from './location';
 import { notificationService } from './notifications';
 import { photoService } from './photos';
 import { createSocket } from './socket';
+import { tokenStorage } from './tokenStorage';
 
 /** Shows what a phone would hand to another app. */
 function showExternalAction(title: string, body: string): Promise<void> {
@@ -27,17 +28,7 @@ export const browserServices: DeviceServices = {
   photos: photoService,
   DateTimePicker,
   notifications: notificationService,
-  tokenStorage: {
-    loadToken: () => Promise.resolve(localStorage.getItem(TOKEN_STORAGE_KEY)),
-    saveToken(token) {
-      localStorage.setItem(TOKEN_STORAGE_KEY, token);
-      return Promise.resolve();
-    },
-    clearToken() {
-      localStorage.removeItem(TOKEN_STORAGE_KEY);
-      return Promise.resolve();
-    },
-  },
+  tokenStorage,
   createSocket,
   shareText: text => showExternalAction('Share', text),
   openDirections: ({ lat, lng }) =>

@@ -1,8 +1,10 @@
 // Switches between the test logins and shows the latest sign-in code.
 
+import { activateSession } from '@hereabouts/mobile/src/services/storedSession';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { TEST_LOGINS, TOKEN_STORAGE_KEY } from '../../previewContract';
+import { TEST_LOGINS } from '../../previewContract';
+import { readToken, tokenStorage } from '../device/tokenStorage';
 import { ChoiceRow, type Choices } from './ChoiceRow';
 import { createTestSession, fetchLatestCode, fetchUser } from './controlApi';
 import { ControlRow } from './ControlRow';
@@ -17,20 +19,16 @@ const LOGINS: Choices<string | null> = [
   ]),
 ];
 
-function loadToken(): string | null {
-  return localStorage.getItem(TOKEN_STORAGE_KEY);
-}
-
 interface AccountControlsProps {
   onTokenReplaced: () => void;
 }
 
 export function AccountControls({ onTokenReplaced }: AccountControlsProps) {
-  const [token, setToken] = useState(loadToken);
+  const [token, setToken] = useState(readToken);
 
   // The app signs in and out by itself too.
   useEffect(() => {
-    const refreshToken = () => setToken(loadToken());
+    const refreshToken = () => setToken(readToken());
     window.addEventListener('storage', refreshToken);
     return () => window.removeEventListener('storage', refreshToken);
   }, []);
@@ -47,15 +45,9 @@ export function AccountControls({ onTokenReplaced }: AccountControlsProps) {
 
   const { mutate: switchLogin, error } = useMutation({
     async mutationFn(handle: string | null) {
-      if (handle) {
-        localStorage.setItem(
-          TOKEN_STORAGE_KEY,
-          await createTestSession(handle)
-        );
-      } else {
-        localStorage.removeItem(TOKEN_STORAGE_KEY);
-      }
-      setToken(loadToken());
+      const session = handle ? await createTestSession(handle) : null;
+      await activateSession(tokenStorage, session);
+      setToken(readToken());
       onTokenReplaced();
     },
   });

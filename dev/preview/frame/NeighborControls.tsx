@@ -1,7 +1,7 @@
 // Makes a demo user post, confirm or answer near the device.
 
 import type { Position } from '@hereabouts/shared';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { NEIGHBOR_ACTIONS, type NeighborAction } from '../../previewContract';
 import { requestNeighborAction } from './controlApi';
 import { ControlRow } from './ControlRow';
@@ -17,17 +17,18 @@ interface NeighborControlsProps {
 }
 
 export function NeighborControls({ position }: NeighborControlsProps) {
-  const [message, setMessage] = useState(
-    'Neighbours respond to the newest post or question near you.'
-  );
-
-  function runAction(action: NeighborAction) {
-    void requestNeighborAction(action, position).catch(String).then(setMessage);
-  }
+  const {
+    mutate: runAction,
+    data: message,
+    error,
+  } = useMutation({
+    mutationFn: (action: NeighborAction) =>
+      requestNeighborAction(action, position),
+  });
 
   return (
     <section>
-      <h2>Neighbours</h2>
+      <h2>Neighbors</h2>
       <ControlRow label="Add">
         {NEIGHBOR_ACTIONS.map(action => (
           <button key={action} onClick={() => runAction(action)}>
@@ -35,7 +36,11 @@ export function NeighborControls({ position }: NeighborControlsProps) {
           </button>
         ))}
       </ControlRow>
-      <output>{message}</output>
+      <output>
+        {error?.message ??
+          message ??
+          'Neighbors respond to the newest post or question near you.'}
+      </output>
     </section>
   );
 }

@@ -25,7 +25,10 @@ export function PhoneFrame({
     subscribeToResize,
     () => window.innerHeight
   );
-  const scale = Math.min(1, (windowHeight - VERTICAL_MARGIN_PX) / height);
+  // Playwright miscalculates click positions inside a scaled iframe.
+  const scale = navigator.webdriver
+    ? 1
+    : Math.min(1, (windowHeight - VERTICAL_MARGIN_PX) / height);
 
   return (
     <div

@@ -1,6 +1,6 @@
 // The HTTP requests of the controls beside the phone.
 
-import type { Position, User } from '@hereabouts/shared';
+import type { Position, SessionResponse, User } from '@hereabouts/shared';
 import axios, { type AxiosError } from 'axios';
 import {
   API_PATH,
@@ -23,11 +23,13 @@ export async function fetchUser(token: string): Promise<User> {
   return data;
 }
 
-export async function createTestSession(handle: string): Promise<string> {
+export async function createTestSession(
+  handle: string
+): Promise<SessionResponse> {
   const { data } = await client.post<{ token: string }>('/sessions', {
     handle,
   });
-  return data.token;
+  return { token: data.token, user: await fetchUser(data.token) };
 }
 
 export async function fetchLatestCode(): Promise<MailedCode | null> {

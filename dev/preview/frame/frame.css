@@ -42,10 +42,18 @@ main {
   }
 }
 
+/* Beside the phone, the controls scroll by themselves. */
+@media (min-width: 1000px) {
+  aside {
+    max-height: calc(100vh - 32px);
+    overflow-y: auto;
+  }
+}
+
 aside {
   display: grid;
   gap: 12px;
-  width: 460px;
+  width: 470px;
 }
 
 h1 {

@@ -92,7 +92,7 @@ it("counts a test login's vote on a demo post after a refresh", async () => {
   });
 });
 
-it('verifies the newest post with three neighbour confirmations', async () => {
+it('verifies the newest post with three neighbor confirmations', async () => {
   await createDeveloperPost('Free lamp');
 
   for (let count = 0; count < 3; count++) {

@@ -1,4 +1,4 @@
-// Texts that fit any street, for city-wide posts and the neighbour actions.
+// Texts that fit any street, for city-wide posts and the neighbor actions.
 
 import type { PostText } from './types';
 
@@ -16,7 +16,7 @@ export const GENERIC_POSTS: PostText[] = [
   {
     category: 'deal',
     title: 'Two scoops for the price of one',
-    body: 'They are making room in the freezer for new flavours.',
+    body: 'They are making room in the freezer for new flavors.',
     details: { merchant_name: 'Lake Effect Scoops', offer_text: '2 for 1' },
   },
   {

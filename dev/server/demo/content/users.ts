@@ -27,7 +27,7 @@ export type DemoHandle =
   | (typeof NEIGHBOR_HANDLES)[number]
   | typeof SPAMMER_HANDLE;
 
-/** The neighbours who may vote on or report content by `author`. */
+/** The neighbors who may vote on or report content by `author`. */
 export function listOtherNeighbors(author: DemoHandle): DemoHandle[] {
   return NEIGHBOR_HANDLES.filter(handle => handle !== author);
 }

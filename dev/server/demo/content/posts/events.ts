@@ -51,7 +51,7 @@ export const EVENT_POSTS: DemoPost[] = [
   {
     category: 'event',
     title: 'Movie on the lawn',
-    body: 'The neighbourhood voted for a western. Bring a blanket; popcorn is a dollar.',
+    body: 'The neighborhood voted for a western. Bring a blanket; popcorn is a dollar.',
     details: {
       venue_name: 'Wicker Park ball field',
       admission_text: 'Free',

@@ -8,7 +8,7 @@ export const LOST_PET_POSTS: DemoPost[] = [
   {
     category: 'lost_pet',
     title: 'Beagle in a green harness',
-    body: 'Slipped his lead near the park. Friendly but skittish, so please don’t chase him. He will come for cheese.',
+    body: 'Slipped his leash near the park. Friendly but skittish, so please don’t chase him. He will come for cheese.',
     details: {
       report_type: 'lost',
       species: 'dog',
@@ -42,7 +42,7 @@ export const LOST_PET_POSTS: DemoPost[] = [
   },
   {
     category: 'lost_pet',
-    title: 'Found: grey cat with white paws',
+    title: 'Found: gray cat with white paws',
     body: 'No collar and very talkative. He is safe in our laundry room and we will have him scanned for a chip.',
     details: {
       report_type: 'found',

@@ -66,7 +66,7 @@ export const OTHER_POSTS: DemoPost[] = [
   {
     category: 'other',
     title: 'Wallet found, here is what is inside',
-    body: 'I listed the name and birthday on the licence so that the owner can recognise it.',
+    body: 'I listed the name and birthday on the license so that the owner can recognize it.',
     details: {},
     author: 'maple_walks',
     position: { lat: 41.9059, lng: -87.6774 },
