@@ -112,6 +112,8 @@ export function createViteConfig(
     },
     build: {
       emptyOutDir: true,
+      // The minifier's fallback for light-dark() ignores an inline color-scheme.
+      cssMinify: false,
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
       rolldownOptions: {
