@@ -1,8 +1,14 @@
-// A post's `details` as text: the card's summary line and the list of facts.
+// A post as text: its state, the card's summary line and the list of facts.
 
-import type { Category, DetailsByCategory, PostKind } from '@hereabouts/shared';
-import { POST_KINDS } from '../config/postKinds';
+import type {
+  Category,
+  DetailsByCategory,
+  Post,
+  PostKind,
+} from '@hereabouts/shared';
+import { CLOSE_REASON_LABELS, POST_KINDS } from '../config/postKinds';
 import type { DetailField } from '../config/postKinds/types';
+import { POST_STATES } from '../config/postStates';
 import { joinParts } from './formatText';
 import { formatDateTime, type Clock } from './formatTime';
 
@@ -11,6 +17,13 @@ export type DetailValue = string | string[] | boolean;
 export interface PostFact {
   label: string;
   value: string;
+}
+
+/** A closed post is labelled with its reason. */
+export function describePostState({ state, close_reason }: Post): string {
+  return state === 'expired' && close_reason
+    ? CLOSE_REASON_LABELS[close_reason]
+    : POST_STATES[state].label;
 }
 
 export function summarizePost<Name extends Category>(kind: {

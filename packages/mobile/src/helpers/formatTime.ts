@@ -64,6 +64,17 @@ export function formatTimeRange(
   return `${start} to ${endDay}${formatTimeOfDay(endsAt, clock)}`;
 }
 
+/** With dates in place of "Today", for text that is read on another day. */
+export function formatDatedTimeRange(
+  startsAt: Date,
+  endsAt: Date,
+  clock: Clock
+): string {
+  return [startsAt, endsAt]
+    .map(date => `${format(date, 'MMM d')}, ${formatTimeOfDay(date, clock)}`)
+    .join(' to ');
+}
+
 /** The short form on a card: "Until 2:00 PM", "40 min left" or a future range. */
 export function formatTimeWindow(
   startsAt: Date,

@@ -1,7 +1,7 @@
 // Whether the phone is online and whether the app is in the foreground.
 
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 const subscribeToOnline = (listener: () => void) =>
   onlineManager.subscribe(listener);
@@ -16,4 +16,19 @@ export function useIsOnline(): boolean {
 
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+}
+
+/** When the app last returned to the foreground; 0 until it has. */
+export function useForegroundTimeMs(): number {
+  const [timeMs, setTimeMs] = useState(0);
+
+  useEffect(
+    () =>
+      focusManager.subscribe(isFocused => {
+        if (isFocused) setTimeMs(Date.now());
+      }),
+    []
+  );
+
+  return timeMs;
 }

@@ -15,7 +15,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =
-  'primary' | 'secondary' | 'neutral' | 'destructive' | 'text';
+  'primary' | 'secondary' | 'neutral' | 'caution' | 'destructive' | 'text';
 
 interface ButtonProps {
   label: string;
@@ -36,6 +36,7 @@ const VARIANT_COLORS: Record<
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primary', background: 'primaryTint' },
   neutral: { foreground: 'text', background: 'fill' },
+  caution: { foreground: 'disputed', background: 'disputedTint' },
   destructive: { foreground: 'onPrimary', background: 'disputed' },
   text: { foreground: 'primary' },
 };

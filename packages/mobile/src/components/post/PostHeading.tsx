@@ -2,9 +2,10 @@
 
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { CLOSE_REASON_LABELS, POST_KINDS } from '../../config/postKinds';
+import { POST_KINDS } from '../../config/postKinds';
 import { POST_STATES } from '../../config/postStates';
 import { useTheme } from '../../context/ThemeContext';
+import { describePostState } from '../../helpers/describePost';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -12,11 +13,7 @@ import { CategoryIcon } from './CategoryIcon';
 
 export function PostHeading({ post }: { post: Post }) {
   const { categoryColors } = useTheme();
-  const { label, icon, tone } = POST_STATES[post.state];
-  const closeLabel =
-    post.state === 'expired' && post.close_reason
-      ? CLOSE_REASON_LABELS[post.close_reason]
-      : null;
+  const { icon, tone } = POST_STATES[post.state];
 
   return (
     <View style={styles.row}>
@@ -31,7 +28,7 @@ export function PostHeading({ post }: { post: Post }) {
       >
         {POST_KINDS[post.category].label}
       </AppText>
-      <Badge label={closeLabel ?? label} icon={icon} tone={tone} />
+      <Badge label={describePostState(post)} icon={icon} tone={tone} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
+import { useForegroundTimeMs } from '../useAppStatus';
 import { useClock } from '../useClock';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { useAreaQuery } from './useAreaQuery';
@@ -35,17 +36,15 @@ export function useFeed() {
     return query ? feed.refetch() : Promise.resolve();
   });
 
-  // The order is renewed whenever the user is not in the middle of reading it.
+  // The order is renewed by the first response after the user arrives, and
+  // by their own refresh; never in the middle of reading.
   const isFocused = useIsFocused();
+  const foregroundTimeMs = useForegroundTimeMs();
+  const isCurrent =
+    feed.dataUpdatedAt >= foregroundTimeMs && feed.isFetchedAfterMount;
   const order = useStableOrder(
     pages.map(page => page.posts),
-    hashKey([
-      query,
-      feed.isPlaceholderData,
-      feed.isFetchedAfterMount,
-      isRefreshing,
-      isFocused,
-    ])
+    hashKey([query, isCurrent, isRefreshing, isFocused])
   );
   if (order.waitingPosts.some(post => post.author.id === user?.id))
     order.showWaitingPosts();

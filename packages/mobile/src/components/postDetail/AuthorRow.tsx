@@ -1,0 +1,34 @@
+// Who posted and when, with Follow for other people's posts.
+
+import type { Post } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
+import { formatAge } from '../../helpers/formatTime';
+import { useClock } from '../../hooks/useClock';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { FollowButton } from '../follows/FollowButton';
+
+export function AuthorRow({ post }: { post: Post }) {
+  const clock = useClock();
+  const isOwnPost = useSession().user?.id === post.author.id;
+
+  return (
+    <View style={styles.row}>
+      <Avatar handle={post.author.handle} size={40} />
+      <View style={styles.text}>
+        <AppText variant="label">@{post.author.handle}</AppText>
+        <AppText variant="meta" color="secondaryText">
+          Posted {formatAge(post.created_at, clock)}
+        </AppText>
+      </View>
+      {!isOwnPost && <FollowButton author={post.author} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+// The bar under a post's detail: the vote, or the author's own actions.
+
+import { isTrustState, type Post } from '@hereabouts/shared';
+import { StyleSheet } from 'react-native';
+import { POST_KINDS } from '../../config/postKinds';
+import { useSession } from '../../context/SessionContext';
+import { AppText } from '../common/AppText';
+import { BottomBar } from '../common/BottomBar';
+import { VoteButtons } from '../post/VoteButtons';
+import { AuthorActions } from './AuthorActions';
+
+export function PostActionBar({ post }: { post: Post }) {
+  const isOwnPost = useSession().user?.id === post.author.id;
+
+  if (isOwnPost) {
+    return (
+      <BottomBar>
+        <AuthorActions post={post} />
+      </BottomBar>
+    );
+  }
+
+  return (
+    <BottomBar>
+      <AppText variant="label" isCompact style={styles.prompt}>
+        {isTrustState(post.state)
+          ? POST_KINDS[post.category].votePrompt
+          : 'Voting has ended'}
+      </AppText>
+      <VoteButtons post={post} />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { textAlign: 'center' },
+});

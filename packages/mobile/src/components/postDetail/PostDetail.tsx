@@ -1,0 +1,95 @@
+// The whole of one post.
+
+import { resolvePostState, type Post } from '@hereabouts/shared';
+import { useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePredictedPost } from '../../hooks/post/useVote';
+import { useClock } from '../../hooks/useClock';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { PostHeading } from '../post/PostHeading';
+import { PostMeta } from '../post/PostMeta';
+import { AuthorRow } from './AuthorRow';
+import { DetailToolbar, TOOLBAR_HEIGHT } from './DetailToolbar';
+import { PostActionBar } from './PostActionBar';
+import { PostFacts } from './PostFacts';
+import { PostLocation } from './PostLocation';
+import { PostPhotos } from './PostPhotos';
+import { PostStatusNotice } from './PostStatusNotice';
+import { TrustCard } from './TrustCard';
+
+interface PostDetailProps {
+  post: Post;
+  notice: ReactNode;
+}
+
+const PHOTO_HEIGHT_RATIO = 0.34;
+
+export function PostDetail({ post: storedPost, notice }: PostDetailProps) {
+  const { now } = useClock();
+  const predictedPost = usePredictedPost(storedPost);
+  const post = {
+    ...predictedPost,
+    state: resolvePostState(
+      predictedPost.state,
+      new Date(predictedPost.ends_at),
+      now
+    ),
+  };
+  const toolbarBottom = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_RATIO;
+  const [isPhotoScrolledAway, setIsPhotoScrolledAway] = useState(false);
+  const hasPhotos = post.photos.length > 0;
+
+  return (
+    <View style={styles.screen}>
+      <DetailToolbar
+        post={post}
+        isOverPhoto={hasPhotos && !isPhotoScrolledAway}
+      />
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={event =>
+          setIsPhotoScrolledAway(
+            event.nativeEvent.contentOffset.y > photoHeight - toolbarBottom
+          )
+        }
+      >
+        {hasPhotos ? (
+          <PostPhotos photos={post.photos} height={photoHeight} />
+        ) : (
+          <View style={{ height: toolbarBottom - SPACING.sm }} />
+        )}
+        <View style={styles.content}>
+          {notice}
+          <PostStatusNotice post={post} />
+          <PostHeading post={post} />
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading" selectable>
+              {post.title}
+            </AppText>
+            <PostMeta post={post} />
+          </View>
+          {post.body !== '' && <AppText selectable>{post.body}</AppText>}
+          <PostFacts post={post} />
+          <TrustCard post={post} />
+          <PostLocation post={post} />
+          <AuthorRow post={post} />
+        </View>
+      </ScrollView>
+      <PostActionBar post={post} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  titles: { gap: SPACING.xs },
+});

@@ -1,0 +1,51 @@
+// The facts of a post's kind and its times, as tiles.
+
+import type { Post } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { listPostFacts } from '../../helpers/describePost';
+import { formatTimeRange } from '../../helpers/formatTime';
+import { useClock } from '../../hooks/useClock';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+export function PostFacts({ post }: { post: Post }) {
+  const clock = useClock();
+  const facts = [
+    ...listPostFacts(post, clock),
+    {
+      label: 'When',
+      value: formatTimeRange(
+        new Date(post.starts_at),
+        new Date(post.ends_at),
+        clock
+      ),
+    },
+  ];
+
+  return (
+    <View style={styles.grid}>
+      {facts.map(({ label, value }) => (
+        <Card key={label} accessible style={styles.tile}>
+          <AppText variant="meta" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText variant="label" selectable>
+            {value}
+          </AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    paddingVertical: 10,
+    borderRadius: RADII.control,
+  },
+});

@@ -1,0 +1,258 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { screen } from '@testing-library/react-native';
+import {
+  AREA_ROOM_ID,
+  CITY_CENTER,
+  createFeed,
+  createPost,
+  createStateEvent,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import {
+  advanceTime,
+  api,
+  device,
+  listRequests,
+  moveDevice,
+  press,
+  renderApp,
+  restartApp,
+  setAppState,
+  setNetworkState,
+  setOnline,
+  socketServer,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
+import { LocationError } from '../../services/deviceServices';
+
+const firstPost = createPost({
+  title: 'First post',
+  position: { lat: 41.91, lng: -87.68 },
+  distance_m: 333,
+});
+const secondPost = createPost({
+  title: 'Second post',
+  position: { lat: 41.92, lng: -87.68 },
+});
+const newPost = createPost({ title: 'New post' });
+
+function respondWithPosts(posts) {
+  api.onGet('/feed').reply(200, createFeed({ posts }));
+}
+
+function publishEvent(name, payload) {
+  return triggerEvent(() => socketServer.publish(AREA_ROOM_ID, name, payload));
+}
+
+function listTitles() {
+  return screen.queryAllByText(/^\w+ post$/).map(title => title.props.children);
+}
+
+function countFeedRequests() {
+  return listRequests('get', '/feed').length;
+}
+
+beforeEach(async () => {
+  respondWithPosts([firstPost, secondPost]);
+  await renderApp();
+  api.resetHistory();
+});
+
+describe('live events', () => {
+  it('changes a badge without moving its card', async () => {
+    await publishEvent(
+      'post:state',
+      createStateEvent(secondPost, { state: 'verified' })
+    );
+
+    expect(screen.getByText('Verified')).toBeOnTheScreen();
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('ignores an event that is older than the card', async () => {
+    await publishEvent(
+      'post:state',
+      createStateEvent(firstPost, { confirm_count: 2, revision: 2 })
+    );
+
+    await publishEvent(
+      'post:state',
+      createStateEvent(firstPost, { confirm_count: 1, revision: 1 })
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'Confirm, 2' })
+    ).toBeOnTheScreen();
+  });
+
+  it('shows an edit', async () => {
+    await publishEvent('post:updated', {
+      ...firstPost,
+      title: 'Edited post',
+      revision: 1,
+    });
+
+    expect(listTitles()).toEqual(['Edited post', 'Second post']);
+  });
+
+  it('drops a removed post', async () => {
+    await publishEvent('post:removed', { post_id: firstPost.id });
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('holds a new post back', async () => {
+    respondWithPosts([newPost, firstPost, secondPost]);
+
+    await publishEvent('post:created', newPost);
+
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('shows a new post when its pill is pressed', async () => {
+    respondWithPosts([newPost, firstPost, secondPost]);
+    await publishEvent('post:created', newPost);
+
+    await press('1 new post');
+
+    expect(listTitles()).toContain('New post');
+  });
+
+  it('does not refetch for a new post outside the radius', async () => {
+    await publishEvent(
+      'post:created',
+      createPost({ position: offsetNorth(CITY_CENTER, 3_100) })
+    );
+
+    expect(countFeedRequests()).toBe(0);
+  });
+});
+
+describe('the connection', () => {
+  it('does not poll while the socket is connected', async () => {
+    await advanceTime(30_000);
+
+    expect(countFeedRequests()).toBe(0);
+  });
+
+  it('polls every 10 s while the socket is down', async () => {
+    await triggerEvent(() => socketServer.stop());
+
+    await advanceTime(20_500);
+
+    expect(countFeedRequests()).toBe(2);
+  });
+
+  it('keeps the order of the cards when a poll changes it', async () => {
+    await triggerEvent(() => socketServer.stop());
+    respondWithPosts([{ ...secondPost, state: 'verified' }, firstPost]);
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Verified')).toBeOnTheScreen();
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('refetches after a reconnect', async () => {
+    await triggerEvent(() => socketServer.stop());
+
+    await triggerEvent(() => socketServer.restart());
+
+    expect(countFeedRequests()).toBe(1);
+  });
+
+  it('rejoins its rooms after a reconnect', async () => {
+    await triggerEvent(() => socketServer.stop());
+    await triggerEvent(() => socketServer.restart());
+
+    await publishEvent(
+      'post:state',
+      createStateEvent(firstPost, { state: 'verified' })
+    );
+
+    expect(screen.getByText('Verified')).toBeOnTheScreen();
+  });
+
+  it('closes the socket in the background', async () => {
+    await setAppState('background');
+
+    expect(socketServer.listConnectedSockets()).toEqual([]);
+  });
+
+  it('does not poll in the background', async () => {
+    await setAppState('background');
+
+    await advanceTime(30_000);
+
+    expect(countFeedRequests()).toBe(0);
+  });
+
+  it('shows new posts on the return to the foreground', async () => {
+    await setAppState('background');
+    respondWithPosts([newPost, firstPost]);
+
+    await setAppState('active');
+
+    expect(listTitles()).toContain('New post');
+  });
+});
+
+describe('offline', () => {
+  it('checks reachability against our own server', () => {
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(
+      'https://api.example.org/health'
+    );
+  });
+
+  it('shows no banner while reachability is unknown', async () => {
+    await setNetworkState({ isConnected: true, isInternetReachable: null });
+
+    expect(screen.queryByText('Offline, showing last update')).toBeNull();
+  });
+
+  it('shows the saved cards under the banner after a restart', async () => {
+    await setOnline(false);
+
+    await restartApp();
+
+    expect(screen.getByText('Offline, showing last update')).toBeOnTheScreen();
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('measures saved cards from the new position after a restart', async () => {
+    await setOnline(false);
+    await moveDevice(offsetNorth({ lat: 41.92, lng: -87.68 }, 7_000));
+
+    await restartApp();
+
+    expect(screen.getByText('7.0 km')).toBeOnTheScreen();
+  });
+
+  it('shows the saved cards after a restart without a position', async () => {
+    await setOnline(false);
+    device.location.getPosition.mockRejectedValue(new LocationError('timeout'));
+
+    await restartApp();
+
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('shows the saved cards at a start, before any response', async () => {
+    api.onGet('/feed').reply(() => new Promise(() => {}));
+
+    await restartApp();
+
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('stores neither the viewer’s position nor a distance to it', async () => {
+    const storedValues = await AsyncStorage.getMany(
+      await AsyncStorage.getAllKeys()
+    );
+
+    expect(Object.values(storedValues).join()).not.toMatch(
+      /41\.908|-87\.677|"distance_m":\d/
+    );
+  });
+});

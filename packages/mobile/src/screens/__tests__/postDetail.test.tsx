@@ -1,0 +1,201 @@
+import { MINUTE_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  AREA_ROOM_ID,
+  CITY_CENTER,
+  createErrorBody,
+  createFeed,
+  createPhoto,
+  createPost,
+  createUser,
+  getTimestamp,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  device,
+  listRequests,
+  press,
+  renderApp,
+  socketServer,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
+
+const user = createUser();
+
+async function openPost(fields = {}) {
+  const post = createPost(fields);
+  api
+    .onGet('/feed')
+    .reply(200, createFeed({ posts: [{ ...post, state: 'unverified' }] }));
+  api.onGet(`/posts/${post.id}`).reply(200, post);
+  await renderApp({ user });
+  await press(/Tacos on Damen/);
+  return post;
+}
+
+describe('reading a post', () => {
+  it('says how many confirmations are missing', async () => {
+    await openPost({ confirm_count: 2 });
+
+    expect(screen.getByText('1 more confirmation to verify')).toBeOnTheScreen();
+  });
+
+  it('says when it was last confirmed', async () => {
+    await openPost({ last_confirmed_at: getTimestamp(-4 * MINUTE_MS) });
+
+    expect(screen.getByText('Last confirmed 4 min ago')).toBeOnTheScreen();
+  });
+
+  it('asks the vote question of its kind', async () => {
+    await openPost({ category: 'food_truck' });
+
+    expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
+  });
+
+  it('shares the post as text', async () => {
+    await openPost();
+
+    await press('Share');
+
+    expect(device.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('Food truck: Tacos on Damen')
+    );
+  });
+
+  it('opens directions to the post', async () => {
+    await openPost({ position: CITY_CENTER });
+
+    await press('Directions');
+
+    expect(device.openDirections).toHaveBeenCalledWith(CITY_CENTER);
+  });
+
+  it('offers no directions to a sensitive post', async () => {
+    await openPost({ is_sensitive: true });
+
+    expect(screen.queryByText('Directions')).toBeNull();
+  });
+
+  it('opens a photo full screen', async () => {
+    await openPost({ photos: [createPhoto()] });
+
+    await press('View photo 1 full screen');
+
+    expect(
+      screen.getByRole('button', { name: 'Close photo' })
+    ).toBeOnTheScreen();
+  });
+
+  it('says so when the post is removed while it is open', async () => {
+    const post = await openPost();
+    api.onGet(`/posts/${post.id}`).reply(404, createErrorBody('not_found'));
+
+    await triggerEvent(() =>
+      socketServer.publish(AREA_ROOM_ID, 'post:removed', { post_id: post.id })
+    );
+
+    expect(
+      screen.getByText('This post is no longer available')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('acting on someone else’s post', () => {
+  it('follows the author', async () => {
+    const post = await openPost();
+
+    await press('Follow @north_ave');
+
+    expect(listRequests('post', '/follows')).toMatchObject([
+      { body: { target_type: 'person', person_id: post.author.id } },
+    ]);
+  });
+
+  it('reports it with the chosen reason', async () => {
+    const post = await openPost();
+
+    await press('Report or block');
+    await press('Report post');
+    await press('Spam');
+
+    expect(listRequests('post', '/reports')).toMatchObject([
+      { body: { target_type: 'post', target_id: post.id, reason: 'spam' } },
+    ]);
+  });
+
+  it('blocks the author after a confirmation', async () => {
+    const post = await openPost();
+
+    await press('Report or block');
+    await press('Block @north_ave');
+    await press('Block');
+
+    expect(listRequests('put', `/me/blocks/${post.author.id}`)).toHaveLength(1);
+  });
+});
+
+describe('the author’s own post', () => {
+  it('offers Edit within 30 minutes', async () => {
+    await openPost({ author: user, created_at: getTimestamp(-29 * MINUTE_MS) });
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  });
+
+  it('offers no Edit after 30 minutes', async () => {
+    await openPost({ author: user, created_at: getTimestamp(-31 * MINUTE_MS) });
+
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
+  it('shows the reason once it is closed', async () => {
+    const post = await openPost({ author: user });
+    api
+      .onPost(`/posts/${post.id}/close`, { close_reason: 'sold_out' })
+      .reply(200, {
+        ...post,
+        state: 'expired',
+        close_reason: 'sold_out',
+        revision: 1,
+      });
+
+    await press('Close post');
+    await press('Sold out');
+
+    expect(
+      screen.getByText('Closed by the author: Sold out')
+    ).toBeOnTheScreen();
+  });
+
+  it('is not deleted when the confirmation is cancelled', async () => {
+    const post = await openPost({ author: user });
+
+    await press('Delete');
+    await press('Cancel');
+
+    expect(listRequests('delete', `/posts/${post.id}`)).toEqual([]);
+  });
+
+  it('is gone from the feed after deletion', async () => {
+    const post = await openPost({ author: user });
+    api.onDelete(`/posts/${post.id}`).reply(204);
+
+    await press('Delete');
+    await press('Delete post');
+
+    expect(
+      screen.getByText('Nothing posted within 3 km yet')
+    ).toBeOnTheScreen();
+  });
+
+  it('says why it is hidden', async () => {
+    await openPost({
+      author: user,
+      state: 'hidden',
+      hidden_status: { hidden_by: 'moderator', reasons: ['spam'] },
+    });
+
+    expect(
+      screen.getByText('A moderator hid this post (spam). Only you can see it.')
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,183 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createErrorBody,
+  createFeed,
+  createPost,
+  createUser,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  device,
+  listRequests,
+  press,
+  renderApp,
+  socketServer,
+  typeText,
+} from '../../__tests__/support/testApp';
+
+const post = createPost();
+const voteUrl = `/posts/${post.id}/vote`;
+
+beforeEach(() => {
+  api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
+  api.onPost('/auth/codes').reply(204);
+  api
+    .onPut(voteUrl)
+    .reply(200, {
+      ...post,
+      confirm_count: 1,
+      viewer_vote: 'confirm',
+      revision: 1,
+    });
+});
+
+function acceptCodeAs(user) {
+  api.onPost('/auth/sessions').reply(200, { token: 'new-token', user });
+  api.onGet('/me').reply(200, user);
+}
+
+async function submitEmail(email = 'resident@example.org') {
+  await renderApp({ user: null });
+  await press('Confirm, 0');
+  await typeText('E-mail address', email);
+  await press('Send code');
+}
+
+async function submitCode(code = '123456') {
+  await submitEmail();
+  await typeText('Code', code);
+  await press('Sign in');
+}
+
+describe('the e-mail step', () => {
+  it('names a malformed address beside the field', async () => {
+    await submitEmail('resident');
+
+    expect(
+      screen.getByText('Enter an e-mail address like name@example.org')
+    ).toBeOnTheScreen();
+  });
+
+  it('says how long to wait when rate limited', async () => {
+    api
+      .onPost('/auth/codes')
+      .reply(429, createErrorBody('rate_limited'), { 'retry-after': '1200' });
+
+    await submitEmail();
+
+    expect(screen.getByText(/Try again in 20 min/)).toBeOnTheScreen();
+  });
+
+  it('retries a slow request once', async () => {
+    api.onPost('/auth/codes').timeout();
+
+    await submitEmail();
+
+    expect(listRequests('post', '/auth/codes')).toHaveLength(2);
+  });
+
+  it('keeps the address after a failure', async () => {
+    api.onPost('/auth/codes').networkError();
+
+    await submitEmail();
+
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+      'resident@example.org'
+    );
+  });
+});
+
+describe('the code step', () => {
+  it('accepts a code pasted with a space', async () => {
+    await submitCode('123 456');
+
+    expect(listRequests('post', '/auth/sessions')[0].body.code).toBe('123456');
+  });
+
+  it('names a wrong code', async () => {
+    api.onPost('/auth/sessions').reply(400, createErrorBody('invalid_code'));
+
+    await submitCode();
+
+    expect(
+      screen.getByText('That code is wrong or has expired.')
+    ).toBeOnTheScreen();
+  });
+
+  it('does not retry a single-use code after a timeout', async () => {
+    api.onPost('/auth/sessions').timeout();
+
+    await submitCode();
+
+    expect(listRequests('post', '/auth/sessions')).toHaveLength(1);
+  });
+
+  it('resumes the vote with the new token', async () => {
+    acceptCodeAs(createUser());
+
+    await submitCode();
+
+    expect(listRequests('put', voteUrl)).toMatchObject([
+      { headers: { Authorization: 'Bearer new-token' } },
+    ]);
+  });
+
+  it('reconnects the socket with the new token', async () => {
+    acceptCodeAs(createUser());
+
+    await submitCode();
+
+    expect(
+      socketServer.listConnectedSockets().map(socket => socket.token)
+    ).toEqual(['new-token']);
+  });
+});
+
+describe('the handle step', () => {
+  const user = createUser({ handle: null });
+
+  async function submitHandle() {
+    acceptCodeAs(user);
+    await submitCode();
+    await typeText('Handle', 'maple');
+    await press('Continue');
+  }
+
+  it('names a taken handle', async () => {
+    api.onPatch('/me').reply(409, createErrorBody('handle_taken'));
+
+    await submitHandle();
+
+    expect(
+      screen.getByText('That handle is taken. Try another.')
+    ).toBeOnTheScreen();
+  });
+
+  it('resumes the vote once the handle is saved', async () => {
+    api.onPatch('/me').reply(200, { ...user, handle: 'maple' });
+
+    await submitHandle();
+
+    expect(
+      screen.getByRole('button', { name: 'Confirmed, 1' })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a 401', () => {
+  beforeEach(async () => {
+    api.onPut(voteUrl).reply(401, createErrorBody('unauthenticated'));
+    await renderApp();
+    await press('Confirm, 0');
+  });
+
+  it('removes the token from the keychain', async () => {
+    expect(await device.tokenStorage.loadToken()).toBeNull();
+  });
+
+  it('makes the next action ask for sign-in', async () => {
+    await press('Confirm, 0');
+
+    expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+});
