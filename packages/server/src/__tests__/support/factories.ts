@@ -277,3 +277,13 @@ export async function listQueueItems(status = 'open') {
     .expect(200);
   return response.body.items;
 }
+
+/** Sends a request 3 times concurrently, then once more. */
+export async function sendRepeatedly(sendRequest) {
+  const responses = await Promise.all([
+    sendRequest(),
+    sendRequest(),
+    sendRequest(),
+  ]);
+  return [...responses, await sendRequest()];
+}

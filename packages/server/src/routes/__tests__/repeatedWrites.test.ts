@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
+import { HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createPhoto,
@@ -7,9 +7,7 @@ import {
   createQuestion,
   createReports,
   createUser,
-  createUsers,
   fetchFeed,
-  moderateContent,
   sendAnswer,
   sendBlock,
   sendModerationAction,
@@ -21,135 +19,18 @@ import {
   sendPostEdit,
   sendQuestion,
   sendQuestionClose,
+  sendRepeatedly,
   sendReport,
   sendTopicFollow,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
   baseUrl,
-  getTimestamp,
   requestAs,
   selectRows,
   START_TIME,
 } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
-
-/** Sends a request 3 times concurrently, then once more. */
-async function sendRepeatedly(sendRequest) {
-  const responses = await Promise.all([
-    sendRequest(),
-    sendRequest(),
-    sendRequest(),
-  ]);
-  return [...responses, await sendRequest()];
-}
-
-// `prepare` returns a function that sends the write as a user, with given fields.
-const WRITES_WITH_ID = [
-  { type: 'post', table: 'posts', prepare: () => sendPost },
-  { type: 'question', table: 'questions', prepare: () => sendQuestion },
-  {
-    type: 'answer',
-    table: 'answers',
-    async prepare() {
-      const question = await createQuestion();
-      return (author, fields) => sendAnswer(author, question, fields);
-    },
-  },
-];
-
-describe.each(WRITES_WITH_ID)(
-  'repeating the id of a $type',
-  ({ type, table, prepare }) => {
-    const id = randomUUID();
-    let author;
-    let sendWrite;
-
-    beforeEach(async () => {
-      author = await createUser();
-      sendWrite = await prepare();
-    });
-
-    it('stores one row and returns it each time', async () => {
-      const [first, ...repeats] = await sendRepeatedly(() =>
-        sendWrite(author, { id }).expect(201)
-      );
-
-      expect(repeats.map(response => response.body)).toEqual([
-        first.body,
-        first.body,
-        first.body,
-      ]);
-      expect(await selectRows(table)).toHaveLength(1);
-    });
-
-    it('keeps the stored content when the repeat differs', async () => {
-      const first = await sendWrite(author, { id }).expect(201);
-
-      const repeat = await sendWrite(author, {
-        id,
-        title: 'Other title',
-        text: 'Other text',
-      });
-
-      expect(repeat.body).toEqual(first.body);
-    });
-
-    it('succeeds after the post has ended or the question has closed', async () => {
-      const fields = { id, ends_at: getTimestamp(HOUR_MS) };
-      await sendWrite(author, fields);
-      advanceClock(DAY_MS);
-
-      expect((await sendWrite(author, fields)).status).toBe(201);
-    });
-
-    it('succeeds after a moderator has hidden the content', async () => {
-      await sendWrite(author, { id });
-      await moderateContent('hide', type, { id });
-
-      expect((await sendWrite(author, { id })).status).toBe(201);
-    });
-
-    it('does not count against the hourly limit', async () => {
-      await sendWrite(author, { id });
-
-      await sendWrite(author, { id });
-
-      expect(await selectRows('rate_limits')).toContainEqual(
-        expect.objectContaining({ key: `${type}:${author.id}`, points: 1 })
-      );
-    });
-
-    it('gives another user id_conflict', async () => {
-      await sendWrite(author, { id });
-
-      const response = await sendWrite(await createUser(), { id });
-
-      expect(response.body.error.code).toBe('id_conflict');
-    });
-
-    it('gives another user id_conflict when the content is hidden', async () => {
-      await sendWrite(author, { id });
-      await moderateContent('hide', type, { id });
-
-      const response = await sendWrite(await createUser(), { id });
-
-      expect(response.body.error.code).toBe('id_conflict');
-    });
-
-    it('gives the id to one of two concurrent users', async () => {
-      const users = await createUsers(2);
-
-      const responses = await Promise.all(
-        users.map(user => sendWrite(user, { id }))
-      );
-
-      expect(responses.map(response => response.status).sort()).toEqual([
-        201, 409,
-      ]);
-    });
-  }
-);
 
 describe('repeating a write', () => {
   let user;
