@@ -1,6 +1,10 @@
 // Converts between the API's positions and react-native-maps' types.
 
-import { offsetPosition, type Position } from '@hereabouts/shared';
+import {
+  offsetPosition,
+  wrapLongitude,
+  type Position,
+} from '@hereabouts/shared';
 import type { LatLng, Region } from 'react-native-maps';
 
 export function toLatLng({ lat, lng }: Position): LatLng {
@@ -19,4 +23,17 @@ export function getRegionAround(center: Position, radiusM: number): Region {
     latitudeDelta / Math.cos((center.lat * Math.PI) / 180)
   );
   return { ...toLatLng(center), latitudeDelta, longitudeDelta };
+}
+
+/**
+ * Across the antimeridian, Android reports a negative `longitudeDelta` and iOS a
+ * `longitude` above 180.
+ */
+export function normalizeRegion(region: Region): Region {
+  const { longitude, longitudeDelta } = region;
+  return {
+    ...region,
+    longitude: wrapLongitude(longitude),
+    longitudeDelta: longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360,
+  };
 }

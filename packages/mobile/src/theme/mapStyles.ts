@@ -49,11 +49,12 @@ export const LIGHT_MAP_STYLE = createMapStyle({
   label: '#63636B',
 });
 
+// Darker than the theme's surface, because shadows do not show in the dark.
 export const DARK_MAP_STYLE = createMapStyle({
-  land: '#1A1B1F',
-  water: '#12233A',
-  park: '#18291D',
-  road: '#2B2C32',
-  highway: '#3C3D44',
+  land: '#101114',
+  water: '#0E1C30',
+  park: '#122117',
+  road: '#222329',
+  highway: '#34353C',
   label: '#A4A4AD',
 });

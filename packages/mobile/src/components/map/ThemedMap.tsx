@@ -7,7 +7,10 @@ import { useTheme } from '../../context/ThemeContext';
 import type { MapPrimitives } from '../../services/deviceServices';
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from '../../theme/mapStyles';
 
-export function ThemedMap(mapProps: ComponentProps<MapPrimitives['MapView']>) {
+export function ThemedMap({
+  onPress,
+  ...mapProps
+}: ComponentProps<MapPrimitives['MapView']>) {
   const { MapView } = useDeviceServices().map;
   const { isDark } = useTheme();
 
@@ -19,6 +22,10 @@ export function ThemedMap(mapProps: ComponentProps<MapPrimitives['MapView']>) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onPress={event => {
+        // A press on a marker bubbles up to the map.
+        if (event.nativeEvent.action !== 'marker-press') onPress?.(event);
+      }}
       {...mapProps}
     />
   );

@@ -3,7 +3,10 @@
 
 import { useEffect, useState, type ComponentProps } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useTheme } from '../../context/ThemeContext';
 import type { MapPrimitives } from '../../services/deviceServices';
+
+export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 // SVG children have no load event, so they get a fixed time to draw.
 const DRAW_DURATION_MS = 500;
@@ -15,12 +18,19 @@ export function ViewMarker(
   >
 ) {
   const { Marker } = useDeviceServices().map;
-  const [isDrawn, setIsDrawn] = useState(false);
+  const scheme = useTheme().isDark ? 'dark' : 'light';
+  const [drawnScheme, setDrawnScheme] = useState<string | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsDrawn(true), DRAW_DURATION_MS);
+    const timer = setTimeout(() => setDrawnScheme(scheme), DRAW_DURATION_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [scheme]);
 
-  return <Marker {...markerProps} tracksViewChanges={!isDrawn} />;
+  return (
+    <Marker
+      key={scheme}
+      {...markerProps}
+      tracksViewChanges={drawnScheme !== scheme}
+    />
+  );
 }

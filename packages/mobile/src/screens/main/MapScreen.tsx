@@ -1,10 +1,64 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// The Map tab: what is where, and whether to believe it.
+
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MapFilters } from '../../components/map/MapFilters';
+import { PostLayer } from '../../components/map/PostLayer';
+import { RadiusOutline } from '../../components/map/RadiusOutline';
+import { SearchAreaButton } from '../../components/map/SearchAreaButton';
+import { MapSheet } from '../../components/map/sheet/MapSheet';
+import { ThemedMap } from '../../components/map/ThemedMap';
+import { UserDot } from '../../components/map/UserDot';
+import { useMeasuredHeight } from '../../hooks/map/useMeasuredHeight';
+import { usePostMap } from '../../hooks/map/usePostMap';
+
+const ESTIMATED_FILTERS_HEIGHT = 150;
+/** In a lower strip of map, the button would cover the selected pin. */
+const MIN_HEIGHT_FOR_SEARCH_BUTTON = 160;
 
 export function MapScreen() {
+  const windowHeight = useWindowDimensions().height;
+  const [screenHeight, measureScreen] = useMeasuredHeight(windowHeight);
+  const [filtersHeight, measureFilters] = useMeasuredHeight(
+    ESTIMATED_FILTERS_HEIGHT
+  );
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const availableHeight = screenHeight - filtersHeight;
+  const hasRoomForButton =
+    availableHeight - sheetHeight >= MIN_HEIGHT_FOR_SEARCH_BUTTON;
+
+  // Google's logo and the camera's centre both stay inside the padding.
+  const mapPadding = useMemo(
+    () => ({ top: filtersHeight, right: 0, bottom: sheetHeight, left: 0 }),
+    [filtersHeight, sheetHeight]
+  );
+  const map = usePostMap(mapPadding);
+
   return (
-    <Screen>
-      <ScreenHeader title="Map" />
-    </Screen>
+    <View testID="map-screen" onLayout={measureScreen} style={styles.screen}>
+      <ThemedMap {...map.mapProps} testID="post-map" onPress={map.showSummary}>
+        <RadiusOutline />
+        <UserDot />
+        <PostLayer
+          pins={map.pins}
+          region={map.visibleRegion}
+          selectedIds={map.selectedIds}
+          onGroupPress={map.openGroup}
+        />
+      </ThemedMap>
+      <MapFilters onLayout={measureFilters} />
+      {map.hasPannedAway && hasRoomForButton && (
+        <SearchAreaButton onPress={map.searchVisibleArea} />
+      )}
+      <MapSheet
+        map={map}
+        availableHeight={availableHeight}
+        onHeightChange={setSheetHeight}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,23 @@
+// The shaded circle of a cell with sensitive posts. Memoised by content.
+
+import { SENSITIVE_AREA_RADIUS_M } from '@hereabouts/shared';
+import { memo } from 'react';
+import {
+  areGroupsEqual,
+  getGroupState,
+  type PinGroup,
+} from '../../helpers/pinGroups';
+import { ShadedCircle } from './ShadedCircle';
+
+export const AreaCircle = memo(
+  function AreaCircle({ area }: { area: PinGroup }) {
+    return (
+      <ShadedCircle
+        center={area.position}
+        radiusM={SENSITIVE_AREA_RADIUS_M}
+        tone={getGroupState(area)}
+      />
+    );
+  },
+  (previous, next) => areGroupsEqual(previous.area, next.area)
+);

@@ -1,0 +1,61 @@
+// What the sheet says when no post matches. It is short, to leave room for panning.
+
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { POST_KINDS } from '../../../config/postKinds';
+import { useFeedFilters } from '../../../context/FeedFilterContext';
+import { useSearchArea } from '../../../context/SearchAreaContext';
+import { useOpenCompose } from '../../../hooks/post/useOpenCompose';
+import { SPACING } from '../../../theme/metrics';
+import { WidenRadiusButton } from '../../area/WidenRadiusButton';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+
+export function EmptyMap() {
+  const { radiusKm } = useSearchArea();
+  const { filters, updateFilters } = useFeedFilters();
+  const { category, isFollowedOnly } = filters;
+  const openCompose = useOpenCompose();
+
+  function getTitle() {
+    if (isFollowedOnly) return `Nothing you follow within ${radiusKm} km`;
+    if (category)
+      return `No ${POST_KINDS[category].pluralLabel} within ${radiusKm} km`;
+    return `Nothing posted within ${radiusKm} km yet`;
+  }
+
+  return (
+    <>
+      <AppText role="heading" variant="cardTitle">
+        {getTitle()}
+      </AppText>
+      <AppText variant="secondary" color="secondaryText" style={styles.message}>
+        Move the map to search somewhere else.
+      </AppText>
+      <View style={styles.actions}>
+        {category || isFollowedOnly ? (
+          <Button
+            label="Show all"
+            size="small"
+            onPress={() =>
+              updateFilters({ category: null, isFollowedOnly: false })
+            }
+          />
+        ) : (
+          <Button label="Post" icon={Plus} size="small" onPress={openCompose} />
+        )}
+        <WidenRadiusButton />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginTop: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+  },
+});

@@ -1,0 +1,38 @@
+// The most urgent caveat about the map, if any. One at a time keeps the sheet low.
+
+import Layers from 'lucide-react-native/icons/layers';
+import { StyleSheet, View } from 'react-native';
+import { useLocation } from '../../../context/LocationContext';
+import type { PostMap } from '../../../hooks/map/usePostMap';
+import { useIsOnline } from '../../../hooks/useAppStatus';
+import { SPACING } from '../../../theme/metrics';
+import { LocationNotice } from '../../area/LocationNotice';
+import { Notice } from '../../common/Notice';
+import { StaleDataNotice } from '../../common/StaleDataNotice';
+
+export function MapNotice({ map }: { map: PostMap }) {
+  const { failure } = useLocation();
+  const isOnline = useIsOnline();
+  const { query } = map;
+
+  function chooseNotice() {
+    if (!query.data) return null;
+    if (!isOnline || query.isError) return <StaleDataNotice query={query} />;
+    if (failure && map.hasTriedLocating) return <LocationNotice />;
+    if (!query.data.is_truncated) return null;
+    return (
+      <Notice
+        icon={Layers}
+        tone="primary"
+        message="There are more farther out. Pick a category or move the map to see them."
+      />
+    );
+  }
+
+  const notice = chooseNotice();
+  return notice && <View style={styles.container}>{notice}</View>;
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,70 @@
+// The sheet while nothing is selected: a summary that is also the map's legend,
+// and that pulls up into the list.
+
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSearchArea } from '../../../context/SearchAreaContext';
+import { describeTrustMix } from '../../../helpers/describePins';
+import { formatCount } from '../../../helpers/formatText';
+import { useMeasuredHeight } from '../../../hooks/map/useMeasuredHeight';
+import type { PostMap } from '../../../hooks/map/usePostMap';
+import { usePredictedPins } from '../../../hooks/map/usePredictedPins';
+import { DockedSheet, type SheetFrame } from './DockedSheet';
+import { MapNotice } from './MapNotice';
+import { MapStatus } from './MapStatus';
+import { NearbyList } from './NearbyList';
+import { SheetToggle } from './SheetToggle';
+import { TrustLegend } from './TrustLegend';
+
+interface SummarySheetProps {
+  map: PostMap;
+  frame: SheetFrame;
+}
+
+const ESTIMATED_SUMMARY_HEIGHT = 66;
+
+export function SummarySheet({ map, frame }: SummarySheetProps) {
+  const { radiusKm } = useSearchArea();
+  const [peekHeight, measurePeek] = useMeasuredHeight(ESTIMATED_SUMMARY_HEIGHT);
+  const [isRaised, setIsRaised] = useState(false);
+  const { data } = map.query;
+  const pins = usePredictedPins(data?.pins);
+  const hasPosts = pins.length > 0;
+  const postCount = formatCount(pins.length, 'post');
+  const title = data?.is_truncated
+    ? `Nearest ${postCount}`
+    : `${postCount} within ${radiusKm} km`;
+
+  return (
+    <DockedSheet
+      {...frame}
+      peekHeight={peekHeight}
+      isExpandable={hasPosts}
+      onRaisedChange={setIsRaised}
+    >
+      {hasPosts ? (
+        <>
+          <View onLayout={measurePeek}>
+            <SheetToggle
+              frame={frame}
+              title={title}
+              accessibilityLabel={`${title}: ${describeTrustMix(pins)}`}
+            >
+              <TrustLegend pins={pins} />
+            </SheetToggle>
+            <MapNotice map={map} />
+          </View>
+          {(frame.isExpanded || isRaised) && <NearbyList />}
+        </>
+      ) : (
+        <BottomSheetScrollView>
+          <View onLayout={measurePeek}>
+            <MapStatus query={map.query} />
+            <MapNotice map={map} />
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </DockedSheet>
+  );
+}

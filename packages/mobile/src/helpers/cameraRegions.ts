@@ -1,0 +1,75 @@
+// The regions that the Map tab's camera moves to.
+
+import {
+  getDisplayPosition,
+  SENSITIVE_AREA_RADIUS_M,
+  type MapPin,
+  type Position,
+} from '@hereabouts/shared';
+import type { Region } from 'react-native-maps';
+import { getRegionAround } from './mapRegion';
+import type { PinGroup } from './pinGroups';
+
+const WORLD_REGION = {
+  latitude: 30,
+  longitude: -40,
+  latitudeDelta: 60,
+  longitudeDelta: 120,
+};
+const CIRCLE_MARGIN_FACTOR = 1.06;
+const CLUSTER_MARGIN_FACTOR = 1.7;
+const POST_VIEW_RADIUS_M = 750;
+/** Half the height of a selected pin, as a fraction of the map's width. */
+const PIN_OFFSET_FRACTION = 0.085;
+
+export function getSearchRegion(
+  center: Position | null,
+  radiusKm: number
+): Region {
+  return center
+    ? getRegionAround(center, radiusKm * 1_000 * CIRCLE_MARGIN_FACTOR)
+    : WORLD_REGION;
+}
+
+export function getPostRegion(pin: MapPin): Region {
+  return getRegionAround(getDisplayPosition(pin), POST_VIEW_RADIUS_M);
+}
+
+function measureRange(values: number[]) {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return { middle: (min + max) / 2, length: max - min };
+}
+
+export function getClusterRegion({ pins }: PinGroup): Region {
+  const latitudes = measureRange(pins.map(pin => pin.display_lat));
+  const longitudes = measureRange(pins.map(pin => pin.display_lng));
+  return {
+    latitude: latitudes.middle,
+    longitude: longitudes.middle,
+    latitudeDelta: latitudes.length * CLUSTER_MARGIN_FACTOR,
+    longitudeDelta: longitudes.length * CLUSTER_MARGIN_FACTOR,
+  };
+}
+
+/**
+ * Centres the group's marker. The region is flat, so `longitudeDelta` alone sets
+ * the zoom however tall the sheet is. Only an area that does not fit zooms out.
+ */
+export function getSelectionRegion(
+  { kind, position }: PinGroup,
+  longitudeDelta: number
+): Region {
+  const radiusM =
+    kind === 'area' ? SENSITIVE_AREA_RADIUS_M * CIRCLE_MARGIN_FACTOR : 1;
+  const region = getRegionAround(position, radiusM);
+  // A pin stands above its position; the other markers are centred on theirs.
+  const offsetFraction = kind === 'pin' ? PIN_OFFSET_FRACTION : 0;
+  const latitudeScale = region.latitudeDelta / region.longitudeDelta;
+
+  return {
+    ...region,
+    latitude: position.lat + offsetFraction * longitudeDelta * latitudeScale,
+    longitudeDelta: Math.max(longitudeDelta, region.longitudeDelta),
+  };
+}

@@ -1,0 +1,93 @@
+// The posts that one marker stands for.
+
+import {
+  calculateDistanceM,
+  getDisplayPosition,
+  TRUST_STATES,
+  type MapPin,
+  type Position,
+  type TrustState,
+} from '@hereabouts/shared';
+
+export interface PinGroup {
+  /** An `area` holds the sensitive posts of one cell. */
+  kind: 'pin' | 'area' | 'cluster';
+  position: Position;
+  pins: [MapPin, ...MapPin[]];
+}
+
+export interface TrustCount {
+  state: TrustState;
+  count: number;
+}
+
+const SAME_SPOT_RADIUS_M = 15;
+
+/** One group for each ordinary post, and one for each cell with sensitive posts. */
+export function groupPins(pins: MapPin[]): PinGroup[] {
+  const groups = new Map<string, PinGroup>();
+  for (const pin of pins) {
+    const position = getDisplayPosition(pin);
+    const kind = pin.is_sensitive ? 'area' : 'pin';
+    const key = pin.is_sensitive ? `${position.lat},${position.lng}` : pin.id;
+    const group = groups.get(key);
+    if (group) group.pins.push(pin);
+    else groups.set(key, { kind, position, pins: [pin] });
+  }
+  return [...groups.values()];
+}
+
+/** Null for no groups. The groups must lie on one side of the antimeridian. */
+export function mergeGroups(groups: PinGroup[]): PinGroup | null {
+  const [firstGroup, ...otherGroups] = groups;
+  if (!firstGroup) return null;
+  if (otherGroups.length === 0) return firstGroup;
+
+  const calculateMean = (axis: keyof Position) =>
+    groups.reduce((sum, group) => sum + group.position[axis], 0) /
+    groups.length;
+  return {
+    kind: 'cluster',
+    position: { lat: calculateMean('lat'), lng: calculateMean('lng') },
+    pins: [...firstGroup.pins, ...otherGroups.flatMap(group => group.pins)],
+  };
+}
+
+/** True when zooming in would not usefully separate the group's posts. */
+export function isSingleSpot({ position, pins }: PinGroup): boolean {
+  return pins.every(
+    pin =>
+      calculateDistanceM(position, getDisplayPosition(pin)) <=
+      SAME_SPOT_RADIUS_M
+  );
+}
+
+/** In feed order, including the states with a count of 0. */
+export function countTrustStates(pins: MapPin[]): TrustCount[] {
+  return TRUST_STATES.map(state => ({
+    state,
+    count: pins.filter(pin => pin.state === state).length,
+  }));
+}
+
+/** The counts of the states that occur in `pins`. */
+export function getTrustMix(pins: MapPin[]): TrustCount[] {
+  return countTrustStates(pins).filter(({ count }) => count > 0);
+}
+
+/** A mixed group is neutral, so that no post takes on another's trust colour. */
+export function getGroupState({ pins }: PinGroup): TrustState {
+  const { state } = pins[0];
+  return pins.every(pin => pin.state === state) ? state : 'unverified';
+}
+
+/** A post's position and category never change, so they need no comparison. */
+export function areGroupsEqual(first: PinGroup, second: PinGroup): boolean {
+  return (
+    first.pins.length === second.pins.length &&
+    first.pins.every(({ id, state }, index) => {
+      const otherPin = second.pins[index];
+      return id === otherPin?.id && state === otherPin.state;
+    })
+  );
+}

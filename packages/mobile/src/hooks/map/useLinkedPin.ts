@@ -1,0 +1,25 @@
+// The pin of the post that the map was opened on. GET /map lacks it when the post
+// lies outside the radius, the tab or the filters.
+
+import { isTrustState, type MapPin, type Post } from '@hereabouts/shared';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { hasErrorCode } from '../../helpers/RequestError';
+import { fetchPost } from '../../services/posts';
+import { QUERY_KEYS } from '../../services/queryKeys';
+
+/** An ended post gets the neutral pin, and its card says that it has ended. */
+function convertToPin(post: Post): MapPin {
+  return {
+    ...post,
+    state: isTrustState(post.state) ? post.state : 'unverified',
+  };
+}
+
+export function useLinkedPin(postId: string | null): MapPin | null {
+  const { data: pin, error } = useQuery({
+    queryKey: [QUERY_KEYS.post, postId],
+    queryFn: postId ? () => fetchPost(postId) : skipToken,
+    select: convertToPin,
+  });
+  return pin && !hasErrorCode(error, 'not_found') ? pin : null;
+}
