@@ -17,6 +17,9 @@ export interface LocationPermission {
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
 
+/** Android reports `blocked` to a request, but only `denied` to a check. */
+let wasLastRequestBlocked = false;
+
 function listPermissions(): Permission[] {
   return Platform.OS === 'ios'
     ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
@@ -35,13 +38,18 @@ function combineStatuses(
 }
 
 export async function checkLocationPermission(): Promise<LocationPermission> {
-  return combineStatuses(await checkMultiple(listPermissions()));
+  const permission = combineStatuses(await checkMultiple(listPermissions()));
+  return permission.status === 'denied' && wasLastRequestBlocked
+    ? { ...permission, status: 'blocked' }
+    : permission;
 }
 
 export async function requestLocationPermission(): Promise<LocationPermission> {
-  // Android would prompt again a user who chose approximate location.
-  const permission = await checkLocationPermission();
-  if (permission.status !== 'denied') return permission;
-
-  return combineStatuses(await requestMultiple(listPermissions()));
+  let permission = await checkLocationPermission();
+  // A request would prompt again an Android user who chose approximate location.
+  if (permission.status !== 'granted') {
+    permission = combineStatuses(await requestMultiple(listPermissions()));
+  }
+  wasLastRequestBlocked = permission.status === 'blocked';
+  return permission;
 }

@@ -1,8 +1,3 @@
-import Geolocation from '@react-native-community/geolocation';
-import { Platform } from 'react-native';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
-import { location } from '../location';
-
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   watchPosition: jest.fn(),
@@ -19,7 +14,7 @@ jest.mock('react-native-permissions', () => ({
 
 const POSITION = { lat: 41.908, lng: -87.677 };
 const nativeWatches = new Set();
-let stopWatch;
+let Geolocation, Platform, checkMultiple, requestMultiple, location;
 
 /** Lets the adapter finish its permission check first. */
 async function emitFix({ ageMs = 0, accuracy = 30 } = {}) {
@@ -44,14 +39,21 @@ function getFailure(read) {
 
 async function startWatch() {
   const listeners = { onFix: jest.fn(), onError: jest.fn() };
-  stopWatch = location.watchPosition(listeners.onFix, listeners.onError);
+  const stopWatch = location.watchPosition(listeners.onFix, listeners.onError);
   await jest.advanceTimersByTimeAsync(0);
-  return listeners;
+  return { ...listeners, stopWatch };
 }
 
+// The adapter keeps module state, so each test loads it again.
 beforeEach(() => {
+  jest.resetModules();
+  Geolocation = require('@react-native-community/geolocation');
+  ({ Platform } = require('react-native'));
+  ({ checkMultiple, requestMultiple } = require('react-native-permissions'));
+  ({ location } = require('../location'));
+
   jest.useFakeTimers();
-  jest.clearAllMocks();
+  nativeWatches.clear();
   Platform.OS = 'ios';
   checkMultiple.mockResolvedValue({ whenInUse: 'granted' });
   Geolocation.watchPosition.mockImplementation((onFix, onError) => {
@@ -65,7 +67,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  stopWatch?.();
   jest.useRealTimers();
 });
 
@@ -96,6 +97,7 @@ describe('permission', () => {
 
   it('reports a permanent denial as blocked', async () => {
     checkMultiple.mockResolvedValue({ whenInUse: 'blocked' });
+    requestMultiple.mockResolvedValue({ whenInUse: 'blocked' });
 
     expect(await getFailure(location.requestPosition())).toBe('blocked');
   });
@@ -131,6 +133,14 @@ describe('permission on Android', () => {
       expect(requestMultiple).toHaveBeenCalledWith(['fine', 'coarse']);
     }
   );
+
+  it('still reports a permanent denial on the next read', async () => {
+    checkMultiple.mockResolvedValue({ fine: 'denied', coarse: 'denied' });
+    requestMultiple.mockResolvedValue({ fine: 'blocked', coarse: 'blocked' });
+    await getFailure(location.requestPosition());
+
+    expect(await getFailure(location.getPosition())).toBe('blocked');
+  });
 
   it('reads with approximate access, without prompting again', async () => {
     checkMultiple.mockResolvedValue({ fine: 'denied', coarse: 'granted' });
@@ -230,7 +240,7 @@ describe('a watch', () => {
   });
 
   it('stops the native watch', async () => {
-    await startWatch();
+    const { stopWatch } = await startWatch();
 
     stopWatch();
 

@@ -1,0 +1,39 @@
+// Gathers the phone's adapters into the object that <App> receives.
+
+import { Linking, Platform } from 'react-native';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import { Circle, Polygon } from 'react-native-maps';
+import { resolveApiBaseUrl } from '../config/apiBaseUrl';
+import type { DeviceServices } from '../services/deviceServices';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { openDirections } from './directions';
+import { GoogleMapMarker } from './GoogleMapMarker';
+import { GoogleMapView } from './GoogleMapView';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { location } from './location';
+import { notifications } from './notifications';
+import { appendPhotoPart, deletePhoto, importPhoto } from './photoFiles';
+import { pickPhotos } from './photoPicker';
+import { shareText } from './share';
+import { createSocket } from './socket';
+import { tokenStorage } from './tokenStorage';
+
+const isIos = Platform.OS === 'ios';
+const apiBaseUrl = resolveApiBaseUrl();
+
+export const nativeDeviceServices: DeviceServices = {
+  platform: isIos ? 'ios' : 'android',
+  apiBaseUrl,
+  location,
+  map: { MapView: GoogleMapView, Marker: GoogleMapMarker, Circle, Polygon },
+  photos: { pickPhotos, importPhoto, deletePhoto, appendPhotoPart },
+  DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
+  notifications,
+  tokenStorage,
+  createSocket: token => createSocket(apiBaseUrl, token),
+  shareText,
+  openDirections,
+  openSystemSettings: () => Linking.openSettings(),
+  getTimeZone,
+  uses24HourClock,
+};
