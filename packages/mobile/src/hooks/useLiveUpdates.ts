@@ -9,8 +9,9 @@ import type { SocketEventPayloads } from '../services/deviceServices';
 
 const POLLING_INTERVAL_MS = 10_000;
 
-export function useRooms(roomIds: string[] = []): void {
+export function useRooms(roomIds: string[] = [], onJoined?: () => void): void {
   const { joinRoom } = useRealtime();
+  const handleJoined = useEffectEvent(() => onJoined?.());
   // A string, so that an equal array does not leave and join again.
   const joinedRoomIds = roomIds.join(' ');
 
@@ -18,7 +19,7 @@ export function useRooms(roomIds: string[] = []): void {
     const leaveFunctions = joinedRoomIds
       .split(' ')
       .filter(Boolean)
-      .map(joinRoom);
+      .map(roomId => joinRoom(roomId, () => handleJoined()));
     return () => leaveFunctions.forEach(leaveRoom => leaveRoom());
   }, [joinRoom, joinedRoomIds]);
 }

@@ -5,7 +5,7 @@ import type { RealtimeSocket } from './deviceServices';
 
 export interface RoomMembership {
   /** Returns the function that leaves the room. */
-  joinRoom: (roomId: string) => () => void;
+  joinRoom: (roomId: string, onJoined: () => void) => () => void;
   /** The server forgets a socket's rooms when it disconnects. */
   rejoinRooms: () => Promise<void>;
 }
@@ -37,10 +37,11 @@ export function createRoomMembership(
   }
 
   return {
-    joinRoom(roomId) {
+    joinRoom(roomId, onJoined) {
       const listenerCount = listenerCounts.get(roomId) ?? 0;
       listenerCounts.set(roomId, listenerCount + 1);
-      if (listenerCount === 0 && socket.connected) void sendJoin(roomId);
+      if (listenerCount === 0 && socket.connected)
+        void sendJoin(roomId).then(onJoined);
       return () => leaveRoom(roomId);
     },
     async rejoinRooms() {

@@ -1,9 +1,8 @@
-// The facts of a post's kind and its times, as tiles.
+// The facts of a post's kind, as tiles.
 
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { listPostFacts } from '../../helpers/describePost';
-import { formatTimeRange } from '../../helpers/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -11,17 +10,8 @@ import { Card } from '../common/Card';
 
 export function PostFacts({ post }: { post: Post }) {
   const clock = useClock();
-  const facts = [
-    ...listPostFacts(post, clock),
-    {
-      label: 'When',
-      value: formatTimeRange(
-        new Date(post.starts_at),
-        new Date(post.ends_at),
-        clock
-      ),
-    },
-  ];
+  const facts = listPostFacts(post, clock);
+  if (facts.length === 0) return null;
 
   return (
     <View style={styles.grid}>

@@ -1,4 +1,5 @@
-// Where a post is: a small map that opens the Map tab, and directions.
+// Where and when a post is: a small map that opens the Map tab, the times and
+// directions.
 
 import {
   calculateTrustState,
@@ -9,16 +10,19 @@ import {
 } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Route from 'lucide-react-native/icons/route';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { formatTimeRange } from '../../helpers/formatTime';
 import { getRegionAround, toLatLng } from '../../helpers/mapRegion';
+import { useClock } from '../../hooks/useClock';
 import { RADII } from '../../theme/metrics';
-import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
 import { Touchable } from '../common/Touchable';
 import { PostPin } from '../map/PostPin';
 import { ShadedCircle } from '../map/ShadedCircle';
@@ -32,6 +36,7 @@ export function PostLocation({ post }: { post: Post }) {
   const navigation = useNavigation();
   const { openDirections } = useDeviceServices();
   const { showError } = useFeedback();
+  const clock = useClock();
   const position = getDisplayPosition(post);
   const state = calculateTrustState(post);
 
@@ -65,7 +70,7 @@ export function PostLocation({ post }: { post: Post }) {
   );
 
   return (
-    <Card style={styles.card}>
+    <RowGroup>
       {/* The Map tab shows live posts only. */}
       {isTrustState(post.state) ? (
         <Touchable
@@ -83,6 +88,14 @@ export function PostLocation({ post }: { post: Post }) {
       ) : (
         map
       )}
+      <Row
+        title={formatTimeRange(
+          new Date(post.starts_at),
+          new Date(post.ends_at),
+          clock
+        )}
+        leading={<Icon icon={Clock} color="secondaryText" />}
+      />
       {post.is_sensitive ? (
         <Row
           title="The exact spot is private"
@@ -98,12 +111,11 @@ export function PostLocation({ post }: { post: Post }) {
           onPress={() => void openDirections(position).catch(showError)}
         />
       )}
-    </Card>
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
   map: {
     height: 140,
     overflow: 'hidden',

@@ -3,9 +3,8 @@
 import type { Photo } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../../context/ThemeContext';
 import { ApiImage } from '../common/ApiImage';
+import { TopShade } from '../common/TopShade';
 import { Touchable } from '../common/Touchable';
 import { PhotoPager } from './PhotoPager';
 
@@ -16,7 +15,6 @@ interface PostPhotosProps {
 
 export function PostPhotos({ photos, height }: PostPhotosProps) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
 
   return (
     <View>
@@ -38,29 +36,11 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
           </Touchable>
         )}
       />
-      {/* Keeps the status bar readable on a bright photo. */}
-      <View style={styles.shade}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id="shade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset={0} stopColor={colors.black} stopOpacity={0.55} />
-              <Stop offset={1} stopColor={colors.black} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#shade)" />
-        </Svg>
-      </View>
+      <TopShade color="black" opacity={0.45} height={100} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { flex: 1 },
-  shade: {
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-    height: 110,
-    pointerEvents: 'none',
-  },
 });

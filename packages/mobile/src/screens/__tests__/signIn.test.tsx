@@ -21,14 +21,12 @@ const voteUrl = `/posts/${post.id}/vote`;
 beforeEach(() => {
   api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
   api.onPost('/auth/codes').reply(204);
-  api
-    .onPut(voteUrl)
-    .reply(200, {
-      ...post,
-      confirm_count: 1,
-      viewer_vote: 'confirm',
-      revision: 1,
-    });
+  api.onPut(voteUrl).reply(200, {
+    ...post,
+    confirm_count: 1,
+    viewer_vote: 'confirm',
+    revision: 1,
+  });
 });
 
 function acceptCodeAs(user) {

@@ -1,10 +1,34 @@
+// Asks people nearby a question, then opens its thread.
+
+import { MissingArea } from '../../components/area/MissingArea';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Skeleton } from '../../components/common/Skeleton';
+import { AskForm } from '../../components/pulse/AskForm';
+import { useLocation } from '../../context/LocationContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import type { StackScreenProps } from '../../navigation/types';
 
-export function AskScreen() {
+export function AskScreen({ navigation }: StackScreenProps<'Ask'>) {
+  const { center } = useSearchArea();
+  const initialPosition = useLocation().fix?.position ?? center;
+
+  function openThread(questionId: string) {
+    if (navigation.isFocused())
+      navigation.replace('PulseThread', { questionId });
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Ask" />
+      <ScreenHeader title="Ask" isModal />
+      {initialPosition ? (
+        <AskForm
+          initialPosition={initialPosition}
+          onAsked={question => openThread(question.id)}
+        />
+      ) : (
+        <MissingArea skeleton={<Skeleton />} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,120 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// City pulse: where neighbours have posted in the last 24 hours.
+
+import type { CityCell } from '@hereabouts/shared';
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MissingArea } from '../../components/area/MissingArea';
+import { CityMap } from '../../components/city/CityMap';
+import { CitySummary } from '../../components/city/CitySummary';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { RoundButton } from '../../components/common/RoundButton';
+import { Skeleton } from '../../components/common/Skeleton';
+import { StaleDataNotice } from '../../components/common/StaleDataNotice';
+import { TopShade } from '../../components/common/TopShade';
+import { useFeedFilters } from '../../context/FeedFilterContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { useAreaName } from '../../hooks/area/usePlaces';
+import { useCity } from '../../hooks/city/useCity';
+import { SHADOWS } from '../../theme/colors';
+import { RADII, SPACING } from '../../theme/metrics';
 
 export function CityScreen() {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { center, isManual } = useSearchArea();
+  const { updateFilters } = useFeedFilters();
+  const areaName = useAreaName() ?? 'Your city';
+  const { query, lastGrownCell } = useCity();
+  const city = query.data;
+  const cityName = city ? (city.place?.name ?? 'Far from any town') : areaName;
+  const skeleton = <Skeleton cardCount={1} />;
+
+  const openCellFeed = useCallback(
+    (cell: CityCell) => {
+      updateFilters({
+        cell: cell.h3_cell,
+        tab: 'today',
+        category: null,
+        isFollowedOnly: false,
+      });
+      navigation.navigate('Tabs', { screen: 'Feed' });
+    },
+    [navigation, updateFilters]
+  );
+
+  function renderPanelContent() {
+    if (!center) return <MissingArea skeleton={skeleton} />;
+    if (!city) return <QueryFallback query={query} skeleton={skeleton} />;
+    return (
+      <>
+        <StaleDataNotice query={query} />
+        <CitySummary city={city} onCellPress={openCellFeed} />
+      </>
+    );
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title="City" />
-    </Screen>
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        {center && (
+          <CityMap
+            center={center}
+            cells={city?.cells ?? []}
+            cameraKey={JSON.stringify([city?.place, isManual && center])}
+            lastGrownCell={lastGrownCell}
+            onCellPress={openCellFeed}
+          />
+        )}
+        <TopShade color="background" opacity={1} height={insets.top + 130} />
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <View style={styles.titles}>
+            <AppText variant="meta" isCompact>
+              City pulse · last 24 hours
+            </AppText>
+            <AppText
+              role="heading"
+              variant="screenTitle"
+              isCompact
+              adjustsFontSizeToFit
+            >
+              {cityName}
+            </AppText>
+          </View>
+          <RoundButton
+            icon={Search}
+            variant="floating"
+            accessibilityLabel="Search for a place"
+            onPress={() => navigation.navigate('PlaceSearch')}
+          />
+        </View>
+      </View>
+      <Card style={styles.panel}>{renderPanelContent()}</Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 10,
+    pointerEvents: 'box-none',
+  },
+  titles: { flex: 1, pointerEvents: 'none' },
+  panel: {
+    gap: SPACING.md,
+    marginTop: -RADII.sheet,
+    padding: SPACING.lg,
+    borderRadius: RADII.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    boxShadow: SHADOWS.floating,
+  },
+});

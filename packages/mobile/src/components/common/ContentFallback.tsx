@@ -1,0 +1,43 @@
+// What stands in for one post or question: it is loading, failed or removed.
+
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../helpers/RequestError';
+import { SPACING } from '../../theme/metrics';
+import { EmptyState } from './EmptyState';
+import { QueryFallback } from './QueryFallback';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ContentFallbackProps extends ComponentProps<typeof QueryFallback> {
+  title: 'Post' | 'Question';
+}
+
+export function ContentFallback({
+  title,
+  query,
+  skeleton,
+}: ContentFallbackProps) {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <View style={styles.content}>
+        {hasErrorCode(query.error, 'not_found') ? (
+          <EmptyState
+            icon={CircleOff}
+            tone="unverified"
+            title={`This ${title.toLowerCase()} is no longer available`}
+            message="It was deleted or taken down."
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+});

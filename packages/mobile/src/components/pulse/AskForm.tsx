@@ -1,0 +1,109 @@
+// A question's text, how long it stays open, and where it is asked.
+
+import {
+  QUESTION_LENGTH,
+  QUESTION_LIFETIMES_HOURS,
+  QUESTION_RADIUS_M,
+  type Position,
+  type PulseQuestion,
+} from '@hereabouts/shared';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { StyleSheet } from 'react-native';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { formatCount } from '../../helpers/formatText';
+import { useAskForm } from '../../hooks/pulse/useAskForm';
+import { Button } from '../common/Button';
+import { FormLayout } from '../common/FormLayout';
+import { Section } from '../common/Section';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { TextField } from '../common/TextField';
+import { IconPin } from '../map/IconPin';
+import { PositionPicker } from '../map/PositionPicker';
+import { ShadedCircle } from '../map/ShadedCircle';
+
+interface AskFormProps {
+  initialPosition: Position;
+  onAsked: (question: PulseQuestion) => void;
+}
+
+const LIFETIME_OPTIONS = QUESTION_LIFETIMES_HOURS.map(hours => ({
+  value: hours,
+  label: formatCount(hours, 'hour'),
+}));
+
+export function AskForm({ initialPosition, onAsked }: AskFormProps) {
+  const { center, isManual, placeName } = useSearchArea();
+  const {
+    control,
+    isSubmitting,
+    lifetimeHours,
+    setLifetimeHours,
+    position,
+    setPosition,
+    submit,
+  } = useAskForm(initialPosition, onAsked);
+
+  return (
+    <FormLayout
+      actions={
+        <Button
+          label="Ask people nearby"
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="text"
+        label="Your question"
+        placeholder="Is the farmers market still on?"
+        counterLimit={QUESTION_LENGTH.max}
+        autoFocus
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        style={styles.question}
+      />
+      <Section title="Keep it open for">
+        <SegmentedControl
+          options={LIFETIME_OPTIONS}
+          selectedValue={lifetimeHours}
+          onChange={setLifetimeHours}
+        />
+      </Section>
+      <Section
+        title="Who can answer"
+        footnote={`People within ${QUESTION_RADIUS_M / 1_000} km of the pin. Tap the map to move it. Your exact spot is never stored or shown.`}
+      >
+        <PositionPicker
+          position={position}
+          onChange={setPosition}
+          visibleRadiusM={QUESTION_RADIUS_M * 1.15}
+          pin={<IconPin icon={MessagesSquare} />}
+          pinKey="question"
+        >
+          <ShadedCircle
+            center={position}
+            radiusM={QUESTION_RADIUS_M}
+            tone="primary"
+          />
+        </PositionPicker>
+        {isManual && center && center !== position && (
+          <Button
+            label={`Ask in ${placeName ?? 'the searched area'}`}
+            icon={MapPin}
+            variant="secondary"
+            size="small"
+            onPress={() => setPosition(center)}
+          />
+        )}
+      </Section>
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { minHeight: 96, textAlignVertical: 'top' },
+});

@@ -1,0 +1,58 @@
+// The question on top of its thread, with its status.
+
+import type { PulseQuestion } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { joinParts } from '../../helpers/formatText';
+import { formatAge, formatDuration } from '../../helpers/formatTime';
+import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { useClock } from '../../hooks/useClock';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { LiveBadge } from '../common/LiveBadge';
+
+export function QuestionBanner({ question }: { question: PulseQuestion }) {
+  const { colors } = useTheme();
+  const clock = useClock();
+  const remainingMs = useRemainingMs(question);
+  const isOpen = remainingMs > 0;
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: isOpen ? colors.primaryTint : colors.surface },
+      ]}
+    >
+      <View style={styles.status}>
+        {isOpen ? <LiveBadge /> : <Badge label="Closed" tone="unverified" />}
+        <AppText variant="meta" color={isOpen ? 'primary' : 'secondaryText'}>
+          {isOpen
+            ? `Closes in ${formatDuration(remainingMs)}`
+            : formatAge(question.closes_at, clock)}
+        </AppText>
+      </View>
+      <AppText role="heading" variant="heading">
+        {question.text}
+      </AppText>
+      <AppText variant="meta" color="secondaryText">
+        {joinParts([
+          `@${question.author.handle}`,
+          formatAge(question.created_at, clock),
+          `within ${question.radius_m / 1_000} km`,
+        ])}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,63 @@
+// The composer, or the reason why the user cannot answer.
+
+import {
+  MAX_POSITION_ACCURACY_M,
+  type PulseQuestion,
+} from '@hereabouts/shared';
+import Footprints from 'lucide-react-native/icons/footprints';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Lock from 'lucide-react-native/icons/lock';
+import { useLocation } from '../../context/LocationContext';
+import { useMemberAction } from '../../context/MemberActionContext';
+import { useSession } from '../../context/SessionContext';
+import { measureAnswerRange } from '../../helpers/answerRange';
+import { formatDistance } from '../../helpers/formatText';
+import { useOnSitePosition } from '../../hooks/area/useOnSitePosition';
+import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { Button } from '../common/Button';
+import { FeatureRow } from '../common/FeatureRow';
+import { AnswerComposer } from './AnswerComposer';
+
+export function ThreadFooter({ question }: { question: PulseQuestion }) {
+  const { user } = useSession();
+  const { fix } = useLocation();
+  const { runAsMember } = useMemberAction();
+  const readOnSitePosition = useOnSitePosition();
+  const isClosed = useRemainingMs(question) === 0;
+
+  if (isClosed)
+    return (
+      <FeatureRow
+        icon={Lock}
+        tone="unverified"
+        title="This question has closed"
+        description="You can still read its answers."
+      />
+    );
+  if (!fix || fix.accuracyM > MAX_POSITION_ACCURACY_M) {
+    return (
+      <Button
+        label={`Turn on ${fix ? 'precise ' : ''}location to answer`}
+        icon={LocateFixed}
+        variant="secondary"
+        size="small"
+        onPress={() => void readOnSitePosition()}
+      />
+    );
+  }
+
+  const { distanceM, isInRange } = measureAnswerRange(question, fix.position);
+  if (!isInRange) {
+    return (
+      <FeatureRow
+        icon={Footprints}
+        tone="warning"
+        title="Get closer to answer"
+        description={`You’re ${formatDistance(distanceM)} away. Come within ${question.radius_m / 1_000} km.`}
+      />
+    );
+  }
+  if (!user?.handle)
+    return <Button label="Sign in to answer" onPress={runAsMember} />;
+  return <AnswerComposer questionId={question.id} />;
+}

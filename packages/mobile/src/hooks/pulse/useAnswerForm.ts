@@ -1,0 +1,43 @@
+// Sends an answer from the device's position. A failed answer keeps its text.
+
+import { createAnswerRequestSchema } from '@hereabouts/shared';
+import { useQueryClient } from '@tanstack/react-query';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useRealtime } from '../../context/RealtimeContext';
+import { sendAnswer } from '../../services/pulse';
+import { storeAnswer } from '../../services/threadCache';
+import { useOnSitePosition } from '../area/useOnSitePosition';
+import { useTextDraftForm } from './useTextDraftForm';
+
+export function useAnswerForm(questionId: string) {
+  const queryClient = useQueryClient();
+  const { socket } = useRealtime();
+  const { showError } = useFeedback();
+  const readOnSitePosition = useOnSitePosition();
+  const { form, submitDraft } = useTextDraftForm(
+    `answer-draft/${questionId}`,
+    createAnswerRequestSchema.shape.text
+  );
+
+  function submit() {
+    submitDraft(async draft => {
+      const position = await readOnSitePosition();
+      if (!position) return false;
+      storeAnswer(
+        queryClient,
+        await sendAnswer(socket, {
+          ...draft,
+          ...position,
+          question_id: questionId,
+        })
+      );
+      return true;
+    }).catch(showError);
+  }
+
+  return {
+    control: form.control,
+    isSubmitting: form.formState.isSubmitting,
+    submit,
+  };
+}
