@@ -6,13 +6,12 @@ import type { Detection, Subjects } from './photoModels';
 
 const MIN_FACE_SCORES = {
   // Distant, turned or partly occluded faces score low.
-  small: 0.2,
-  large: 0.5,
+  default: 0.2,
   // Where the boxes of a person and an animal overlap, as when a pet is held.
   firstOnPersonAndAnimal: 0.5,
   furtherOnPersonAndAnimal: 0.75,
   // Above what animals reach, so that an undetected person is still blurred.
-  onAnimal: 0.95,
+  probableAnimal: 0.96,
 };
 const MIN_PERSON_SCORE = 0.2;
 const MIN_ANIMAL_SCORE = 0.12;
@@ -40,15 +39,13 @@ function classifyFace(
   const isOnAnimal = scene.animals.some(
     animal => animal.score >= MIN_ANIMAL_SCORE && isOnSubject(face, animal)
   );
-  if (!isOnAnimal) {
-    const isLarge = face.width > getLongEdge(image) * LARGE_FACE_FRACTION;
-    return isLarge ? 'large' : 'small';
-  }
-
   const people = scene.people.filter(
     person => person.score >= MIN_PERSON_SCORE && isOnSubject(face, person)
   );
-  if (people.length === 0) return 'onAnimal';
+  // The subject detector misses a pet that fills the frame, but rarely a person.
+  const isLarge = face.width > getLongEdge(image) * LARGE_FACE_FRACTION;
+  if (people.length === 0 && (isOnAnimal || isLarge)) return 'probableAnimal';
+  if (!isOnAnimal) return 'default';
 
   const strongerFaces = scene.faceCandidates.filter(
     candidate => candidate.score > face.score

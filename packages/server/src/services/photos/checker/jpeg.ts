@@ -9,6 +9,8 @@ const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const JPEG_QUALITY = 82;
 // A card's 72 pt square on a 3x display.
 const THUMBNAIL_EDGE_PX = 216;
+// A progressive file is not streamed: it takes up to 8 bytes a pixel to decode.
+const MAX_PROGRESSIVE_PIXELS = 13_000_000;
 
 interface DecodedPhoto {
   status: 'decoded';
@@ -27,8 +29,9 @@ export async function decodeJpeg(
   // sharp's own pixel limit throws the same error type as a corrupt file.
   const jpeg = sharp(bytes, { autoOrient: true, limitInputPixels: false });
   try {
-    const { width, height } = await jpeg.metadata();
-    if (width * height > MAX_PHOTO_PIXELS) {
+    const { width, height, isProgressive } = await jpeg.metadata();
+    const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
+    if (width * height > maxPixels) {
       return { status: 'rejected', reason: 'too_many_pixels' };
     }
 

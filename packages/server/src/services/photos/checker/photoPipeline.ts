@@ -10,7 +10,7 @@ import { CLASSIFIER_INPUT_PX, type PhotoModels } from './photoModels';
 import { stretchToSquare, type RgbImage } from './rgbImage';
 
 // A pending photo holds its upload and up to 12 MB of pixels.
-const MAX_PENDING_PHOTOS = 12;
+export const MAX_PENDING_PHOTOS = 12;
 const RETRY_AFTER_SECONDS = 5;
 
 export function createPhotoPipeline(models: PhotoModels): PhotoChecker {

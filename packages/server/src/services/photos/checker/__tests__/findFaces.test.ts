@@ -15,10 +15,17 @@ describe('people and pets', () => {
   it.each([
     { rule: 'accepts a weak small face', scores: [0.2, 0.19], expected: [0.2] },
     {
-      rule: 'ignores a weak large face',
+      rule: 'ignores a large face without a person',
       edgePx: 150,
-      scores: [0.5, 0.49],
-      expected: [0.5],
+      scores: [0.9],
+      expected: [],
+    },
+    {
+      rule: 'accepts a weak large face on a person',
+      people: [subject],
+      edgePx: 150,
+      scores: [0.2],
+      expected: [0.2],
     },
     {
       rule: "ignores an animal's face",
@@ -29,8 +36,8 @@ describe('people and pets', () => {
     {
       rule: 'accepts a near-certain face in front of an animal',
       animals: [subject],
-      scores: [0.95],
-      expected: [0.95],
+      scores: [0.96],
+      expected: [0.96],
     },
     {
       rule: "accepts the owner's face and ignores the held pet's",

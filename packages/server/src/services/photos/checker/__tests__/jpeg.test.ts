@@ -190,14 +190,20 @@ describe('rejections', () => {
     }
   );
 
-  it('rejects more than 50 megapixels from the header alone', async () => {
-    const bytes = await createJpeg();
-    const frameHeaderOffset = bytes.indexOf(Buffer.from([0xff, 0xc0]));
-    bytes.writeUInt16BE(5_001, frameHeaderOffset + 5);
-    bytes.writeUInt16BE(10_000, frameHeaderOffset + 7);
+  it.each([
+    { progressive: false, marker: 0xc0, megapixels: 50 },
+    { progressive: true, marker: 0xc2, megapixels: 13 },
+  ])(
+    'rejects a header above $megapixels megapixels (progressive: $progressive)',
+    async ({ progressive, marker, megapixels }) => {
+      const bytes = await drawQuadrants().jpeg({ progressive }).toBuffer();
+      const frameHeaderOffset = bytes.indexOf(Buffer.from([0xff, marker]));
+      bytes.writeUInt16BE(megapixels * 100 + 1, frameHeaderOffset + 5);
+      bytes.writeUInt16BE(10_000, frameHeaderOffset + 7);
 
-    const result = await checkBytes(checker, bytes);
+      const result = await checkBytes(checker, bytes);
 
-    expect(result).toEqual({ status: 'rejected', reason: 'too_many_pixels' });
-  });
+      expect(result).toEqual({ status: 'rejected', reason: 'too_many_pixels' });
+    }
+  );
 });

@@ -14,7 +14,10 @@ const jpeg = await createJpeg();
 
 describe('blurring', () => {
   async function checkWithFace(face, { shouldBlurFaces = true } = {}) {
-    const checker = createPhotoPipeline(createStubModels({ faces: [face] }));
+    const people = [createDetection(0, 0, 512)];
+    const checker = createPhotoPipeline(
+      createStubModels({ faces: [face], people })
+    );
     const bytes = await createCheckerboardJpeg(512, 512);
     return checkBytes(checker, bytes, { shouldBlurFaces });
   }
