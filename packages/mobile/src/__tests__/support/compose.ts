@@ -1,0 +1,114 @@
+// API mocks and user steps for the tests of Compose.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CITY_CENTER, createErrorBody, createPost } from './factories';
+import {
+  advanceTime,
+  api,
+  listRequests,
+  press,
+  renderApp,
+  triggerEvent,
+  typeText,
+} from './testApp';
+
+/** The posts that the mocked server has stored, by id. */
+export const storedPosts = new Map();
+
+/** Like the server, answers a repeated id with the stored post. */
+export function storePostRequest({ data }) {
+  const { id, category, title } = JSON.parse(data);
+  if (!storedPosts.has(id))
+    storedPosts.set(id, createPost({ id, category, title }));
+  return [201, storedPosts.get(id)];
+}
+
+export function passUpload({ data }) {
+  const id = data.get('id');
+  return [
+    201,
+    {
+      id,
+      check_status: 'passed',
+      reject_reason: null,
+      url: `/photos/${id}/image`,
+    },
+  ];
+}
+
+export function mockPreview(fields = {}) {
+  api.onGet('/post-preview').reply(200, {
+    display_position: CITY_CENTER,
+    similar_posts: [],
+    ...fields,
+  });
+}
+
+export function mockComposeApi() {
+  const postUrl = /^\/posts\/[\w-]+$/;
+  storedPosts.clear();
+  mockPreview();
+  api.onPost('/photos').reply(passUpload);
+  api.onPost('/posts').reply(storePostRequest);
+  api.onGet(postUrl).reply(({ url }) => {
+    const post = storedPosts.get(url.split('/').at(-1));
+    return post ? [200, post] : [404, createErrorBody('not_found')];
+  });
+  api.onDelete(postUrl).reply(({ url }) => {
+    storedPosts.delete(url.split('/').at(-1));
+    return [204];
+  });
+}
+
+export async function openCompose() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Post' })[0]);
+  await advanceTime();
+}
+
+/** Starts the app and fills in the two required fields. */
+export async function startPost(categoryLabel = 'Deal', appOptions) {
+  await renderApp(appOptions);
+  await openCompose();
+  await press(categoryLabel, 'radio');
+  await typeText('Title', 'Half-price espresso');
+}
+
+export async function addPhoto() {
+  await press('Add photo');
+  await press('Choose from library');
+}
+
+export function confirmPicker(timestamp) {
+  return triggerEvent(() =>
+    screen.getByTestId('date-time-picker').props.onConfirm(new Date(timestamp))
+  );
+}
+
+export async function pickTime(optionName, timestamp) {
+  await press(/^When/);
+  await press(optionName);
+  await confirmPicker(timestamp);
+}
+
+export function dragPin({ lat, lng }) {
+  return triggerEvent(() =>
+    screen.getByLabelText('Pin').props.onDragEnd({
+      nativeEvent: { coordinate: { latitude: lat, longitude: lng } },
+    })
+  );
+}
+
+export function getLastPostRequest() {
+  return listRequests('post', '/posts').at(-1)?.body;
+}
+
+export function listUploadIds() {
+  return listRequests('post', '/photos').map(({ body }) => body.get('id'));
+}
+
+export async function readStoredDraftJson() {
+  const keys = await AsyncStorage.getAllKeys();
+  const draftKey = keys.find(key => key.endsWith('/post-draft'));
+  return draftKey ? AsyncStorage.getItem(draftKey) : null;
+}

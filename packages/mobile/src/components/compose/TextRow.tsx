@@ -1,0 +1,84 @@
+// A text field of the post form. It grows with its text and counts characters.
+
+import { countCharacters } from '@hereabouts/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TYPOGRAPHY } from '../../theme/metrics';
+import { AppTextInput } from '../common/AppTextInput';
+import { CharacterCounter } from '../common/CharacterCounter';
+import { FieldRow } from './FieldRow';
+
+interface TextRowProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  maxLength: number;
+  onChange: (value: string) => void;
+  onBlur: () => void;
+  hint?: string;
+  error?: string;
+  allowsLineBreaks?: boolean;
+  isVerbatim?: boolean;
+}
+
+export function TextRow({
+  label,
+  placeholder,
+  value,
+  maxLength,
+  onChange,
+  onBlur,
+  hint,
+  error,
+  allowsLineBreaks = false,
+  isVerbatim = false,
+}: TextRowProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const hasCounter =
+    (isFocused && value !== '') || countCharacters(value) > maxLength;
+
+  return (
+    <FieldRow label={label} hint={hint} error={error}>
+      <View style={styles.control}>
+        <AppTextInput
+          aria-label={label}
+          accessibilityHint={hint}
+          multiline
+          scrollEnabled={false}
+          placeholder={placeholder}
+          value={value}
+          autoCapitalize={isVerbatim ? 'none' : 'sentences'}
+          autoCorrect={!isVerbatim}
+          returnKeyType={allowsLineBreaks ? 'default' : 'done'}
+          submitBehavior={allowsLineBreaks ? 'newline' : 'blurAndSubmit'}
+          onChangeText={text =>
+            onChange(allowsLineBreaks ? text : text.replace(/[\r\n]+/g, ' '))
+          }
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          style={styles.input}
+        />
+        {hasCounter && (
+          <View style={styles.counter}>
+            <CharacterCounter text={value} maxLength={maxLength} />
+          </View>
+        )}
+      </View>
+    </FieldRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  input: {
+    flex: 1,
+    paddingTop: 11,
+    paddingBottom: 11,
+    lineHeight: TYPOGRAPHY.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  counter: { paddingBottom: 13 },
+});

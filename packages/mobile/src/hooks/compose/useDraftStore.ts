@@ -1,0 +1,59 @@
+// The open draft, saved on each change.
+
+import { useRef, useState } from 'react';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import type { PostDraft } from '../../helpers/postDraft';
+import { deleteStoredDraft, getStoredDraft } from '../../services/postDraft';
+import type { RestoredDraft } from './useRestoredDraft';
+
+export type SaveStatus = 'empty' | 'saved' | 'failed';
+
+export interface DraftStore {
+  draft: PostDraft;
+  saveStatus: SaveStatus;
+  /** The latest draft, for code that runs after an `await`. */
+  getDraft: () => PostDraft;
+  saveDraft: (changes: Partial<PostDraft>) => Promise<void>;
+  /** Saves a change by the user, which no earlier request has carried. */
+  editDraft: (changes: Partial<PostDraft>) => void;
+  deleteDraft: () => Promise<void>;
+}
+
+export function useDraftStore(restored: RestoredDraft): DraftStore {
+  const { photos } = useDeviceServices();
+  const [draft, setDraft] = useState(restored.draft);
+  const [saveStatus, setSaveStatus] = useState<SaveStatus>(
+    restored.isStored ? 'saved' : 'empty'
+  );
+  const draftRef = useRef(draft);
+  const isDeletedRef = useRef(false);
+
+  async function saveDraft(changes: Partial<PostDraft>) {
+    // A closing keyboard can still commit an autocorrection.
+    if (isDeletedRef.current) return;
+    draftRef.current = { ...draftRef.current, ...changes };
+    setDraft(draftRef.current);
+    try {
+      await getStoredDraft(restored.ownerId).save(draftRef.current);
+      setSaveStatus('saved');
+    } catch {
+      setSaveStatus('failed');
+    }
+  }
+
+  return {
+    draft,
+    saveStatus,
+    getDraft: () => draftRef.current,
+    saveDraft,
+    editDraft(changes) {
+      const status =
+        draftRef.current.status === 'unsent' ? 'unsent' : 'edited_after_send';
+      void saveDraft({ ...changes, status });
+    },
+    deleteDraft() {
+      isDeletedRef.current = true;
+      return deleteStoredDraft(photos, restored.ownerId);
+    },
+  };
+}

@@ -1,0 +1,246 @@
+import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  addPhoto,
+  dragPin,
+  getLastPostRequest,
+  listUploadIds,
+  mockComposeApi,
+  openCompose,
+  pickTime,
+  readStoredDraftJson,
+  startPost,
+  storedPosts,
+  storePostRequest,
+} from '../../__tests__/support/compose';
+import {
+  CITY_CENTER,
+  createErrorBody,
+  createUser,
+  getTimestamp,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  device,
+  press,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../../__tests__/support/testApp';
+import { clearAccountData } from '../../services/clearAccountData';
+
+beforeEach(mockComposeApi);
+
+function listStoredTitles() {
+  return [...storedPosts.values()].map(post => post.title);
+}
+
+describe('the draft', () => {
+  it('is not stored before the first change', async () => {
+    await renderApp();
+
+    await openCompose();
+
+    expect(await readStoredDraftJson()).toBeNull();
+  });
+
+  it('survives Cancel', async () => {
+    await startPost();
+
+    await press('Cancel');
+    await openCompose();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(
+      'Half-price espresso'
+    );
+  });
+
+  it('survives a restart with its details and photos', async () => {
+    await startPost();
+    await typeText('Shop', 'Corner Roasters');
+    await addPhoto();
+
+    await restartApp();
+    await openCompose();
+    await press('Post');
+
+    expect(getLastPostRequest()).toMatchObject({
+      details: { merchant_name: 'Corner Roasters' },
+      photo_ids: [listUploadIds()[0]],
+    });
+  });
+
+  it('holds no device position, even after a failed request', async () => {
+    api.onPost('/posts').networkError();
+    await startPost();
+
+    await press('Post');
+
+    expect(await readStoredDraftJson()).not.toContain('41.908');
+  });
+
+  it('starts now when its times have passed', async () => {
+    await startPost();
+    await pickTime(/^Change start/, getTimestamp(HOUR_MS));
+    jest.setSystemTime(new Date(getTimestamp(3 * DAY_MS)));
+
+    await restartApp();
+    await openCompose();
+
+    expect(screen.getByText(/times in your draft had passed/)).toBeVisible();
+    expect(screen.getByText('Now to 3:00 PM')).toBeVisible();
+  });
+
+  it('says how far away a restored pin is', async () => {
+    await startPost();
+    await dragPin(offsetNorth(CITY_CENTER, 3_200));
+
+    await restartApp();
+    await openCompose();
+
+    expect(
+      screen.getByText('The pin is still where you left it, 3.2 km from you.')
+    ).toBeVisible();
+  });
+});
+
+describe('deleting the draft and its photo files', () => {
+  const user = createUser();
+
+  it.each([
+    ['posting', () => press('Post')],
+    ['discarding', () => press('Discard draft').then(() => press('Discard'))],
+    ['signing out', () => clearAccountData(device, user.id)],
+  ])('follows %s', async (_name, runAction) => {
+    await startPost('Deal', { user });
+    await addPhoto();
+
+    await runAction();
+
+    expect(await readStoredDraftJson()).toBeNull();
+    expect(device.photos.deletePhoto.mock.calls).toEqual([
+      ['file:///picked.heic.jpg'],
+    ]);
+  });
+
+  it('does not follow a declined question', async () => {
+    await startPost();
+
+    await press('Discard draft');
+    await press('Keep writing');
+
+    expect(await readStoredDraftJson()).toContain('Half-price espresso');
+  });
+});
+
+describe('after a 401', () => {
+  const user = createUser();
+
+  async function signInAs(account) {
+    api.onPost('/auth/codes').reply(204);
+    api
+      .onPost('/auth/sessions')
+      .reply(201, { token: 'new-token', user: account });
+    api.onGet('/me').reply(200, account);
+    await typeText('E-mail address', 'resident@example.org');
+    await press('Send code');
+    await typeText('Code', '123456');
+    await press('Sign in');
+  }
+
+  beforeEach(async () => {
+    api.onPost('/posts').reply(401, createErrorBody('unauthenticated'));
+    await startPost('Deal', { user });
+    await press('Post');
+    api.onPost('/posts').reply(storePostRequest);
+  });
+
+  it('posts the draft once its author has signed in again', async () => {
+    await press('Post');
+
+    await signInAs(user);
+
+    expect(listStoredTitles()).toEqual(['Half-price espresso']);
+  });
+
+  it('keeps the draft from another account', async () => {
+    await press('Post');
+
+    await signInAs(createUser());
+
+    expect(listStoredTitles()).toEqual([]);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+});
+
+describe('after a request that never arrived', () => {
+  it('posts an edited draft under the same id, without a question', async () => {
+    api.onPost('/posts').networkError();
+    await startPost();
+    await press('Post');
+    const { id } = getLastPostRequest();
+    api.onPost('/posts').reply(storePostRequest);
+
+    await typeText('Title', 'Free espresso');
+    await press('Post');
+
+    expect(storedPosts.get(id).title).toBe('Free espresso');
+  });
+});
+
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    api.onPost('/posts').reply(request => {
+      storePostRequest(request);
+      return [504];
+    });
+    await startPost();
+    await addPhoto();
+    await press('Post');
+    api.onPost('/posts').reply(storePostRequest);
+  });
+
+  it('says that the draft has been posted', () => {
+    expect(
+      screen.getByText('This draft has already been posted.')
+    ).toBeVisible();
+  });
+
+  it('makes no duplicate after a restart', async () => {
+    await restartApp();
+    await openCompose();
+
+    await press('Post');
+
+    expect(listStoredTitles()).toEqual(['Half-price espresso']);
+    expect(await readStoredDraftJson()).toBeNull();
+  });
+
+  it('replaces the stored post with an edited draft', async () => {
+    await typeText('Title', 'Free espresso');
+
+    await press('Post');
+    await press('Replace post');
+
+    expect(listStoredTitles()).toEqual(['Free espresso']);
+  });
+
+  it('uploads the photos of a replaced post under new ids', async () => {
+    await press('Sensitive location', 'switch');
+
+    await press('Post');
+    await press('Replace post');
+
+    const [deletedId, newId] = listUploadIds();
+    expect(newId).not.toBe(deletedId);
+    expect(getLastPostRequest().photo_ids).toEqual([newId]);
+  });
+
+  it('keeps the stored post when the draft is discarded', async () => {
+    await press('Discard draft');
+    await press('Discard');
+
+    expect(listStoredTitles()).toEqual(['Half-price espresso']);
+  });
+});

@@ -1,0 +1,268 @@
+import { MINUTE_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  addPhoto,
+  getLastPostRequest,
+  listUploadIds,
+  mockComposeApi,
+  openCompose,
+  passUpload,
+  startPost,
+  storedPosts,
+  storePostRequest,
+} from '../../__tests__/support/compose';
+import { createErrorBody } from '../../__tests__/support/factories';
+import {
+  advanceTime,
+  api,
+  device,
+  listRequests,
+  press,
+  renderApp,
+  setOnline,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
+
+beforeEach(mockComposeApi);
+
+/** Holds the upload's response until the returned function is called. */
+function deferUpload() {
+  let sendResponse;
+  api.onPost('/photos').reply(
+    request =>
+      new Promise(resolve => {
+        sendResponse = () => resolve(passUpload(request));
+      })
+  );
+  return () => triggerEvent(sendResponse);
+}
+
+function rejectUploads(reason) {
+  api
+    .onPost('/photos')
+    .reply(201, { check_status: 'rejected', reject_reason: reason, url: null });
+}
+
+describe('picking photos', () => {
+  it('asks only for as many as still fit', async () => {
+    await startPost();
+    await addPhoto();
+    device.photos.pickPhotos.mockResolvedValue({ status: 'cancelled' });
+
+    await addPhoto();
+
+    expect(device.photos.pickPhotos).toHaveBeenLastCalledWith('library', 3);
+  });
+
+  it('is not offered with four photos', async () => {
+    device.photos.pickPhotos.mockResolvedValue({
+      status: 'picked',
+      uris: ['a', 'b', 'c', 'd'],
+    });
+    await startPost();
+
+    await addPhoto();
+
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  it('keeps the other photos when one cannot be imported', async () => {
+    device.photos.pickPhotos.mockResolvedValue({
+      status: 'picked',
+      uris: ['a', 'b'],
+    });
+    device.photos.importPhoto.mockRejectedValueOnce(
+      new Error('Decoding failed')
+    );
+    await startPost();
+
+    await addPhoto();
+
+    expect(screen.getByText(/A photo couldn’t be opened/)).toBeOnTheScreen();
+    expect(listUploadIds()).toHaveLength(1);
+  });
+
+  it('offers the system settings when the permission is denied', async () => {
+    device.photos.pickPhotos.mockResolvedValue({ status: 'permission_denied' });
+    await startPost();
+
+    await press('Add photo');
+    await press('Take a photo');
+    await press('Open settings');
+
+    expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('deletes the file of a removed photo', async () => {
+    await startPost();
+    await addPhoto();
+
+    await press('Photo 1');
+    await press('Remove photo');
+
+    expect(device.photos.deletePhoto).toHaveBeenCalledWith(
+      'file:///picked.heic.jpg'
+    );
+  });
+});
+
+describe('uploading a photo', () => {
+  it('sends the imported file in a multipart request', async () => {
+    await startPost();
+
+    await addPhoto();
+
+    const [{ body, headers }] = listRequests('post', '/photos');
+    expect(body.get('photo')).toBe('file:///picked.heic.jpg');
+    expect(headers['Content-Type']).toBe('multipart/form-data');
+  });
+
+  it('waits for a category', async () => {
+    await renderApp();
+    await openCompose();
+
+    await addPhoto();
+
+    expect(listUploadIds()).toEqual([]);
+  });
+
+  it('shows the progress', async () => {
+    deferUpload();
+    await startPost();
+    await addPhoto();
+
+    await triggerEvent(() =>
+      api.history.post.at(-1).onUploadProgress({ progress: 0.4 })
+    );
+
+    expect(screen.getByText('40%')).toBeVisible();
+  });
+
+  it('shows the processed photo', async () => {
+    await startPost();
+
+    await addPhoto();
+
+    expect(screen.getByTestId('processed-photo').props.source.uri).toBe(
+      `https://api.example.org/photos/${listUploadIds()[0]}/image`
+    );
+  });
+
+  it('renews an expired URL under the same id', async () => {
+    await startPost();
+    await addPhoto();
+    jest.setSystemTime(Date.now() + 16 * MINUTE_MS);
+    await press('Photo 1');
+
+    await triggerEvent(
+      screen.getAllByTestId('processed-photo').at(-1).props.onError
+    );
+
+    const [id] = listUploadIds();
+    expect(listUploadIds()).toEqual([id, id]);
+  });
+
+  it.each([
+    ['not_jpeg', 'Photo 1: This kind of file can’t be posted.'],
+    ['corrupt_image', 'Photo 1: The file is damaged or incomplete.'],
+    ['too_many_pixels', 'Photo 1: It’s too large to post.'],
+    ['explicit_content', 'Photo 1: It looks explicit, so it can’t be posted.'],
+  ])('explains the rejection %s', async (reason, message) => {
+    rejectUploads(reason);
+    await startPost();
+
+    await addPhoto();
+
+    expect(screen.getByText(message)).toBeVisible();
+  });
+
+  it.each([
+    ['on Retry', () => press('Retry')],
+    ['on reconnection', () => setOnline(false).then(() => setOnline(true))],
+  ])('is repeated after a failure %s', async (_name, runAction) => {
+    api.onPost('/photos').networkError();
+    await startPost();
+    await addPhoto();
+    api.onPost('/photos').reply(passUpload);
+
+    await runAction();
+
+    expect(screen.getByTestId('processed-photo')).toBeVisible();
+  });
+
+  it('is repeated under a new id when the category starts to blur faces', async () => {
+    await startPost();
+    await addPhoto();
+
+    await press('Lost pet', 'radio');
+    await press('Post');
+
+    const [unblurredId, blurredId] = listUploadIds();
+    expect(blurredId).not.toBe(unblurredId);
+    expect(getLastPostRequest().photo_ids).toEqual([blurredId]);
+  });
+
+  it('is not repeated for a category with the same face rule', async () => {
+    await startPost();
+    await addPhoto();
+
+    await press('Event', 'radio');
+    await press('Post');
+
+    expect(listUploadIds()).toHaveLength(1);
+  });
+});
+
+describe('posting with photos', () => {
+  it('waits for a running upload', async () => {
+    const finishUpload = deferUpload();
+    await startPost();
+    await addPhoto();
+    await press('Post');
+    expect(getLastPostRequest()).toBeUndefined();
+
+    await finishUpload();
+
+    expect(getLastPostRequest().photo_ids).toEqual(listUploadIds());
+  });
+
+  it('is cancelled by closing the form during the upload', async () => {
+    const finishUpload = deferUpload();
+    await startPost();
+    await addPhoto();
+    await press('Post');
+
+    await press('Cancel');
+    await finishUpload();
+
+    expect(getLastPostRequest()).toBeUndefined();
+  });
+
+  it('is refused with a rejected photo', async () => {
+    rejectUploads('explicit_content');
+    await startPost();
+    await addPhoto();
+
+    await press('Post');
+
+    expect(screen.getByText(/Remove the photo that/)).toBeOnTheScreen();
+    expect(getLastPostRequest()).toBeUndefined();
+  });
+
+  it('uploads again a photo that the server has dropped', async () => {
+    api
+      .onPost('/posts')
+      .reply(request =>
+        listUploadIds().length === 1
+          ? [422, createErrorBody('photo_not_passed')]
+          : storePostRequest(request)
+      );
+    await startPost();
+    await addPhoto();
+
+    await press('Post');
+    await advanceTime();
+
+    expect(storedPosts.size).toBe(1);
+  });
+});
