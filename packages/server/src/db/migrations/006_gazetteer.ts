@@ -28,7 +28,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       include (place_id, weight);
     -- Serves a short prefix, which matches too many names to sort.
     create index place_names_by_prefix
-      on place_names (left(search_name, 2), weight desc)
+      on place_names (left(search_name, 1), weight desc)
       include (search_name, place_id);
   `.execute(database);
 }

@@ -47,12 +47,18 @@ describe('place search', () => {
     ['san fran', 'San Francisco, California'],
     ['sao paulo', 'São Paulo, São Paulo'],
     ['st louis', 'St. Louis, Missouri'],
+    ['saint louis', 'St. Louis, Missouri'],
+    ['ft. worth', 'Fort Worth, Texas'],
+    ['tromso', 'Tromsø, Troms'],
     ['winston salem', 'Winston-Salem, North Carolina'],
     ['springfield, il', 'Springfield, Illinois'],
     ['springfield illinois', 'Springfield, Illinois'],
     ['portland, me', 'Portland, Maine'],
     ['paris texas', 'Paris, Texas'],
     ['london, canada', 'London, Ontario'],
+    ['london uk', 'London, England'],
+    ['vancouver bc', 'Vancouver, British Columbia'],
+    ['Chicago, IL 60622, USA', 'Chicago, Illinois'],
     ['london', 'London, England'],
   ])('finds %j as %s', async (query, expectedPlace) => {
     const [firstPlace] = await searchPlaces(query);
@@ -69,8 +75,8 @@ describe('place search', () => {
     expect(firstPlace).toBe('Portland, Maine');
   });
 
-  it('suggests 10 places for two letters', async () => {
-    expect(await searchPlaces('sa')).toHaveLength(10);
+  it.each(['s', 'sa'])('suggests 10 places for %j', async query => {
+    expect(await searchPlaces(query)).toHaveLength(10);
   });
 
   it.each(['%', '_', '%%', "'; --", '\\', '🌮', 'zzzzqqq'])(

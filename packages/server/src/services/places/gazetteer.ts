@@ -17,34 +17,25 @@ const MAX_RESULT_COUNT = 10;
 const MAX_PREFIX_CANDIDATE_COUNT = 60;
 const MAX_QUALIFIER_WORD_COUNT = 4;
 const EXACT_MATCH_BOOST = 20;
+const QUALIFIER_BOOST = 1_000_000;
 const PROXIMITY_BOOST = 50;
 const PROXIMITY_SCALE_M = 50_000;
 const GEOCODE_RADIUS_M = 40_000;
 
-/** `qualifiers` are words that each start a word of the region or country. */
+/** Each of `qualifiers` that starts a word of its region or country boosts a place. */
 function findPlaces(
   database: Database,
   name: string,
   qualifiers: string[],
   origin: Position | null
 ): Promise<Place[]> {
-  const qualifiedNames = database
-    .selectFrom('place_names')
-    .innerJoin('places', 'places.id', 'place_names.place_id')
-    .select(['place_id', 'search_name', 'weight'])
-    .where(eb =>
-      eb.and(
-        qualifiers.map(
-          word => sql<boolean>`' ' || qualifiers like ${`% ${word}%`}`
-        )
-      )
-    );
-  const prefixMatches = qualifiedNames
-    .where(sql`left(search_name, 2)`, '=', sql`left(${name}, 2)`)
+  const names = database.selectFrom('place_names').selectAll();
+  const prefixMatches = names
+    .where(sql`left(search_name, 1)`, '=', sql`left(${name}, 1)`)
     .where('search_name', 'like', `${name}%`)
     .orderBy('weight', 'desc')
     .limit(MAX_PREFIX_CANDIDATE_COUNT);
-  const matches = qualifiedNames
+  const matches = names
     .where('search_name', '=', name)
     .unionAll(eb => eb.parens(prefixMatches));
 
@@ -52,13 +43,20 @@ function findPlaces(
   const proximityFactor = origin
     ? sql`(1 + ${PROXIMITY_BOOST} / (1 + ${measureDistanceM('position', origin)} / ${PROXIMITY_SCALE_M}) ^ 2)`
     : sql`1`;
+  const qualifierFactors = qualifiers.map(
+    word =>
+      sql`case when ' ' || qualifiers like ${`% ${word}%`} then ${QUALIFIER_BOOST} else 1 end`
+  );
 
   return database
     .selectFrom(matches.as('matches'))
     .innerJoin('places', 'places.id', 'matches.place_id')
     .select(PLACE_COLUMNS)
     .groupBy('places.id')
-    .orderBy(sql`${nameScore} * ${proximityFactor}`, 'desc')
+    .orderBy(
+      sql.join([nameScore, proximityFactor, ...qualifierFactors], sql` * `),
+      'desc'
+    )
     .limit(MAX_RESULT_COUNT)
     .execute();
 }

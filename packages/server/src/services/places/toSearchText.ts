@@ -1,4 +1,5 @@
-// Folds case, accents and punctuation, so that "St. Louis" equals "st louis".
+// Folds case, accents, punctuation and abbreviations, so that "St. Louis"
+// equals "saint louis".
 
 export function toSearchText(text: string): string {
   return text
@@ -6,5 +7,8 @@ export function toSearchText(text: string): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
-    .trim();
+    .trim()
+    .replace(/^st /, 'saint ')
+    .replace(/^ft /, 'fort ')
+    .replace(/^mt /, 'mount ');
 }
