@@ -4,13 +4,28 @@
 import type { Position } from '@hereabouts/shared';
 import { sql } from 'kysely';
 
+// A subquery, so that a prepared statement builds the point once, not per row.
 function toGeography({ lat, lng }: Position) {
-  return sql`st_point(${lng}, ${lat})::geography`;
+  return sql`(select st_point(${lng}, ${lat})::geography)`;
 }
 
 /** Ordering by this expression walks a GiST index nearest first. */
 export function measureDistanceM(column: string, position: Position) {
   return sql<number>`(${sql.ref(column)} <-> ${toGeography(position)})`;
+}
+
+function toUnitVector(lat: unknown, lng: unknown) {
+  return sql`st_makepoint(cosd(${lat}) * cosd(${lng}), cosd(${lat}) * sind(${lng}), sind(${lat}))`;
+}
+
+/**
+ * The chord from a post to `position`, in Earth radii. It gives the same order
+ * as measureDistanceM, whose index scan reads every row once the nearest is
+ * thousands of kilometres away.
+ */
+export function measureChordToPost({ lat, lng }: Position) {
+  const postVector = toUnitVector(sql`display_lat`, sql`display_lng`);
+  return sql<number>`(${postVector} <<->> (select ${toUnitVector(lat, lng)}))`;
 }
 
 export function isWithinRadius(

@@ -10,8 +10,11 @@ type ContentTable = 'posts' | 'questions' | 'answers';
 /** `viewerId` is null for a signed-out viewer. */
 export function isUserVisibleTo(viewerId: string | null, userIdColumn: string) {
   const userId = sql.ref(userIdColumn);
+  const isActive = sql<boolean>`${userId} not in (select id from users where deletion_requested_at is not null)`;
+  if (viewerId === null) return isActive;
+
   return sql<boolean>`(
-    ${userId} not in (select id from users where deletion_requested_at is not null)
+    ${isActive}
     and ${userId} not in (select blocked_id from blocks where blocker_id = ${viewerId})
   )`;
 }

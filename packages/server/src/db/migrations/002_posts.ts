@@ -44,18 +44,29 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check (ends_at > starts_at and ends_at - starts_at <= interval '168 hours'),
       check ((state = 'hidden') = (hidden_by is not null))
     );
-    -- The feed reads each trust state nearest first from its own index, which
-    -- holds no expired post.
-    create index posts_verified on posts using gist (display_position)
-      where state = 'verified';
-    create index posts_unverified on posts using gist (display_position)
-      where state = 'unverified';
-    create index posts_disputed on posts using gist (display_position)
-      where state = 'disputed';
     create index posts_by_author on posts (author_id, created_at);
     create index posts_by_cell on posts (h3_cell, created_at);
     create index posts_by_creation on posts (created_at);
     create index posts_hidden on posts (created_at) where hidden_by is not null;
+
+    -- The feed's indexes hold no expired or hidden post. btree_gist lets a
+    -- nearest-first scan test state and category without reading the rows.
+    create extension if not exists btree_gist;
+    create index posts_live_by_position on posts
+      using gist (state, display_position, category)
+      where state in ('verified', 'unverified', 'disputed');
+    create index posts_live_by_unit_vector on posts
+      using gist (
+        st_makepoint(
+          cosd(display_lat) * cosd(display_lng),
+          cosd(display_lat) * sind(display_lng),
+          sind(display_lat)
+        ) gist_geometry_ops_nd,
+        category
+      )
+      where state in ('verified', 'unverified', 'disputed');
+    create index posts_live_by_author on posts (author_id)
+      where state in ('verified', 'unverified', 'disputed');
 
     create type vote_kind as enum ('confirm', 'dispute');
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   HOUR_MS,
   offsetPosition,
@@ -27,34 +28,55 @@ const PLAIN_QUERY = `
   where state <> 'expired' and starts_at <= $3 and $3 < ends_at
     and distance <= $4 * 1000
     and category = coalesce($5, category)
-    and (not $6 or category = 'deal')
+    and (not $6 or exists (
+      select from follows
+      where topic = category or person_id = author_id
+        or st_distance(place_position, display_position, false) <= place_radius_m
+    ))
   order by case when not $6 then state end, distance, starts_at, id
 `;
 
-// Few distinct positions and times, so that ties span page boundaries.
-const positionArbitrary = fc.constantFrom(
-  CITY_CENTER,
-  offsetPosition(CITY_CENTER, 150, 250),
-  offsetPosition(CITY_CENTER, 700, 10),
-  offsetPosition(CITY_CENTER, 2_900, 130),
-  offsetPosition(CITY_CENTER, 9_100, 40)
-);
+const AUTHOR_IDS = [randomUUID(), randomUUID(), randomUUID()];
+
+// Half of the posts share two positions, so that ties span page boundaries.
+const positionArbitrary = fc
+  .noBias(fc.oneof(fc.nat(1), fc.nat(200)))
+  .map(step => offsetPosition(CITY_CENTER, step * 41.3, step * step));
+
+const categoryArbitrary = fc.constantFrom('deal', 'event', 'lost_pet');
+const authorArbitrary = fc.constantFrom(...AUTHOR_IDS);
 
 const postsArbitrary = fc.uniqueArray(
   fc.record({
     id: fc.uuid({ version: 4 }),
+    author_id: authorArbitrary,
     position: positionArbitrary,
-    category: fc.constantFrom('deal', 'lost_pet'),
+    category: categoryArbitrary,
     state: fc.constantFrom(...TRUST_STATES, 'expired'),
     starts_at: fc.constantFrom(-HOUR_MS, -1, 0, 1).map(getTimestamp),
   }),
-  { selector: post => post.id, minLength: 1, maxLength: 400, size: 'max' }
+  { selector: post => post.id, minLength: 1, maxLength: 500, size: 'max' }
+);
+
+const followsArbitrary = fc.array(
+  fc.oneof(
+    categoryArbitrary.map(topic => ({ target_type: 'topic', topic })),
+    authorArbitrary.map(id => ({ target_type: 'person', person_id: id })),
+    positionArbitrary.map(({ lat, lng }) => ({
+      target_type: 'place',
+      place_name: 'Home',
+      place_lat: lat,
+      place_lng: lng,
+      place_radius_m: 1_001,
+    }))
+  ),
+  { maxLength: 4 }
 );
 
 const queryArbitrary = fc.record({
   position: positionArbitrary,
   radius_km: fc.constantFrom(...RADIUS_OPTIONS_KM),
-  category: fc.constantFrom(undefined, 'deal', 'lost_pet'),
+  category: fc.option(categoryArbitrary, { nil: undefined, freq: 2 }),
   followed: fc.boolean(),
 });
 
@@ -126,20 +148,24 @@ it('repeats no post when a nearer one appears between two pages', async () => {
 
 it('pages through exactly the rows of the plain query, ties included', async () => {
   const viewer = await createUser();
-  await requestAs(viewer)
-    .post('/follows')
-    .send({ target_type: 'topic', topic: 'deal' })
-    .expect(201);
+  for (const id of AUTHOR_IDS) await createUser({ id });
 
   await fc.assert(
-    fc.asyncProperty(postsArbitrary, queryArbitrary, async (posts, query) => {
-      await dependencies.database.deleteFrom('posts').execute();
-      await insertPosts(posts);
+    fc.asyncProperty(
+      postsArbitrary,
+      followsArbitrary,
+      queryArbitrary,
+      async (posts, follows, query) => {
+        await dependencies.pool.query('delete from posts; delete from follows');
+        await insertPosts(posts);
+        for (const follow of follows)
+          await requestAs(viewer).post('/follows').send(follow).expect(201);
 
-      expect(await listIdsOfAllPages({ viewer, ...query })).toEqual(
-        await listIdsOfPlainQuery(query)
-      );
-    }),
-    { seed: 1, numRuns: 40, endOnFailure: true }
+        expect(await listIdsOfAllPages({ viewer, ...query })).toEqual(
+          await listIdsOfPlainQuery(query)
+        );
+      }
+    ),
+    { seed: 1, numRuns: 60, endOnFailure: true }
   );
 });

@@ -10,12 +10,16 @@ import {
   type Position,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import { isWithinRadius } from '../../db/geography';
 import { getCellCenter, getCellVertices } from '../cells';
 import type { Dependencies } from '../dependencies';
 import type { PostRow } from '../posts/postChanges';
 import { getCellRoomId, listCoveringRoomIds } from '../rooms';
 import { isVisibleTo } from '../visibility';
+
+const METERS_PER_LATITUDE_DEGREE = 111_000;
+// The margin completes the count of a cell that lies on the city's edge.
+const MAX_LATITUDE_OFFSET =
+  (CITY_RADIUS_M + SENSITIVE_AREA_RADIUS_M) / METERS_PER_LATITUDE_DEGREE;
 
 export function getCityWindowStart(now: Date): Date {
   return new Date(now.getTime() - DAY_MS);
@@ -42,17 +46,12 @@ export async function getCity(
   dependencies: Dependencies,
   center: Position
 ): Promise<CityResponse> {
-  // The margin completes the count of a cell that lies on the city's edge.
+  // A band of latitude is far cheaper to test than a distance for each post.
   const [place, rows] = await Promise.all([
     dependencies.gazetteer.reverseGeocode(center),
     selectCellCounts(dependencies)
-      .where(
-        isWithinRadius(
-          'display_position',
-          center,
-          CITY_RADIUS_M + SENSITIVE_AREA_RADIUS_M
-        )
-      )
+      .where('display_lat', '>', center.lat - MAX_LATITUDE_OFFSET)
+      .where('display_lat', '<', center.lat + MAX_LATITUDE_OFFSET)
       .execute(),
   ]);
 

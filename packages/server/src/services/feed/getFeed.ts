@@ -1,6 +1,12 @@
 // One page of the feed, with the nearest posts where the area is quiet.
 
-import type { FeedQuery, FeedResponse, Post } from '@hereabouts/shared';
+import {
+  calculateDistanceM,
+  getDisplayPosition,
+  type FeedQuery,
+  type FeedResponse,
+  type Post,
+} from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
 import { createPage, decodeCursor, PAGE_FETCH_LIMIT } from '../pagination';
 import { toPost } from '../posts/postView';
@@ -9,7 +15,8 @@ import {
   listAreaRoomIds,
   type PostSearch,
 } from './postSearch';
-import { searchPosts, sortKeySchema } from './searchPosts';
+import { searchPosts } from './searchPosts';
+import { sortKeySchema } from './selectMatches';
 
 // An area is quiet with fewer than this many posts within this radius.
 const QUIET_AREA_POST_COUNT = 5;
@@ -23,28 +30,29 @@ async function findNearestPosts(
 ): Promise<Post[]> {
   if (
     search.isFollowedOnly ||
-    search.cell ||
+    search.area?.cell ||
     listedPosts.length >= QUIET_AREA_POST_COUNT
   )
     return [];
 
   const rows = await searchPosts(
     dependencies,
-    { ...search, radiusM: undefined },
+    { ...search, area: undefined },
     { order: 'distance', limit: NEAREST_POST_COUNT }
   );
-  if (
-    rows.filter(row => row.distance <= QUIET_AREA_RADIUS_M).length >=
-    QUIET_AREA_POST_COUNT
-  )
-    return [];
+  const nearbyRows = rows.filter(
+    row =>
+      calculateDistanceM(search.origin, getDisplayPosition(row)) <=
+      QUIET_AREA_RADIUS_M
+  );
+  if (nearbyRows.length >= QUIET_AREA_POST_COUNT) return [];
 
   return rows
     .filter(row => !listedPosts.some(post => post.id === row.id))
     .map(row =>
       toPost(dependencies, row, {
         id: search.viewerId,
-        position: search.center,
+        position: search.origin,
       })
     );
 }
@@ -61,19 +69,19 @@ export async function getFeed(
     after: query.cursor ? decodeCursor(query.cursor, sortKeySchema) : undefined,
   });
   const page = createPage(rows, row => [
-    row.rank,
+    row.state,
     row.distance,
     row.starts_at,
     row.id,
   ]);
   const posts = page.rows.map(row =>
-    toPost(dependencies, row, { id: viewerId, position: search.center })
+    toPost(dependencies, row, { id: viewerId, position: search.origin })
   );
   const nearestPosts = query.cursor
     ? []
     : await findNearestPosts(dependencies, search, posts);
   const roomIds = new Set([
-    ...listAreaRoomIds(query),
+    ...listAreaRoomIds(search.area),
     ...nearestPosts.map(post => post.room_id),
   ]);
 

@@ -2,24 +2,14 @@
 
 import {
   MAX_MAP_PINS,
-  TRUST_STATES,
   type MapQuery,
   type MapResponse,
+  type TrustState,
 } from '@hereabouts/shared';
-import { sql } from 'kysely';
 import { executePrepared } from '../../db/executePrepared';
-import { measureDistanceM } from '../../db/geography';
 import type { Dependencies } from '../dependencies';
-import { createPostSearch, filterPosts, listAreaRoomIds } from './postSearch';
-
-const PIN_COLUMNS = [
-  'id',
-  'category',
-  'state',
-  'display_lat',
-  'display_lng',
-  'is_sensitive',
-] as const;
+import { createPostSearch, listAreaRoomIds } from './postSearch';
+import { selectMatches } from './selectMatches';
 
 /** A truncated response holds the nearest pins, so that it favours no state. */
 export async function getMap(
@@ -28,26 +18,29 @@ export async function getMap(
   query: MapQuery
 ): Promise<MapResponse> {
   const search = createPostSearch(viewerId, query, clock.getNow());
-  const matches = TRUST_STATES.map(state =>
-    filterPosts(database, search, state).select([
-      ...PIN_COLUMNS,
-      measureDistanceM('display_position', search.center).as('distance'),
-    ])
-  ).reduce((union, stateQuery) => union.unionAll(stateQuery));
-
   const pins = await executePrepared(
     pool,
     database
-      .selectFrom(matches.as('matches'))
-      .select(PIN_COLUMNS)
-      .orderBy('distance')
-      .limit(sql.lit(MAX_MAP_PINS + 1))
-      .$castTo<MapResponse['pins'][number]>()
+      .selectFrom(
+        selectMatches(database, search, {
+          order: 'distance',
+          limit: MAX_MAP_PINS + 1,
+        })
+      )
+      .select([
+        'id',
+        'category',
+        'state',
+        'display_lat',
+        'display_lng',
+        'is_sensitive',
+      ])
+      .$narrowType<{ state: TrustState }>()
   );
 
   return {
     pins: pins.slice(0, MAX_MAP_PINS),
     is_truncated: pins.length > MAX_MAP_PINS,
-    room_ids: listAreaRoomIds(query),
+    room_ids: listAreaRoomIds(search.area),
   };
 }

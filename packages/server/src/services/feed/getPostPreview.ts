@@ -10,6 +10,7 @@ import {
 import type { Dependencies } from '../dependencies';
 import { derivePostLocation } from '../posts/postLocation';
 import { toPost } from '../posts/postView';
+import { getCellArea } from './postSearch';
 import { searchPosts } from './searchPosts';
 import { getCurrentWindow } from './tabWindow';
 
@@ -31,19 +32,19 @@ export async function getPostPreview(
   const center = { lat: query.lat, lng: query.lng };
   const search = {
     viewerId,
-    center,
+    origin: center,
     category: query.category,
     window: getCurrentWindow(dependencies.clock.getNow()),
   };
   const [rowsInRadius, rowsInCell] = await Promise.all([
     searchPosts(
       dependencies,
-      { ...search, radiusM: DUPLICATE_RADIUS_M },
+      { ...search, area: { center, radiusM: DUPLICATE_RADIUS_M } },
       SEARCH_OPTIONS
     ),
     searchPosts(
       dependencies,
-      { ...search, cell: location.h3_cell },
+      { ...search, area: getCellArea(location.h3_cell) },
       SEARCH_OPTIONS
     ),
   ]);

@@ -5,90 +5,103 @@ import {
   type Category,
   type MapQuery,
   type Position,
-  type TrustState,
 } from '@hereabouts/shared';
 import { getResolution, isValidCell } from 'h3-js';
-import { sql } from 'kysely';
-import type { Database } from '../../db/database';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { isWithinRadius } from '../../db/geography';
+import type { Tables } from '../../db/tables';
 import { ApiError, createValidationError } from '../ApiError';
 import { getCellCenter, POST_CELL_RESOLUTION } from '../cells';
-import { isFollowedBy } from '../follows/followMatch';
 import { listCoveringRoomIds } from '../rooms';
 import { isVisibleTo } from '../visibility';
 import { getTabWindow, type TabWindow } from './tabWindow';
 
+interface SearchArea {
+  center: Position;
+  radiusM: number;
+  /** Narrows the circle to one H3 cell inside it. */
+  cell?: string;
+}
+
 export interface PostSearch {
   viewerId: string | null;
-  center: Position;
+  /** The position that distances are measured from. */
+  origin: Position;
   window: TabWindow;
-  /** Without `radiusM` and `cell`, the search covers the world. */
-  radiusM?: number;
-  cell?: string;
+  /** Without an area, the search covers the world. */
+  area?: SearchArea;
   category?: Category;
   isFollowedOnly?: boolean;
+}
+
+export type PostSource = SelectQueryBuilder<Tables, 'posts', object>;
+
+/** Literals, because a partial index cannot serve parameters. */
+export const IS_LIVE = sql<boolean>`posts.state in ('verified', 'unverified', 'disputed')`;
+
+export function getCellArea(cell: string): SearchArea {
+  if (!isValidCell(cell) || getResolution(cell) !== POST_CELL_RESOLUTION) {
+    throw createValidationError({
+      h3_cell: `Expected an H3 cell of resolution ${POST_CELL_RESOLUTION}`,
+    });
+  }
+  return {
+    center: getCellCenter(cell),
+    radiusM: SENSITIVE_AREA_RADIUS_M,
+    cell,
+  };
 }
 
 export function createPostSearch(
   viewerId: string | null,
   query: MapQuery,
   now: Date
-): PostSearch {
-  const cell = query.h3_cell;
-  if (
-    cell &&
-    !(isValidCell(cell) && getResolution(cell) === POST_CELL_RESOLUTION)
-  ) {
-    throw createValidationError({
-      h3_cell: `Expected an H3 cell of resolution ${POST_CELL_RESOLUTION}`,
-    });
-  }
+): PostSearch & { area: SearchArea } {
   if (query.followed && !viewerId)
     throw new ApiError(
       'unauthenticated',
       'followed=true requires a bearer token'
     );
 
+  const origin = { lat: query.lat, lng: query.lng };
   return {
     viewerId,
-    center: { lat: query.lat, lng: query.lng },
+    origin,
     window: getTabWindow(query.tab, query.time_zone, now),
-    radiusM: cell ? undefined : query.radius_km * 1_000,
-    cell,
+    area: query.h3_cell
+      ? getCellArea(query.h3_cell)
+      : { center: origin, radiusM: query.radius_km * 1_000 },
     category: query.category,
     isFollowedOnly: query.followed,
   };
 }
 
-export function listAreaRoomIds(query: MapQuery): string[] {
-  return query.h3_cell
-    ? listCoveringRoomIds(
-        'area',
-        getCellCenter(query.h3_cell),
-        SENSITIVE_AREA_RADIUS_M
-      )
-    : listCoveringRoomIds('area', query, query.radius_km * 1_000);
+export function listAreaRoomIds({ center, radiusM }: SearchArea): string[] {
+  return listCoveringRoomIds('area', center, radiusM);
 }
 
-export function filterPosts(
-  database: Database,
-  search: PostSearch,
-  state: TrustState
-) {
-  let query = database
-    .selectFrom('posts')
-    // A literal, because a partial index cannot serve a parameter.
-    .where('state', '=', sql.lit(state))
-    .where('starts_at', '<', search.window.startsBefore)
-    .where('ends_at', '>', search.window.endsAfter)
-    .where(isVisibleTo(search.viewerId, 'posts'));
+// Given the value, the planner expects few live posts to end in the future, as
+// few of all posts do, and sorts them all in place of a nearest-first scan.
+function toOpaqueTime(time: Date) {
+  return sql<Date>`(select ${time}::timestamptz)`;
+}
 
-  if (search.radiusM)
+/** Applies every filter but `isFollowedOnly`. */
+export function filterPosts(
+  source: PostSource,
+  { viewerId, window, area, category }: PostSearch
+) {
+  let query = source
+    .where(IS_LIVE)
+    .where('starts_at', '<', toOpaqueTime(window.startsBefore))
+    .where('ends_at', '>', toOpaqueTime(window.endsAfter))
+    .where(isVisibleTo(viewerId, 'posts'));
+
+  if (area)
     query = query.where(
-      isWithinRadius('display_position', search.center, search.radiusM)
+      isWithinRadius('display_position', area.center, area.radiusM)
     );
-  if (search.cell) query = query.where('h3_cell', '=', search.cell);
-  if (search.category) query = query.where('category', '=', search.category);
-  if (search.isFollowedOnly) query = query.where(isFollowedBy(search.viewerId));
+  if (area?.cell) query = query.where('h3_cell', '=', area.cell);
+  if (category) query = query.where('category', '=', category);
   return query;
 }

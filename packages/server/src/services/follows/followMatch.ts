@@ -1,16 +1,23 @@
-// When a follow matches a post: by topic, by author or by place.
+// When a row of `follows` matches a row of `posts`: by topic, author or place.
 
+import { MAX_PLACE_RADIUS_M } from '@hereabouts/shared';
 import { sql } from 'kysely';
 
-export const FOLLOW_MATCHES_POST = sql<boolean>`(
-  follows.topic = posts.category
-  or follows.person_id = posts.author_id
-  or follows.place_position <-> posts.display_position <= follows.place_radius_m
-)`;
+export const TOPIC_MATCHES_POST = sql<boolean>`follows.topic = posts.category`;
 
-export function isFollowedBy(viewerId: string | null) {
-  return sql<boolean>`exists (
-    select from follows
-    where follows.user_id = ${viewerId} and ${FOLLOW_MATCHES_POST}
-  )`;
-}
+export const PERSON_MATCHES_POST = sql<boolean>`follows.person_id = posts.author_id`;
+
+export const PLACE_MATCHES_POST = sql<boolean>`
+  st_dwithin(follows.place_position, posts.display_position, follows.place_radius_m, false)
+`;
+
+// Redundant, but an index of follows can only be searched with a constant radius.
+const PLACE_MAY_MATCH_POST = sql<boolean>`
+  st_dwithin(follows.place_position, posts.display_position, ${sql.lit(MAX_PLACE_RADIUS_M)}, false)
+`;
+
+export const FOLLOW_MATCHES_POST = sql<boolean>`(
+  ${TOPIC_MATCHES_POST}
+  or ${PERSON_MATCHES_POST}
+  or (${PLACE_MATCHES_POST} and ${PLACE_MAY_MATCH_POST})
+)`;

@@ -29,9 +29,16 @@ export interface Viewer {
 
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
-/** Applies no visibility rule: each caller adds isVisibleTo. */
-export function selectPosts(database: Database, viewerId: string | null) {
-  return database.selectFrom('posts').select([
+function selectViewerVote(viewerId: string | null) {
+  const vote =
+    viewerId === null
+      ? sql`null`
+      : sql`(select kind from votes where post_id = posts.id and user_id = ${viewerId})`;
+  return vote.$castTo<VoteKind | null>().as('viewer_vote');
+}
+
+export function listPostColumns(viewerId: string | null) {
+  return [
     'posts.id',
     'posts.category',
     'posts.title',
@@ -55,14 +62,17 @@ export function selectPosts(database: Database, viewerId: string | null) {
     'posts.created_at',
     selectAuthor('posts.author_id'),
     selectPhotos('posts.id'),
-    sql<VoteKind | null>`(
-      select kind from votes where post_id = posts.id and user_id = ${viewerId}
-    )`.as('viewer_vote'),
+    selectViewerVote(viewerId),
     sql<FlagReason[] | null>`case when posts.hidden_by is not null then (
       select json_agg(distinct reason) from reports
       where post_id = posts.id and status <> 'dismissed'
     ) end`.as('hidden_reasons'),
-  ]);
+  ] as const;
+}
+
+/** Applies no visibility rule: each caller adds isVisibleTo. */
+export function selectPosts(database: Database, viewerId: string | null) {
+  return database.selectFrom('posts').select(listPostColumns(viewerId));
 }
 
 type PostViewRow = InferResult<ReturnType<typeof selectPosts>>[number];

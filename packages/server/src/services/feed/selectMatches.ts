@@ -1,0 +1,145 @@
+// The query behind the feed and the map. It reads a spatial index nearest first
+// and stops at the limit, so its cost does not grow with the posts in the area.
+
+import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../db/database';
+import { measureDistanceM, measureChordToPost } from '../../db/geography';
+import type { Row, Tables } from '../../db/tables';
+import {
+  PERSON_MATCHES_POST,
+  PLACE_MATCHES_POST,
+  TOPIC_MATCHES_POST,
+} from '../follows/followMatch';
+import {
+  filterPosts,
+  IS_LIVE,
+  type PostSearch,
+  type PostSource,
+} from './postSearch';
+
+/** State, distance, starts_at and id. */
+export const sortKeySchema = z.tuple([
+  z.enum(TRUST_STATES),
+  z.number(),
+  timestampSchema,
+  idSchema,
+]);
+
+export interface MatchOptions {
+  /** A search of followed posts is always ordered by distance. */
+  order: 'trust_then_distance' | 'distance';
+  limit: number;
+  after?: z.infer<typeof sortKeySchema>;
+}
+
+type Match = Row<'posts'> & { distance: number };
+
+function selectNearest(
+  source: PostSource,
+  search: PostSearch,
+  { order, limit, after }: MatchOptions
+) {
+  const distance = search.area
+    ? measureDistanceM('display_position', search.origin)
+    : measureChordToPost(search.origin);
+  const query = filterPosts(source, search)
+    .selectAll()
+    .select(distance.as('distance'))
+    .orderBy('distance')
+    // With ties, because starts_at and id order the posts at one distance.
+    .modifyEnd(sql`fetch first ${sql.lit(limit)} rows with ties`);
+  if (!after) return query;
+
+  const [lastState, lastDistance, lastStartsAt, lastId] = after;
+  const isFarther = sql<boolean>`(${distance}, starts_at, id) > (${lastDistance}, ${new Date(lastStartsAt)}, ${lastId})`;
+  return order === 'distance'
+    ? query.where(isFarther)
+    : query.where(eb => eb('state', '>', lastState).or(isFarther));
+}
+
+/** Ordering by ordinality lets PostgreSQL skip the states that a page does not reach. */
+function selectByTrust(
+  database: Database,
+  search: PostSearch,
+  options: MatchOptions
+) {
+  const states = TRUST_STATES.slice(
+    options.after ? TRUST_STATES.indexOf(options.after[0]) : 0
+  );
+  const nearestInState = selectNearest(
+    database.selectFrom('posts'),
+    search,
+    options
+  ).where(sql<boolean>`state = trust.name`);
+
+  return sql`
+    select nearest.*
+    from unnest(${sql.lit(`{${states.join()}}`)}::post_state[]) with ordinality as trust (name, rank),
+      lateral ${nearestInState} as nearest
+    order by trust.rank, distance, starts_at, id
+  `;
+}
+
+function selectByDistance(
+  database: Database,
+  search: PostSearch,
+  options: MatchOptions
+) {
+  return sql`
+    select * from ${selectNearest(database.selectFrom('posts'), search, options)} as nearest
+    order by distance, starts_at, id
+  `;
+}
+
+/** Starts from the follows, because they may match few of the area's posts. */
+function selectFollowed(
+  database: Database,
+  search: PostSearch,
+  options: MatchOptions
+) {
+  const nearest = selectNearest(database.selectFrom('posts'), search, options);
+  // "offset 0" makes PostgreSQL search by author first, and not by area.
+  const postsOfPeople = database.selectFrom(
+    sql<Tables['posts']>`(
+      select posts.* from follows join posts on ${PERSON_MATCHES_POST} and ${IS_LIVE}
+      where user_id = ${search.viewerId} offset 0
+    )`.as('posts')
+  );
+
+  // A place that begins beyond a full page of other matches need not be searched.
+  return sql`
+    with other_matches as (
+      select nearest.* from follows, lateral ${nearest.where(TOPIC_MATCHES_POST)} as nearest
+      where user_id = ${search.viewerId} and topic is not null
+      union all
+      ${selectNearest(postsOfPeople, search, options)}
+    ), place_matches as (
+      select nearest.* from follows, lateral ${nearest.where(PLACE_MATCHES_POST)} as nearest
+      where user_id = ${search.viewerId} and place_name is not null
+        and ${measureDistanceM('place_position', search.origin)} - place_radius_m <= all (
+          select distinct distance from other_matches
+          order by distance offset ${sql.lit(options.limit - 1)} limit 1
+        )
+    )
+    select distinct on (distance, starts_at, id) *
+    from (table other_matches union all table place_matches) as matches
+    order by distance, starts_at, id
+  `;
+}
+
+/** The first `limit` matches, as a subquery with the alias `posts`. */
+export function selectMatches(
+  database: Database,
+  search: PostSearch,
+  options: MatchOptions
+) {
+  const selectAllPosts =
+    options.order === 'distance' ? selectByDistance : selectByTrust;
+  const select = search.isFollowedOnly ? selectFollowed : selectAllPosts;
+
+  return sql<Match>`(
+    ${select(database, search, options)} limit ${sql.lit(options.limit)}
+  )`.as('posts');
+}
