@@ -157,3 +157,8 @@ body > div[style*='safe-area-inset'] {
     color: white;
   }
 }
+
+/* A multiline TextInput grows with its text on the phone. */
+textarea {
+  field-sizing: content;
+}

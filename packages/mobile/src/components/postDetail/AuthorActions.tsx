@@ -26,11 +26,15 @@ export function AuthorActions({ post }: { post: Post }) {
     useLeaveScreen()
   );
   const [isChoosingReason, setIsChoosingReason] = useState(false);
-  const isOpen = post.close_reason === null && new Date(post.ends_at) > now;
+  const isOpen = post.close_reason === null;
+  const isEditable =
+    isOpen &&
+    new Date(post.ends_at) > now &&
+    isEditWindowOpen(new Date(post.created_at), now);
 
   return (
     <View style={styles.row}>
-      {isOpen && isEditWindowOpen(new Date(post.created_at), now) && (
+      {isEditable && (
         <Button
           label="Edit"
           variant="secondary"

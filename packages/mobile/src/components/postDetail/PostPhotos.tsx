@@ -36,7 +36,7 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
           </Touchable>
         )}
       />
-      <TopShade color="black" opacity={0.45} height={100} />
+      <TopShade color="black" opacity={0.8} height={76} />
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
         icon={Footprints}
         tone="warning"
         title="Get closer to answer"
-        description={`You’re ${formatDistance(distanceM)} away. Come within ${question.radius_m / 1_000} km.`}
+        description={`${formatDistance(distanceM)} away. The limit is ${question.radius_m / 1_000} km.`}
       />
     );
   }
