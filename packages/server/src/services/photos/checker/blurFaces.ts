@@ -1,6 +1,7 @@
 // Covers each face with an ellipse interpolated from a few colour samples.
 // Unlike a Gaussian blur, this discards the detail, so it cannot be inverted.
 
+import pLimit from 'p-limit';
 import type { OverlayOptions } from 'sharp';
 import { clipBox, expandBox, type Box } from './boxes';
 import { openImage, renderImage, type RgbImage } from './rgbImage';
@@ -9,6 +10,8 @@ const SAMPLES_PER_EDGE = 4;
 // The opaque part is 1.7 × 0.85 > √2 times the box, so it covers the corners.
 const ELLIPSE_SCALE = 1.7;
 const OPAQUE_RADIUS_FRACTION = 0.85;
+// Half of libuv's thread pool, which file reads and DNS share with sharp.
+const OVERLAY_CONCURRENCY = 2;
 
 export async function blurFaces(
   image: RgbImage,
@@ -16,10 +19,9 @@ export async function blurFaces(
 ): Promise<RgbImage> {
   if (faces.length === 0) return image;
 
-  // In sequence, because file reads and DNS share sharp's thread pool.
-  const overlays: OverlayOptions[] = [];
-  for (const face of faces) overlays.push(await createOverlay(image, face));
-
+  const overlays = await pLimit(OVERLAY_CONCURRENCY).map(faces, face =>
+    createOverlay(image, face)
+  );
   return renderImage(openImage(image).composite(overlays));
 }
 
