@@ -50,9 +50,12 @@ export function LocationProvider({ children }: { children: ReactNode }) {
     initialFix: null,
   });
   const isActive = useIsForeground() && preferences.hasRequestedLocation;
-  // After a timeout the permission is granted, and a fix can still arrive.
+  // After these failures the permission is granted, so a fix can still arrive.
   const isWatching =
-    isActive && (state.fix !== null || state.failure === 'timeout');
+    isActive &&
+    (state.fix !== null ||
+      state.failure === 'timeout' ||
+      state.failure === 'unavailable');
 
   const storeResult = useCallback(
     (result: LocationResult) => setState({ ...result, initialFix: result.fix }),

@@ -40,8 +40,9 @@ export class LocationError extends Error {
 }
 
 /**
- * Both reads resolve with a fix at most MAX_POSITION_AGE_MS old, or reject with
- * a LocationError, at the latest after POSITION_TIMEOUT_MS.
+ * Both reads resolve with a fix or reject with a LocationError, at the latest
+ * POSITION_TIMEOUT_MS after any prompt. A fix that is accurate enough to vote
+ * with is at most MAX_POSITION_AGE_MS old.
  */
 export interface LocationService {
   /** Prompts for the while-in-use permission if it is undecided. */
