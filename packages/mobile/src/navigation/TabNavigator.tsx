@@ -10,7 +10,12 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { formatBadgeCount } from '../helpers/formatBadgeCount';
+import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
+import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
+import { useUnreadCount } from '../hooks/notifications/useNotifications';
 import { usePostEvents } from '../hooks/post/usePostEvents';
+import { useDeletionCleanup } from '../hooks/profile/useAccountDeletion';
 import { CityScreen } from '../screens/main/CityScreen';
 import { FeedScreen } from '../screens/main/FeedScreen';
 import { MapScreen } from '../screens/main/MapScreen';
@@ -33,7 +38,11 @@ function createIconOptions(Glyph: LucideIcon) {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
   usePostEvents();
+  useNotificationEvents();
+  useDeviceRegistration();
+  useDeletionCleanup();
 
   return (
     <Tab.Navigator
@@ -68,7 +77,14 @@ export function TabNavigator() {
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
-        options={createIconOptions(CircleUserRound)}
+        options={{
+          ...createIconOptions(CircleUserRound),
+          ...(unreadCount > 0 && {
+            tabBarBadge: formatBadgeCount(unreadCount),
+            tabBarBadgeStyle: [styles.badge, { color: colors.onPrimary }],
+            tabBarAccessibilityLabel: `Profile, ${unreadCount} unread`,
+          }),
+        }}
       />
     </Tab.Navigator>
   );
@@ -76,4 +92,5 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  badge: { fontSize: 11, fontWeight: '700' },
 });

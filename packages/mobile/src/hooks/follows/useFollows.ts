@@ -11,6 +11,7 @@ import {
 } from '../../services/follows';
 import { invalidatePostLists } from '../../services/postCache';
 import { QUERY_KEYS } from '../../services/queryKeys';
+import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useFollows() {
   const { user } = useSession();
@@ -24,6 +25,7 @@ export function useFollows() {
 export function useFollowMutations() {
   const queryClient = useQueryClient();
   const { showError } = useFeedback();
+  const requestNotificationPermission = useRequestNotificationPermission();
 
   function replaceFollow(followId: string, replacements: Follow[]) {
     queryClient.setQueryData<Follow[]>([QUERY_KEYS.follows], (follows = []) => [
@@ -37,7 +39,10 @@ export function useFollowMutations() {
   return {
     follow: useMutation({
       mutationFn: createFollow,
-      onSuccess: follow => replaceFollow(follow.id, [follow]),
+      onSuccess(follow) {
+        replaceFollow(follow.id, [follow]);
+        requestNotificationPermission();
+      },
       onError: showError,
     }),
     unfollow: useMutation({

@@ -1,10 +1,12 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// Lists blocked users, so that they can be unblocked.
+
+import { AccountScreen } from '../../components/profile/AccountScreen';
+import { BlockedUserList } from '../../components/settings/BlockedUserList';
 
 export function BlockedUsersScreen() {
   return (
-    <Screen>
-      <ScreenHeader title="BlockedUsers" />
-    </Screen>
+    <AccountScreen title="Blocked users">
+      <BlockedUserList />
+    </AccountScreen>
   );
 }

@@ -1,10 +1,43 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// Changes the user's handle.
+
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { HandleField } from '../../components/auth/HandleField';
+import { Button } from '../../components/common/Button';
+import { FormLayout } from '../../components/common/FormLayout';
+import { Notice } from '../../components/common/Notice';
+import { AccountScreen } from '../../components/profile/AccountScreen';
+import { useHandleForm } from '../../hooks/auth/useSignInForms';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
 export function EditHandleScreen() {
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, isSubmitting, submit } = useHandleForm(() =>
+    setIsSaved(true)
+  );
+  const { isDirty } = useFormState({ control });
+  useDiscardGuard({ isDirty, isSaved, message: 'Your handle stays as it is.' });
+
   return (
-    <Screen>
-      <ScreenHeader title="EditHandle" />
-    </Screen>
+    <AccountScreen title="Change handle" isModal>
+      <FormLayout
+        actions={
+          <Button
+            label="Save"
+            isDisabled={!isDirty}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        }
+      >
+        <HandleField control={control} onSubmit={submit} />
+        <Notice
+          icon={Info}
+          tone="primary"
+          message="Your posts and answers will show the new handle, and anyone can take your old one."
+        />
+      </FormLayout>
+    </AccountScreen>
   );
 }

@@ -1,10 +1,20 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// Follows a place: a town to start from, then the pin, radius and name.
+
+import { PlaceForm } from '../../components/follows/PlaceForm';
+import { PlaceOriginPicker } from '../../components/follows/PlaceOriginPicker';
+import { AccountScreen } from '../../components/profile/AccountScreen';
+import { usePlaceForm } from '../../hooks/follows/usePlaceForm';
 
 export function FollowPlaceScreen() {
+  const form = usePlaceForm();
+
   return (
-    <Screen>
-      <ScreenHeader title="FollowPlace" />
-    </Screen>
+    <AccountScreen title="Follow a place" isModal>
+      {form.position ? (
+        <PlaceForm form={form} position={form.position} />
+      ) : (
+        <PlaceOriginPicker onSelect={form.selectOrigin} />
+      )}
+    </AccountScreen>
   );
 }

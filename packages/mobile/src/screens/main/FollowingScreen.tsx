@@ -1,10 +1,39 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// The three lists of follows: topics, places and people.
+
+import type { Follow } from '@hereabouts/shared';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { PersonList } from '../../components/follows/PersonList';
+import { PlaceList } from '../../components/follows/PlaceList';
+import { TopicList } from '../../components/follows/TopicList';
+import { AccountScreen } from '../../components/profile/AccountScreen';
+import { SPACING } from '../../theme/metrics';
+
+const LIST_OPTIONS = [
+  { value: 'topic', label: 'Topics' },
+  { value: 'place', label: 'Places' },
+  { value: 'person', label: 'People' },
+] as const;
 
 export function FollowingScreen() {
+  const [targetType, setTargetType] = useState<Follow['target_type']>('topic');
+
   return (
-    <Screen>
-      <ScreenHeader title="Following" />
-    </Screen>
+    <AccountScreen title="Following">
+      <SegmentedControl
+        options={LIST_OPTIONS}
+        selectedValue={targetType}
+        onChange={setTargetType}
+        style={styles.tabs}
+      />
+      {targetType === 'topic' && <TopicList />}
+      {targetType === 'place' && <PlaceList />}
+      {targetType === 'person' && <PersonList />}
+    </AccountScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -1,10 +1,28 @@
+// The account's and the phone's settings. Signed out, only the phone's remain.
+
+import { PageLayout } from '../../components/common/PageLayout';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { AccountActions } from '../../components/settings/AccountActions';
+import { AccountLinks } from '../../components/settings/AccountLinks';
+import { InformationLinks } from '../../components/settings/InformationLinks';
+import { NotificationSettings } from '../../components/settings/NotificationSettings';
+import { ThemeSetting } from '../../components/settings/ThemeSetting';
+import { useSession } from '../../context/SessionContext';
 
 export function SettingsScreen() {
+  const { user } = useSession();
+
   return (
     <Screen>
       <ScreenHeader title="Settings" />
+      <PageLayout>
+        {user && <NotificationSettings />}
+        <ThemeSetting />
+        {user?.handle && <AccountLinks handle={user.handle} />}
+        <InformationLinks />
+        {user && <AccountActions />}
+      </PageLayout>
     </Screen>
   );
 }

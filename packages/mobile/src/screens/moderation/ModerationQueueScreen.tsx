@@ -1,10 +1,62 @@
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+// Reported, auto-flagged and hidden content, for moderators.
+
+import { useNavigation } from '@react-navigation/native';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { QueueList } from '../../components/moderation/QueueList';
+import { AccountScreen } from '../../components/profile/AccountScreen';
+import type { QueueStatus } from '../../helpers/moderationActions';
+import { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
+import { SPACING } from '../../theme/metrics';
+
+const STATUS_OPTIONS = [
+  { value: 'open', label: 'Open' },
+  { value: 'hidden', label: 'Hidden' },
+] as const;
 
 export function ModerationQueueScreen() {
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<QueueStatus>('open');
+  const queue = useModerationQueue(status);
+
   return (
-    <Screen>
-      <ScreenHeader title="ModerationQueue" />
-    </Screen>
+    <AccountScreen title="Moderation queue">
+      {queue.hasAccess ? (
+        <>
+          <SegmentedControl
+            options={STATUS_OPTIONS}
+            selectedValue={status}
+            onChange={setStatus}
+            style={styles.tabs}
+          />
+          <QueueList key={status} queue={queue} status={status} />
+        </>
+      ) : (
+        <EmptyState
+          icon={ShieldOff}
+          tone="unverified"
+          title="You can’t moderate right now"
+          message="Your account no longer has access to the queue. The decisions you made still stand."
+        >
+          <Button
+            label="Back to profile"
+            size="small"
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
+      )}
+    </AccountScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: {
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
+});

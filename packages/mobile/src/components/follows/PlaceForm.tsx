@@ -1,0 +1,119 @@
+// The second step of following a place: its pin, radius and name.
+
+import {
+  MAX_PLACE_RADIUS_M,
+  PLACE_NAME_LENGTH,
+  type Position,
+} from '@hereabouts/shared';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { formatRadius } from '../../helpers/describeFollows';
+import type { PlaceFormState } from '../../hooks/follows/usePlaceForm';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { FormLayout } from '../common/FormLayout';
+import { Section } from '../common/Section';
+import { TextField } from '../common/TextField';
+import { PositionPicker } from '../map/PositionPicker';
+import { ShadedCircle } from '../map/ShadedCircle';
+import { PlacePin } from './PlacePin';
+
+interface PlaceFormProps {
+  form: PlaceFormState;
+  position: Position;
+}
+
+const RADIUS_OPTIONS_M = [250, 500, 1_000, 3_000, MAX_PLACE_RADIUS_M];
+// Leaves a margin of map around the circle.
+const VISIBLE_RADIUS_FACTOR = 1.2;
+
+export function PlaceForm({ form, position }: PlaceFormProps) {
+  const { control, setPosition, isSubmitting, submit } = form;
+  const { colors } = useTheme();
+  const { field: radiusField } = useController({
+    control,
+    name: 'place_radius_m',
+  });
+
+  return (
+    <FormLayout
+      actions={
+        <Button
+          label="Follow this place"
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <View>
+        <PositionPicker
+          position={position}
+          onChange={setPosition}
+          visibleRadiusM={radiusField.value * VISIBLE_RADIUS_FACTOR}
+          pin={<PlacePin />}
+          pinKey={colors.primary}
+        >
+          <ShadedCircle
+            center={position}
+            radiusM={radiusField.value}
+            tone="primary"
+          />
+        </PositionPicker>
+        <View style={styles.mapCaption}>
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            style={styles.mapHint}
+          >
+            Tap the map, or hold and drag the pin.
+          </AppText>
+          <Button
+            label="Change town"
+            variant="text"
+            size="small"
+            onPress={() => setPosition(null)}
+            style={styles.townButton}
+          />
+        </View>
+      </View>
+      <Section title="Radius">
+        <View role="radiogroup" style={styles.radii}>
+          {RADIUS_OPTIONS_M.map(radiusM => (
+            <Chip
+              key={radiusM}
+              role="radio"
+              label={formatRadius(radiusM)}
+              isSelected={radiusM === radiusField.value}
+              onPress={() => radiusField.onChange(radiusM)}
+            />
+          ))}
+        </View>
+      </Section>
+      <TextField
+        control={control}
+        name="place_name"
+        label="Name"
+        placeholder="Home, work, school"
+        hint="Other people can’t see the places you follow."
+        counterLimit={PLACE_NAME_LENGTH.max}
+        selectTextOnFocus
+        returnKeyType="done"
+      />
+    </FormLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapCaption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  mapHint: { flex: 1, paddingLeft: SPACING.xs },
+  townButton: { paddingHorizontal: SPACING.xs },
+  radii: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,43 @@
+// Every topic, followed or not, in a fixed order.
+
+import { CATEGORIES } from '@hereabouts/shared';
+import { StyleSheet, View } from 'react-native';
+import { useFollows } from '../../hooks/follows/useFollows';
+import { SPACING } from '../../theme/metrics';
+import { ListCaption } from '../common/ListCaption';
+import { PageLayout } from '../common/PageLayout';
+import { QueryFallback } from '../common/QueryFallback';
+import { RowGroup } from '../common/RowGroup';
+import { Skeleton } from '../common/Skeleton';
+import { StaleDataNotice } from '../common/StaleDataNotice';
+import { TopicRow } from './TopicRow';
+
+export function TopicList() {
+  const query = useFollows();
+  const follows = query.data;
+  const caption = follows?.some(follow => follow.target_type === 'topic')
+    ? 'Topics you follow show under Followed in your feed, and notify you of new posts.'
+    : 'No topics yet. Follow one to see its posts under Followed in your feed.';
+
+  return (
+    <PageLayout>
+      {follows ? (
+        <View style={styles.content}>
+          <ListCaption text={caption} />
+          <StaleDataNotice query={query} />
+          <RowGroup>
+            {CATEGORIES.map(topic => (
+              <TopicRow key={topic} topic={topic} follows={follows} />
+            ))}
+          </RowGroup>
+        </View>
+      ) : (
+        <QueryFallback query={query} skeleton={<Skeleton />} />
+      )}
+    </PageLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

@@ -1,0 +1,61 @@
+// The open or the hidden items of the moderation queue.
+
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet } from 'react-native';
+import type { QueueStatus } from '../../helpers/moderationActions';
+import type { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { QueryList } from '../common/QueryList';
+import { PostSkeleton } from '../post/PostSkeleton';
+import { QueueItemActions } from './QueueItemActions';
+import { QueueItemContent } from './QueueItemContent';
+import { QueueItemHeading } from './QueueItemHeading';
+import { QueueItemReasons } from './QueueItemReasons';
+
+interface QueueListProps {
+  queue: ReturnType<typeof useModerationQueue>;
+  status: QueueStatus;
+}
+
+const EMPTY_STATES = {
+  open: {
+    icon: ShieldCheck,
+    tone: 'verified',
+    title: 'All clear',
+    message:
+      'Reported and auto-flagged posts, questions and answers will show up here.',
+  },
+  hidden: {
+    icon: EyeOff,
+    tone: 'unverified',
+    title: 'Nothing is hidden',
+    message: 'Whatever gets hidden is listed here, so a mistake can be undone.',
+  },
+} as const;
+
+export function QueueList({ queue, status }: QueueListProps) {
+  return (
+    <QueryList
+      query={queue.query}
+      paging={queue.query}
+      items={queue.items}
+      renderItem={({ item }) => (
+        <Card testID={`queue-item-${item.target_id}`} style={styles.card}>
+          <QueueItemHeading item={item} />
+          <QueueItemContent item={item} />
+          <QueueItemReasons item={item} />
+          <QueueItemActions item={item} status={status} />
+        </Card>
+      )}
+      keyExtractor={item => `${item.target_type}/${item.target_id}`}
+      skeleton={<PostSkeleton />}
+      emptyState={<EmptyState {...EMPTY_STATES[status]} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+});

@@ -1,0 +1,42 @@
+// A screen that needs an account. It offers sign-in if the session has ended.
+
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactNode } from 'react';
+import { useMemberAction } from '../../context/MemberActionContext';
+import { useSession } from '../../context/SessionContext';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+
+interface AccountScreenProps {
+  title: string;
+  isModal?: boolean;
+  children: ReactNode;
+}
+
+export function AccountScreen({
+  title,
+  isModal,
+  children,
+}: AccountScreenProps) {
+  const { user } = useSession();
+  const { runAsMember } = useMemberAction();
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} isModal={isModal} />
+      {user ? (
+        children
+      ) : (
+        <EmptyState
+          icon={LogIn}
+          title="You’re signed out"
+          message="Sign in to pick up where you left off."
+        >
+          <Button label="Sign in" size="small" onPress={runAsMember} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+// A member's profile: who they are, their entries, and their posts or answers.
+
+import type { OwnAnswer, Post, User } from '@hereabouts/shared';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  useOwnContent,
+  type OwnContentType,
+} from '../../hooks/profile/useOwnContent';
+import { useProfileRefresh } from '../../hooks/profile/useProfileRefresh';
+import { SPACING } from '../../theme/metrics';
+import { QueryList } from '../common/QueryList';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { PostCard } from '../post/PostCard';
+import { PostSkeleton } from '../post/PostSkeleton';
+import { EmptyOwnContent } from './EmptyOwnContent';
+import { IdentityCard } from './IdentityCard';
+import { OwnAnswerCard } from './OwnAnswerCard';
+import { ProfileLinks } from './ProfileLinks';
+import { SuspensionNotice } from './SuspensionNotice';
+
+interface MemberProfileProps {
+  user: User;
+  handle: string;
+}
+
+type OwnItem = Post | OwnAnswer;
+
+const CONTENT_OPTIONS = [
+  { value: 'posts', label: 'Posts' },
+  { value: 'answers', label: 'Answers' },
+] as const;
+
+function renderItem({ item }: { item: OwnItem }) {
+  return 'question_id' in item ? (
+    <OwnAnswerCard answer={item} />
+  ) : (
+    <PostCard post={item} />
+  );
+}
+
+export function MemberProfile({ user, handle }: MemberProfileProps) {
+  const [contentType, setContentType] = useState<OwnContentType>('posts');
+  const { query, items } = useOwnContent(user.id, contentType);
+  const refreshProfile = useProfileRefresh();
+  const listRef = useRef<FlashListRef<OwnItem>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <QueryList<OwnItem>
+      ref={listRef}
+      query={query}
+      paging={query}
+      items={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.id}
+      onRefresh={refreshProfile}
+      skeleton={<PostSkeleton cardCount={2} />}
+      emptyState={<EmptyOwnContent contentType={contentType} />}
+      header={
+        <>
+          {user.suspended_until !== null && (
+            <SuspensionNotice endsAt={new Date(user.suspended_until)} />
+          )}
+          <IdentityCard user={user} handle={handle} />
+          <ProfileLinks isModerator={user.role === 'moderator'} />
+          <SegmentedControl
+            options={CONTENT_OPTIONS}
+            selectedValue={contentType}
+            onChange={setContentType}
+            style={styles.tabs}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginTop: SPACING.sm },
+});

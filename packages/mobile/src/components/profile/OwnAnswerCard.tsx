@@ -1,0 +1,67 @@
+// One of the user's answers under its question. It opens the thread.
+
+import type { OwnAnswer } from '@hereabouts/shared';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { StyleSheet, View } from 'react-native';
+import { POST_STATES } from '../../config/postStates';
+import { formatAge } from '../../helpers/formatTime';
+import { useClock } from '../../hooks/useClock';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { IconLabel } from '../common/IconLabel';
+import { IconTile } from '../common/IconTile';
+import { Touchable } from '../common/Touchable';
+
+export function OwnAnswerCard({ answer }: { answer: OwnAnswer }) {
+  const navigation = useNavigation();
+  const clock = useClock();
+  const hasThread = answer.question_text !== null;
+
+  const card = (
+    <Card style={styles.card}>
+      <View style={styles.question}>
+        <IconTile
+          icon={MessagesSquare}
+          size={30}
+          tone={hasThread ? 'primary' : 'unverified'}
+        />
+        <AppText
+          variant="chip"
+          color="secondaryText"
+          numberOfLines={3}
+          style={styles.questionText}
+        >
+          {answer.question_text ?? 'This question is no longer available'}
+        </AppText>
+        {answer.is_hidden && <Badge {...POST_STATES.hidden} />}
+      </View>
+      <AppText>{answer.text}</AppText>
+      <IconLabel
+        icon={Clock}
+        label={`Answered ${formatAge(answer.created_at, clock)}`}
+      />
+    </Card>
+  );
+
+  if (!hasThread) return card;
+  return (
+    <Touchable
+      accessibilityHint="Opens the question"
+      onPress={() =>
+        navigation.navigate('PulseThread', { questionId: answer.question_id })
+      }
+    >
+      {card}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  question: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  questionText: { flex: 1 },
+});

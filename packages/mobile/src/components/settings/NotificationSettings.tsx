@@ -1,0 +1,69 @@
+// The three notification switches, under the state of the system's permission.
+
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { Notice } from '../common/Notice';
+import { RowGroup } from '../common/RowGroup';
+import { Section } from '../common/Section';
+import { NotificationSwitch } from './NotificationSwitch';
+
+const SWITCHES = [
+  {
+    name: 'notify_follows',
+    title: 'Follows',
+    subtitle: 'New posts from topics, places and people you follow',
+  },
+  {
+    name: 'notify_pulse',
+    title: 'Pulse answers',
+    subtitle: 'Answers to your questions',
+  },
+  {
+    name: 'notify_safety',
+    title: 'Safety alerts nearby',
+    subtitle:
+      'Safety posts in a place you follow, or in your feed’s area while the app is open',
+  },
+] as const;
+
+export function NotificationSettings() {
+  const { openSystemSettings } = useDeviceServices();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  return (
+    <Section
+      title="Notifications"
+      footnote="Notifications arrive only while Hereabouts is open, so don’t rely on them in an emergency. Missed ones about your follows and questions wait in your profile."
+    >
+      {permission === 'undecided' && (
+        <Notice
+          icon={BellRing}
+          tone="primary"
+          message="Your phone needs your OK to show notifications."
+          action={{ label: 'Allow', onPress: requestPermission }}
+        />
+      )}
+      {permission === 'denied' && (
+        <Notice
+          icon={BellOff}
+          message="Notifications are off for Hereabouts on this phone."
+          action={{
+            label: 'Open settings',
+            onPress: () => void openSystemSettings(),
+          }}
+        />
+      )}
+      <RowGroup>
+        {SWITCHES.map(switchProps => (
+          <NotificationSwitch
+            key={switchProps.name}
+            {...switchProps}
+            onTurnOn={requestPermission}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+// A switch that is stored in the user's account as soon as it changes.
+
+import {
+  useNotificationSwitch,
+  type NotificationSwitchName,
+} from '../../hooks/notifications/useNotificationSwitch';
+import { SwitchRow } from '../common/SwitchRow';
+
+interface NotificationSwitchProps {
+  name: NotificationSwitchName;
+  title: string;
+  subtitle: string;
+  onTurnOn: () => void;
+}
+
+export function NotificationSwitch({
+  name,
+  title,
+  subtitle,
+  onTurnOn,
+}: NotificationSwitchProps) {
+  const { isOn, setIsOn } = useNotificationSwitch(name);
+
+  function handleChange(isTurnedOn: boolean) {
+    setIsOn(isTurnedOn);
+    if (isTurnedOn) onTurnOn();
+  }
+
+  return (
+    <SwitchRow
+      title={title}
+      subtitle={subtitle}
+      isOn={isOn}
+      onChange={handleChange}
+    />
+  );
+}

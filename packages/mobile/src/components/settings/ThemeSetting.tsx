@@ -1,0 +1,25 @@
+// The choice between the light, the dark and the system's theme.
+
+import { usePreferences } from '../../context/PreferencesContext';
+import { Section } from '../common/Section';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function ThemeSetting() {
+  const { preferences, updatePreferences } = usePreferences();
+
+  return (
+    <Section title="Appearance">
+      <SegmentedControl
+        options={THEME_OPTIONS}
+        selectedValue={preferences.theme}
+        onChange={theme => updatePreferences({ theme })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,7 @@
+// A count that fits in a badge.
+
+const MAX_BADGE_COUNT = 99;
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}

@@ -1,0 +1,18 @@
+// Registers this installation for the signed-in user's notifications.
+
+import { useEffect } from 'react';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { registerDeviceToken } from '../../services/notifications';
+import { useIsOnline } from '../useAppStatus';
+
+export function useDeviceRegistration(): void {
+  const { platform } = useDeviceServices();
+  const { token } = useSession();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    // After a failure, the next start or reconnection registers again.
+    if (token && isOnline) registerDeviceToken(platform).catch(() => null);
+  }, [isOnline, platform, token]);
+}

@@ -1,0 +1,34 @@
+// One of the account's notification switches. A pending value is shown in place
+// of the stored one, so a refusal needs no rollback.
+
+import type { User } from '@hereabouts/shared';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useSession } from '../../context/SessionContext';
+import { updateUser } from '../../services/auth';
+import { QUERY_KEYS } from '../../services/queryKeys';
+
+export type NotificationSwitchName = Extract<keyof User, `notify_${string}`>;
+
+export function useNotificationSwitch(name: NotificationSwitchName) {
+  const queryClient = useQueryClient();
+  const { showError } = useFeedback();
+  const { user, setUser } = useSession();
+
+  const mutation = useMutation({
+    // One at a time, because each response holds all three switches.
+    scope: { id: 'notification-switch' },
+    mutationFn: (isOn: boolean) => updateUser({ [name]: isOn }),
+    async onSuccess(changedUser) {
+      // A running GET /me may have read the previous value.
+      await queryClient.cancelQueries({ queryKey: [QUERY_KEYS.user] });
+      setUser(changedUser);
+    },
+    onError: showError,
+  });
+
+  return {
+    isOn: mutation.isPending ? mutation.variables : Boolean(user?.[name]),
+    setIsOn: mutation.mutate,
+  };
+}
