@@ -38,12 +38,8 @@ describe('hourly limits', () => {
     '%s allows %i uses, then names the wait',
     async (limitName, limit, route) => {
       const scenario = await createScenario();
-      function sendNextRequest() {
-        const request = ROUTE_REQUESTS[route](scenario);
-        // A photo can be attached once only.
-        delete request.body?.photo_ids;
-        return sendRequest(scenario.user, route, request);
-      }
+      const sendNextRequest = () =>
+        sendRequest(scenario.user, route, ROUTE_REQUESTS[route](scenario));
       await sendNextRequest();
       await setUseCount(limitName, limit - 1);
 

@@ -3,6 +3,7 @@
 
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../services/dependencies';
+import { isTransientFault } from '../services/isTransientFault';
 import { unlockAbandonedJobs } from '../services/unlockAbandonedJobs';
 import { createTaskList, CRONTAB } from './tasks';
 
@@ -11,64 +12,48 @@ interface JobRunner {
   stop(): Promise<void>;
 }
 
-const RESTART_DELAY_MS = 1_000;
+/** A runner caches the failure of its first poll, and then never runs a job. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) =>
+      reject(new Error('Reading the job queue failed', { cause: error }))
+    );
+  });
+}
 
-async function startWorkers(dependencies: Dependencies): Promise<Runner> {
+export async function startJobRunner(
+  dependencies: Dependencies
+): Promise<JobRunner> {
   const { logger, pool } = dependencies;
-  await unlockAbandonedJobs(dependencies);
 
-  return run({
+  // graphile-worker does not await the query that stores a job's outcome, so an
+  // outage would end the process. unlockAbandonedJobs requeues such a job.
+  function handleRejection(error: unknown): void {
+    if (!isTransientFault(error)) throw error;
+    logger.error({ err: error }, 'A background query failed');
+  }
+  process.on('unhandledRejection', handleRejection);
+
+  await unlockAbandonedJobs(dependencies);
+  const runner = await run({
     pgPool: pool,
     taskList: createTaskList(dependencies),
     crontab: CRONTAB,
     concurrency: 3,
     noHandleSignals: true,
-    // Unbatched, a failure to store a job's outcome is an unhandled rejection,
-    // which ends the process. Batched, it only stops the workers.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error') logger.error(message);
       else logger.debug(message);
     }),
   });
-}
-
-/** Restarts the workers whenever a database fault stops them. */
-export async function startJobRunner(
-  dependencies: Dependencies
-): Promise<JobRunner> {
-  let workers: Runner | undefined;
-  let restartTimer: NodeJS.Timeout | undefined;
-  let isStopping = false;
-
-  function scheduleRestart(): void {
-    workers = undefined;
-    if (isStopping) return;
-    restartTimer = setTimeout(() => {
-      pendingStart = superviseWorkers().catch((error: unknown) => {
-        dependencies.logger.error(
-          { err: error },
-          'Restarting the job runner failed'
-        );
-        scheduleRestart();
-      });
-    }, RESTART_DELAY_MS);
-  }
-
-  async function superviseWorkers(): Promise<void> {
-    workers = await startWorkers(dependencies);
-    workers.events.once('stop', scheduleRestart);
-  }
-
-  let pendingStart = superviseWorkers();
-  await pendingStart;
+  await waitForFirstPoll(runner);
 
   return {
     async stop() {
-      isStopping = true;
-      clearTimeout(restartTimer);
-      await pendingStart;
-      await workers?.stop();
+      await runner.stop();
+      process.off('unhandledRejection', handleRejection);
     },
   };
 }

@@ -53,6 +53,9 @@ describe('SIGTERM', () => {
 
     expect(await exitCode).toBe(0);
     expect(await database.countRows('notifications')).toBe(1);
+    expect(
+      await database.countRows('graphile_worker.jobs where attempts > 0')
+    ).toBe(0);
   });
 
   it('closes sockets so that their clients reconnect', async () => {

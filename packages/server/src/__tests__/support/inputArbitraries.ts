@@ -69,7 +69,7 @@ function createSimilarValueArbitrary(field, validValue, knownIds) {
   if (typeof validValue === 'boolean') return fc.boolean();
 
   const id = fc.oneof(fc.uuid(), fc.constantFrom(...knownIds));
-  if (/id$/i.test(field)) return id;
+  if (/(id|token)$/i.test(field)) return id;
   return Array.isArray(validValue) ? fc.array(id) : text;
 }
 

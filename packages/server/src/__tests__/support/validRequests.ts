@@ -79,13 +79,13 @@ export const ROUTE_REQUESTS = {
   'GET /places': () => ({ query: { q: 'chicago, il', ...VIEWER_POSITION } }),
   'GET /geocode': () => ({ query: VIEWER_POSITION }),
 
-  'POST /posts': ({ photo }) => ({
+  'POST /posts': () => ({
     body: {
       id: randomUUID(),
       category: 'lost_pet',
       details: { pet_name: 'Rex', last_seen_at: getTimestamp() },
       is_sensitive: true,
-      photo_ids: [photo.id],
+      photo_ids: [],
       ...createContent(),
       ...CITY_CENTER,
     },
