@@ -11,14 +11,22 @@ export function createRelayAdapter(
   logger: Logger,
   onListening: () => void
 ) {
-  // The adapter calls connect() for its LISTEN connection only.
+  let listenClient: pg.PoolClient | undefined;
+
+  function releaseListenClient(): void {
+    // The adapter's 'end' listener would start another reconnection.
+    listenClient?.removeAllListeners('end').release(true);
+    listenClient = undefined;
+  }
+
+  // The adapter calls connect() for its LISTEN connection only. It never
+  // releases a lost one, and it reconnects twice after a loss during LISTEN.
+  // That would drain the pool and deliver every event twice.
   async function connect(): Promise<pg.PoolClient> {
     const client = await pool.connect();
-    client.once('drain', onListening);
-    // The adapter replaces a lost connection but never releases it, so each
-    // loss would shrink the pool by one.
-    client.once('end', () => client.release(true));
-    return client;
+    releaseListenClient();
+    listenClient = client;
+    return client.once('drain', onListening).once('end', releaseListenClient);
   }
 
   // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- The adapter uses no other member of Pool.
