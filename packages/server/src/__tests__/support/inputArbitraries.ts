@@ -1,6 +1,11 @@
 // Generators of junk, and of values that nearly fit a field of a valid request.
 
-import { CATEGORIES, DAY_MS, FEED_TABS } from '@hereabouts/shared';
+import {
+  CATEGORIES,
+  DAY_MS,
+  FEED_TABS,
+  TRUST_STATES,
+} from '@hereabouts/shared';
 import fc from 'fast-check';
 import { getPentagons, latLngToCell } from 'h3-js';
 import { getTimestamp } from './testServer';
@@ -49,7 +54,7 @@ const ARBITRARIES_BY_FIELD = {
   cursor: fc
     .oneof(
       fc.tuple(timestamp, fc.uuid()),
-      fc.tuple(fc.nat(3), number, timestamp, fc.uuid())
+      fc.tuple(fc.constantFrom(...TRUST_STATES), number, timestamp, fc.uuid())
     )
     .map(encodeCursor),
   email: fc.emailAddress(),

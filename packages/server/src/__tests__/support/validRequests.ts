@@ -67,7 +67,11 @@ export const ROUTE_REQUESTS = {
   'GET /health': () => ({}),
   'GET /about': () => ({}),
   'GET /feed': () => ({
-    query: { ...SEARCH, category: 'food_truck', cursor: createCursor(0, 10) },
+    query: {
+      ...SEARCH,
+      category: 'food_truck',
+      cursor: createCursor('verified', 10),
+    },
   }),
   'GET /map': () => ({
     query: { ...SEARCH, followed: true, h3_cell: '882664cac5fffff' },
