@@ -25,6 +25,8 @@ export function DraftNotices({
   const { fix } = useLocation();
   const { center, placeName } = useSearchArea();
   const hasPickedTimes = Boolean(values.times.startsAt ?? values.times.endsAt);
+  const isPinRestored =
+    pinPosition !== null && pinPosition === restored.draft.pinPosition;
   const distanceText =
     fix && pinPosition
       ? `, ${formatDistance(calculateDistanceM(fix.position, pinPosition))} from you`
@@ -38,7 +40,7 @@ export function DraftNotices({
           message="The times in your draft had passed, so it starts now."
         />
       )}
-      {pinPosition && pinPosition === restored.draft.pinPosition && (
+      {isPinRestored && (
         <Notice
           icon={MapPin}
           message={`The pin is still where you left it${distanceText}.`}
@@ -46,7 +48,7 @@ export function DraftNotices({
         />
       )}
       {/* Stays after the pin moves, so that the map does not jump. */}
-      {!restored.draft.pinPosition && !fix && center && (
+      {!isPinRestored && !fix && center && (
         <Notice
           icon={MapPin}
           message={`Without your position, the pin starts at the center of ${placeName ?? 'your area'}. Check it on the map below.`}

@@ -48,7 +48,12 @@ export function PhotosSection({
   }
 
   return (
-    <Section title="Photos">
+    <Section
+      title="Photos"
+      footnote={
+        uploads.length > 0 ? 'Tap a photo to check or remove it.' : undefined
+      }
+    >
       <View style={styles.tiles}>
         {uploads.map((upload, index) => (
           <PhotoTile
@@ -65,7 +70,6 @@ export function PhotosSection({
         <AppText variant="secondary" color="secondaryText" style={styles.note}>
           Hidden location data is removed from your photos
           {areFacesBlurred ? ', and faces are blurred.' : '.'}
-          {uploads.length > 0 && ' Tap one to check or remove it.'}
         </AppText>
       </View>
       {uploads.map(renderError)}

@@ -21,6 +21,9 @@ interface TextRowProps {
   isVerbatim?: boolean;
 }
 
+// Longer text takes the full width, with its counter below.
+const MAX_INLINE_COUNTER_LENGTH = 20;
+
 export function TextRow({
   label,
   placeholder,
@@ -34,11 +37,23 @@ export function TextRow({
   isVerbatim = false,
 }: TextRowProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const hasCounter =
-    (isFocused && value !== '') || countCharacters(value) > maxLength;
+  const length = countCharacters(value);
+  const isCounterInline = length <= MAX_INLINE_COUNTER_LENGTH;
+  // A counter below the text stays after a blur, so that the form does not jump.
+  const hasCounter = !isCounterInline || (isFocused && length > 0);
+  const counter = hasCounter && (
+    <View style={isCounterInline ? styles.inlineCounter : styles.footerCounter}>
+      <CharacterCounter text={value} maxLength={maxLength} />
+    </View>
+  );
 
   return (
-    <FieldRow label={label} hint={hint} error={error}>
+    <FieldRow
+      label={label}
+      hint={hint}
+      error={error}
+      footer={!isCounterInline && counter}
+    >
       <View style={styles.control}>
         <AppTextInput
           aria-label={label}
@@ -61,11 +76,7 @@ export function TextRow({
           }}
           style={styles.input}
         />
-        {hasCounter && (
-          <View style={styles.counter}>
-            <CharacterCounter text={value} maxLength={maxLength} />
-          </View>
-        )}
+        {isCounterInline && counter}
       </View>
     </FieldRow>
   );
@@ -80,5 +91,10 @@ const styles = StyleSheet.create({
     lineHeight: TYPOGRAPHY.body.lineHeight,
     textAlignVertical: 'top',
   },
-  counter: { paddingBottom: 13 },
+  inlineCounter: { paddingBottom: 13 },
+  footerCounter: {
+    alignSelf: 'flex-end',
+    marginTop: -SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -3,6 +3,7 @@
 import {
   MAX_POST_DURATION_MS,
   MAX_POST_LEAD_TIME_MS,
+  MINUTE_MS,
 } from '@hereabouts/shared';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -78,8 +79,10 @@ export function TimesRow({ control, presetsMs }: TimesRowProps) {
               durationMs,
               formatDuration(durationMs),
             ])}
+            // A published post's duration is short by its request's latency.
             isSelected={durationMs =>
-              times.endsAt === null && times.durationMs === durationMs
+              times.endsAt === null &&
+              Math.abs(times.durationMs - durationMs) < MINUTE_MS
             }
             onPress={durationMs => updateTimes({ durationMs, endsAt: null })}
           />

@@ -37,7 +37,7 @@ export function useComposeExits({ getDraft, deleteDraft }: DraftStore) {
   const castVote = useVote(post => {
     if (hasDraftContent(getDraft()))
       showToast('Confirmed. Your draft is still saved.');
-    else if (isMounted()) void deleteDraft();
+    else void deleteDraft();
     replaceWithDetail(post);
   });
 

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import type { PostDraft } from '../../helpers/postDraft';
 import { deleteStoredDraft, getStoredDraft } from '../../services/postDraft';
+import { useIsMounted } from './useIsMounted';
 import type { RestoredDraft } from './useRestoredDraft';
 
 export type SaveStatus = 'empty' | 'saved' | 'failed';
@@ -21,6 +22,8 @@ export interface DraftStore {
 
 export function useDraftStore(restored: RestoredDraft): DraftStore {
   const { photos } = useDeviceServices();
+  const isMounted = useIsMounted();
+  const storedDraft = getStoredDraft(restored.ownerId);
   const [draft, setDraft] = useState(restored.draft);
   const [saveStatus, setSaveStatus] = useState<SaveStatus>(
     restored.isStored ? 'saved' : 'empty'
@@ -34,11 +37,21 @@ export function useDraftStore(restored: RestoredDraft): DraftStore {
     draftRef.current = { ...draftRef.current, ...changes };
     setDraft(draftRef.current);
     try {
-      await getStoredDraft(restored.ownerId).save(draftRef.current);
+      await storedDraft.save(draftRef.current);
       setSaveStatus('saved');
     } catch {
       setSaveStatus('failed');
     }
+  }
+
+  async function deleteDraft() {
+    isDeletedRef.current = true;
+    // A slow response can arrive after Compose was closed, reopened and edited.
+    const hasNewerDraft =
+      !isMounted() &&
+      JSON.stringify(await storedDraft.load()) !==
+        JSON.stringify(draftRef.current);
+    if (!hasNewerDraft) await deleteStoredDraft(photos, restored.ownerId);
   }
 
   return {
@@ -51,9 +64,6 @@ export function useDraftStore(restored: RestoredDraft): DraftStore {
         draftRef.current.status === 'unsent' ? 'unsent' : 'edited_after_send';
       void saveDraft({ ...changes, status });
     },
-    deleteDraft() {
-      isDeletedRef.current = true;
-      return deleteStoredDraft(photos, restored.ownerId);
-    },
+    deleteDraft,
   };
 }

@@ -54,11 +54,12 @@ describe('posting', () => {
     });
   });
 
-  it('closes the form', async () => {
+  it('replaces the form with the post’s detail', async () => {
     await startPost();
 
     await press('Post');
 
+    expect(screen.getByText('Half-price espresso')).toBeVisible();
     expect(
       screen.queryByText('New post', { includeHiddenElements: true })
     ).toBeNull();

@@ -26,6 +26,7 @@ import {
   press,
   renderApp,
   restartApp,
+  triggerEvent,
   typeText,
 } from '../../__tests__/support/testApp';
 import { clearAccountData } from '../../services/clearAccountData';
@@ -78,6 +79,25 @@ describe('the draft', () => {
     await press('Post');
 
     expect(await readStoredDraftJson()).not.toContain('41.908');
+  });
+
+  it('survives the late response to an earlier version', async () => {
+    let sendResponse;
+    api.onPost('/posts').reply(
+      request =>
+        new Promise(resolve => {
+          sendResponse = () => resolve(storePostRequest(request));
+        })
+    );
+    await startPost();
+    await press('Post');
+    await press('Cancel');
+    await openCompose();
+    await typeText('Title', 'Free espresso');
+
+    await triggerEvent(sendResponse);
+
+    expect(await readStoredDraftJson()).toContain('Free espresso');
   });
 
   it('starts now when its times have passed', async () => {

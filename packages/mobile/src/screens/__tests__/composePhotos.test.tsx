@@ -13,7 +13,6 @@ import {
 } from '../../__tests__/support/compose';
 import { createErrorBody } from '../../__tests__/support/factories';
 import {
-  advanceTime,
   api,
   device,
   listRequests,
@@ -261,7 +260,6 @@ describe('posting with photos', () => {
     await addPhoto();
 
     await press('Post');
-    await advanceTime();
 
     expect(storedPosts.size).toBe(1);
   });

@@ -1,0 +1,135 @@
+import { MINUTE_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  createErrorBody,
+  createFeed,
+  createPost,
+  createUser,
+  getTimestamp,
+} from '../../__tests__/support/factories';
+import {
+  advanceTime,
+  api,
+  listRequests,
+  press,
+  renderApp,
+  typeText,
+} from '../../__tests__/support/testApp';
+
+const post = createPost({
+  details: { cuisine: 'Tacos', vendor_name: 'El Rey' },
+  confirm_count: 2,
+  created_at: getTimestamp(-29 * MINUTE_MS),
+});
+const postUrl = `/posts/${post.id}`;
+
+beforeEach(async () => {
+  api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
+  api.onGet(postUrl).reply(200, post);
+  api
+    .onPatch(postUrl)
+    .reply(({ data }) => [
+      200,
+      { ...post, ...JSON.parse(data), confirm_count: 0, revision: 1 },
+    ]);
+  await renderApp({ user: createUser({ id: post.author.id }) });
+  await press(/Tacos on Damen/);
+  await press('Edit');
+});
+
+describe('editing a post', () => {
+  it('warns that the votes reset', () => {
+    expect(screen.getByText(/resets this post’s 2 votes/)).toBeVisible();
+  });
+
+  it('sends the edited content with the unchanged times', async () => {
+    await typeText('Title', 'Tacos on North');
+    await typeText('Truck', '');
+
+    await press('Save changes');
+
+    expect(listRequests('patch', postUrl)[0].body).toEqual({
+      title: 'Tacos on North',
+      body: '',
+      details: { cuisine: 'Tacos' },
+      starts_at: '2026-06-15T17:00:00.000Z',
+      ends_at: '2026-06-15T19:00:00.000Z',
+    });
+  });
+
+  it('returns to a detail that shows the change', async () => {
+    await typeText('Title', 'Tacos on North');
+
+    await press('Save changes');
+
+    expect(screen.getByText('Tacos on North')).toBeVisible();
+  });
+
+  it('sends nothing when only surrounding spaces changed', async () => {
+    await typeText('Title', ' Tacos on Damen ');
+
+    await press('Save changes');
+
+    expect(listRequests('patch', postUrl)).toEqual([]);
+    expect(screen.queryByText('Edit post')).toBeNull();
+  });
+
+  it.each([
+    [503, 'service_unavailable'],
+    [401, 'unauthenticated'],
+  ])('keeps the typed text after a %i', async (status, code) => {
+    api.onPatch(postUrl).reply(status, createErrorBody(code));
+    await typeText('Title', 'Tacos on North');
+
+    await press('Save changes');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tacos on North');
+  });
+});
+
+describe('leaving', () => {
+  it('asks nothing without changes', async () => {
+    await press('Cancel');
+
+    expect(screen.queryByText('Edit post')).toBeNull();
+  });
+
+  it('keeps the changes when the question is declined', async () => {
+    await typeText('Notes', 'Cash only');
+
+    await press('Cancel');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Cash only');
+  });
+
+  it('closes the form when the question is confirmed', async () => {
+    await typeText('Notes', 'Cash only');
+
+    await press('Cancel');
+    await press('Discard');
+
+    expect(screen.queryByText('Edit post')).toBeNull();
+  });
+});
+
+describe('when the edit window closes', () => {
+  it('gives the reason', async () => {
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(
+      screen.getByText(/only be edited in their first 30 min/)
+    ).toBeVisible();
+  });
+
+  it('keeps unsaved text readable but not savable', async () => {
+    await typeText('Notes', 'Cash only');
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Cash only');
+    expect(
+      screen.getByRole('button', { name: 'Editing has closed' })
+    ).toBeDisabled();
+  });
+});
