@@ -1,7 +1,10 @@
 // What the author must know before posting, although its field is further down:
 // times that were reset, and a pin that is not at the device's position.
 
-import { calculateDistanceM } from '@hereabouts/shared';
+import {
+  calculateDistanceM,
+  MAX_POSITION_ACCURACY_M,
+} from '@hereabouts/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useLocation } from '../../context/LocationContext';
@@ -52,6 +55,12 @@ export function DraftNotices({
         <Notice
           icon={MapPin}
           message={`Without your position, the pin starts at the center of ${placeName ?? 'your area'}. Check it on the map below.`}
+        />
+      )}
+      {!isPinRestored && fix && fix.accuracyM > MAX_POSITION_ACCURACY_M && (
+        <Notice
+          icon={MapPin}
+          message="Your position isn’t precise. Check the pin on the map below."
         />
       )}
     </>

@@ -226,6 +226,16 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 42, lng: -88 });
   });
 
+  it('comes with a warning when the fix is imprecise', async () => {
+    device.location.getPosition.mockResolvedValue(
+      createFix(CITY_CENTER, 2_000)
+    );
+
+    await startPost();
+
+    expect(screen.getByText(/Your position isn’t precise/)).toBeVisible();
+  });
+
   it('ignores GPS jitter', async () => {
     await startPost();
 
