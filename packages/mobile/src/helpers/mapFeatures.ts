@@ -20,6 +20,8 @@ const MAX_UNLABELLED_CIRCLES = 12;
 const CLUSTER_RADIUS_POINTS = 44;
 /** Markers this far off screen are ready when the user pans. */
 const OVERSCAN_POINTS = 400;
+/** Posts farther off screen are too far from any mounted cluster to join it. */
+const CLUSTERED_MARGIN_POINTS = OVERSCAN_POINTS + 200;
 
 const isArea = (group: PinGroup) => group.kind === 'area';
 
@@ -61,7 +63,11 @@ export function chooseMapFeatures(
     group.pins.some(pin => selectedIds.has(pin.id));
   const selectedGroup = mergeGroups(groups.filter(isSelected));
   const markers = chooseMarkers(
-    groups.filter(group => !isSelected(group)),
+    groups.filter(
+      group =>
+        !isSelected(group) &&
+        isInViewport(group.position, viewport, CLUSTERED_MARGIN_POINTS)
+    ),
     selectedGroup ? [selectedGroup] : [],
     viewport
   );

@@ -1,12 +1,13 @@
 // The edge of the search area.
 
+import { memo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useTheme } from '../../context/ThemeContext';
 import { toLatLng } from '../../helpers/mapRegion';
 import { applyOpacity } from '../../theme/colors';
 
-export function RadiusOutline() {
+export const RadiusOutline = memo(function RadiusOutline() {
   const { Circle } = useDeviceServices().map;
   const { colors } = useTheme();
   const { center, radiusKm } = useSearchArea();
@@ -22,4 +23,4 @@ export function RadiusOutline() {
       strokeWidth={1.5}
     />
   );
-}
+});

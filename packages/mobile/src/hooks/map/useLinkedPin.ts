@@ -7,12 +7,9 @@ import { hasErrorCode } from '../../helpers/RequestError';
 import { fetchPost } from '../../services/posts';
 import { QUERY_KEYS } from '../../services/queryKeys';
 
-/** An ended post gets the neutral pin, and its card says that it has ended. */
-function convertToPin(post: Post): MapPin {
-  return {
-    ...post,
-    state: isTrustState(post.state) ? post.state : 'unverified',
-  };
+function convertToPin(post: Post): MapPin | null {
+  const { state } = post;
+  return isTrustState(state) ? { ...post, state } : null;
 }
 
 export function useLinkedPin(postId: string | null): MapPin | null {

@@ -45,6 +45,7 @@ export function useMapCamera({
   const { center, radiusKm } = useSearchArea();
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const mapRef = useRef<MapHandle>(null);
+  const isMovePendingRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
   const [state, setState] = useState<CameraState>({
     target: 'default',
@@ -58,11 +59,12 @@ export function useMapCamera({
 
   // This also corrects initialRegion, which Android fits before the padding.
   useEffect(() => {
+    isMovePendingRef.current = canMove && targetRegion !== null;
     if (!canMove || !targetRegion) return undefined;
-    const timer = setTimeout(
-      () => mapRef.current?.animateToRegion(targetRegion, durationMs),
-      MOVE_DELAY_MS
-    );
+    const timer = setTimeout(() => {
+      isMovePendingRef.current = false;
+      mapRef.current?.animateToRegion(targetRegion, durationMs);
+    }, MOVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [canMove, durationMs, mapPadding, targetRegion]);
 
@@ -74,7 +76,9 @@ export function useMapCamera({
     );
   }
 
-  function handleRegionChange(region: Region, { isGesture }: Details) {
+  function handleRegionChange(region: Region, details: Details) {
+    // iOS repeats the last move's isGesture, which must not cancel a newer move.
+    const isGesture = details.isGesture && !isMovePendingRef.current;
     const visibleRegion = normalizeRegion(region);
     const hasPannedAway = isAwayFromCenter(visibleRegion);
     setState(current =>

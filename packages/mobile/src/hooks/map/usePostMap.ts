@@ -25,6 +25,9 @@ export function usePostMap(mapPadding: EdgePadding) {
   const { linkedPin, selectedIds, selectGroup, clearSelection } = selection;
   const pins = usePredictedPins(selection.pins);
 
+  const hasNoList = selectedIds.size === 1 || query.data?.pins.length === 0;
+  if (isSheetExpanded && hasNoList) setIsSheetExpanded(false);
+
   const defaultRegion = useMemo(
     () =>
       linkedPin ? getPostRegion(linkedPin) : getSearchRegion(center, radiusKm),

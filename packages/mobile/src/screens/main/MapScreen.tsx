@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TopShade } from '../../components/common/TopShade';
 import { MapFilters } from '../../components/map/MapFilters';
 import { PostLayer } from '../../components/map/PostLayer';
 import { RadiusOutline } from '../../components/map/RadiusOutline';
@@ -46,6 +47,7 @@ export function MapScreen() {
           onGroupPress={map.openGroup}
         />
       </ThemedMap>
+      <TopShade color="background" opacity={0.9} height={filtersHeight} />
       <MapFilters onLayout={measureFilters} />
       {map.hasPannedAway && hasRoomForButton && (
         <SearchAreaButton onPress={map.searchVisibleArea} />

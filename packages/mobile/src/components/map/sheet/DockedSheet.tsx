@@ -28,6 +28,8 @@ export interface SheetFrame {
 interface DockedSheetProps extends SheetFrame {
   /** How much of `children` shows while the sheet is collapsed. */
   peekHeight: number;
+  /** How much of the map must stay free while the sheet is collapsed. */
+  reservedMapHeight?: number;
   isExpandable: boolean;
   /** Reports whether more than `peekHeight` shows, also during a drag. */
   onRaisedChange?: (isRaised: boolean) => void;
@@ -36,10 +38,8 @@ interface DockedSheetProps extends SheetFrame {
   children: ReactNode;
 }
 
-/** Fits the selected pin. */
-const COLLAPSED_MAP_HEIGHT = 88;
 /** Fits Google's logo and the buttons. */
-const EXPANDED_MAP_HEIGHT = MIN_TOUCH_SIZE + SPACING.md;
+const MIN_MAP_HEIGHT = MIN_TOUCH_SIZE + SPACING.md;
 
 export function DockedSheet({
   availableHeight,
@@ -48,6 +48,7 @@ export function DockedSheet({
   onHeightChange,
   buttons,
   peekHeight,
+  reservedMapHeight = MIN_MAP_HEIGHT,
   isExpandable,
   onRaisedChange,
   onClose,
@@ -55,11 +56,11 @@ export function DockedSheet({
 }: DockedSheetProps) {
   const collapsedHeight = Math.min(
     HANDLE_HEIGHT + peekHeight,
-    Math.max(HANDLE_HEIGHT, availableHeight - COLLAPSED_MAP_HEIGHT)
+    Math.max(HANDLE_HEIGHT, availableHeight - reservedMapHeight)
   );
   const expandedHeight = Math.max(
     collapsedHeight,
-    availableHeight - EXPANDED_MAP_HEIGHT
+    availableHeight - MIN_MAP_HEIGHT
   );
   const snapPoints = useMemo(
     () =>
@@ -113,7 +114,7 @@ export function DockedSheet({
 const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
-    top: -EXPANDED_MAP_HEIGHT,
+    top: -MIN_MAP_HEIGHT,
     right: SPACING.lg,
     flexDirection: 'row',
     gap: SPACING.sm,

@@ -24,7 +24,7 @@ export function MapNotice({ map }: { map: PostMap }) {
       <Notice
         icon={Layers}
         tone="primary"
-        message="There are more farther out. Pick a category or move the map to see them."
+        message="Filter or move the map to see more."
       />
     );
   }

@@ -43,7 +43,8 @@ export function NearbyList() {
       items={[...shownPosts, ...waitingPosts]}
       keyExtractor={post => post.id}
       renderPost={post => <PostCardContent post={post} />}
-      onEndReached={loadNextPage}
+      // After a failure only the button retries, or the list would do so endlessly.
+      onEndReached={feed.isFetchNextPageError ? null : loadNextPage}
       ListFooterComponent={renderFooter()}
     />
   );

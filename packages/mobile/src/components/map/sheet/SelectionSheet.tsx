@@ -17,6 +17,7 @@ interface SelectionSheetProps {
   frame: SheetFrame;
 }
 
+const SELECTED_PIN_CLEARANCE = 88;
 const ESTIMATED_CARD_HEIGHT = 176;
 /** The heading, one card and the top of the next. */
 const LIST_PEEK_HEIGHT = 320;
@@ -34,6 +35,7 @@ export function SelectionSheet({ map, frame }: SelectionSheetProps) {
     <DockedSheet
       {...frame}
       peekHeight={singlePostId ? cardHeight : LIST_PEEK_HEIGHT}
+      reservedMapHeight={SELECTED_PIN_CLEARANCE}
       isExpandable={!singlePostId}
       onClose={map.showSummary}
     >
@@ -48,6 +50,7 @@ export function SelectionSheet({ map, frame }: SelectionSheetProps) {
         <>
           <SheetToggle frame={frame} title={title} />
           <SheetList
+            key={postIds[0]}
             items={postIds}
             keyExtractor={postId => postId}
             renderPost={postId => <PinCard postId={postId} />}

@@ -24,6 +24,7 @@ export function SheetList<Item>({
   return (
     <BottomSheetFlatList
       testID="map-list"
+      style={[styles.list, { borderColor: colors.border }]}
       data={items}
       // A row may fetch its post, so few are mounted ahead.
       initialNumToRender={4}
@@ -40,10 +41,11 @@ export function SheetList<Item>({
 }
 
 const styles = StyleSheet.create({
+  list: { borderTopWidth: 1 },
   row: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: 14,
-    borderTopWidth: 1,
+    borderBottomWidth: 1,
   },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
