@@ -1,0 +1,65 @@
+// Drives the Map tab as the native map would.
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { toLatLng } from '../../helpers/mapRegion';
+import { AREA_ROOM_ID, createFeed } from './factories';
+import { createMapResponse } from './mapFactories';
+import {
+  advanceTime,
+  api,
+  device,
+  press,
+  renderApp,
+  socketServer,
+  triggerEvent,
+} from './testApp';
+
+const CAMERA_DELAY_MS = 100;
+
+export function servePosts(posts, mapFields = {}) {
+  api.onGet('/map').reply(200, createMapResponse(posts, mapFields));
+  api.onGet('/feed').reply(200, createFeed({ posts }));
+  for (const post of posts) api.onGet(`/posts/${post.id}`).reply(200, post);
+}
+
+export function waitForCamera() {
+  return advanceTime(CAMERA_DELAY_MS);
+}
+
+export async function fireMapEvent(name, ...eventArguments) {
+  fireEvent(screen.getByTestId('post-map'), name, ...eventArguments);
+  await waitForCamera();
+}
+
+export async function openMap(options = {}) {
+  await renderApp(options);
+  await press(/^Map/);
+  await fireMapEvent('mapReady');
+}
+
+export function reportRegion(center, { isGesture, longitudeDelta = 0.08 }) {
+  return fireMapEvent(
+    'regionChangeComplete',
+    { ...toLatLng(center), latitudeDelta: 0.06, longitudeDelta },
+    { isGesture }
+  );
+}
+
+export function panMap(center) {
+  return reportRegion(center, { isGesture: true });
+}
+
+/** On a phone the press also bubbles up to the map. */
+export async function pressMarker(label) {
+  const event = { nativeEvent: { action: 'marker-press' } };
+  fireEvent.press(screen.getByLabelText(label), event);
+  await fireMapEvent('press', event);
+}
+
+export function getCameraRegion() {
+  return device.map.animateToRegion.mock.lastCall[0];
+}
+
+export function publishEvent(name, payload) {
+  return triggerEvent(() => socketServer.publish(AREA_ROOM_ID, name, payload));
+}

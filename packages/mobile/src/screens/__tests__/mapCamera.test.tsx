@@ -1,0 +1,264 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import MapView from 'react-native-maps';
+import {
+  CITY_CENTER,
+  createErrorBody,
+  createPost,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import { createMapResponse } from '../../__tests__/support/mapFactories';
+import {
+  api,
+  device,
+  listRequests,
+  moveDevice,
+  press,
+  renderApp,
+} from '../../__tests__/support/testApp';
+import {
+  fireMapEvent,
+  getCameraRegion,
+  openMap,
+  panMap,
+  pressMarker,
+  publishEvent,
+  reportRegion,
+  servePosts,
+  waitForCamera,
+} from '../../__tests__/support/testMap';
+import { GoogleMapView } from '../../native/GoogleMapView';
+import { LocationError } from '../../services/deviceServices';
+
+// Like the library, it mounts its children only once the native map is ready.
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MockMapView extends Component {
+    state = { isReady: false };
+    render() {
+      const { children, onMapReady, ...props } = this.props;
+      return createElement(
+        'MapView',
+        {
+          ...props,
+          onMapReady: () => this.setState({ isReady: true }, onMapReady),
+        },
+        this.state.isReady && children
+      );
+    }
+  }
+  MockMapView.prototype.animateToRegion = jest.fn();
+  return { __esModule: true, default: MockMapView, PROVIDER_GOOGLE: 'google' };
+});
+
+const PIN_LABEL = 'Food truck, Unverified';
+const PANNED_CENTER = { lat: 41.95, lng: -87.7 };
+const post = createPost({ position: { lat: 41.91, lng: -87.66 } });
+
+beforeEach(() => servePosts([post]));
+
+describe('the camera', () => {
+  it('fits the search radius', async () => {
+    await openMap();
+
+    expect(getCameraRegion()).toMatchObject({
+      latitude: 41.908,
+      longitude: -87.677,
+      latitudeDelta: expect.closeTo(0.057, 3),
+    });
+  });
+
+  it('gets no command before the map is ready', async () => {
+    await renderApp();
+
+    await press(/^Map/);
+    await waitForCamera();
+
+    expect(device.map.animateToRegion).not.toHaveBeenCalled();
+  });
+
+  it('fits a new radius, also after a pan', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+
+    await press('Radius, 3 km');
+    fireEvent.press(screen.getByText('10 km'));
+    await waitForCamera();
+
+    expect(getCameraRegion()).toMatchObject({
+      latitude: 41.908,
+      latitudeDelta: expect.closeTo(0.191, 3),
+    });
+  });
+
+  it('stays where the user panned while the user walks', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    device.map.animateToRegion.mockClear();
+
+    await moveDevice(offsetNorth(CITY_CENTER, 300));
+    await waitForCamera();
+
+    expect(device.map.animateToRegion).not.toHaveBeenCalled();
+  });
+
+  it('centres a pressed pin at the same zoom through the phone’s adapter', async () => {
+    device.map.MapView = GoogleMapView;
+    await openMap();
+    await reportRegion(CITY_CENTER, { isGesture: true, longitudeDelta: 0.05 });
+
+    await pressMarker(PIN_LABEL);
+
+    expect(MapView.prototype.animateToRegion).toHaveBeenLastCalledWith(
+      expect.objectContaining({ longitude: -87.66, longitudeDelta: 0.05 }),
+      350
+    );
+  });
+});
+
+describe('“Search this area”', () => {
+  it('is absent after the app moves the camera', async () => {
+    await openMap();
+
+    await reportRegion(PANNED_CENTER, { isGesture: false });
+
+    expect(screen.queryByText('Search this area')).toBeNull();
+  });
+
+  it('is absent after a zoom on the centre', async () => {
+    await openMap();
+
+    await reportRegion(CITY_CENTER, { isGesture: true, longitudeDelta: 0.01 });
+
+    expect(screen.queryByText('Search this area')).toBeNull();
+  });
+
+  it.each(['/map', '/feed'])('requests %s at the panned centre', async url => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+
+    await press('Search this area');
+
+    expect(listRequests('get', url).at(-1).params).toMatchObject(PANNED_CENTER);
+  });
+
+  it('disappears once pressed', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+
+    await press('Search this area');
+
+    expect(screen.queryByText('Search this area')).toBeNull();
+  });
+
+  it('sends a valid longitude across the antimeridian', async () => {
+    await openMap();
+    await panMap({ lat: -16.8, lng: 180.25 });
+
+    await press('Search this area');
+
+    expect(listRequests('get', '/map').at(-1).params.lng).toBe(-179.75);
+  });
+
+  it('does not change the position that a vote sends', async () => {
+    const voteUrl = `/posts/${post.id}/vote`;
+    api.onPut(voteUrl).reply(200, post);
+    await openMap();
+    await panMap(PANNED_CENTER);
+    await press('Search this area');
+    await pressMarker(PIN_LABEL);
+
+    await press('Confirm, 0');
+
+    expect(listRequests('put', voteUrl)).toMatchObject([{ body: CITY_CENTER }]);
+  });
+});
+
+describe('the locate button', () => {
+  it('returns the camera to the user after a pan', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    device.map.animateToRegion.mockClear();
+
+    await press('Go to my location');
+    await waitForCamera();
+
+    expect(getCameraRegion().latitude).toBe(41.908);
+  });
+
+  it('is not cancelled by the late end of a pan', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    device.map.animateToRegion.mockClear();
+
+    await press('Go to my location');
+    await reportRegion(PANNED_CENTER, { isGesture: true });
+
+    expect(getCameraRegion().latitude).toBe(41.908);
+  });
+
+  it('returns a searched area to the user', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    await press('Search this area');
+
+    await press('Go to my location');
+
+    expect(screen.getByTestId('radius-outline')).toHaveProp('center', {
+      latitude: 41.908,
+      longitude: -87.677,
+    });
+  });
+
+  it('offers the system settings when the permission is blocked', async () => {
+    device.location.requestPosition.mockRejectedValue(
+      new LocationError('blocked')
+    );
+    await openMap();
+
+    await press('Go to my location');
+
+    expect(screen.getByText('Open settings')).toBeOnTheScreen();
+  });
+});
+
+describe('opened from a post that the filters exclude', () => {
+  async function openMapFromDetail() {
+    await press(/Tacos on Damen/);
+    await press('Show on the map');
+    await fireMapEvent('mapReady');
+  }
+
+  beforeEach(async () => {
+    api.onGet('/map').reply(200, createMapResponse([]));
+    await renderApp();
+    await openMapFromDetail();
+  });
+
+  it('shows its pin', () => {
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+
+  it('moves the camera to it', () => {
+    expect(getCameraRegion()).toMatchObject({
+      latitude: 41.91,
+      longitude: -87.66,
+    });
+  });
+
+  it('shows its card again on a second visit', async () => {
+    await press('Close');
+    await press(/^Feed/);
+
+    await openMapFromDetail();
+
+    expect(screen.getByTestId('map-card')).toHaveTextContent(/Tacos on Damen/);
+  });
+
+  it('says so when the post is deleted', async () => {
+    api.onGet(`/posts/${post.id}`).reply(404, createErrorBody('not_found'));
+
+    await publishEvent('post:removed', { post_id: post.id });
+
+    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,329 @@
+import { screen, within } from '@testing-library/react-native';
+import {
+  CITY_CENTER,
+  createErrorBody,
+  createPost,
+  createStateEvent,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import {
+  createDensePins,
+  createMapResponse,
+} from '../../__tests__/support/mapFactories';
+import {
+  advanceTime,
+  api,
+  device,
+  listRequests,
+  moveDevice,
+  press,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
+import {
+  fireMapEvent,
+  getCameraRegion,
+  openMap,
+  pressMarker,
+  publishEvent,
+  reportRegion,
+  servePosts,
+} from '../../__tests__/support/testMap';
+import { PostPin } from '../../components/map/PostPin';
+
+const PIN_LABEL = 'Food truck, Unverified';
+const post = createPost({ confirm_count: 2, trust_score: 2 });
+const deal = createPost({
+  category: 'deal',
+  title: 'Half-price espresso',
+  state: 'verified',
+  position: offsetNorth(CITY_CENTER, 2_000),
+});
+const lostDog = createPost({
+  category: 'lost_pet',
+  title: 'Lost beagle',
+  state: 'verified',
+  is_sensitive: true,
+  position: offsetNorth(CITY_CENTER, -1_800),
+});
+const verifiedEvent = createStateEvent(post, { state: 'verified' });
+
+beforeEach(() => servePosts([post, deal, lostDog]));
+
+describe('a pin', () => {
+  it('shows its post’s card when pressed', async () => {
+    await openMap();
+
+    await pressMarker(PIN_LABEL);
+
+    expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
+  });
+
+  it('grows when selected', async () => {
+    await openMap();
+
+    await pressMarker(PIN_LABEL);
+
+    expect(
+      screen.getByLabelText(PIN_LABEL).findByType(PostPin).props.scale
+    ).toBe(1.3);
+  });
+
+  it('is deselected by a press on the map', async () => {
+    await openMap();
+    await pressMarker(PIN_LABEL);
+
+    await fireMapEvent('press', { nativeEvent: {} });
+
+    expect(screen.queryByText('Tacos on Damen')).toBeNull();
+  });
+});
+
+describe('a marker’s snapshot', () => {
+  beforeEach(async () => {
+    await openMap();
+    await advanceTime(500);
+  });
+
+  const getMarker = () => screen.getByTestId(`map-pin-${post.id}`);
+
+  it('stops updating once drawn', () => {
+    expect(getMarker()).toHaveProp('tracksViewChanges', false);
+  });
+
+  it('is taken again on selection', async () => {
+    await pressMarker(PIN_LABEL);
+
+    expect(getMarker()).toHaveProp('tracksViewChanges', true);
+  });
+
+  it('is taken again on a new trust state', async () => {
+    await publishEvent('post:state', verifiedEvent);
+
+    expect(getMarker()).toHaveProp('tracksViewChanges', true);
+  });
+});
+
+describe('a sensitive post', () => {
+  const lostCat = {
+    ...lostDog,
+    id: 'lost-cat',
+    title: 'Lost cat',
+    state: 'disputed',
+  };
+
+  it('is a 600 m circle in its trust colour', async () => {
+    await openMap();
+
+    expect(screen.getByTestId('shaded-circle').props).toMatchObject({
+      radius: 600,
+      strokeColor: '#147A3D',
+    });
+  });
+
+  it('has no pin', async () => {
+    servePosts([lostDog]);
+
+    await openMap();
+
+    expect(screen.getByTestId('post-map').findAllByType(PostPin)).toEqual([]);
+  });
+
+  it('opens from its label, with a rounded distance', async () => {
+    await openMap();
+
+    await pressMarker('Approx. area, Lost pet, Verified');
+
+    expect(screen.getByText('Approx. area · 2.0 km')).toBeOnTheScreen();
+  });
+
+  it('is listed with the other posts of its cell', async () => {
+    servePosts([lostDog, lostCat]);
+    await openMap();
+
+    await pressMarker('Approx. area, 2 posts: 1 verified, 1 disputed');
+
+    expect(screen.getAllByText(/^Lost (beagle|cat)$/)).toHaveLength(2);
+  });
+
+  it('shares a neutral circle with a post in another state', async () => {
+    servePosts([lostDog, lostCat]);
+
+    await openMap();
+
+    expect(screen.getByTestId('shaded-circle')).toHaveProp(
+      'strokeColor',
+      '#565B6B'
+    );
+  });
+});
+
+describe('a cluster', () => {
+  const CLUSTER_LABEL = '2 posts: 2 unverified';
+
+  it('zooms in until its posts separate', async () => {
+    servePosts([post, createPost({ position: offsetNorth(CITY_CENTER, 100) })]);
+    await openMap();
+
+    await pressMarker(CLUSTER_LABEL);
+
+    expect(getCameraRegion().latitudeDelta).toBeCloseTo(0.0015, 4);
+  });
+
+  it('opens as a list when its posts share a spot', async () => {
+    servePosts([post, createPost({ position: offsetNorth(CITY_CENTER, 5) })]);
+    await openMap();
+
+    await pressMarker(CLUSTER_LABEL);
+
+    expect(
+      within(screen.getByTestId('map-list')).getAllByText('Tacos on Damen')
+    ).toHaveLength(2);
+  });
+});
+
+describe('live changes', () => {
+  it('give a pin its new trust state', async () => {
+    await openMap();
+
+    await publishEvent('post:state', verifiedEvent);
+
+    expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
+  });
+
+  it('add the pin of a new post', async () => {
+    servePosts([deal]);
+    await openMap();
+    servePosts([post, deal]);
+
+    await publishEvent('post:created', post);
+
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+
+  it('request no pins while another tab shows', async () => {
+    await openMap();
+    await press(/^Feed/);
+
+    await publishEvent('post:created', createPost());
+
+    expect(listRequests('get', '/map')).toHaveLength(1);
+  });
+
+  it('replace the card of a removed post with the summary', async () => {
+    await openMap();
+    await pressMarker(PIN_LABEL);
+
+    await publishEvent('post:removed', { post_id: post.id });
+
+    expect(screen.getByText('2 posts within 3 km')).toBeOnTheScreen();
+  });
+
+  it('are not undone by a slower response', async () => {
+    await openMap();
+    let sendResponse;
+    api
+      .onGet('/map')
+      .reply(() => new Promise(resolve => (sendResponse = resolve)));
+    await publishEvent('post:created', createPost());
+    await publishEvent('post:state', verifiedEvent);
+
+    await triggerEvent(() => sendResponse([200, createMapResponse([post])]));
+
+    expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
+  });
+});
+
+describe('a vote from the sheet', () => {
+  const voteUrl = `/posts/${post.id}/vote`;
+
+  it('shows on its pin before the server answers', async () => {
+    api.onPut(voteUrl).reply(() => new Promise(() => {}));
+    await openMap();
+    await pressMarker(PIN_LABEL);
+
+    await press('Confirm, 2');
+
+    expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
+  });
+
+  it('leaves its pin unchanged when refused', async () => {
+    api.onPut(voteUrl).reply(403, createErrorBody('vote_distance_exceeded'));
+    await openMap();
+    await pressMarker(PIN_LABEL);
+
+    await press('Confirm, 2');
+
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+});
+
+describe('with 2,000 posts', () => {
+  let Marker;
+  let Circle;
+
+  async function openDenseMap(sensitivePercent = 10) {
+    const pins = createDensePins({ radiusM: 10_000, sensitivePercent });
+    api.onGet('/map').reply(200, createMapResponse(pins));
+    Marker = jest.spyOn(device.map, 'Marker');
+    Circle = jest.spyOn(device.map, 'Circle');
+    await openMap();
+    await advanceTime(500);
+    Marker.mockClear();
+    Circle.mockClear();
+    return pins;
+  }
+
+  function listRenderedFeatures() {
+    return [...Marker.mock.calls, ...Circle.mock.calls].map(
+      ([props]) => props.testID
+    );
+  }
+
+  it.each([0, 30, 100])(
+    'mounts at most 100 markers and circles when %i%% are sensitive',
+    async sensitivePercent => {
+      await openDenseMap(sensitivePercent);
+
+      await reportRegion(CITY_CENTER, {
+        isGesture: true,
+        longitudeDelta: 0.15,
+      });
+
+      const features = screen.getAllByTestId(
+        /^(map-(pin|area|cluster)-|shaded-circle|radius-outline|user-dot)/
+      );
+      expect(features.length).toBeGreaterThan(20);
+      expect(features.length).toBeLessThanOrEqual(100);
+    }
+  );
+
+  it('renders one marker for a post:state event', async () => {
+    const pins = await openDenseMap();
+
+    await publishEvent('post:state', {
+      post_id: pins[10].id,
+      state: 'disputed',
+    });
+
+    expect(listRenderedFeatures()).toHaveLength(1);
+  });
+
+  it('renders no marker for a vote that keeps the trust state', async () => {
+    const pins = await openDenseMap();
+
+    await publishEvent('post:state', {
+      post_id: pins[10].id,
+      state: pins[10].state,
+    });
+
+    expect(listRenderedFeatures()).toEqual([]);
+  });
+
+  it('renders only the user’s dot for a new fix', async () => {
+    await openDenseMap();
+
+    await moveDevice(offsetNorth(CITY_CENTER, 20));
+
+    expect(listRenderedFeatures()).toEqual(['user-dot']);
+  });
+});

@@ -1,0 +1,250 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import {
+  CITY_CENTER,
+  createErrorBody,
+  createFeed,
+  createPost,
+  offsetNorth,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  device,
+  listRequests,
+  press,
+  renderApp,
+  setOnline,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
+import {
+  openMap,
+  pressMarker,
+  servePosts,
+} from '../../__tests__/support/testMap';
+import { LocationError } from '../../services/deviceServices';
+
+const PIN_LABEL = 'Food truck, Unverified';
+const SUMMARY_LABEL = '2 posts within 3 km: 1 verified, 1 unverified';
+const post = createPost();
+const deal = createPost({
+  category: 'deal',
+  title: 'Half-price espresso',
+  state: 'verified',
+  position: offsetNorth(CITY_CENTER, 2_000),
+});
+
+beforeEach(() => servePosts([deal, post]));
+
+describe('the summary', () => {
+  it('is a legend of all three trust states', async () => {
+    await openMap();
+
+    expect(screen.getByLabelText(SUMMARY_LABEL)).toHaveTextContent(
+      /1 verified.*1 unverified.*0 disputed/
+    );
+  });
+
+  it('expands into the list of posts', async () => {
+    await openMap();
+
+    await press(SUMMARY_LABEL);
+
+    expect(screen.getByTestId('map-list')).toHaveTextContent(
+      /Half-price espresso.*Tacos on Damen/
+    );
+  });
+
+  it('replaces the card when a filter changes', async () => {
+    await openMap();
+    await pressMarker(PIN_LABEL);
+
+    await press('Today', 'tab');
+
+    expect(screen.getByLabelText(SUMMARY_LABEL)).toBeOnTheScreen();
+  });
+});
+
+describe('a next page of the list that fails', () => {
+  function reachListEnd() {
+    return triggerEvent(() =>
+      fireEvent(screen.getByTestId('map-list'), 'endReached')
+    );
+  }
+
+  function countPageRequests() {
+    return listRequests('get', '/feed').filter(({ params }) => params.cursor)
+      .length;
+  }
+
+  beforeEach(async () => {
+    const posts = Array.from({ length: 30 }, () => createPost());
+    const firstPage = createFeed({ posts, next_cursor: 'page-2' });
+    api
+      .onGet('/feed')
+      .reply(({ params }) => (params.cursor ? [500] : [200, firstPage]));
+    await openMap();
+    await press(SUMMARY_LABEL);
+    await reachListEnd();
+  });
+
+  it('is not requested again by scrolling', async () => {
+    await reachListEnd();
+
+    expect(countPageRequests()).toBe(1);
+  });
+
+  it('is requested again by “Load more”', async () => {
+    await press('Load more');
+
+    expect(countPageRequests()).toBe(2);
+  });
+});
+
+describe('on Android', () => {
+  let replacedPlatform;
+  afterEach(() => replacedPlatform.restore());
+
+  it('closes the card with the Back button', async () => {
+    await openMap();
+    replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressMarker(PIN_LABEL);
+
+    await triggerEvent(addListener.mock.lastCall[1]);
+
+    expect(screen.getByLabelText(SUMMARY_LABEL)).toBeOnTheScreen();
+  });
+});
+
+it('uses the tab and the category chosen in the feed', async () => {
+  await renderApp();
+  await press('Tomorrow', 'tab');
+  await press('Deal', 'checkbox');
+
+  await press(/^Map/);
+
+  expect(listRequests('get', '/map')).toMatchObject([
+    { params: { tab: 'tomorrow', category: 'deal' } },
+  ]);
+});
+
+describe('the map’s padding on a screen 514 points high', () => {
+  function reportHeight(element, height) {
+    fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+  }
+
+  function getUncoveredHeight() {
+    const { top, bottom } = screen.getByTestId('post-map').props.mapPadding;
+    return 514 - top - bottom;
+  }
+
+  beforeEach(async () => {
+    await openMap();
+    reportHeight(screen.getByTestId('map-screen'), 514);
+  });
+
+  it('covers the card and its handle', async () => {
+    await pressMarker(PIN_LABEL);
+
+    reportHeight(screen.getByTestId(`post-card-${post.id}`), 200);
+
+    expect(screen.getByTestId('post-map').props.mapPadding.bottom).toBe(220);
+  });
+
+  it('leaves room for the selected pin above a very tall card', async () => {
+    await pressMarker(PIN_LABEL);
+
+    reportHeight(screen.getByTestId(`post-card-${post.id}`), 600);
+
+    expect(getUncoveredHeight()).toBe(88);
+  });
+
+  it('leaves room for Google’s logo above the expanded list', async () => {
+    await press(SUMMARY_LABEL);
+
+    expect(getUncoveredHeight()).toBe(56);
+  });
+});
+
+describe('states', () => {
+  it('shows progress while the pins load', async () => {
+    api.onGet('/map').reply(() => new Promise(() => {}));
+
+    await openMap();
+
+    expect(screen.getByText('Looking for posts…')).toBeOnTheScreen();
+  });
+
+  it('widens the radius of an empty area', async () => {
+    servePosts([]);
+    await openMap();
+
+    await press('Widen radius to 5 km');
+
+    expect(
+      screen.getByText('Nothing posted within 5 km yet')
+    ).toBeOnTheScreen();
+  });
+
+  it('clears a filter that matches nothing', async () => {
+    servePosts([]);
+    await openMap();
+    await press('Deal', 'checkbox');
+
+    await press('Show all');
+
+    expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
+  });
+
+  it('recovers from an error with Retry', async () => {
+    api.onGet('/map').reply(500, createErrorBody('internal_error'));
+    await openMap();
+    servePosts([post]);
+
+    await press('Retry');
+
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+
+  it('opens a cached card under the offline notice', async () => {
+    await openMap();
+    await setOnline(false);
+
+    await pressMarker(PIN_LABEL);
+
+    expect(screen.getByTestId('map-card')).toHaveTextContent(
+      /Offline, showing last update.*Tacos on Damen/
+    );
+  });
+
+  it('says that it is offline when it has no pins', async () => {
+    await renderApp();
+    await setOnline(false);
+
+    await press(/^Map/);
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('does not present truncated pins as all posts in the radius', async () => {
+    servePosts([deal, post], { is_truncated: true });
+
+    await openMap();
+
+    expect(screen.getByText('Nearest 2 posts')).toBeOnTheScreen();
+  });
+
+  it('offers place search without a position', async () => {
+    device.location.getPosition.mockRejectedValue(new LocationError('blocked'));
+
+    await openMap();
+
+    expect(screen.getByText('Choose a place')).toBeOnTheScreen();
+  });
+
+  it('shows pins to a signed-out visitor', async () => {
+    await openMap({ user: null });
+
+    expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
+  });
+});
