@@ -80,6 +80,8 @@ export function SessionProvider({
   );
 
   const clearSession = useCallback(async () => {
+    // A reset alone would restore a query's initial data, which is the account's.
+    queryClient.removeQueries({ type: 'inactive' });
     setSession(null);
     await activateSession(deviceServices.tokenStorage, null);
     void queryClient.resetQueries();

@@ -1,7 +1,15 @@
 // The one HTTP client: bearer header, one retry, and errors as RequestError.
 
-import type { ErrorResponse } from '@hereabouts/shared';
-import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
+import {
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ErrorResponse,
+} from '@hereabouts/shared';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  isCancel,
+  type AxiosResponse,
+} from 'axios';
 import axiosRetry from 'axios-retry';
 import { RequestError } from '../helpers/RequestError';
 
@@ -21,6 +29,29 @@ export function subscribeToUnauthenticated(listener: () => void): () => void {
   return () => unauthenticatedListeners.delete(listener);
 }
 
+function usedCurrentToken({ config }: AxiosResponse): boolean {
+  const { Authorization } = config.headers;
+  return (
+    Boolean(Authorization) &&
+    Authorization === apiClient.defaults.headers.common.Authorization
+  );
+}
+
+/** Keeps an account's data out of the cache once it has signed out. */
+function rejectEndedSessionData(response: AxiosResponse): AxiosResponse {
+  if (
+    response.data &&
+    response.config.headers.Authorization &&
+    !usedCurrentToken(response)
+  ) {
+    throw new RequestError({
+      code: 'unauthenticated',
+      message: 'The session ended while the request was in flight',
+    });
+  }
+  return response;
+}
+
 function toRequestError({
   code,
   message,
@@ -32,8 +63,10 @@ function toRequestError({
       message,
     });
 
-  // A proxy's error page has no API error body.
-  const body = response.data?.error ?? { code: 'service_unavailable', message };
+  // A proxy's error has no code, and a newer server's code may be unknown.
+  const body = response.data?.error;
+  if (!body || !(body.code in HTTP_STATUS_BY_ERROR_CODE))
+    return new RequestError({ code: 'service_unavailable', message });
   return new RequestError({
     ...body,
     retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
@@ -47,13 +80,13 @@ axiosRetry(apiClient, {
   retryCondition: error => !error.response && !isCancel(error),
 });
 
-apiClient.interceptors.response.use(undefined, (error: unknown) => {
-  if (!isAxiosError<ErrorResponse>(error)) throw error;
+apiClient.interceptors.response.use(
+  rejectEndedSessionData,
+  (error: unknown) => {
+    if (!isAxiosError<ErrorResponse>(error)) throw error;
 
-  const isCurrentToken =
-    error.config?.headers.Authorization ===
-    apiClient.defaults.headers.common.Authorization;
-  if (error.response?.status === 401 && isCurrentToken)
-    unauthenticatedListeners.forEach(listener => listener());
-  throw toRequestError(error);
-});
+    if (error.response?.status === 401 && usedCurrentToken(error.response))
+      unauthenticatedListeners.forEach(listener => listener());
+    throw toRequestError(error);
+  }
+);

@@ -129,3 +129,11 @@ export function listRequests(method, url) {
       body: typeof data === 'string' ? JSON.parse(data) : data,
     }));
 }
+
+/** Makes `handler` hold its responses. The returned function sends the oldest. */
+export function deferResponses(handler) {
+  const resolvers = [];
+  handler.reply(() => new Promise(resolve => resolvers.push(resolve)));
+  return (status, body) =>
+    triggerEvent(() => resolvers.shift()([status, body]));
+}

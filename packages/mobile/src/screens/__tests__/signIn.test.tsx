@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   createErrorBody,
@@ -7,10 +8,12 @@ import {
 } from '../../__tests__/support/factories';
 import {
   api,
+  deferResponses,
   device,
   listRequests,
   press,
   renderApp,
+  setAppState,
   socketServer,
   typeText,
 } from '../../__tests__/support/testApp';
@@ -64,6 +67,14 @@ describe('the e-mail step', () => {
     await submitEmail();
 
     expect(screen.getByText(/Try again in 20 min/)).toBeOnTheScreen();
+  });
+
+  it('explains an error body that is not the API’s', async () => {
+    api.onPost('/auth/codes').reply(502, { error: 'Bad Gateway' });
+
+    await submitEmail();
+
+    expect(screen.getByText(/can’t do that right now/)).toBeOnTheScreen();
   });
 
   it('retries a slow request once', async () => {
@@ -177,5 +188,46 @@ describe('a 401', () => {
     await press('Confirm, 0');
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+});
+
+describe('the end of a session', () => {
+  const votedPost = { ...post, viewer_vote: 'confirm', revision: 1 };
+
+  async function expireSession() {
+    api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
+    await setAppState('background');
+    await setAppState('active');
+  }
+
+  it('discards a response to the account that arrives later', async () => {
+    const respond = deferResponses(api.onPut(voteUrl));
+    await renderApp();
+    await press('Confirm, 0');
+    await expireSession();
+
+    await respond(200, votedPost);
+
+    expect(screen.queryByText('Confirmed')).toBeNull();
+  });
+
+  it('leaves none of the account’s votes in the signed-out feed', async () => {
+    acceptCodeAs(createUser());
+    await submitEmail();
+    api
+      .onGet('/feed')
+      .reply(({ headers }) =>
+        headers.Authorization
+          ? [200, createFeed({ posts: [votedPost] })]
+          : [503]
+      );
+    await typeText('Code', '123456');
+    await press('Sign in');
+
+    await expireSession();
+
+    expect(await AsyncStorage.getItem('account/signed-out/feed/now')).toContain(
+      '"viewer_vote":null'
+    );
   });
 });
