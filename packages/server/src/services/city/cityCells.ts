@@ -10,11 +10,11 @@ import {
   type Position,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import { getCellCenter, getCellVertices } from '../cells';
 import type { Dependencies } from '../dependencies';
 import type { PostRow } from '../posts/postChanges';
 import { getCellRoomId, listCoveringRoomIds } from '../rooms';
 import { isVisibleTo } from '../visibility';
+import { getCellShape } from './cellShapes';
 
 const METERS_PER_LATITUDE_DEGREE = 111_000;
 // The margin completes the count of a cell that lies on the city's edge.
@@ -38,7 +38,7 @@ function toCityCell(cell: string, postCount: number): CityCell {
   return {
     h3_cell: cell,
     post_count: postCount,
-    boundary: getCellVertices(cell),
+    boundary: getCellShape(cell).boundary,
   };
 }
 
@@ -60,7 +60,7 @@ export async function getCity(
     cells: rows
       .filter(
         row =>
-          calculateDistanceM(center, getCellCenter(row.h3_cell)) <=
+          calculateDistanceM(center, getCellShape(row.h3_cell).center) <=
           CITY_RADIUS_M
       )
       .map(row => toCityCell(row.h3_cell, row.post_count)),
@@ -77,7 +77,7 @@ export async function publishCityCell(
     .where('h3_cell', '=', cell)
     .executeTakeFirst();
   dependencies.events.publish(
-    { roomId: getCellRoomId('city', getCellCenter(cell)) },
+    { roomId: getCellRoomId('city', getCellShape(cell).center) },
     'city:cell',
     toCityCell(cell, row?.post_count ?? 0)
   );

@@ -2,7 +2,7 @@
 // and stops at the limit, so its cost does not grow with the posts in the area.
 
 import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
 import { measureDistanceM, measureChordToPost } from '../../db/geography';
@@ -59,7 +59,24 @@ function selectNearest(
     : query.where(eb => eb('state', '>', lastState).or(isFarther));
 }
 
-/** Ordering by ordinality lets PostgreSQL skip the states that a page does not reach. */
+function sortByDistance(matches: Expression<unknown>) {
+  return sql`select * from ${matches} as matches order by distance, starts_at, id`;
+}
+
+function selectByDistance(
+  database: Database,
+  search: PostSearch,
+  options: MatchOptions
+) {
+  return sortByDistance(
+    selectNearest(database.selectFrom('posts'), search, options)
+  );
+}
+
+/**
+ * Ordinality needs no sort, so PostgreSQL appends the states' rows in their own
+ * order and never searches a state that the page does not reach.
+ */
 function selectByTrust(
   database: Database,
   search: PostSearch,
@@ -68,28 +85,15 @@ function selectByTrust(
   const states = TRUST_STATES.slice(
     options.after ? TRUST_STATES.indexOf(options.after[0]) : 0
   );
-  const nearestInState = selectNearest(
-    database.selectFrom('posts'),
-    search,
-    options
-  ).where(sql<boolean>`state = trust.name`);
+  const postsInState = database
+    .selectFrom('posts')
+    .where(sql<boolean>`state = trust.name`);
 
   return sql`
     select nearest.*
     from unnest(${sql.lit(`{${states.join()}}`)}::post_state[]) with ordinality as trust (name, rank),
-      lateral ${nearestInState} as nearest
-    order by trust.rank, distance, starts_at, id
-  `;
-}
-
-function selectByDistance(
-  database: Database,
-  search: PostSearch,
-  options: MatchOptions
-) {
-  return sql`
-    select * from ${selectNearest(database.selectFrom('posts'), search, options)} as nearest
-    order by distance, starts_at, id
+      lateral (${sortByDistance(selectNearest(postsInState, search, options))}) as nearest
+    order by trust.rank
   `;
 }
 
