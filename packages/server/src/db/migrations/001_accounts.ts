@@ -19,6 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null
     );
     create unique index users_handle_key on users (lower(handle));
+    create index users_as_authors on users (id) include (handle);
     create index users_frozen on users (id)
       where deletion_requested_at is not null;
 

@@ -46,7 +46,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index posts_by_author on posts (author_id, created_at);
     create index posts_by_cell on posts (h3_cell, created_at);
-    create index posts_by_creation on posts (created_at);
+    -- Covers the counts of City pulse.
+    create index posts_by_creation on posts (created_at, display_lat)
+      include (h3_cell, author_id) where hidden_by is null;
     create index posts_hidden on posts (created_at) where hidden_by is not null;
 
     -- The feed's indexes hold no expired or hidden post. btree_gist lets a
@@ -55,6 +57,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index posts_live_by_position on posts
       using gist (state, display_position, category)
       where state in ('verified', 'unverified', 'disputed');
+    -- The expression must equal that of measureChordToPost.
     create index posts_live_by_unit_vector on posts
       using gist (
         st_makepoint(
@@ -79,7 +82,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null,
       primary key (post_id, user_id)
     );
-    create index votes_by_user on votes (user_id);
+    -- Holds a viewer's votes on all cards of a feed page in one index page.
+    create index votes_by_user on votes (user_id, post_id) include (kind);
 
     create type photo_check_status as enum ('pending', 'passed', 'rejected');
 

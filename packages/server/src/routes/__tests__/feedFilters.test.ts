@@ -9,24 +9,41 @@ import {
   listFeedTitles,
   offsetNorth,
 } from '../../__tests__/support/factories';
+import { insertPosts } from '../../__tests__/support/insertPosts';
 import { requestAs } from '../../__tests__/support/testServer';
 
 const DEAL_TOPIC = { target_type: 'topic', topic: 'deal' };
-const CENTRAL_PLACE = {
-  target_type: 'place',
-  place_name: 'Home',
-  place_lat: CITY_CENTER.lat,
-  place_lng: CITY_CENTER.lng,
-  place_radius_m: 500,
-};
+const CENTRAL_PLACE = createPlaceTarget(0);
 const SUBURB = offsetNorth(CITY_CENTER, 18_000);
 const SUBURB_CELL = latLngToCell(SUBURB.lat, SUBURB.lng, 8);
+
+function createPlaceTarget(distanceNorthM) {
+  const { lat, lng } = offsetNorth(CITY_CENTER, distanceNorthM);
+  return {
+    target_type: 'place',
+    place_name: 'Home',
+    place_lat: lat,
+    place_lng: lng,
+    place_radius_m: 500,
+  };
+}
 
 async function createFollower(...targets) {
   const user = await createUser();
   for (const target of targets)
     await requestAs(user).post('/follows').send(target).expect(201);
   return user;
+}
+
+/** The deals lie 1 m apart, from 100 m north of the centre on. */
+function insertDeals(count, columns = {}) {
+  return insertPosts(
+    Array.from({ length: count }, (_, index) => ({
+      category: 'deal',
+      position: offsetNorth(CITY_CENTER, 100 + index),
+      ...columns,
+    }))
+  );
 }
 
 function listFollowedTitles(viewer) {
@@ -81,6 +98,29 @@ describe('followed', () => {
     await createPost({ title: 'Espresso', category: 'deal' });
 
     expect(await listFollowedTitles(viewer)).toEqual(['Espresso']);
+  });
+
+  it('matches a place whose centre lies beyond a full page of topic matches', async () => {
+    const viewer = await createFollower(DEAL_TOPIC, createPlaceTarget(450));
+    await insertDeals(31);
+    await createPost({ title: 'In the place', position: CITY_CENTER });
+
+    expect(await listFollowedTitles(viewer)).toContain('In the place');
+  });
+
+  it('matches a place beyond 20 posts that each match a topic and an author', async () => {
+    const author = await createUser();
+    const viewer = await createFollower(DEAL_TOPIC, createPlaceTarget(2_000), {
+      target_type: 'person',
+      person_id: author.id,
+    });
+    await insertDeals(20, { author_id: author.id });
+    await createPost({
+      title: 'In the place',
+      position: offsetNorth(CITY_CENTER, 2_000),
+    });
+
+    expect(await listFollowedTitles(viewer)).toContain('In the place');
   });
 
   it('ignores the follows of other users', async () => {

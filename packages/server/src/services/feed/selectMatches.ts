@@ -5,7 +5,7 @@ import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';
 import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
-import { measureDistanceM, measureChordToPost } from '../../db/geography';
+import { measureChordToPost, measureDistanceM } from '../../db/geography';
 import type { Row, Tables } from '../../db/tables';
 import {
   PERSON_MATCHES_POST,
