@@ -15,6 +15,7 @@ export default defineConfig({
     // Set for the workers by the named group in `webServer.wait`.
     baseURL: process.env.E2E_PREVIEW_URL,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 40_000,
     locale: 'en-US',
     timezoneId: 'America/Chicago',
     screenshot: 'only-on-failure',

@@ -21,7 +21,5 @@ test('a new user signs in, picks a handle and arrives in Compose', async ({
   await page.getByRole('textbox', { name: 'Handle' }).fill('ada_l');
   await page.getByRole('button', { name: 'Continue' }).click();
 
-  await expect(
-    page.getByRole('heading', { name: /^(New post|Compose)$/ })
-  ).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New post' })).toBeVisible();
 });

@@ -57,6 +57,13 @@ export function createApi(request, area) {
         data: { kind, ...position },
       }),
 
+    /** Casts `count` votes from new users. */
+    async createVotes(post, kind, count) {
+      for (let index = 0; index < count; index++) {
+        await this.sendVote(await this.createUser(), post, { kind });
+      }
+    },
+
     createQuestion: (user, { position = area, ...fields } = {}) =>
       sendRequest('POST', '/questions', {
         user,

@@ -1,0 +1,99 @@
+import sharp from 'sharp';
+import { expect, test } from './support/fixtures';
+import { getButton, getCard, getText } from './support/locators';
+
+function createGeotaggedJpeg() {
+  return sharp({
+    create: { width: 800, height: 600, channels: 3, background: 'teal' },
+  })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 54/1 29/1' } })
+    .jpeg()
+    .toBuffer();
+}
+
+async function fillPost(page, category, title) {
+  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+  await getButton(page, 'Post').click();
+  await page.getByRole('radio', { name: category }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+}
+
+async function addPhoto(page, buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add photo').click();
+  await getButton(page, 'Choose from library').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'sale.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Resolves with the stored post, once its detail is open. */
+async function submitPost(page) {
+  const response = page.waitForResponse('**/api/posts');
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Close post').waitFor();
+  return (await response).json();
+}
+
+test.describe('a garage sale with a photo', () => {
+  async function postGarageSale(page) {
+    await fillPost(page, 'Garage sale', 'Moving sale');
+    await addPhoto(page, await createGeotaggedJpeg());
+    return submitPost(page);
+  }
+
+  test('appears in the feed at 0.0 km as Unverified', async ({
+    api,
+    openApp,
+  }) => {
+    const page = await openApp({ user: await api.createUser() });
+
+    const post = await postGarageSale(page);
+    await getButton(page, 'Back').click();
+
+    await expect(getCard(page, post)).toContainText(/Unverified.*0\.0 km/);
+  });
+
+  test('serves its photo without EXIF', async ({ api, openApp, request }) => {
+    const post = await postGarageSale(
+      await openApp({ user: await api.createUser() })
+    );
+
+    const download = await request.get(`/api${post.photos[0].url}`);
+
+    const { format, exif } = await sharp(await download.body()).metadata();
+    expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
+  });
+});
+
+for (const [category, closeReason] of [
+  ['Food truck', 'Moved on'],
+  ['Traffic', 'Cleared'],
+  ['Safety', 'Resolved'],
+  ['Lost pet', 'Reunited'],
+  ['Garage sale', 'Sold out'],
+  ['Pop-up', 'Ended'],
+  ['Deal', 'Sold out'],
+  ['Event', 'Ended'],
+  ['Other', 'Ended'],
+]) {
+  test(`${category} goes from posted to edited to closed`, async ({
+    api,
+    openApp,
+  }) => {
+    const page = await openApp({ user: await api.createUser() });
+    await fillPost(page, category, 'First title');
+    await submitPost(page);
+
+    await getButton(page, 'Edit').click();
+    await page.getByRole('textbox', { name: 'Title' }).fill('Second title');
+    await getButton(page, 'Save changes').click();
+    await getButton(page, 'Close post').click();
+    await getButton(page, closeReason).click();
+
+    await expect(getText(page, 'Second title')).toBeVisible();
+    await expect(
+      getText(page, `Closed by the author: ${closeReason}`)
+    ).toBeVisible();
+  });
+}
