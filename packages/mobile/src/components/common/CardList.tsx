@@ -5,6 +5,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
+import type { FetchStatus } from '@tanstack/react-query';
 import type { Ref } from 'react';
 import {
   ActivityIndicator,
@@ -13,10 +14,12 @@ import {
   View,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useQueuedFetch } from '../../hooks/useQueuedFetch';
 import { SPACING } from '../../theme/metrics';
 import { Button } from './Button';
 
 interface Paging {
+  fetchStatus: FetchStatus;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -54,10 +57,12 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const { colors } = useTheme();
 
-  function loadNextPage() {
-    if (paging?.hasNextPage && !paging.isFetchingNextPage)
+  // FlashList reports the end again after each render, so a failed page waits
+  // for its button.
+  const queueNextPage = useQueuedFetch(paging?.fetchStatus ?? 'idle', () => {
+    if (paging?.hasNextPage && !paging.isFetchNextPageError)
       void paging.fetchNextPage();
-  }
+  });
 
   return (
     <FlashList
@@ -77,7 +82,7 @@ export function CardList<Item>({
           progressBackgroundColor={colors.surface}
         />
       }
-      onEndReached={loadNextPage}
+      onEndReached={paging?.isFetchingNextPage ? undefined : queueNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={
         <View style={styles.footer}>
@@ -87,12 +92,12 @@ export function CardList<Item>({
               color={colors.secondaryText}
             />
           )}
-          {paging?.isFetchNextPageError && (
+          {paging?.isFetchNextPageError && !paging.isFetchingNextPage && (
             <Button
               label="Load more"
               variant="text"
               size="small"
-              onPress={loadNextPage}
+              onPress={() => void paging.fetchNextPage()}
             />
           )}
         </View>

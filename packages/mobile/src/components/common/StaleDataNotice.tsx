@@ -6,7 +6,11 @@ import { useIsOnline } from '../../hooks/useAppStatus';
 import { Notice } from './Notice';
 
 interface StaleDataNoticeProps {
-  query: { isError: boolean; refetch: () => Promise<unknown> };
+  query: {
+    isError: boolean;
+    isFetchNextPageError?: boolean;
+    refetch: () => Promise<unknown>;
+  };
 }
 
 export function StaleDataNotice({ query }: StaleDataNoticeProps) {
@@ -14,7 +18,7 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps) {
 
   if (!isOnline)
     return <Notice icon={WifiOff} message="Offline, showing last update" />;
-  if (!query.isError) return null;
+  if (!query.isError || query.isFetchNextPageError) return null;
   return (
     <Notice
       icon={CircleAlert}

@@ -44,7 +44,8 @@ export function useFeed() {
     feed.dataUpdatedAt >= foregroundTimeMs && feed.isFetchedAfterMount;
   const order = useStableOrder(
     pages.map(page => page.posts),
-    hashKey([query, isCurrent, isRefreshing, isFocused])
+    hashKey([query, isCurrent, isRefreshing, isFocused]),
+    feed.hasNextPage
   );
   if (order.waitingPosts.some(post => post.author.id === user?.id))
     order.showWaitingPosts();

@@ -11,6 +11,7 @@ import {
   useRooms,
   useSocketEvent,
 } from '../useLiveUpdates';
+import { useQueuedFetch } from '../useQueuedFetch';
 import { mayMatchQuery } from './useAreaQuery';
 
 export function useFeedPages(query: MapQuery | null) {
@@ -35,9 +36,13 @@ export function useFeedPages(query: MapQuery | null) {
   });
 
   const firstPage = feed.data?.pages[0];
+  const queueRefetch = useQueuedFetch(
+    feed.fetchStatus,
+    () => void feed.refetch()
+  );
   useRooms(firstPage?.room_ids);
   useSocketEvent('post:created', post => {
-    if (query && mayMatchQuery(post, query)) void feed.refetch();
+    if (query && mayMatchQuery(post, query)) queueRefetch();
   });
 
   return { feed, listId };

@@ -7,6 +7,7 @@ import { useState } from 'react';
 interface ShownOrder {
   resetKey: string;
   pageCount: number;
+  hasNextPage: boolean;
   postIds: Set<string>;
 }
 
@@ -14,10 +15,30 @@ function listPostIds(pages: Post[][]): string[] {
   return pages.flat().map(post => post.id);
 }
 
-export function useStableOrder(pages: Post[][], resetKey: string) {
+/**
+ * The posts that continue the shown list: a further page, and posts that moved
+ * up from an unloaded page because earlier ones ended.
+ */
+function listContinuationIds(pages: Post[][], order: ShownOrder): string[] {
+  if (pages.length > order.pageCount)
+    return listPostIds(pages.slice(order.pageCount));
+  if (!order.hasNextPage) return [];
+  const postIds = listPostIds(pages);
+  const lastShownIndex = postIds
+    .map(postId => order.postIds.has(postId))
+    .lastIndexOf(true);
+  return postIds.slice(lastShownIndex + 1);
+}
+
+export function useStableOrder(
+  pages: Post[][],
+  resetKey: string,
+  hasNextPage = false
+) {
   const currentOrder = {
     resetKey,
     pageCount: pages.length,
+    hasNextPage,
     postIds: new Set(listPostIds(pages)),
   };
   const [order, setOrder] = useState<ShownOrder>(currentOrder);
@@ -29,6 +50,7 @@ export function useStableOrder(pages: Post[][], resetKey: string) {
   const waitingPosts = [...postsById.values()].filter(
     post => !order.postIds.has(post.id)
   );
+  const continuationIds = listContinuationIds(pages, order);
 
   if (
     order.resetKey !== resetKey ||
@@ -36,13 +58,10 @@ export function useStableOrder(pages: Post[][], resetKey: string) {
     (shownPosts.length === 0 && waitingPosts.length > 0)
   ) {
     setOrder(currentOrder);
-  } else if (pages.length > order.pageCount) {
+  } else if (pages.length > order.pageCount || continuationIds.length > 0) {
     setOrder({
       ...currentOrder,
-      postIds: new Set([
-        ...order.postIds,
-        ...listPostIds(pages.slice(order.pageCount)),
-      ]),
+      postIds: new Set([...order.postIds, ...continuationIds]),
     });
   }
 
