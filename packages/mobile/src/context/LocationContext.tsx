@@ -30,6 +30,11 @@ const [RequestLocationContext, useRequestLocation] = createRequiredContext<
 >('RequestLocationContext');
 export { useLocation, useRequestLocation };
 
+/** The permission is granted, so the last fix stays in use and another can arrive. */
+function isSignalFailure(failure: LocationFailure | null): boolean {
+  return failure === 'timeout' || failure === 'unavailable';
+}
+
 async function settleRead(read: Promise<PositionFix>): Promise<LocationResult> {
   try {
     return { fix: await read, failure: null };
@@ -50,12 +55,8 @@ export function LocationProvider({ children }: { children: ReactNode }) {
     initialFix: null,
   });
   const isActive = useIsForeground() && preferences.hasRequestedLocation;
-  // After these failures the permission is granted, so a fix can still arrive.
   const isWatching =
-    isActive &&
-    (state.fix !== null ||
-      state.failure === 'timeout' ||
-      state.failure === 'unavailable');
+    isActive && (state.fix !== null || isSignalFailure(state.failure));
 
   const storeResult = useCallback(
     (result: LocationResult) => setState({ ...result, initialFix: result.fix }),
@@ -76,19 +77,21 @@ export function LocationProvider({ children }: { children: ReactNode }) {
           initialFix: initialFix ?? fix,
         })),
       ({ failure }) => {
-        // A lost signal leaves the last fix in use; a lost permission does not.
-        if (failure === 'denied' || failure === 'blocked')
-          storeResult({ fix: null, failure });
+        if (!isSignalFailure(failure)) storeResult({ fix: null, failure });
       }
     );
   }, [isWatching, location, storeResult]);
 
   const requestLocation = useCallback(async () => {
     const result = await settleRead(location.requestPosition());
-    setState(({ initialFix }) => ({
-      ...result,
-      initialFix: result.fix && (initialFix ?? result.fix),
-    }));
+    setState(current =>
+      current.fix && isSignalFailure(result.failure)
+        ? current
+        : {
+            ...result,
+            initialFix: result.fix && (current.initialFix ?? result.fix),
+          }
+    );
     updatePreferences({ hasRequestedLocation: true });
     return result;
   }, [location, updatePreferences]);

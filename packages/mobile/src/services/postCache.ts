@@ -1,4 +1,5 @@
-// Keeps every cached copy of a post in step: feed, profile, detail and map.
+// Keeps every cached copy of a post in step: feed, saved feed, profile, detail
+// and map.
 
 import {
   isTrustState,
@@ -7,16 +8,19 @@ import {
   type Post,
   type ServerEventPayloads,
 } from '@hereabouts/shared';
-import {
-  replaceEqualDeep,
-  type InfiniteData,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { QUERY_KEYS } from './queryKeys';
 
-type PostPages = InfiniteData<{ posts: Post[]; nearest_posts?: Post[] }>;
+interface PostPages {
+  pages: { posts: Post[]; nearest_posts?: Post[] }[];
+}
 
-const PAGED_QUERY_KEYS = [QUERY_KEYS.feed, QUERY_KEYS.ownPosts];
+// The saved feed is last, because its copy of a post is the oldest.
+const PAGED_QUERY_KEYS = [
+  QUERY_KEYS.feed,
+  QUERY_KEYS.ownPosts,
+  QUERY_KEYS.offlineFeed,
+];
 
 function mapPostLists(
   data: PostPages,
@@ -173,9 +177,11 @@ export function applyPostEdit(
 
 /** Detail and profile refetch, because they still show an ended post. */
 export function removePost(queryClient: QueryClient, postId: string): void {
-  updatePostLists(queryClient, QUERY_KEYS.feed, postId, posts =>
-    posts.filter(post => post.id !== postId)
-  );
+  for (const key of [QUERY_KEYS.feed, QUERY_KEYS.offlineFeed]) {
+    updatePostLists(queryClient, key, postId, posts =>
+      posts.filter(post => post.id !== postId)
+    );
+  }
   setPinState(queryClient, postId, null);
   void queryClient.invalidateQueries({ queryKey: [QUERY_KEYS.post, postId] });
   if (findListedPost(queryClient, postId))

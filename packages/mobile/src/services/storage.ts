@@ -9,11 +9,20 @@ export interface StoredValue<Value> {
   save: (value: Value | null) => Promise<void>;
 }
 
+/** A corrupt value counts as missing, so that it cannot keep the app from starting. */
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 export function createStoredValue<Value>(key: string): StoredValue<Value> {
   return {
     async load() {
       const json = await AsyncStorage.getItem(key);
-      return json === null ? null : (JSON.parse(json) as Value);
+      return json === null ? null : (parseJson(json) as Value);
     },
     save: value =>
       value === null

@@ -22,12 +22,16 @@ export function useOfflineFeed(firstPage: FeedResponse | undefined): Post[] {
       ]);
   }, [category, firstPage, needsServer, tab, userId]);
 
-  const { data: posts = [] } = useQuery({
+  const { data } = useQuery({
     queryKey: [QUERY_KEYS.offlineFeed, userId, tab],
-    queryFn: () => loadOfflineFeed(userId, tab),
+    // Cached as a page, so that votes and events reach these posts too.
+    queryFn: async () => ({
+      pages: [{ posts: await loadOfflineFeed(userId, tab) }],
+    }),
     networkMode: 'always',
     enabled: !firstPage,
   });
+  const posts = data?.pages[0]?.posts ?? [];
 
   return needsServer
     ? []

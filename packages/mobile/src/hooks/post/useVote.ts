@@ -8,6 +8,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { v4 as createUuid } from 'uuid';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { applyVote } from '../../helpers/applyVote';
@@ -18,6 +19,8 @@ import { QUERY_KEYS } from '../../services/queryKeys';
 import { useOnSitePosition } from '../area/useOnSitePosition';
 
 interface PendingVote {
+  /** Tells quick successive votes on one post apart. */
+  id: string;
   kind: VoteKind;
   predictedPost: Post;
 }
@@ -64,13 +67,17 @@ export function useVote(onVoted?: (post: Post) => void) {
     onSettled(_post, _error, vote) {
       queryClient.setQueryData<PendingVote | null>(
         getPendingVoteKey(vote.predictedPost.id),
-        latestVote => (latestVote?.kind === vote.kind ? null : latestVote)
+        latestVote => (latestVote?.id === vote.id ? null : latestVote)
       );
     },
   });
 
   return (post: Post, kind: VoteKind) =>
     runAsMember(() =>
-      mutate({ kind, predictedPost: applyVote(post, kind, new Date()) })
+      mutate({
+        id: createUuid(),
+        kind,
+        predictedPost: applyVote(post, kind, new Date()),
+      })
     );
 }

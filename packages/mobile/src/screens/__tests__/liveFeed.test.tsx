@@ -12,6 +12,7 @@ import {
 import {
   advanceTime,
   api,
+  deferResponses,
   device,
   listRequests,
   moveDevice,
@@ -117,6 +118,16 @@ describe('live events', () => {
     await press('1 new post');
 
     expect(listTitles()).toContain('New post');
+  });
+
+  it('refetches twice for a burst of new posts', async () => {
+    const respond = deferResponses(api.onGet('/feed'));
+
+    for (let index = 0; index < 5; index++)
+      await publishEvent('post:created', createPost());
+    await respond(200, createFeed());
+
+    expect(countFeedRequests()).toBe(2);
   });
 
   it('does not refetch for a new post outside the radius', async () => {
@@ -244,6 +255,24 @@ describe('offline', () => {
     await restartApp();
 
     expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('opens a saved card after a restart', async () => {
+    await setOnline(false);
+    await restartApp();
+
+    await press(/First post/);
+
+    expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
+  });
+
+  it('starts when the stored values are not valid JSON', async () => {
+    for (const key of await AsyncStorage.getAllKeys())
+      await AsyncStorage.setItem(key, '{"truncated');
+
+    await restartApp();
+
+    expect(screen.getByText('Use my location')).toBeOnTheScreen();
   });
 
   it('stores neither the viewer’s position nor a distance to it', async () => {

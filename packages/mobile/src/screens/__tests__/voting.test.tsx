@@ -12,10 +12,12 @@ import {
 } from '../../__tests__/support/factories';
 import {
   api,
+  deferResponses,
   device,
   listRequests,
   press,
   renderApp,
+  restartApp,
   setOnline,
   socketServer,
   triggerEvent,
@@ -87,6 +89,30 @@ describe('casting a vote', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows the last of three quick votes throughout', async () => {
+    const respond = deferResponses(api.onPut(voteUrl));
+    api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
+    await renderApp();
+    await press('Confirm, 2');
+    await press('Dispute, 0');
+    await press('Confirm, 2');
+
+    await respond(200, verifiedPost);
+    await respond(200, { ...post, viewer_vote: 'dispute', revision: 2 });
+
+    expect(getCard().getByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  it('keeps the vote on a saved card while the feed has no response', async () => {
+    await renderApp();
+    api.onGet('/feed').reply(neverRespond);
+    await restartApp();
+
+    await press('Confirm, 2');
+
+    expect(getCard().getByText('Confirmed')).toBeOnTheScreen();
+  });
+
   it('renders no other card', async () => {
     await renderApp();
     const summarizePost = jest.spyOn(describePost, 'summarizePost');
@@ -154,6 +180,17 @@ describe('when voting is not possible', () => {
     await press('Confirm, 2');
 
     expect(screen.getByText('Turn on precise location')).toBeOnTheScreen();
+  });
+
+  it('keeps following the device when reading the position times out', async () => {
+    device.location.requestPosition.mockRejectedValue(
+      new LocationError('timeout')
+    );
+    await renderApp();
+
+    await press('Confirm, 2');
+
+    expect(screen.getByText('Near you')).toBeOnTheScreen();
   });
 
   it('shows counts in place of buttons on the viewer’s own post', async () => {
