@@ -41,10 +41,14 @@ export function removeAnswer(
   }));
 }
 
+/** Capped at now, so that the thread also closes on a phone whose clock is behind. */
 export function storeClosingTime(
   queryClient: QueryClient,
   questionId: string,
   closesAt: string
 ): void {
-  updateThread(queryClient, questionId, () => ({ closes_at: closesAt }));
+  const closingTimeMs = Math.min(Date.parse(closesAt), Date.now());
+  updateThread(queryClient, questionId, () => ({
+    closes_at: new Date(closingTimeMs).toISOString(),
+  }));
 }

@@ -8,6 +8,7 @@ import {
 } from '@hereabouts/shared';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useMemberAction } from '../../context/MemberActionContext';
 import { createQuestion } from '../../services/pulse';
 import { useTextDraftForm } from './useTextDraftForm';
 
@@ -16,6 +17,7 @@ export function useAskForm(
   onAsked: (question: PulseQuestion) => void
 ) {
   const { showError } = useFeedback();
+  const { runAsMember } = useMemberAction();
   const { form, submitDraft } = useTextDraftForm(
     'question-draft',
     createQuestionRequestSchema.shape.text
@@ -44,6 +46,7 @@ export function useAskForm(
     setLifetimeHours,
     position,
     setPosition,
-    submit,
+    // The session can end while the form is open.
+    submit: () => runAsMember(submit),
   };
 }

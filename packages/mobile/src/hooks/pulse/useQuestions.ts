@@ -2,7 +2,7 @@
 // polled while the list is on screen.
 
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { fetchQuestions } from '../../services/pulse';
 import { QUERY_KEYS } from '../../services/queryKeys';
@@ -11,14 +11,18 @@ import { useClock } from '../useClock';
 const POLLING_INTERVAL_MS = 20_000;
 
 export function useQuestions() {
-  const { center, radiusKm } = useSearchArea();
+  const { center, isManual, radiusKm } = useSearchArea();
   const { now } = useClock();
+  // Identifies the list as the user sees it: walking on does not make a new one.
+  const listId = hashKey([isManual && center, radiusKm]);
   const query = useQuery({
-    queryKey: [QUERY_KEYS.questions, center, radiusKm],
+    queryKey: [QUERY_KEYS.questions, listId, center, radiusKm],
     queryFn: center
       ? () => fetchQuestions({ ...center, radius_km: radiusKm })
       : skipToken,
     enabled: useIsFocused() && center !== null,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === listId ? previousData : undefined,
     refetchInterval: POLLING_INTERVAL_MS,
   });
 

@@ -19,6 +19,7 @@ import {
   press,
   renderApp,
   restartApp,
+  setOnline,
   socketServer,
   triggerEvent,
   typeText,
@@ -90,6 +91,15 @@ describe('the list', () => {
     await moveDevice(offsetNorth(CITY_CENTER, 1_100));
 
     expect(screen.getByText('Get closer to answer')).toBeOnTheScreen();
+  });
+
+  it('keeps its questions while the user walks on offline', async () => {
+    await openPulse();
+    await setOnline(false);
+
+    await moveDevice(offsetNorth(CITY_CENTER, 300));
+
+    expect(screen.getByText(question.text)).toBeOnTheScreen();
   });
 });
 
@@ -163,6 +173,18 @@ describe('reading a thread', () => {
       question_id: questionId,
       closes_at: getTimestamp(),
     });
+
+    expect(screen.queryByLabelText('Your answer')).toBeNull();
+  });
+
+  it('turns read-only on a phone whose clock is a minute behind', async () => {
+    await openThread();
+
+    await publishEvent('question:closed', {
+      question_id: questionId,
+      closes_at: getTimestamp(60_000),
+    });
+    await advanceTime(1_000);
 
     expect(screen.queryByLabelText('Your answer')).toBeNull();
   });
@@ -288,6 +310,16 @@ describe('asking', () => {
       lat: 41.85,
       lng: -87.65,
     });
+  });
+
+  it('offers sign-in when the session has ended meanwhile', async () => {
+    api.onPost('/questions').reply(401, createErrorBody('unauthenticated'));
+    await typeQuestion();
+    await press('Ask people nearby');
+
+    await press('Ask people nearby');
+
+    expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
 
   it('keeps the draft across a restart', async () => {
