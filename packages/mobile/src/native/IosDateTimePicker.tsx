@@ -24,7 +24,7 @@ export function IosDateTimePicker({
   const value = clampDate(chosenValue, minimumDate, maximumDate);
 
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={title} isContentDraggable={false} onClose={onCancel}>
       <NativeDateTimePicker
         testID="date-time-picker"
         mode="datetime"

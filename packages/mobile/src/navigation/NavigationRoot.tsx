@@ -4,6 +4,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { FeedbackHost } from '../components/common/FeedbackHost';
 import { MemberActionProvider } from '../context/MemberActionContext';
+import { ModalOverlayProvider } from '../context/ModalOverlayContext';
 import { useTheme } from '../context/ThemeContext';
 import { StackNavigator } from './StackNavigator';
 
@@ -19,8 +20,10 @@ export function NavigationRoot() {
     <NavigationContainer theme={navigationTheme}>
       <MemberActionProvider>
         <PortalProvider>
-          <StackNavigator />
-          <FeedbackHost />
+          <ModalOverlayProvider>
+            <StackNavigator />
+            <FeedbackHost />
+          </ModalOverlayProvider>
         </PortalProvider>
       </MemberActionProvider>
     </NavigationContainer>

@@ -18,22 +18,31 @@ import { WindowOverlay } from './WindowOverlay';
 interface SheetProps {
   title: string;
   message?: string;
+  /** False for content with vertical gestures of its own. The handle still drags. */
+  isContentDraggable?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
+// A screen reader would tap the backdrop's centre, which can lie under the sheet.
 function renderBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Close"
+      accessible={false}
     />
   );
 }
 
-export function Sheet({ title, message, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  message,
+  isContentDraggable = true,
+  onClose,
+  children,
+}: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -45,6 +54,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps) {
       <BottomSheet
         accessible={false}
         enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
         topInset={insets.top + SPACING.lg}
         onClose={onClose}
         backdropComponent={renderBackdrop}

@@ -1,9 +1,10 @@
 // Draws its children over every screen. Touches beside them pass through.
 
 import { Portal } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useHiddenScreens } from '../../context/ModalOverlayContext';
 
 interface WindowOverlayProps {
   /** Keeps a screen reader inside the overlay. */
@@ -12,15 +13,24 @@ interface WindowOverlayProps {
 }
 
 export function WindowOverlay({ isModal, children }: WindowOverlayProps) {
+  // The portal host renders all overlays as one list, and adds no keys.
+  const key = useId();
+  useHiddenScreens(isModal);
+
   const layer = (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>{children}</View>
+    <View key={key} style={[StyleSheet.absoluteFill, styles.layer]}>
+      {children}
+    </View>
   );
 
   // On iOS a native modal screen lies above the root view and its portal host.
   return (
     <Portal>
       {Platform.OS === 'ios' ? (
-        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={isModal}>
+        <FullWindowOverlay
+          key={key}
+          unstable_accessibilityContainerViewIsModal={isModal}
+        >
           {layer}
         </FullWindowOverlay>
       ) : (

@@ -55,3 +55,12 @@ it('confirms minimumDate when the initial value is earlier', async () => {
 
   expect(onConfirm).toHaveBeenCalledWith(TUESDAY_EVENING);
 });
+
+it('leaves vertical drags to the wheels', async () => {
+  await renderPicker();
+
+  expect(
+    screen.UNSAFE_getByProps({ enablePanDownToClose: true }).props
+      .enableContentPanningGesture
+  ).toBe(false);
+});

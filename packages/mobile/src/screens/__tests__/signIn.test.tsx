@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   createErrorBody,
   createFeed,
@@ -111,6 +112,17 @@ describe('the code step', () => {
     expect(
       screen.getByText('That code is wrong or has expired.')
     ).toBeOnTheScreen();
+  });
+
+  it('announces a wrong code to a screen reader', async () => {
+    api.onPost('/auth/sessions').reply(400, createErrorBody('invalid_code'));
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await submitCode();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'That code is wrong or has expired.'
+    );
   });
 
   it('does not retry a single-use code after a timeout', async () => {
