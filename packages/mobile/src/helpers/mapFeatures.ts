@@ -16,8 +16,8 @@ interface MapFeatures {
 export const MAX_FEATURE_COUNT = 100;
 /** The radius outline and the user's dot. */
 export const FIXED_FEATURE_COUNT = 2;
-const MAX_UNLABELLED_CIRCLES = 12;
-const CLUSTER_RADIUS_POINTS = 44;
+const MAX_UNLABELLED_CIRCLES = 3;
+const CLUSTER_RADIUS_POINTS = 36;
 /** Markers this far off screen are ready when the user pans. */
 const OVERSCAN_POINTS = 400;
 /** Posts farther off screen are too far from any mounted cluster to join it. */
@@ -73,7 +73,7 @@ export function chooseMapFeatures(
   );
 
   // An area whose label is off screen or in a cluster keeps its circle, unless
-  // there are so many that they would cover the map.
+  // there are so many that they would seem to belong to other markers.
   const circleRadius = convertToPoints(SENSITIVE_AREA_RADIUS_M, viewport);
   const unlabelledAreas = groups.filter(
     group =>

@@ -12,10 +12,10 @@ interface ClusterRingProps {
   scale: number;
 }
 
-const SIZE = 46;
+const SIZE = 44;
 const CENTER = SIZE / 2;
-const RING_RADIUS = 18;
-const RING_WIDTH = 5;
+const RING_RADIUS = 15;
+const RING_WIDTH = 4.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 export function ClusterRing({ pins, scale }: ClusterRingProps) {
@@ -37,7 +37,7 @@ export function ClusterRing({ pins, scale }: ClusterRingProps) {
         <Circle
           cx={CENTER}
           cy={CENTER}
-          r={CENTER - 0.5}
+          r={RING_RADIUS + RING_WIDTH}
           fill={colors.surface}
           stroke={colors.text}
           strokeOpacity={0.2}
