@@ -162,3 +162,27 @@ body > div[style*='safe-area-inset'] {
 textarea {
   field-sizing: content;
 }
+
+/* The shape of the phone's switch, in place of react-native-web's. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 15px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    left: 2px;
+    width: 26px !important;
+    height: 26px !important;
+    margin: 0 !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}

@@ -68,6 +68,9 @@ export function MapView({
   useMapEvent(map, 'move', event => {
     if (event.originalEvent) isGestureRef.current = true;
   });
+  useMapEvent(map, 'wheel', () => {
+    isGestureRef.current = true;
+  });
   useMapEvent(map, 'moveend', event => {
     const isGesture = isGestureRef.current;
     isGestureRef.current = false;
