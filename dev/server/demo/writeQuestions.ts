@@ -1,6 +1,10 @@
 // Writes the demo Pulse questions and their answers.
 
-import { findCell, getCellCenter } from '@hereabouts/server/services/cells';
+import {
+  findCell,
+  getCellCenter,
+  QUESTION_CELL_RESOLUTION,
+} from '@hereabouts/server/services/cells';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
 import { notifyAsker } from '@hereabouts/server/services/notifications/delivery';
 import { addHours, subMinutes } from 'date-fns';
@@ -9,8 +13,6 @@ import { QUESTIONS } from './content/questions';
 import type { DemoAnswer } from './content/types';
 import { createDemoId } from './demoIds';
 import { writeReports } from './writeReports';
-
-const QUESTION_CELL_RESOLUTION = 9;
 
 function createCommonColumns(content: DemoAnswer, now: Date) {
   return {

@@ -4,6 +4,7 @@ import type { Position } from '@hereabouts/shared';
 import { cellToBoundary, cellToLatLng, latLngToCell } from 'h3-js';
 
 export const POST_CELL_RESOLUTION = 8;
+export const QUESTION_CELL_RESOLUTION = 9;
 
 export function findCell({ lat, lng }: Position, resolution: number): string {
   return latLngToCell(lat, lng, resolution);

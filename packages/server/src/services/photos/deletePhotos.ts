@@ -2,6 +2,7 @@
 
 import { DAY_MS } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
+import { runForEach } from '../runForEach';
 
 const UNATTACHED_PHOTO_LIFETIME_MS = DAY_MS;
 
@@ -29,7 +30,7 @@ export async function deleteUnattachedPhotos(
       new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_MS)
     )
     .execute();
-  for (const { id } of photos) await deleteIfUnattached(dependencies, id);
+  await runForEach(photos, ({ id }) => deleteIfUnattached(dependencies, id));
 }
 
 /** The row lock keeps a post from attaching a photo that is being deleted. */

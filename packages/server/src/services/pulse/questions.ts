@@ -10,14 +10,12 @@ import {
 import { lockActiveUser } from '../accounts/users';
 import { ApiError, createIdConflictError } from '../ApiError';
 import { assertIsAuthor } from '../auth/permissions';
-import { findCell, getCellCenter } from '../cells';
+import { findCell, getCellCenter, QUESTION_CELL_RESOLUTION } from '../cells';
 import type { Dependencies } from '../dependencies';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { publishQuestionClosed } from './pulseEvents';
 import { selectQuestions, toQuestion } from './pulseView';
 import { getQuestion } from './readPulse';
-
-const QUESTION_CELL_RESOLUTION = 9;
 
 /** Does nothing when a question with this id already exists. */
 async function insertQuestion(
