@@ -92,5 +92,5 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
-  badge: { fontSize: 11, fontWeight: '700' },
+  badge: { end: -9, fontSize: 11, fontWeight: '700' },
 });

@@ -1,12 +1,11 @@
 // A followed place or person. Unfollow asks first, because the list offers no
 // way to undo it.
 
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFollowMutations } from '../../hooks/follows/useFollows';
-import { RADII } from '../../theme/metrics';
-import { Button } from '../common/Button';
+import { RoundButton } from '../common/RoundButton';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 
@@ -45,21 +44,16 @@ export function FollowCard({
         subtitle={subtitle}
         leading={leading}
         trailing={
-          <Button
-            label="Unfollow"
+          <RoundButton
+            icon={CircleMinus}
+            variant="plain"
+            color="disputed"
             accessibilityLabel={`Unfollow ${name}`}
-            variant="neutral"
-            size="small"
-            isLoading={unfollow.isPending && unfollow.variables === followId}
+            isDisabled={unfollow.isPending && unfollow.variables === followId}
             onPress={() => void confirmAndUnfollow()}
-            style={styles.button}
           />
         }
       />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { borderRadius: RADII.pill },
-});

@@ -26,7 +26,7 @@ interface PlaceFormProps {
   position: Position;
 }
 
-const RADIUS_OPTIONS_M = [250, 500, 1_000, 3_000, MAX_PLACE_RADIUS_M];
+const RADIUS_OPTIONS_M = [500, 1_000, 3_000, MAX_PLACE_RADIUS_M];
 // Leaves a margin of map around the circle.
 const VISIBLE_RADIUS_FACTOR = 1.2;
 
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   },
   mapHint: { flex: 1, paddingLeft: SPACING.xs },
   townButton: { paddingHorizontal: SPACING.xs },
-  radii: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  radii: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -7,10 +7,9 @@ import { SPACING } from '../../theme/metrics';
 import { ListCaption } from '../common/ListCaption';
 import { PageLayout } from '../common/PageLayout';
 import { QueryFallback } from '../common/QueryFallback';
-import { RowGroup } from '../common/RowGroup';
 import { Skeleton } from '../common/Skeleton';
 import { StaleDataNotice } from '../common/StaleDataNotice';
-import { TopicRow } from './TopicRow';
+import { TILE_MARGIN, TopicTile } from './TopicTile';
 
 export function TopicList() {
   const query = useFollows();
@@ -25,11 +24,11 @@ export function TopicList() {
         <View style={styles.content}>
           <ListCaption text={caption} />
           <StaleDataNotice query={query} />
-          <RowGroup>
+          <View style={styles.grid}>
             {CATEGORIES.map(topic => (
-              <TopicRow key={topic} topic={topic} follows={follows} />
+              <TopicTile key={topic} topic={topic} follows={follows} />
             ))}
-          </RowGroup>
+          </View>
         </View>
       ) : (
         <QueryFallback query={query} skeleton={<Skeleton />} />
@@ -40,4 +39,5 @@ export function TopicList() {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
 });

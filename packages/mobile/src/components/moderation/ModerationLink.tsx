@@ -3,25 +3,20 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
-import { Badge } from '../common/Badge';
 import { LinkRow } from '../common/LinkRow';
 
 export function ModerationLink() {
   const navigation = useNavigation();
-  const { query, items = [] } = useModerationQueue('open');
+  const { query, items } = useModerationQueue('open');
 
   return (
     <LinkRow
       icon={ShieldCheck}
       tone="verified"
       title="Moderation queue"
-      badge={
-        items.length > 0 && (
-          <Badge
-            label={`${items.length}${query.hasNextPage ? '+' : ''} open`}
-            tone="warning"
-          />
-        )
+      subtitle={
+        items &&
+        `${items.length || 'Nothing'}${query.hasNextPage ? '+' : ''} to review`
       }
       onPress={() => navigation.navigate('ModerationQueue')}
     />

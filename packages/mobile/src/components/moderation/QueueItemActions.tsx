@@ -70,9 +70,13 @@ export function QueueItemActions({ item, status }: QueueItemActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '42%', paddingHorizontal: SPACING.sm },
+  decisions: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
   suspendedLabel: { alignItems: 'center', marginTop: SPACING.md },
   // The text button's own height stands in for the card's bottom padding.
-  suspendButton: { marginTop: SPACING.xs, marginBottom: -10 },
+  suspendButton: {
+    flexDirection: 'row',
+    marginTop: SPACING.xs,
+    marginBottom: -10,
+  },
 });

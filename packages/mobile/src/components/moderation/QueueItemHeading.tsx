@@ -21,14 +21,23 @@ export function QueueItemHeading({ item }: { item: ModerationItem }) {
   return (
     <View style={styles.row}>
       {category ? (
-        <CategoryIcon category={category} size={36} />
+        <CategoryIcon category={category} size={40} />
       ) : (
-        <IconTile icon={MessagesSquare} size={36} />
+        <IconTile icon={MessagesSquare} size={40} />
       )}
       <View style={styles.text}>
-        <AppText variant="chip">
-          {category ? POST_KINDS[category].label : `Pulse ${item.target_type}`}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="chip" style={styles.text}>
+            {category
+              ? POST_KINDS[category].label
+              : `Pulse ${item.target_type}`}
+          </AppText>
+          {item.hidden_by ? (
+            <Badge {...POST_STATES.hidden} />
+          ) : (
+            <Badge label="Visible" icon={Eye} tone="unverified" />
+          )}
+        </View>
         <AppText variant="meta" color="secondaryText">
           {joinParts([
             `@${item.author.handle}`,
@@ -36,16 +45,12 @@ export function QueueItemHeading({ item }: { item: ModerationItem }) {
           ])}
         </AppText>
       </View>
-      {item.hidden_by ? (
-        <Badge {...POST_STATES.hidden} />
-      ) : (
-        <Badge label="Visible" icon={Eye} tone="unverified" />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -41,11 +41,13 @@ export function NotificationCard({
       <Card style={styles.card}>
         <IconTile {...KIND_ICONS[kind]} size={40} />
         <View style={styles.text}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="meta" color="secondaryText">
+            {title}
+          </AppText>
           <AppText
-            variant="secondary"
-            color={is_read ? 'secondaryText' : 'text'}
+            variant="label"
             numberOfLines={3}
+            style={is_read && styles.readBody}
           >
             {body}
           </AppText>
@@ -64,5 +66,6 @@ export function NotificationCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
+  readBody: { fontWeight: '400' },
   dot: { width: 10, height: 10, marginTop: 5, borderRadius: RADII.pill },
 });

@@ -25,7 +25,9 @@ export function IdentityCard({ user, handle }: IdentityCardProps) {
     <Card style={styles.card}>
       <Avatar handle={handle} size={56} />
       <View style={styles.text}>
-        <AppText variant="cardTitle">@{handle}</AppText>
+        <AppText variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit>
+          @{handle}
+        </AppText>
         <AppText variant="secondary" color="secondaryText">
           Joined {format(new Date(user.created_at), 'MMMM yyyy')}
         </AppText>

@@ -51,6 +51,7 @@ export function DeletionForm({ userId }: { userId: string }) {
         control={control}
         name="confirmation"
         label={`Type ${DELETION_CONFIRMATION} to confirm`}
+        hint="Use capital letters."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -54,9 +54,5 @@ export function ModerationQueueScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: {
-    marginHorizontal: SPACING.lg,
-    marginTop: SPACING.sm,
-    marginBottom: SPACING.xs,
-  },
+  tabs: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });
