@@ -16,6 +16,7 @@ import { clearAccountData } from '../../services/clearAccountData';
 const DELETION_MESSAGE = 'You’re signed out, and your data is being deleted.';
 
 export function useDeletionForm(userId: string) {
+  const { tokenStorage } = useDeviceServices();
   const { signOut } = useSession();
   const { showError, showToast } = useFeedback();
   const { control, formState, handleSubmit } = useForm({
@@ -27,11 +28,12 @@ export function useDeletionForm(userId: string) {
     try {
       await requestDeletion(userId, request);
     } catch (error) {
-      showError(error);
+      // Without a token, useDeletionCleanup has already reported the deletion.
+      if (await tokenStorage.loadToken()) showError(error);
       return;
     }
-    showToast(DELETION_MESSAGE);
     await storedDeletingUserId.save(null);
+    showToast(DELETION_MESSAGE);
     await signOut();
   });
 
