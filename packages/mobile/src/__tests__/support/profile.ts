@@ -1,0 +1,70 @@
+// Factories and navigation for tests of Profile and the screens behind it.
+
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
+import { createAuthor, getTimestamp } from './factories';
+import { advanceTime, api, press, renderApp } from './testApp';
+
+beforeEach(() => {
+  api.onGet('/me/posts').reply(200, { posts: [], next_cursor: null });
+  api.onGet('/me/answers').reply(200, { answers: [], next_cursor: null });
+});
+
+export function createOwnAnswer(fields = {}) {
+  return {
+    id: createUuid(),
+    question_id: createUuid(),
+    author: createAuthor(),
+    text: 'About ten people',
+    question_text: 'How long is the line?',
+    is_hidden: false,
+    created_at: getTimestamp(),
+    ...fields,
+  };
+}
+
+export function createNotification(fields = {}) {
+  return {
+    id: createUuid(),
+    kind: 'follow',
+    title: 'New post from @north_ave',
+    body: 'Tacos on Damen',
+    target_type: 'post',
+    target_id: createUuid(),
+    is_read: false,
+    created_at: getTimestamp(),
+    ...fields,
+  };
+}
+
+export function createQueueItem(fields = {}) {
+  return {
+    target_type: 'post',
+    target_id: createUuid(),
+    author: createAuthor(),
+    is_author_suspended: false,
+    kind: { category: 'deal', details: {} },
+    title: 'Earn money from home',
+    text: '',
+    photos: [],
+    reasons: [{ reason: 'spam', report_count: 2 }],
+    hidden_by: null,
+    created_at: getTimestamp(),
+    ...fields,
+  };
+}
+
+export async function openProfile(appOptions) {
+  await renderApp(appOptions);
+  await press(/^Profile/);
+}
+
+/** Presses a button of the open sheet, whose name the screen under it may share. */
+export async function confirmSheet(title, buttonName) {
+  fireEvent.press(
+    within(screen.getByLabelText(title)).getByRole('button', {
+      name: buttonName,
+    })
+  );
+  await advanceTime();
+}

@@ -1,0 +1,180 @@
+import { DAY_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  createErrorBody,
+  createPost,
+  createUser,
+  getTimestamp,
+} from '../../__tests__/support/factories';
+import { createOwnAnswer, openProfile } from '../../__tests__/support/profile';
+import {
+  api,
+  listRequests,
+  press,
+  typeText,
+} from '../../__tests__/support/testApp';
+
+function mockOwnPosts(posts) {
+  api.onGet('/me/posts').reply(200, { posts, next_cursor: null });
+}
+
+async function openAnswers(answer) {
+  api.onGet('/me/answers').reply(200, { answers: [answer], next_cursor: null });
+  await openProfile();
+  await press('Answers', 'tab');
+}
+
+describe('own posts', () => {
+  it.each([
+    ['Ended', { state: 'expired' }],
+    ['Sold out', { state: 'expired', close_reason: 'sold_out' }],
+    ['Hidden', { state: 'hidden' }],
+  ])('include one labelled %s', async (label, fields) => {
+    mockOwnPosts([createPost(fields)]);
+
+    await openProfile();
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  it('refresh when the tab regains focus', async () => {
+    await openProfile();
+    await press(/^Feed/);
+    mockOwnPosts([createPost({ title: 'Posted meanwhile' })]);
+
+    await press(/^Profile/);
+
+    expect(screen.getByText('Posted meanwhile')).toBeOnTheScreen();
+  });
+
+  it('load on Retry after a failure', async () => {
+    api.onGet('/me/posts').reply(500, createErrorBody('internal_error'));
+    await openProfile();
+    mockOwnPosts([createPost()]);
+
+    await press('Retry');
+
+    expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
+  });
+});
+
+describe('an own answer', () => {
+  it('opens its thread', async () => {
+    const answer = createOwnAnswer();
+    await openAnswers(answer);
+
+    await press(/About ten people/);
+
+    expect(
+      listRequests('get', `/questions/${answer.question_id}`)
+    ).toHaveLength(1);
+  });
+
+  it('is no button once its question is not visible', async () => {
+    await openAnswers(createOwnAnswer({ question_text: null }));
+
+    expect(screen.getByText('About ten people')).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: /About ten people/ })
+    ).toBeNull();
+  });
+
+  it('is labelled while hidden', async () => {
+    await openAnswers(createOwnAnswer({ is_hidden: true }));
+
+    expect(screen.getByText('Hidden')).toBeOnTheScreen();
+  });
+});
+
+describe('changing the handle', () => {
+  const user = createUser();
+
+  beforeEach(async () => {
+    await openProfile({ user });
+    await press('Change handle');
+    await typeText('Handle', 'oak_runs');
+  });
+
+  it('shows the new handle in Profile', async () => {
+    api.onPatch('/me').reply(200, { ...user, handle: 'oak_runs' });
+    api.onGet('/me').reply(200, { ...user, handle: 'oak_runs' });
+
+    await press('Save');
+
+    expect(screen.getByText('@oak_runs')).toBeOnTheScreen();
+  });
+
+  it('keeps a taken handle in the field, with the reason', async () => {
+    api.onPatch('/me').reply(409, createErrorBody('handle_taken'));
+
+    await press('Save');
+
+    expect(screen.getByDisplayValue('oak_runs')).toBeOnTheScreen();
+    expect(
+      screen.getByText('That handle is taken. Try another.')
+    ).toBeOnTheScreen();
+  });
+
+  it('asks before discarding the typed handle', async () => {
+    await press('Cancel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('account states', () => {
+  it('tells a suspended member about the suspension', async () => {
+    await openProfile({
+      user: createUser({ suspended_until: getTimestamp(30 * DAY_MS) }),
+    });
+
+    expect(screen.getByText(/suspended your account/)).toBeOnTheScreen();
+  });
+
+  it('does not mention a suspension that has ended', async () => {
+    await openProfile({
+      user: createUser({ suspended_until: getTimestamp(-1) }),
+    });
+
+    expect(screen.queryByText(/suspended your account/)).toBeNull();
+  });
+
+  it('shows a member no entry to the moderation queue', async () => {
+    await openProfile();
+
+    expect(screen.queryByText('Moderation queue')).toBeNull();
+  });
+
+  it('lets an account without a handle pick one', async () => {
+    await openProfile({ user: createUser({ handle: null }) });
+
+    await press('Pick a handle');
+
+    expect(screen.getByLabelText('Handle')).toBeOnTheScreen();
+  });
+
+  it('offers deletion to an account without a handle', async () => {
+    await openProfile({ user: createUser({ handle: null }) });
+
+    await press('Delete my data');
+
+    expect(screen.getByText('Request deletion')).toBeOnTheScreen();
+  });
+
+  it('offers sign-in to a signed-out user', async () => {
+    await openProfile({ user: null });
+
+    await press('Sign in');
+
+    expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+
+  it('shows the contact address to a signed-out user', async () => {
+    api.onGet('/about').reply(200, { contact_email: 'help@example.org' });
+    await openProfile({ user: null });
+
+    await press('Contact and credits');
+
+    expect(screen.getByText('help@example.org')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,273 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createAuthor,
+  createErrorBody,
+  createUser,
+} from '../../__tests__/support/factories';
+import { confirmSheet, openProfile } from '../../__tests__/support/profile';
+import {
+  api,
+  deferResponses,
+  device,
+  listRequests,
+  press,
+  restartApp,
+  setAppState,
+  socketServer,
+  triggerEvent,
+  typeText,
+} from '../../__tests__/support/testApp';
+import { createAccountValue } from '../../services/storage';
+import { DARK_THEME } from '../../theme/colors';
+
+const user = createUser({ notify_pulse: false });
+const accountValue = createAccountValue(user.id, 'example');
+const neverRespond = () => new Promise(() => {});
+
+async function openSettings(appOptions = { user }) {
+  await openProfile(appOptions);
+  await press('Settings');
+}
+
+async function signOut() {
+  await press('Sign out');
+  await confirmSheet('Sign out?', 'Sign out');
+}
+
+describe('a notification switch', () => {
+  it.each([
+    ['Follows', { notify_follows: false }],
+    ['Pulse answers', { notify_pulse: true }],
+    ['Safety alerts nearby', { notify_safety: false }],
+  ])('named %s sends %j', async (name, body) => {
+    await openSettings();
+
+    await press(name, 'switch');
+
+    expect(listRequests('patch', '/me')[0].body).toEqual(body);
+  });
+
+  it('changes before the server answers', async () => {
+    api.onPatch('/me').reply(neverRespond);
+    await openSettings();
+
+    await press('Follows', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Follows' })).not.toBeChecked();
+  });
+
+  it('keeps the value that the server has stored', async () => {
+    api.onPatch('/me').reply(200, { ...user, notify_follows: false });
+    await openSettings();
+
+    await press('Follows', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Follows' })).not.toBeChecked();
+  });
+
+  it('is rolled back when refused', async () => {
+    api.onPatch('/me').reply(500, createErrorBody('internal_error'));
+    await openSettings();
+
+    await press('Follows', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Follows' })).toBeChecked();
+  });
+});
+
+describe('the notification permission', () => {
+  beforeEach(async () => {
+    device.notifications.hasPermission.mockResolvedValue(false);
+    await openSettings();
+  });
+
+  it('is not requested without an action of the user', () => {
+    expect(device.notifications.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is requested when a switch is turned on', async () => {
+    await press('Pulse answers', 'switch');
+
+    expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not requested again after a denial', async () => {
+    await press('Allow');
+
+    await press('Pulse answers', 'switch');
+
+    expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('leads to the system settings after a denial', async () => {
+    await press('Allow');
+
+    await press('Open settings');
+
+    expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('is read again on the return to the foreground', async () => {
+    await press('Allow');
+    await setAppState('background');
+    device.notifications.hasPermission.mockResolvedValue(true);
+
+    await setAppState('active');
+
+    expect(screen.queryByText('Open settings')).toBeNull();
+  });
+});
+
+describe('the theme', () => {
+  it('can be chosen signed out, and survives a restart', async () => {
+    await openSettings({ user: null });
+    await press('Dark', 'tab');
+
+    await restartApp();
+
+    expect(screen.getByText('Chicago')).toHaveStyle({
+      color: DARK_THEME.colors.text,
+    });
+  });
+});
+
+describe('blocked users', () => {
+  it('leave the list when unblocked', async () => {
+    const author = createAuthor();
+    api.onGet('/me/blocks').replyOnce(200, { users: [author] });
+    api.onGet('/me/blocks').reply(neverRespond);
+    api.onDelete(`/me/blocks/${author.id}`).reply(204);
+    await openSettings();
+    await press('Blocked users');
+
+    await press('Unblock @north_ave');
+
+    expect(screen.getByText('You haven’t blocked anyone')).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('returns to the signed-out profile', async () => {
+    await openSettings();
+
+    await signOut();
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('removes the account’s stored values', async () => {
+    await accountValue.save('draft');
+    await openSettings();
+
+    await signOut();
+
+    expect(await accountValue.load()).toBeNull();
+  });
+});
+
+describe('deleting the account', () => {
+  const unauthenticatedReply = [401, createErrorBody('unauthenticated')];
+
+  beforeEach(async () => {
+    await accountValue.save('draft');
+    await openSettings();
+    await press('Delete my data');
+  });
+
+  async function requestDeletion() {
+    await typeText('Type DELETE to confirm', 'DELETE');
+    await press('Request deletion');
+  }
+
+  function refuseSocket() {
+    const [socket] = socketServer.listConnectedSockets();
+    return triggerEvent(() =>
+      socket.emit('connect_error', new Error('unauthenticated'))
+    );
+  }
+
+  async function expectFinishedDeletion() {
+    expect(
+      screen.getByText('You’re signed out, and your data is being deleted.')
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Request deletion')).toBeNull();
+    expect(await device.tokenStorage.loadToken()).toBeNull();
+    expect(await accountValue.load()).toBeNull();
+  }
+
+  it.each(['', 'DELET', 'delete'])(
+    'is disabled with "%s" typed',
+    async text => {
+      await typeText('Type DELETE to confirm', text);
+
+      expect(
+        screen.getByRole('button', { name: 'Request deletion' })
+      ).toBeDisabled();
+    }
+  );
+
+  it('finishes when the server accepts it', async () => {
+    api.onPost('/me/deletion', { confirmation: 'DELETE' }).reply(202);
+
+    await requestDeletion();
+
+    await expectFinishedDeletion();
+  });
+
+  it('finishes when the retry after a lost response gets a 401', async () => {
+    api.onPost('/me/deletion').networkErrorOnce();
+    api.onPost('/me/deletion').reply(...unauthenticatedReply);
+
+    await requestDeletion();
+
+    await expectFinishedDeletion();
+  });
+
+  it('finishes when the socket is refused before any response', async () => {
+    api.onPost('/me/deletion').reply(neverRespond);
+    await requestDeletion();
+
+    await refuseSocket();
+
+    await expectFinishedDeletion();
+  });
+
+  it('shows no error for a request that fails after the session has ended', async () => {
+    const sendResponse = deferResponses(api.onPost('/me/deletion'));
+    await requestDeletion();
+    await refuseSocket();
+
+    await sendResponse(...unauthenticatedReply);
+
+    await expectFinishedDeletion();
+  });
+
+  it('finishes on the next start when the app is killed before the response', async () => {
+    api.onPost('/me/deletion').reply(neverRespond);
+    await requestDeletion();
+    api.onGet('/me').reply(...unauthenticatedReply);
+
+    await restartApp();
+
+    await expectFinishedDeletion();
+  });
+
+  it('keeps the session when the server is unreachable', async () => {
+    api.onPost('/me/deletion').networkError();
+
+    await requestDeletion();
+
+    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+    expect(await device.tokenStorage.loadToken()).toBe('stored-token');
+  });
+
+  it('is not reported by a sign-out after a failed request', async () => {
+    api.onPost('/me/deletion').networkError();
+    await requestDeletion();
+    await press('Back');
+
+    await signOut();
+
+    expect(screen.queryByText(/being deleted/)).toBeNull();
+  });
+});
