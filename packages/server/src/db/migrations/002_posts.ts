@@ -70,6 +70,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       where state in ('verified', 'unverified', 'disputed');
     create index posts_live_by_author on posts (author_id)
       where state in ('verified', 'unverified', 'disputed');
+    -- Only a vacuum removes an expired post from these indexes. By default it
+    -- would wait for dead rows to reach a fifth of the whole history.
+    alter table posts set (
+      autovacuum_vacuum_scale_factor = 0,
+      autovacuum_vacuum_threshold = 5000,
+      vacuum_index_cleanup = on
+    );
 
     create type vote_kind as enum ('confirm', 'dispute');
 

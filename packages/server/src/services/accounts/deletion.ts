@@ -1,6 +1,6 @@
 // Account deletion: an immediate freeze, then a purge of every row and file.
 
-import { HOUR_MS } from '@hereabouts/shared';
+import { HOUR_MS, isTrustState } from '@hereabouts/shared';
 import { calculateEmailHmac } from '../auth/signInCodes';
 import { getCityWindowStart } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
@@ -77,7 +77,7 @@ export async function freezeAccount(
 
   events.disconnectRoom(getUserRoomId(userId));
   await publishContentRemoved(dependencies, userId, now);
-  for (const post of recountedPosts)
+  for (const post of recountedPosts.filter(({ state }) => isTrustState(state)))
     await publishPostState(dependencies, post.id);
 }
 

@@ -45,9 +45,9 @@ function selectItems(database: Database, now: Date) {
       sql<ModerationItem['kind']>`case when posts.id is not null then
         json_build_object('category', posts.category, 'details', posts.details)
       end`.as('kind'),
-      sql<boolean>`exists (
-        select from users
-        where users.id = contents.author_id and suspended_until > ${now}
+      sql<boolean>`(
+        select coalesce(suspended_until > ${now}, false)
+        from users where users.id = contents.author_id
       )`.as('is_author_suspended'),
       sql<ModerationItem['reasons']>`(
         select coalesce(json_agg(counts order by report_count desc, reason), '[]')
@@ -64,10 +64,16 @@ function selectItems(database: Database, now: Date) {
 
 // Content hidden by reports still awaits review after its reporters' accounts,
 // and so their reports, are purged.
-const IS_AWAITING_REVIEW = sql<boolean>`(contents.id, contents.type) in (
+const TARGETS_AWAITING_REVIEW = sql`
   select target_id, target_type from reports where status = 'open'
   union all
   select id, type from contents where hidden_by = 'reports'
+`;
+
+// The first condition is redundant, but without it PostgreSQL reads all content.
+const IS_AWAITING_REVIEW = sql<boolean>`(
+  contents.id = any(array(select target_id from (${TARGETS_AWAITING_REVIEW}) as targets))
+  and (contents.id, contents.type) in (${TARGETS_AWAITING_REVIEW})
 )`;
 
 export async function listModerationQueue(

@@ -2,13 +2,14 @@
 
 import {
   CATEGORY_RULES,
-  TRUST_STATES,
   type Author,
   type CloseReason,
   type Post,
 } from '@hereabouts/shared';
+import { sql } from 'kysely';
 import { ApiError, createValidationError } from '../ApiError';
 import type { Dependencies } from '../dependencies';
+import { IS_LIVE } from '../feed/postSearch';
 import { applyPostChanges, lockOwnPost } from './postChanges';
 import { publishPostEnded } from './postEvents';
 import { getPost } from './readPosts';
@@ -55,27 +56,25 @@ export async function closePost(
 export async function expirePosts(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.getNow();
 
-  // One statement per state, so that each uses that state's partial index.
-  for (const state of TRUST_STATES) {
-    // Waiting for locks could deadlock with withdrawVotes, which also holds
-    // several. The next run expires a skipped post.
-    const endedPostIds = dependencies.database
-      .selectFrom('posts')
-      .select('id')
-      .where('state', '=', state)
-      .where('ends_at', '<=', now)
-      .forNoKeyUpdate()
-      .skipLocked();
-    const posts = await dependencies.database
-      .updateTable('posts')
-      .set(eb => ({
-        state: 'expired',
-        revision: eb('revision', '+', 1),
-        updated_at: now,
-      }))
-      .where('id', 'in', endedPostIds)
-      .returningAll()
-      .execute();
-    for (const post of posts) await publishPostEnded(dependencies, post);
-  }
+  // Waiting for locks could deadlock with withdrawVotes, which also holds
+  // several. The next run expires a skipped post.
+  const endedPostIds = dependencies.database
+    .selectFrom('posts')
+    .select('id')
+    .where(IS_LIVE)
+    .where('ends_at', '<=', now)
+    .forNoKeyUpdate()
+    .skipLocked();
+  const posts = await dependencies.database
+    .updateTable('posts')
+    .set(eb => ({
+      state: 'expired',
+      revision: eb('revision', '+', 1),
+      updated_at: now,
+    }))
+    // With "in", PostgreSQL expects many rows and reads the whole table.
+    .where('id', '=', sql<string>`any(array${endedPostIds})`)
+    .returningAll()
+    .execute();
+  for (const post of posts) await publishPostEnded(dependencies, post);
 }
