@@ -4,6 +4,7 @@ import type { Position } from '@hereabouts/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  interpolate,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -16,6 +17,7 @@ import { RADII } from '../../theme/metrics';
 
 const RING_DURATION_MS = 1_200;
 const RING_COUNT = 3;
+const RING_SIZE_RANGE = [18, 88];
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function PulseMarker({ position }: { position: Position }) {
@@ -23,10 +25,12 @@ export function PulseMarker({ position }: { position: Position }) {
   const { colors } = useTheme();
   const [isFinished, setIsFinished] = useState(false);
   const progress = useSharedValue(0);
-  const ringStyle = useAnimatedStyle(() => ({
-    opacity: 1 - progress.get(),
-    transform: [{ scale: 0.2 + 0.8 * progress.get() }],
-  }));
+  // Android redraws a marker when its layout changes, but not for a transform.
+  const frameStyle = useAnimatedStyle(() => {
+    const size = interpolate(progress.get(), [0, 1], RING_SIZE_RANGE);
+    return { width: size, height: size };
+  });
+  const ringStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() }));
 
   // With reduce motion on, Reanimated skips the rings and the dot shows alone.
   useEffect(() => {
@@ -49,7 +53,7 @@ export function PulseMarker({ position }: { position: Position }) {
       anchor={CENTER_ANCHOR}
       tracksViewChanges
     >
-      <View collapsable={false} style={styles.frame}>
+      <Animated.View collapsable={false} style={[styles.frame, frameStyle]}>
         <Animated.View
           style={[
             StyleSheet.absoluteFill,
@@ -59,18 +63,13 @@ export function PulseMarker({ position }: { position: Position }) {
           ]}
         />
         <View style={[styles.dot, { backgroundColor: colors.text }]} />
-      </View>
+      </Animated.View>
     </Marker>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  frame: { alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: 3, borderRadius: RADII.pill },
   dot: { width: 14, height: 14, borderRadius: RADII.pill },
 });
