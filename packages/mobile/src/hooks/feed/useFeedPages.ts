@@ -1,6 +1,6 @@
 // The pages of GET /feed, kept current by socket events or by polling.
 
-import type { FeedResponse, MapQuery } from '@hereabouts/shared';
+import type { FeedResponse, MapQuery, Post } from '@hereabouts/shared';
 import { hashKey, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
@@ -40,10 +40,13 @@ export function useFeedPages(query: MapQuery | null) {
     feed.fetchStatus,
     () => void feed.refetch()
   );
-  useRooms(firstPage?.room_ids);
-  useSocketEvent('post:created', post => {
+  function refetchIfMatching(post: Post) {
     if (query && mayMatchQuery(post, query)) queueRefetch();
-  });
+  }
+  useRooms(firstPage?.room_ids);
+  useSocketEvent('post:created', refetchIfMatching);
+  // An edit of the times can move a post to another tab.
+  useSocketEvent('post:updated', refetchIfMatching);
 
   return { feed, listId };
 }

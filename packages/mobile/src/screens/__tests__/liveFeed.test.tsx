@@ -97,6 +97,14 @@ describe('live events', () => {
     expect(listTitles()).toEqual(['Edited post', 'Second post']);
   });
 
+  it('drops a post that an edit has moved to another tab', async () => {
+    respondWithPosts([secondPost]);
+
+    await publishEvent('post:updated', { ...firstPost, revision: 1 });
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
   it('drops a removed post', async () => {
     await publishEvent('post:removed', { post_id: firstPost.id });
 
