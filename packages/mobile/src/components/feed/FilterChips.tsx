@@ -1,8 +1,10 @@
 // The Followed toggle and the category filter.
 
-import { CATEGORIES } from '@hereabouts/shared';
+import { CATEGORIES, type Category } from '@hereabouts/shared';
+import { useIsFocused } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
 import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useMemberAction } from '../../context/MemberActionContext';
@@ -12,15 +14,35 @@ import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 
 const ICON_SIZE = 15;
+// Leaves part of the previous chip in view, as a hint that the row scrolls.
+const SCROLL_MARGIN = 64;
 
 export function FilterChips() {
   const { colors, categoryColors } = useTheme();
   const { filters, updateFilters } = useFeedFilters();
   const { runAsMember } = useMemberAction();
   const { isFollowedOnly } = filters;
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<
+    Partial<Record<Category, number>>
+  >({});
+
+  // The category may have been chosen on another tab, with its chip out of view here.
+  const isFocused = useIsFocused();
+  const showSelectedChip = useEffectEvent(() => {
+    const chipOffset = (filters.category && chipOffsets[filters.category]) ?? 0;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, chipOffset - SCROLL_MARGIN),
+      animated: false,
+    });
+  });
+  useEffect(() => {
+    if (isFocused) showSelectedChip();
+  }, [chipOffsets, isFocused]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
@@ -51,25 +73,31 @@ export function FilterChips() {
         const { label, icon: Glyph } = POST_KINDS[category];
         const isSelected = category === filters.category;
         return (
-          <Chip
+          <View
             key={category}
-            role="checkbox"
-            label={label}
-            isSelected={isSelected}
-            leading={
-              <Glyph
-                size={ICON_SIZE}
-                color={
-                  isSelected
-                    ? colors.background
-                    : categoryColors[category].color
-                }
-              />
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipOffsets(offsets => ({ ...offsets, [category]: layout.x }))
             }
-            onPress={() =>
-              updateFilters({ category: isSelected ? null : category })
-            }
-          />
+          >
+            <Chip
+              role="checkbox"
+              label={label}
+              isSelected={isSelected}
+              leading={
+                <Glyph
+                  size={ICON_SIZE}
+                  color={
+                    isSelected
+                      ? colors.background
+                      : categoryColors[category].color
+                  }
+                />
+              }
+              onPress={() =>
+                updateFilters({ category: isSelected ? null : category })
+              }
+            />
+          </View>
         );
       })}
     </ScrollView>
