@@ -33,7 +33,7 @@ export function AreaHeader({ title }: { title?: string }) {
           {isManual ? (
             <Badge label="Manual area" icon={MapPin} tone="warning" />
           ) : (
-            <IconLabel icon={LocateFixed} label="Near you" />
+            <IconLabel icon={LocateFixed} label="Near you" isCompact />
           )}
         </View>
         <AppText

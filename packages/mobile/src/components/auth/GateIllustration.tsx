@@ -17,7 +17,7 @@ const PINS = [
 
 export function GateIllustration({ size }: { size: number }) {
   const { colors } = useTheme();
-  const scale = Math.max(0.7, size / FULL_SIZE);
+  const scale = Math.max(0.55, size / FULL_SIZE);
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>

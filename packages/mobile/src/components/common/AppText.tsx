@@ -28,8 +28,11 @@ export function AppText({
 
   return (
     <Text
+      // At twice its size, one word of a screen title is wider than a small phone.
       maxFontSizeMultiplier={
-        isCompact ? MAX_CONTROL_FONT_SCALE : MAX_CONTENT_FONT_SCALE
+        isCompact || variant === 'screenTitle'
+          ? MAX_CONTROL_FONT_SCALE
+          : MAX_CONTENT_FONT_SCALE
       }
       numberOfLines={isCompact ? 1 : undefined}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}

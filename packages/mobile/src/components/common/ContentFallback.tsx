@@ -2,7 +2,7 @@
 
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../helpers/RequestError';
 import { SPACING } from '../../theme/metrics';
 import { EmptyState } from './EmptyState';
@@ -22,7 +22,7 @@ export function ContentFallback({
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <View style={styles.content}>
+      <ScrollView contentContainerStyle={styles.content}>
         {hasErrorCode(query.error, 'not_found') ? (
           <EmptyState
             icon={CircleOff}
@@ -33,7 +33,7 @@ export function ContentFallback({
         ) : (
           <QueryFallback query={query} skeleton={skeleton} />
         )}
-      </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -11,17 +11,24 @@ interface IconLabelProps {
   icon: LucideIcon;
   label: string;
   color?: ColorName;
+  isCompact?: boolean;
 }
 
 export function IconLabel({
   icon,
   label,
   color = 'secondaryText',
+  isCompact,
 }: IconLabelProps) {
   return (
     <View style={styles.row}>
       <Icon icon={icon} size={13} color={color} />
-      <AppText variant="meta" color={color} style={styles.label}>
+      <AppText
+        variant="meta"
+        color={color}
+        isCompact={isCompact}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

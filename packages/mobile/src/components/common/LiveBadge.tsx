@@ -3,6 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useRealtime } from '../../context/RealtimeContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsOnline } from '../../hooks/useAppStatus';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -10,6 +11,8 @@ import { Badge } from './Badge';
 export function LiveBadge() {
   const { colors } = useTheme();
   const { isConnected } = useRealtime();
+  const isOnline = useIsOnline();
+  if (!isOnline) return <Badge label="Paused" tone="unverified" />;
   if (!isConnected) return <Badge label="Reconnecting" tone="warning" />;
 
   return (

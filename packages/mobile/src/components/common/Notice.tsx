@@ -1,7 +1,13 @@
 // A tinted line of advice or status, with an optional action.
 
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { Tone } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
@@ -14,37 +20,49 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
+
+/** With less room for the message, the action moves under it. */
+const MIN_MESSAGE_WIDTH = 110;
 
 export function Notice({
   icon,
   message,
   tone = 'warning',
   action,
+  style,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
       <Icon icon={icon} size={17} color={tone} />
-      <AppText variant="meta" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText
-            variant="chip"
-            color={tone}
-            isCompact
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          variant="meta"
+          color={tone}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText
+              variant="chip"
+              color={tone}
+              isCompact
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -57,11 +75,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

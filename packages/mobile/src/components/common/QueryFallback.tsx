@@ -22,7 +22,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
         icon={WifiOff}
         tone="warning"
         title="You’re offline"
-        message="This will load as soon as you’re connected again."
+        message="Hereabouts can’t be reached. This will load as soon as the connection is back."
       />
     );
   if (!query.error) return skeleton;

@@ -3,7 +3,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { SHADOWS } from '../../theme/colors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -63,19 +63,11 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.control },
-  // Each segment starts at its label's width, so that a long label is not cut.
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '31%',
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 3,
-  },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control - 3,
   },
 });

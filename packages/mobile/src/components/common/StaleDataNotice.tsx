@@ -2,6 +2,7 @@
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '../../hooks/useAppStatus';
 import { Notice } from './Notice';
 
@@ -11,19 +12,27 @@ interface StaleDataNoticeProps {
     isFetchNextPageError?: boolean;
     refetch: () => Promise<unknown>;
   };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function StaleDataNotice({ query }: StaleDataNoticeProps) {
+export function StaleDataNotice({ query, style }: StaleDataNoticeProps) {
   const isOnline = useIsOnline();
 
   if (!isOnline)
-    return <Notice icon={WifiOff} message="Offline, showing last update" />;
+    return (
+      <Notice
+        icon={WifiOff}
+        message="Offline, showing last update"
+        style={style}
+      />
+    );
   if (!query.isError || query.isFetchNextPageError) return null;
   return (
     <Notice
       icon={CircleAlert}
       message="Couldn’t refresh, showing last update"
       action={{ label: 'Retry', onPress: () => void query.refetch() }}
+      style={style}
     />
   );
 }

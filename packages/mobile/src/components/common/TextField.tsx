@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   captionRow: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
   },

@@ -18,8 +18,20 @@ export function AuthorRow({ post }: { post: Post }) {
     <View style={styles.row}>
       <Avatar handle={post.author.handle} size={40} />
       <View style={styles.text}>
-        <AppText variant="label">@{post.author.handle}</AppText>
-        <AppText variant="meta" color="secondaryText">
+        <AppText
+          variant="label"
+          isCompact
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+        >
+          @{post.author.handle}
+        </AppText>
+        <AppText
+          variant="meta"
+          color="secondaryText"
+          isCompact
+          numberOfLines={2}
+        >
           Posted {formatAge(post.created_at, clock)}
         </AppText>
       </View>

@@ -3,6 +3,7 @@
 import type { Photo } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApiImage } from '../common/ApiImage';
 import { TopShade } from '../common/TopShade';
 import { Touchable } from '../common/Touchable';
@@ -15,6 +16,7 @@ interface PostPhotosProps {
 
 export function PostPhotos({ photos, height }: PostPhotosProps) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
 
   return (
     <View>
@@ -32,15 +34,21 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
             }
             style={styles.photo}
           >
-            <ApiImage path={photo.url} style={styles.photo} />
+            {/* The thumbnail shows while the photo loads, and offline. */}
+            <ApiImage path={photo.thumbnail_url} style={styles.photo} />
+            <ApiImage
+              path={photo.url}
+              style={[StyleSheet.absoluteFill, styles.overlay]}
+            />
           </Touchable>
         )}
       />
-      <TopShade color="black" opacity={0.8} height={76} />
+      <TopShade color="black" opacity={0.7} height={insets.top + 40} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { flex: 1 },
+  overlay: { backgroundColor: 'transparent' },
 });

@@ -2,7 +2,6 @@
 
 import type { PulseAnswer, PulseThread } from '@hereabouts/shared';
 import type { FlashListRef } from '@shopify/flash-list';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
@@ -12,10 +11,10 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/CardList';
-import { EmptyState } from '../common/EmptyState';
 import { StaleDataNotice } from '../common/StaleDataNotice';
 import { ContentMenu } from '../moderation/ContentMenu';
 import { AnswerBubble } from './AnswerBubble';
+import { EmptyThread } from './EmptyThread';
 import { QuestionBanner } from './QuestionBanner';
 
 interface AnswerListProps {
@@ -75,13 +74,7 @@ export function AnswerList({ thread, query }: AnswerListProps) {
             )}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon={MessageCircle}
-            title="No answers"
-            message="Answers from people on the spot appear here the moment they’re sent."
-          />
-        }
+        ListEmptyComponent={<EmptyThread question={thread} />}
       />
       {menu && (
         <ContentMenu

@@ -20,7 +20,7 @@ import { AnswerComposer } from './AnswerComposer';
 
 export function ThreadFooter({ question }: { question: PulseQuestion }) {
   const { user } = useSession();
-  const { fix } = useLocation();
+  const { fix, failure } = useLocation();
   const { runAsMember } = useMemberAction();
   const readOnSitePosition = useOnSitePosition();
   const isClosed = useRemainingMs(question) === 0;
@@ -31,13 +31,17 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
         icon={Lock}
         tone="unverified"
         title="This question has closed"
-        description="You can still read its answers."
+        description="No more answers can be added."
       />
     );
   if (!fix || fix.accuracyM > MAX_POSITION_ACCURACY_M) {
     return (
       <Button
-        label={`Turn on ${fix ? 'precise ' : ''}location to answer`}
+        label={
+          failure === 'timeout'
+            ? 'Find my position to answer'
+            : `Turn on ${fix ? 'precise ' : ''}location to answer`
+        }
         icon={LocateFixed}
         variant="secondary"
         size="small"

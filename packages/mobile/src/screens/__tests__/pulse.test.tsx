@@ -166,6 +166,14 @@ describe('reading a thread', () => {
     expect(screen.getByText('This question has closed')).toBeOnTheScreen();
   });
 
+  it('promises no answers once it has closed', async () => {
+    respondWithThread({ closes_at: getTimestamp(-HOUR_MS) });
+
+    await openThread();
+
+    expect(screen.getByText(/Nobody answered/)).toBeOnTheScreen();
+  });
+
   it('turns read-only when the asker closes it', async () => {
     await openThread();
 

@@ -1,5 +1,6 @@
 // Asks people nearby a question, then opens its thread.
 
+import { ScrollView, StyleSheet } from 'react-native';
 import { MissingArea } from '../../components/area/MissingArea';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -8,6 +9,7 @@ import { AskForm } from '../../components/pulse/AskForm';
 import { useLocation } from '../../context/LocationContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import type { StackScreenProps } from '../../navigation/types';
+import { SPACING } from '../../theme/metrics';
 
 export function AskScreen({ navigation }: StackScreenProps<'Ask'>) {
   const { center } = useSearchArea();
@@ -27,8 +29,14 @@ export function AskScreen({ navigation }: StackScreenProps<'Ask'>) {
           onAsked={question => openThread(question.id)}
         />
       ) : (
-        <MissingArea skeleton={<Skeleton />} />
+        <ScrollView contentContainerStyle={styles.fallback}>
+          <MissingArea skeleton={<Skeleton />} />
+        </ScrollView>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fallback: { padding: SPACING.lg },
+});

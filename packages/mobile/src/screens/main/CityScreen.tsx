@@ -4,7 +4,7 @@ import type { CityCell } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MissingArea } from '../../components/area/MissingArea';
 import { CityMap } from '../../components/city/CityMap';
@@ -93,7 +93,14 @@ export function CityScreen() {
           />
         </View>
       </View>
-      <Card style={styles.panel}>{renderPanelContent()}</Card>
+      <Card style={styles.panel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.panelContent}
+        >
+          {renderPanelContent()}
+        </ScrollView>
+      </Card>
     </View>
   );
 }
@@ -109,12 +116,13 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, pointerEvents: 'none' },
   panel: {
-    gap: SPACING.md,
+    maxHeight: '75%',
     marginTop: -RADII.sheet,
-    padding: SPACING.lg,
+    padding: 0,
     borderRadius: RADII.sheet,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
     boxShadow: SHADOWS.floating,
   },
+  panelContent: { gap: SPACING.md, padding: SPACING.lg },
 });

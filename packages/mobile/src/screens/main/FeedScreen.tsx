@@ -26,7 +26,9 @@ export function FeedScreen() {
       <FilterChips />
       <View style={styles.inset}>
         <CellFilterChip />
-        {(hasResponse || hasPosts) && <StaleDataNotice query={feed.query} />}
+        {(hasResponse || hasPosts) && (
+          <StaleDataNotice query={feed.query} style={styles.notice} />
+        )}
       </View>
       <FeedList key={feed.listId} feed={feed} />
       {/* The empty state has its own buttons. */}
@@ -39,4 +41,5 @@ export function FeedScreen() {
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: SPACING.lg },
+  notice: { marginVertical: SPACING.xs },
 });
