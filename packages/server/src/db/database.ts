@@ -11,6 +11,7 @@ export type Database = Kysely<Tables>;
 // The job runner and the socket adapter each hold one connection for LISTEN.
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -22,6 +23,8 @@ export function createPool(
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A new connection must load PostGIS and plan the prepared statements again.
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     // Detects a LISTEN connection that the network dropped silently.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

@@ -47,7 +47,7 @@ export function createPage<Row>(
 export async function fetchNewestFirst<
   Tables,
   Table extends keyof Tables & string,
-  Row extends { id: string; created_at: Date },
+  Row extends { id: string; created_at: Date | string },
 >(
   query: SelectQueryBuilder<Tables, Table, Row>,
   table: NoInfer<Table>,

@@ -20,6 +20,6 @@ export function searchPosts(
       .$if(options.order === 'trust_then_distance', query =>
         query.orderBy('state')
       )
-      .orderBy(sql`distance, starts_at, id`)
+      .orderBy(sql`distance, posts.starts_at, id`)
   );
 }

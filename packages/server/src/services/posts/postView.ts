@@ -29,6 +29,11 @@ export interface Viewer {
 
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
+/** As toISOString does, without parsing and printing a Date for each value. */
+function formatTimestamp(column: string) {
+  return sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function selectViewerVote(viewerId: string | null) {
   const vote =
     viewerId === null
@@ -49,17 +54,19 @@ export function listPostColumns(viewerId: string | null) {
     'posts.display_lat',
     'posts.display_lng',
     'posts.is_sensitive',
-    'posts.starts_at',
-    'posts.ends_at',
+    formatTimestamp('posts.starts_at').as('starts_at'),
+    formatTimestamp('posts.ends_at').as('ends_at'),
     'posts.state',
     'posts.hidden_by',
     'posts.close_reason',
     'posts.confirm_count',
     'posts.dispute_count',
     'posts.trust_score',
-    'posts.last_confirmed_at',
+    formatTimestamp('posts.last_confirmed_at')
+      .$castTo<string | null>()
+      .as('last_confirmed_at'),
     'posts.revision',
-    'posts.created_at',
+    formatTimestamp('posts.created_at').as('created_at'),
     selectAuthor('posts.author_id'),
     selectPhotos('posts.id'),
     selectViewerVote(viewerId),
@@ -107,25 +114,25 @@ export function toPost(
     is_sensitive: row.is_sensitive,
     distance_m:
       viewer.position && calculateDisplayDistanceM(viewer.position, row),
-    starts_at: row.starts_at.toISOString(),
-    ends_at: row.ends_at.toISOString(),
+    starts_at: row.starts_at,
+    ends_at: row.ends_at,
     state: resolvePostState(
       row.state,
-      row.ends_at,
+      new Date(row.ends_at),
       dependencies.clock.getNow()
     ),
     close_reason: row.close_reason,
     confirm_count: row.confirm_count,
     dispute_count: row.dispute_count,
     trust_score: row.trust_score,
-    last_confirmed_at: row.last_confirmed_at?.toISOString() ?? null,
+    last_confirmed_at: row.last_confirmed_at,
     revision: row.revision,
     viewer_vote: row.viewer_vote,
     photos: row.photos.map(photo =>
       row.hidden_by ? toSignedPhoto(dependencies, photo) : toPublicPhoto(photo)
     ),
     room_id: getCellRoomId('area', getDisplayPosition(row)),
-    created_at: row.created_at.toISOString(),
+    created_at: row.created_at,
     ...kind,
   };
   return row.author.id === viewer.id
