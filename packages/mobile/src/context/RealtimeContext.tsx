@@ -11,7 +11,7 @@ import {
 import { useDeviceServices } from './DeviceServicesContext';
 import { useSession } from './SessionContext';
 
-interface RealtimeValue extends Pick<RealtimeClient, 'socket' | 'joinRoom'> {
+interface RealtimeValue extends Pick<RealtimeClient, 'socket' | 'joinRooms'> {
   isConnected: boolean;
 }
 
@@ -41,7 +41,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
   }, [client, expireSession, isForeground, isOnline, queryClient]);
 
   const value = useMemo(
-    () => ({ socket: client.socket, joinRoom: client.joinRoom, isConnected }),
+    () => ({ socket: client.socket, joinRooms: client.joinRooms, isConnected }),
     [client, isConnected]
   );
 

@@ -3,25 +3,30 @@
 
 import type { ServerEventName } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useRealtime } from '../context/RealtimeContext';
 import type { SocketEventPayloads } from '../services/deviceServices';
 
 const POLLING_INTERVAL_MS = 10_000;
 
-export function useRooms(roomIds: string[] = [], onJoined?: () => void): void {
-  const { joinRoom } = useRealtime();
-  const handleJoined = useEffectEvent(() => onJoined?.());
-  // A string, so that an equal array does not leave and join again.
-  const joinedRoomIds = roomIds.join(' ');
+/**
+ * Listens to the rooms that a response names. `refetch` runs after a join, to
+ * find what changed between that response and the join.
+ */
+export function useRooms(
+  roomIds: string[] | undefined,
+  refetch: () => void
+): void {
+  const { joinRooms } = useRealtime();
+  const handleJoined = useEffectEvent(refetch);
+  // Neither an equal array nor a loading response leaves the rooms.
+  const [roomList, setRoomList] = useState('');
+  if (roomIds && roomIds.join(' ') !== roomList) setRoomList(roomIds.join(' '));
 
-  useEffect(() => {
-    const leaveFunctions = joinedRoomIds
-      .split(' ')
-      .filter(Boolean)
-      .map(roomId => joinRoom(roomId, () => handleJoined()));
-    return () => leaveFunctions.forEach(leaveRoom => leaveRoom());
-  }, [joinRoom, joinedRoomIds]);
+  useEffect(
+    () => joinRooms(roomList.split(' ').filter(Boolean), () => handleJoined()),
+    [joinRooms, roomList]
+  );
 }
 
 /** `handler` receives the events of every room that any screen has joined. */

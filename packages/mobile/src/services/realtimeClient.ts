@@ -12,7 +12,7 @@ interface ConnectionListeners {
 
 export interface RealtimeClient {
   socket: RealtimeSocket;
-  joinRoom: RoomMembership['joinRoom'];
+  joinRooms: RoomMembership['joinRooms'];
   /** Returns the function that closes the connection. */
   open: (listeners: ConnectionListeners) => () => void;
 }
@@ -29,8 +29,8 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
   function open(listeners: ConnectionListeners): () => void {
     function handleConnect(): void {
       listeners.onConnectionChange(true);
-      void rooms.rejoinRooms().then(() => {
-        if (hasMissedEvents) listeners.onReconnect();
+      void rooms.rejoinRooms().then(hasRooms => {
+        if (hasMissedEvents || hasRooms) listeners.onReconnect();
       });
     }
     function handleDisconnect(): void {
@@ -59,5 +59,5 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
     };
   }
 
-  return { socket, joinRoom: rooms.joinRoom, open };
+  return { socket, joinRooms: rooms.joinRooms, open };
 }

@@ -4,10 +4,13 @@
 import type { RealtimeSocket } from './deviceServices';
 
 export interface RoomMembership {
-  /** Returns the function that leaves the room. */
-  joinRoom: (roomId: string, onJoined: () => void) => () => void;
-  /** The server forgets a socket's rooms when it disconnects. */
-  rejoinRooms: () => Promise<void>;
+  /**
+   * Calls `onJoined` if any of the rooms was new to the socket. Returns the
+   * function that leaves them.
+   */
+  joinRooms: (roomIds: string[], onJoined: () => void) => () => void;
+  /** Joins on a new connection. Resolves with whether there was any room. */
+  rejoinRooms: () => Promise<boolean>;
 }
 
 export function createRoomMembership(
@@ -37,15 +40,18 @@ export function createRoomMembership(
   }
 
   return {
-    joinRoom(roomId, onJoined) {
-      const listenerCount = listenerCounts.get(roomId) ?? 0;
-      listenerCounts.set(roomId, listenerCount + 1);
-      if (listenerCount === 0 && socket.connected)
-        void sendJoin(roomId).then(onJoined);
-      return () => leaveRoom(roomId);
+    joinRooms(roomIds, onJoined) {
+      const newRoomIds = roomIds.filter(roomId => !listenerCounts.has(roomId));
+      for (const roomId of roomIds)
+        listenerCounts.set(roomId, (listenerCounts.get(roomId) ?? 0) + 1);
+      if (newRoomIds.length > 0 && socket.connected)
+        void Promise.all(newRoomIds.map(sendJoin)).then(onJoined);
+      return () => roomIds.forEach(leaveRoom);
     },
     async rejoinRooms() {
-      await Promise.all([...listenerCounts.keys()].map(sendJoin));
+      const roomIds = [...listenerCounts.keys()];
+      await Promise.all(roomIds.map(sendJoin));
+      return roomIds.length > 0;
     },
   };
 }

@@ -44,7 +44,7 @@ export function useCity() {
   });
   const [lastGrownCell, setLastGrownCell] = useState<CityCell | null>(null);
 
-  useRooms(isFocused ? query.data?.room_ids : []);
+  useRooms(isFocused ? query.data?.room_ids : [], () => void query.refetch());
   useSocketEvent('city:cell', cell => {
     const city = queryClient.getQueryData<CityResponse>(queryKey);
     // The rooms cover more than the city.

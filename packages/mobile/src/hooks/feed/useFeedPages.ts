@@ -43,7 +43,7 @@ export function useFeedPages(query: MapQuery | null) {
   function refetchIfMatching(post: Post) {
     if (query && mayMatchQuery(post, query)) queueRefetch();
   }
-  useRooms(firstPage?.room_ids);
+  useRooms(firstPage?.room_ids, queueRefetch);
   useSocketEvent('post:created', refetchIfMatching);
   // An edit of the times can move a post to another tab.
   useSocketEvent('post:updated', refetchIfMatching);

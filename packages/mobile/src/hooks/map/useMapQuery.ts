@@ -67,7 +67,7 @@ export function useMapQuery() {
     if (isFocused && query && mayMatchQuery(post, query))
       void mapQuery.refetch();
   }
-  useRooms(mapQuery.data?.room_ids);
+  useRooms(mapQuery.data?.room_ids, () => void mapQuery.refetch());
   useSocketEvent('post:created', refetchIfMatching);
   // An edit of the times can move a post to another tab.
   useSocketEvent('post:updated', refetchIfMatching);

@@ -14,7 +14,7 @@ export function usePost(postId: string) {
     initialData: () => findListedPost(queryClient, postId),
     refetchInterval: usePollingInterval(),
   });
-  useRooms(query.data && [query.data.room_id]);
+  useRooms(query.data && [query.data.room_id], () => void query.refetch());
 
   return query;
 }

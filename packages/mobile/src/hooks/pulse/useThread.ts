@@ -22,7 +22,6 @@ export function useThread(questionId: string) {
     refetchInterval: usePollingInterval(),
   });
 
-  // The refetch finds any answer made between the response and the join.
   useRooms(query.data && [query.data.room_id], () => void query.refetch());
   useSocketEvent('answer:created', answer => storeAnswer(queryClient, answer));
   useSocketEvent('answer:removed', event =>

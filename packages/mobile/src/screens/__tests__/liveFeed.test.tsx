@@ -173,6 +173,17 @@ describe('the connection', () => {
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
+  it('shows a change made between the first response and the join', async () => {
+    const responses = [firstPost, { ...firstPost, state: 'verified' }];
+    api
+      .onGet('/feed')
+      .reply(() => [200, createFeed({ posts: [responses.shift()] })]);
+
+    await restartApp();
+
+    expect(screen.getByText('Verified')).toBeOnTheScreen();
+  });
+
   it('refetches after a reconnect', async () => {
     await triggerEvent(() => socketServer.stop());
 
