@@ -3,6 +3,7 @@
 .map-container.map-container,
 .map-shapes {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   isolation: isolate;
