@@ -3,7 +3,7 @@
 // These load first: libraries read the globals that they change on import.
 import './device/colorScheme';
 import './device/connectivity';
-import './device/textInputState';
+import './device/polyfills';
 import { App } from '@hereabouts/mobile/App';
 import { browserServices } from './device/browserServices';
 import { startStatusBarClock } from './device/statusBarClock';

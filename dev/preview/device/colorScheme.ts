@@ -1,23 +1,36 @@
-// Makes the media query behind `useColorScheme` follow the device state.
+// Makes the media query behind `useColorScheme` follow the app's override, then
+// the device state, then the browser.
 
 import { loadDeviceState, subscribeToDeviceState } from './deviceState';
 
+type ColorScheme = 'light' | 'dark';
+
 const matchBrowserMedia = window.matchMedia.bind(window);
 const darkQuery = matchBrowserMedia('(prefers-color-scheme: dark)');
+let appScheme: ColorScheme | null = null;
+
+function getChosenScheme(): ColorScheme | null {
+  return appScheme ?? loadDeviceState().colorScheme;
+}
 
 function isDarkScheme(): boolean {
-  const { colorScheme } = loadDeviceState();
-  return colorScheme
-    ? colorScheme === 'dark'
+  const scheme = getChosenScheme();
+  return scheme
+    ? scheme === 'dark'
     : matchBrowserMedia(darkQuery.media).matches;
 }
 
 function applyColorScheme() {
   document.documentElement.style.colorScheme =
-    loadDeviceState().colorScheme ?? 'light dark';
+    getChosenScheme() ?? 'light dark';
   darkQuery.dispatchEvent(
     new MediaQueryListEvent('change', { matches: isDarkScheme() })
   );
+}
+
+export function overrideColorScheme(scheme: ColorScheme | null): void {
+  appScheme = scheme;
+  applyColorScheme();
 }
 
 Object.defineProperty(darkQuery, 'matches', { get: isDarkScheme });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import {
   createAuthor,
   createErrorBody,
@@ -128,6 +129,18 @@ describe('the theme', () => {
     expect(screen.getByText('Chicago')).toHaveStyle({
       color: DARK_THEME.colors.text,
     });
+  });
+
+  it.each([
+    ['Dark', 'dark'],
+    ['System', 'unspecified'],
+  ])('named %s sets the native scheme to %s', async (name, nativeScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await openSettings({ preferences: { theme: 'light' } });
+
+    await press(name, 'tab');
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(nativeScheme);
   });
 });
 
