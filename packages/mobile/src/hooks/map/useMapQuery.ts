@@ -20,6 +20,7 @@ import {
   useRooms,
   useSocketEvent,
 } from '../useLiveUpdates';
+import { useQueuedFetch } from '../useQueuedFetch';
 
 /** Pins have no revision, so events that overtake a response are applied to it. */
 function useFetchCurrentMap() {
@@ -63,9 +64,12 @@ export function useMapQuery() {
     refetchInterval: usePollingInterval(),
   });
 
+  const queueRefetch = useQueuedFetch(
+    mapQuery.fetchStatus,
+    () => void mapQuery.refetch()
+  );
   function refetchIfMatching(post: Post) {
-    if (isFocused && query && mayMatchQuery(post, query))
-      void mapQuery.refetch();
+    if (isFocused && query && mayMatchQuery(post, query)) queueRefetch();
   }
   useRooms(mapQuery.data?.room_ids, () => void mapQuery.refetch());
   useSocketEvent('post:created', refetchIfMatching);

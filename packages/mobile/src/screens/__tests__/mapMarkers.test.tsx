@@ -13,11 +13,11 @@ import {
 import {
   advanceTime,
   api,
+  deferResponses,
   device,
   listRequests,
   moveDevice,
   press,
-  triggerEvent,
 } from '../../__tests__/support/testApp';
 import {
   fireMapEvent,
@@ -200,6 +200,18 @@ describe('live changes', () => {
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
 
+  it('cost two requests for a burst of new posts', async () => {
+    await openMap();
+    api.resetHistory();
+    const sendResponse = deferResponses(api.onGet('/map'));
+    for (const newPost of [createPost(), createPost(), createPost()])
+      await publishEvent('post:created', newPost);
+
+    await sendResponse(200, createMapResponse([post]));
+
+    expect(listRequests('get', '/map')).toHaveLength(2);
+  });
+
   it('request no pins while another tab shows', async () => {
     await openMap();
     await press(/^Feed/);
@@ -220,14 +232,11 @@ describe('live changes', () => {
 
   it('are not undone by a slower response', async () => {
     await openMap();
-    let sendResponse;
-    api
-      .onGet('/map')
-      .reply(() => new Promise(resolve => (sendResponse = resolve)));
+    const sendResponse = deferResponses(api.onGet('/map'));
     await publishEvent('post:created', createPost());
     await publishEvent('post:state', verifiedEvent);
 
-    await triggerEvent(() => sendResponse([200, createMapResponse([post])]));
+    await sendResponse(200, createMapResponse([post]));
 
     expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
   });
