@@ -4,6 +4,7 @@ import {
   calculateDistanceM,
   getDisplayPosition,
   TRUST_STATES,
+  type Category,
   type MapPin,
   type Position,
   type TrustState,
@@ -22,6 +23,12 @@ export interface TrustCount {
 }
 
 const SAME_SPOT_RADIUS_M = 15;
+/** The default is 0. */
+const CATEGORY_PRIORITIES: Partial<Record<Category, number>> = {
+  safety: 2,
+  lost_pet: 1,
+  other: -1,
+};
 
 /** One group for each ordinary post, and one for each cell with sensitive posts. */
 export function groupPins(pins: MapPin[]): PinGroup[] {
@@ -73,6 +80,21 @@ export function countTrustStates(pins: MapPin[]): TrustCount[] {
 /** The counts of the states that occur in `pins`. */
 export function getTrustMix(pins: MapPin[]): TrustCount[] {
   return countTrustStates(pins).filter(({ count }) => count > 0);
+}
+
+function comparePins(first: MapPin, second: MapPin): number {
+  const getPriority = (pin: MapPin) => CATEGORY_PRIORITIES[pin.category] ?? 0;
+  return (
+    TRUST_STATES.indexOf(first.state) - TRUST_STATES.indexOf(second.state) ||
+    getPriority(second) - getPriority(first)
+  );
+}
+
+/** The post whose glyph the marker shows: the most trusted, then the most urgent. */
+export function getPrimaryPin({ pins }: PinGroup): MapPin {
+  return pins.reduce((primaryPin, pin) =>
+    comparePins(pin, primaryPin) < 0 ? pin : primaryPin
+  );
 }
 
 /** A mixed group is neutral, so that no post takes on another's trust colour. */

@@ -5,6 +5,7 @@ import { POST_KINDS } from '../../config/postKinds';
 import { useTheme } from '../../context/ThemeContext';
 import {
   getGroupState,
+  getPrimaryPin,
   getTrustMix,
   type PinGroup,
 } from '../../helpers/pinGroups';
@@ -12,27 +13,32 @@ import { applyOpacity } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { CountBadge } from './CountBadge';
 import { TrustDot } from './TrustDot';
 
 interface AreaLabelProps {
   area: PinGroup;
   isSelected: boolean;
-  isStacked: boolean;
+  isCompact: boolean;
 }
 
-export function AreaLabel({ area, isSelected, isStacked }: AreaLabelProps) {
+export function AreaLabel({ area, isSelected, isCompact }: AreaLabelProps) {
   const { colors } = useTheme();
   const { pins } = area;
   const state = getGroupState(area);
-  const variant = isSelected ? 'chip' : 'badge';
+  const { category } = getPrimaryPin(area);
+  const hasCount = pins.length > 1;
   const iconSize = isSelected ? 17 : 14;
 
   return (
-    <View collapsable={false} style={styles.target}>
+    <View
+      collapsable={false}
+      style={[styles.target, hasCount && styles.badgeInset]}
+    >
       <View
         style={[
           styles.label,
-          isStacked ? styles.stacked : styles.wide,
+          isCompact ? styles.stacked : styles.wide,
           {
             backgroundColor: colors.surface,
             borderColor: applyOpacity(colors[state], isSelected ? 1 : 0.35),
@@ -40,42 +46,34 @@ export function AreaLabel({ area, isSelected, isStacked }: AreaLabelProps) {
           },
         ]}
       >
-        <View style={styles.row}>
-          {pins.length === 1 && (
-            <Icon
-              icon={POST_KINDS[pins[0].category].icon}
-              size={iconSize}
-              color={state}
-            />
-          )}
+        <View style={styles.icons}>
+          <Icon
+            icon={POST_KINDS[category].icon}
+            size={iconSize}
+            color={state}
+          />
           {getTrustMix(pins).map(trust => (
             <TrustDot key={trust.state} state={trust.state} size={iconSize} />
           ))}
         </View>
-        <View style={styles.row}>
-          <AppText
-            variant={variant}
-            color={state}
-            isCompact
-            style={isStacked && !isSelected && styles.smallText}
-          >
-            Approx. area
-          </AppText>
-          {pins.length > 1 && (
-            <View style={[styles.count, { backgroundColor: colors.fill }]}>
-              <AppText variant={variant} isCompact>
-                {pins.length}
-              </AppText>
-            </View>
-          )}
-        </View>
+        <AppText
+          variant={isSelected ? 'chip' : 'badge'}
+          color={state}
+          allowFontScaling={false}
+          style={[styles.text, isCompact && !isSelected && styles.smallText]}
+        >
+          {isCompact ? 'Approx.\narea' : 'Approx. area'}
+        </AppText>
       </View>
+      {hasCount && <CountBadge count={pins.length} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  // A native marker clips its children.
+  badgeInset: { padding: 9 },
   label: { alignItems: 'center', paddingVertical: 3 },
   wide: {
     flexDirection: 'row',
@@ -83,8 +81,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
-  stacked: { paddingHorizontal: SPACING.xs, borderRadius: RADII.control },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  count: { paddingHorizontal: 5, borderRadius: RADII.pill },
-  smallText: { fontSize: 11, lineHeight: 13, letterSpacing: -0.3 },
+  stacked: { paddingHorizontal: 3, borderRadius: RADII.control },
+  icons: { flexDirection: 'row', gap: 2 },
+  text: { textAlign: 'center' },
+  smallText: { fontSize: 10, lineHeight: 11, letterSpacing: -0.2 },
 });

@@ -1,27 +1,33 @@
-// A cluster's post count, in a ring that shows its mix of trust states.
+// A cluster: the glyph of its primary post and its post count, on a ring that
+// shows its mix of trust states.
 
-import type { MapPin } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { POST_KINDS } from '../../config/postKinds';
 import { useTheme } from '../../context/ThemeContext';
+import { getPrimaryPin, type PinGroup } from '../../helpers/pinGroups';
 import { calculateRingArcs } from '../../helpers/ringArcs';
-import { AppText } from '../common/AppText';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { Icon } from '../common/Icon';
+import { CountBadge } from './CountBadge';
 
 interface ClusterRingProps {
-  pins: MapPin[];
+  cluster: PinGroup;
   scale: number;
 }
 
-const SIZE = 44;
+const SIZE = 48;
 const CENTER = SIZE / 2;
-const RING_RADIUS = 15;
-const RING_WIDTH = 4.5;
+const RING_RADIUS = 15.5;
+const RING_WIDTH = 4;
+const GLYPH_SIZE = 17;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
-export function ClusterRing({ pins, scale }: ClusterRingProps) {
+export function ClusterRing({ cluster, scale }: ClusterRingProps) {
   const { colors } = useTheme();
   const size = SIZE * scale;
-  const count = pins.length;
+  const { pins } = cluster;
+  const { category, state: glyphState } = getPrimaryPin(cluster);
 
   return (
     <View
@@ -32,7 +38,7 @@ export function ClusterRing({ pins, scale }: ClusterRingProps) {
         width={size}
         height={size}
         viewBox={`0 0 ${SIZE} ${SIZE}`}
-        style={StyleSheet.absoluteFill}
+        style={styles.ring}
       >
         <Circle
           cx={CENTER}
@@ -59,18 +65,24 @@ export function ClusterRing({ pins, scale }: ClusterRingProps) {
           )
         )}
       </Svg>
-      <AppText
-        variant={count < 100 ? 'label' : 'badge'}
-        allowFontScaling={false}
-        style={styles.count}
-      >
-        {count < 1_000 ? count : `${Math.floor(count / 100) / 10}k`}
-      </AppText>
+      <View>
+        <Icon
+          icon={POST_KINDS[category].icon}
+          size={GLYPH_SIZE * scale}
+          color={glyphState}
+        />
+      </View>
+      <CountBadge count={pins.length} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
-  count: { fontWeight: '700' },
+  container: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: { position: 'absolute' },
 });

@@ -4,7 +4,11 @@
 import { memo } from 'react';
 import { describeGroup } from '../../helpers/describePins';
 import { toLatLng } from '../../helpers/mapRegion';
-import { areGroupsEqual, type PinGroup } from '../../helpers/pinGroups';
+import {
+  areGroupsEqual,
+  getPrimaryPin,
+  type PinGroup,
+} from '../../helpers/pinGroups';
 import { AreaLabel } from './AreaLabel';
 import { ClusterRing } from './ClusterRing';
 import { PostPin } from './PostPin';
@@ -13,36 +17,44 @@ import { CENTER_ANCHOR, ViewMarker } from './ViewMarker';
 interface GroupMarkerProps {
   group: PinGroup;
   isSelected: boolean;
-  /** Whether an area's label takes two rows. */
-  isStacked: boolean;
+  /** For a zoomed-out map: a smaller marker, and a label that fits its circle. */
+  isCompact: boolean;
   onPress: (group: PinGroup) => void;
 }
 
 const SELECTED_SCALE = 1.3;
-const Z_INDEXES = { cluster: 1, area: 2, pin: 3, selected: 4 };
+const COMPACT_SCALE = 0.88;
+const Z_INDEXES_PER_DEGREE = 10_000;
+const SELECTED_Z_INDEX = 180 * Z_INDEXES_PER_DEGREE;
+
+/** A marker covers those north of it, so that the badge on its top stays visible. */
+function calculateZIndex(lat: number): number {
+  return Math.round((90 - lat) * Z_INDEXES_PER_DEGREE);
+}
 
 export const GroupMarker = memo(
   function GroupMarker({
     group,
     isSelected,
-    isStacked,
+    isCompact,
     onPress,
   }: GroupMarkerProps) {
     const { kind, position, pins } = group;
-    const [{ id, category, state }] = pins;
+    const { category, state } = getPrimaryPin(group);
     const description = describeGroup(group);
-    const scale = isSelected ? SELECTED_SCALE : 1;
+    const unselectedScale = isCompact ? COMPACT_SCALE : 1;
+    const scale = isSelected ? SELECTED_SCALE : unselectedScale;
 
     return (
       <ViewMarker
         // The description names every count and trust state that is drawn.
-        key={`${description} ${scale} ${String(isStacked)}`}
-        testID={`map-${kind}-${id}`}
+        key={`${description} ${category} ${scale} ${String(isCompact)}`}
+        testID={`map-${kind}-${pins[0].id}`}
         accessibilityRole="button"
         accessibilityLabel={description}
         coordinate={toLatLng(position)}
         anchor={kind === 'pin' ? undefined : CENTER_ANCHOR}
-        zIndex={Z_INDEXES[isSelected ? 'selected' : kind]}
+        zIndex={isSelected ? SELECTED_Z_INDEX : calculateZIndex(position.lat)}
         onPress={() => onPress(group)}
       >
         {kind === 'pin' && (
@@ -52,16 +64,16 @@ export const GroupMarker = memo(
           <AreaLabel
             area={group}
             isSelected={isSelected}
-            isStacked={isStacked}
+            isCompact={isCompact}
           />
         )}
-        {kind === 'cluster' && <ClusterRing pins={pins} scale={scale} />}
+        {kind === 'cluster' && <ClusterRing cluster={group} scale={scale} />}
       </ViewMarker>
     );
   },
   (previous, next) =>
     previous.isSelected === next.isSelected &&
-    previous.isStacked === next.isStacked &&
+    previous.isCompact === next.isCompact &&
     previous.onPress === next.onPress &&
     areGroupsEqual(previous.group, next.group)
 );

@@ -16,7 +16,8 @@ interface PositionPickerProps {
   visibleRadiusM: number;
   pin: ReactNode;
   /** Changes whenever `pin` looks different. */
-  pinKey: string;
+  pinKey?: string;
+  height?: number;
   /** Other map features, such as a circle. */
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function PositionPicker({
   visibleRadiusM,
   pin,
   pinKey,
+  height = 200,
   children,
 }: PositionPickerProps) {
   const mapRef = useRef<MapHandle>(null);
@@ -39,7 +41,7 @@ export function PositionPicker({
   }, [lat, lng, visibleRadiusM]);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <ThemedMap
         ref={mapRef}
         testID="position-picker"
@@ -64,5 +66,5 @@ export function PositionPicker({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 200, overflow: 'hidden', borderRadius: RADII.card },
+  frame: { overflow: 'hidden', borderRadius: RADII.card },
 });

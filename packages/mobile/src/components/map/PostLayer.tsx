@@ -43,7 +43,7 @@ export const PostLayer = memo(function PostLayer({
     width,
     height,
   };
-  const hasSmallCircles =
+  const isZoomedOut =
     convertToPoints(2 * SENSITIVE_AREA_RADIUS_M, viewport) < WIDE_LABEL_POINTS;
   const { markers, circles, selectedGroup } = chooseMapFeatures(
     pins,
@@ -61,7 +61,7 @@ export const PostLayer = memo(function PostLayer({
           key={getGroupId(group)}
           group={group}
           isSelected={group === selectedGroup}
-          isStacked={group.kind === 'area' && hasSmallCircles}
+          isCompact={isZoomedOut}
           onPress={onGroupPress}
         />
       ))}
