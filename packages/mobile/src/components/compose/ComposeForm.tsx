@@ -69,20 +69,22 @@ export function ComposeForm({ restored }: { restored: RestoredDraft }) {
           onResetPin={() => compose.editDraft({ pinPosition: null })}
         />
         <CategoryGrid control={control} />
-        {preview.similarPosts.length > 0 && (
-          <Section title="Already posted nearby">
-            <RowGroup>
-              {preview.similarPosts.map(post => (
-                <SimilarPostRow
-                  key={post.id}
-                  post={post}
-                  onConfirm={() => compose.confirmSimilarPost(post)}
-                />
-              ))}
-            </RowGroup>
-          </Section>
-        )}
-        <PostFields control={control} />
+        <PostFields control={control}>
+          {/* Under the title, which must not move away from a finger as they load. */}
+          {preview.similarPosts.length > 0 && (
+            <Section title="Already posted nearby">
+              <RowGroup>
+                {preview.similarPosts.map(post => (
+                  <SimilarPostRow
+                    key={post.id}
+                    post={post}
+                    onConfirm={() => compose.confirmSimilarPost(post)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          )}
+        </PostFields>
         <PhotosSection
           uploads={uploads}
           picker={compose.photoPicker}

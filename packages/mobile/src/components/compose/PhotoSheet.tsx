@@ -27,7 +27,7 @@ export function PhotoSheet({ upload, onRemove, onClose }: PhotoSheetProps) {
         resizeMode="contain"
         style={[styles.image, { backgroundColor: colors.fill }]}
       />
-      <Button label="Remove photo" variant="destructive" onPress={onRemove} />
+      <Button label="Remove photo" variant="caution" onPress={onRemove} />
       <Button label="Keep photo" variant="neutral" onPress={onClose} />
     </Sheet>
   );

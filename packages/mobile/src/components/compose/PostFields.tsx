@@ -2,6 +2,7 @@
 
 import { BODY_LENGTH, TITLE_LENGTH } from '@hereabouts/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { POST_KINDS } from '../../config/postKinds';
 import { listDetailFields } from '../../helpers/describePost';
@@ -13,7 +14,13 @@ import { DetailRow } from './DetailRow';
 import { TextRow } from './TextRow';
 import { TimesRow } from './TimesRow';
 
-export function PostFields({ control }: { control: PostFormControl }) {
+interface PostFieldsProps {
+  control: PostFormControl;
+  /** Shown between the required and the optional fields. */
+  children?: ReactNode;
+}
+
+export function PostFields({ control, children }: PostFieldsProps) {
   const category = useWatch({ control, name: 'category' });
   const title = useController({ control, name: 'title' });
   const body = useController({ control, name: 'body' });
@@ -38,6 +45,7 @@ export function PostFields({ control }: { control: PostFormControl }) {
           <TimesRow control={control} presetsMs={kind?.durationPresetsMs} />
         </RowGroup>
       </Section>
+      {children}
       <Section title="Details (optional)">
         <RowGroup>
           {category &&

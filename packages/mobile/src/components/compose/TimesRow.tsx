@@ -20,8 +20,8 @@ import {
 import { resolvePostTimes, type PostTimes } from '../../helpers/postTimes';
 import type { PostFormControl } from '../../hooks/compose/usePostForm';
 import { useClock } from '../../hooks/useClock';
+import { ChipGroup } from '../common/ChipGroup';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
-import { ChipGroup } from './ChipGroup';
 import { FieldRow } from './FieldRow';
 import { ValueButton } from './ValueButton';
 

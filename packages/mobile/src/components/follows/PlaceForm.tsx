@@ -5,21 +5,21 @@ import {
   PLACE_NAME_LENGTH,
   type Position,
 } from '@hereabouts/shared';
+import Star from 'lucide-react-native/icons/star';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatRadius } from '../../helpers/describeFollows';
 import type { PlaceFormState } from '../../hooks/follows/usePlaceForm';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 import { FormLayout } from '../common/FormLayout';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
+import { IconPin } from '../map/IconPin';
 import { PositionPicker } from '../map/PositionPicker';
 import { ShadedCircle } from '../map/ShadedCircle';
-import { PlacePin } from './PlacePin';
 
 interface PlaceFormProps {
   form: PlaceFormState;
@@ -29,10 +29,11 @@ interface PlaceFormProps {
 const RADIUS_OPTIONS_M = [500, 1_000, 3_000, MAX_PLACE_RADIUS_M];
 // Leaves a margin of map around the circle.
 const VISIBLE_RADIUS_FACTOR = 1.2;
+const MAP_HEIGHT_RATIO = 0.36;
 
 export function PlaceForm({ form, position }: PlaceFormProps) {
   const { control, setPosition, isSubmitting, submit } = form;
-  const { colors } = useTheme();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const { field: radiusField } = useController({
     control,
     name: 'place_radius_m',
@@ -53,8 +54,8 @@ export function PlaceForm({ form, position }: PlaceFormProps) {
           position={position}
           onChange={setPosition}
           visibleRadiusM={radiusField.value * VISIBLE_RADIUS_FACTOR}
-          pin={<PlacePin />}
-          pinKey={colors.primary}
+          pin={<IconPin icon={Star} />}
+          height={mapHeight}
         >
           <ShadedCircle
             center={position}
@@ -80,17 +81,15 @@ export function PlaceForm({ form, position }: PlaceFormProps) {
         </View>
       </View>
       <Section title="Radius">
-        <View role="radiogroup" style={styles.radii}>
-          {RADIUS_OPTIONS_M.map(radiusM => (
-            <Chip
-              key={radiusM}
-              role="radio"
-              label={formatRadius(radiusM)}
-              isSelected={radiusM === radiusField.value}
-              onPress={() => radiusField.onChange(radiusM)}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label="Radius"
+          options={RADIUS_OPTIONS_M.map(radiusM => [
+            radiusM,
+            formatRadius(radiusM),
+          ])}
+          isSelected={radiusM => radiusM === radiusField.value}
+          onPress={radiusField.onChange}
+        />
       </Section>
       <TextField
         control={control}
@@ -109,11 +108,11 @@ export function PlaceForm({ form, position }: PlaceFormProps) {
 const styles = StyleSheet.create({
   mapCaption: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
     marginTop: SPACING.xs,
   },
-  mapHint: { flex: 1, paddingLeft: SPACING.xs },
+  mapHint: { flexShrink: 1, padding: SPACING.xs },
   townButton: { paddingHorizontal: SPACING.xs },
-  radii: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

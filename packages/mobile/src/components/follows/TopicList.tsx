@@ -26,7 +26,7 @@ export function TopicList() {
           <StaleDataNotice query={query} />
           <View style={styles.grid}>
             {CATEGORIES.map(topic => (
-              <TopicTile key={topic} topic={topic} follows={follows} />
+              <TopicTile key={topic} topic={topic} />
             ))}
           </View>
         </View>

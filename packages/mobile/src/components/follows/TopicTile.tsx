@@ -1,13 +1,12 @@
 // A post category as a tile. A tap follows or unfollows it.
 
-import type { Category, Follow } from '@hereabouts/shared';
+import type { Category } from '@hereabouts/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
-import { useMemberAction } from '../../context/MemberActionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useFollowMutations } from '../../hooks/follows/useFollows';
+import { useFollowToggle } from '../../hooks/follows/useFollowToggle';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -15,42 +14,30 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { CategoryIcon } from '../post/CategoryIcon';
 
-interface TopicTileProps {
-  topic: Category;
-  follows: Follow[];
-}
-
 /** Half of the gap between two tiles. */
 export const TILE_MARGIN = 5;
 
-export function TopicTile({ topic, follows }: TopicTileProps) {
+export function TopicTile({ topic }: { topic: Category }) {
   const { colors } = useTheme();
-  const { runAsMember } = useMemberAction();
-  const { follow, unfollow } = useFollowMutations();
+  const { isFollowed, isPending, toggleFollow } = useFollowToggle({
+    target_type: 'topic',
+    topic,
+  });
   const { label } = POST_KINDS[topic];
-  const isPending = follow.isPending || unfollow.isPending;
-  const storedFollow = follows.find(
-    item => item.target_type === 'topic' && item.topic === topic
-  );
-  const stateColor = storedFollow ? 'primary' : 'secondaryText';
-
-  function toggleFollow() {
-    if (storedFollow) unfollow.mutate(storedFollow.id);
-    else follow.mutate({ target_type: 'topic', topic });
-  }
+  const stateColor = isFollowed ? 'primary' : 'secondaryText';
 
   return (
     <Touchable
-      aria-label={`${storedFollow ? 'Unfollow' : 'Follow'} ${label}`}
+      aria-label={`${isFollowed ? 'Unfollow' : 'Follow'} ${label}`}
       aria-busy={isPending}
       disabled={isPending}
-      onPress={() => runAsMember(toggleFollow)}
+      onPress={toggleFollow}
       style={styles.target}
     >
       <Card
         style={[
           styles.tile,
-          { borderColor: storedFollow ? colors.primary : colors.surface },
+          { borderColor: isFollowed ? colors.primary : colors.surface },
         ]}
       >
         <View style={styles.icons}>
@@ -59,7 +46,7 @@ export function TopicTile({ topic, follows }: TopicTileProps) {
             <ActivityIndicator color={colors.primary} />
           ) : (
             <Icon
-              icon={storedFollow ? CircleCheck : CirclePlus}
+              icon={isFollowed ? CircleCheck : CirclePlus}
               size={22}
               color={stateColor}
             />
@@ -67,7 +54,7 @@ export function TopicTile({ topic, follows }: TopicTileProps) {
         </View>
         <AppText variant="label">{label}</AppText>
         <AppText variant="meta" color={stateColor}>
-          {storedFollow ? 'Following' : 'Follow'}
+          {isFollowed ? 'Following' : 'Follow'}
         </AppText>
       </Card>
     </Touchable>

@@ -10,10 +10,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { FLAG_REASON_LABELS } from '../../config/flagReasons';
 import { useMemberAction } from '../../context/MemberActionContext';
-import {
-  useBlockAuthor,
-  useReport,
-} from '../../hooks/moderation/useReportAndBlock';
+import { useBlockAuthor } from '../../hooks/moderation/useBlockAuthor';
+import { useReport } from '../../hooks/moderation/useReport';
 import { OptionSheet } from '../common/OptionSheet';
 
 interface ContentMenuProps {

@@ -70,8 +70,9 @@ export function QueueItemActions({ item, status }: QueueItemActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  decisions: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Two columns, or one where large text needs the width.
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.xs },
   suspendedLabel: { alignItems: 'center', marginTop: SPACING.md },
   // The text button's own height stands in for the card's bottom padding.
   suspendButton: {

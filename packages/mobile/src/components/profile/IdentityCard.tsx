@@ -25,7 +25,7 @@ export function IdentityCard({ user, handle }: IdentityCardProps) {
     <Card style={styles.card}>
       <Avatar handle={handle} size={56} />
       <View style={styles.text}>
-        <AppText variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="cardTitle" isCompact adjustsFontSizeToFit>
           @{handle}
         </AppText>
         <AppText variant="secondary" color="secondaryText">

@@ -8,8 +8,8 @@ import { useSearchArea } from '../../context/SearchAreaContext';
 import { hasDraftContent } from '../../helpers/postDraft';
 import { invalidatePostLists, storePost } from '../../services/postCache';
 import { useVote } from '../post/useVote';
+import { useIsMounted } from '../useIsMounted';
 import type { DraftStore } from './useDraftStore';
-import { useIsMounted } from './useIsMounted';
 
 export function useComposeExits({ getDraft, deleteDraft }: DraftStore) {
   const navigation = useNavigation();

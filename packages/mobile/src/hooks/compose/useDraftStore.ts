@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import type { PostDraft } from '../../helpers/postDraft';
 import { deleteStoredDraft, getStoredDraft } from '../../services/postDraft';
-import { useIsMounted } from './useIsMounted';
+import { useIsMounted } from '../useIsMounted';
 import type { RestoredDraft } from './useRestoredDraft';
 
 export type SaveStatus = 'empty' | 'saved' | 'failed';

@@ -8,9 +8,9 @@ import type { PostFormValues } from '../../helpers/postForm';
 import { hasErrorCode } from '../../helpers/RequestError';
 import { createPost } from '../../services/posts';
 import { QUERY_KEYS } from '../../services/queryKeys';
+import { useIsMounted } from '../useIsMounted';
 import type { DraftStore } from './useDraftStore';
 import { useDeleteOutdatedPost } from './useEarlierPost';
-import { useIsMounted } from './useIsMounted';
 
 /** The returned function resolves with null if it stops before the request. */
 export function usePublishDraft(

@@ -1,6 +1,6 @@
 // Lists blocked users, so that they can be unblocked.
 
-import { AccountScreen } from '../../components/profile/AccountScreen';
+import { AccountScreen } from '../../components/common/AccountScreen';
 import { BlockedUserList } from '../../components/settings/BlockedUserList';
 
 export function BlockedUsersScreen() {

@@ -4,10 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { HandleField } from '../../components/auth/HandleField';
+import { AccountScreen } from '../../components/common/AccountScreen';
 import { Button } from '../../components/common/Button';
 import { FormLayout } from '../../components/common/FormLayout';
 import { Notice } from '../../components/common/Notice';
-import { AccountScreen } from '../../components/profile/AccountScreen';
 import { useHandleForm } from '../../hooks/auth/useSignInForms';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 

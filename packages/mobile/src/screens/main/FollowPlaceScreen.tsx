@@ -1,8 +1,8 @@
 // Follows a place: a town to start from, then the pin, radius and name.
 
+import { AccountScreen } from '../../components/common/AccountScreen';
 import { PlaceForm } from '../../components/follows/PlaceForm';
 import { PlaceOriginPicker } from '../../components/follows/PlaceOriginPicker';
-import { AccountScreen } from '../../components/profile/AccountScreen';
 import { usePlaceForm } from '../../hooks/follows/usePlaceForm';
 
 export function FollowPlaceScreen() {

@@ -3,11 +3,11 @@
 import type { Follow } from '@hereabouts/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AccountScreen } from '../../components/common/AccountScreen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { PersonList } from '../../components/follows/PersonList';
 import { PlaceList } from '../../components/follows/PlaceList';
 import { TopicList } from '../../components/follows/TopicList';
-import { AccountScreen } from '../../components/profile/AccountScreen';
 import { SPACING } from '../../theme/metrics';
 
 const LIST_OPTIONS = [

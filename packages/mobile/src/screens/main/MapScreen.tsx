@@ -10,8 +10,8 @@ import { SearchAreaButton } from '../../components/map/SearchAreaButton';
 import { MapSheet } from '../../components/map/sheet/MapSheet';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { UserDot } from '../../components/map/UserDot';
-import { useMeasuredHeight } from '../../hooks/map/useMeasuredHeight';
 import { usePostMap } from '../../hooks/map/usePostMap';
+import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 
 const ESTIMATED_FILTERS_HEIGHT = 150;
 /** In a lower strip of map, the button would cover the selected pin. */

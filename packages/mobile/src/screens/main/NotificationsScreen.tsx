@@ -2,11 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import { AccountScreen } from '../../components/common/AccountScreen';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryList } from '../../components/common/QueryList';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
-import { AccountScreen } from '../../components/profile/AccountScreen';
 import { useNotificationList } from '../../hooks/notifications/useNotifications';
 
 export function NotificationsScreen() {

@@ -3,8 +3,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../helpers/formatText';
-import { useMeasuredHeight } from '../../../hooks/map/useMeasuredHeight';
 import type { PostMap } from '../../../hooks/map/usePostMap';
+import { useMeasuredHeight } from '../../../hooks/useMeasuredHeight';
 import { SPACING } from '../../../theme/metrics';
 import { StaleDataNotice } from '../../common/StaleDataNotice';
 import { DockedSheet, type SheetFrame } from './DockedSheet';

@@ -1,20 +1,9 @@
-// What a user can do about someone else's content.
+// Blocks an author, whose content then leaves every list.
 
 import type { Author } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { blockUser } from '../../services/blocks';
-import { sendReport } from '../../services/moderation';
-
-export function useReport() {
-  const { showError, showToast } = useFeedback();
-
-  return useMutation({
-    mutationFn: sendReport,
-    onSuccess: () => showToast('Thanks. A moderator will take a look.'),
-    onError: showError,
-  }).mutate;
-}
 
 /** The returned function asks before it blocks. */
 export function useBlockAuthor(onBlocked?: () => void) {

@@ -4,10 +4,10 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 interface AccountScreenProps {
   title: string;

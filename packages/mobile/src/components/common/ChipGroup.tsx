@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { Chip } from '../common/Chip';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Value> {
   label: string;
