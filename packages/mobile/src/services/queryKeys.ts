@@ -7,7 +7,6 @@ export const QUERY_KEYS = {
   offlineFeed: 'offline-feed',
   map: 'map',
   post: 'post',
-  pendingVote: 'pending-vote',
   postPreview: 'post-preview',
   ownPosts: 'own-posts',
   ownAnswers: 'own-answers',

@@ -3,39 +3,43 @@
 
 import type { Post, VoteKind } from '@hereabouts/shared';
 import {
-  skipToken,
   useMutation,
-  useQuery,
+  useMutationState,
   useQueryClient,
+  type Mutation,
 } from '@tanstack/react-query';
-import { v4 as createUuid } from 'uuid';
+import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { applyVote } from '../../helpers/applyVote';
 import { hasErrorCode } from '../../helpers/RequestError';
 import { removePost, storePost } from '../../services/postCache';
 import { sendVote } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
 import { useOnSitePosition } from '../area/useOnSitePosition';
 
 interface PendingVote {
-  /** Tells quick successive votes on one post apart. */
-  id: string;
   kind: VoteKind;
   predictedPost: Post;
 }
 
-function getPendingVoteKey(postId: string) {
-  return [QUERY_KEYS.pendingVote, postId];
+const VOTE_MUTATION_KEY = ['vote'];
+
+/** By id, the expected result of the viewer's latest pending vote on each post. */
+export function usePredictedPosts(): ReadonlyMap<string, Post> {
+  const posts = useMutationState({
+    filters: { mutationKey: VOTE_MUTATION_KEY, status: 'pending' },
+    select: ({ state }: Mutation<Post | null, Error, PendingVote>) =>
+      state.variables?.predictedPost,
+  });
+  return useMemo(
+    () => new Map(posts.flatMap(post => (post ? [[post.id, post]] : []))),
+    [posts]
+  );
 }
 
 /** `post` as it will be once the viewer's pending vote, if any, is stored. */
 export function usePredictedPost(post: Post): Post {
-  const { data: pendingVote } = useQuery<PendingVote | null>({
-    queryKey: getPendingVoteKey(post.id),
-    queryFn: skipToken,
-  });
-  return pendingVote?.predictedPost ?? post;
+  return usePredictedPosts().get(post.id) ?? post;
 }
 
 export function useVote(onVoted?: (post: Post) => void) {
@@ -45,14 +49,12 @@ export function useVote(onVoted?: (post: Post) => void) {
   const readOnSitePosition = useOnSitePosition();
 
   const { mutate } = useMutation({
+    mutationKey: VOTE_MUTATION_KEY,
     // One at a time, so that the last tap is also the last vote stored.
     scope: { id: 'vote' },
     async mutationFn({ kind, predictedPost }: PendingVote) {
       const position = await readOnSitePosition();
       return position && sendVote(predictedPost.id, { kind, ...position });
-    },
-    onMutate(vote) {
-      queryClient.setQueryData(getPendingVoteKey(vote.predictedPost.id), vote);
     },
     onSuccess(post) {
       if (!post) return;
@@ -64,20 +66,10 @@ export function useVote(onVoted?: (post: Post) => void) {
       if (hasErrorCode(error, 'not_found', 'post_expired'))
         removePost(queryClient, predictedPost.id);
     },
-    onSettled(_post, _error, vote) {
-      queryClient.setQueryData<PendingVote | null>(
-        getPendingVoteKey(vote.predictedPost.id),
-        latestVote => (latestVote?.id === vote.id ? null : latestVote)
-      );
-    },
   });
 
   return (post: Post, kind: VoteKind) =>
     runAsMember(() =>
-      mutate({
-        id: createUuid(),
-        kind,
-        predictedPost: applyVote(post, kind, new Date()),
-      })
+      mutate({ kind, predictedPost: applyVote(post, kind, new Date()) })
     );
 }
