@@ -8,7 +8,6 @@ import {
   useState,
 } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import type { Region } from 'react-native-maps';
 import { convertToLatLng, fitRegion, getRegion } from './camera';
 import { createMap, setGesturesEnabled } from './createMap';
 import {
@@ -29,7 +28,6 @@ export function MapView({
   style,
   testID,
   initialRegion,
-  region: regionProp,
   customMapStyle,
   mapPadding = NO_PADDING,
   scrollEnabled = true,
@@ -42,8 +40,6 @@ export function MapView({
   const isGestureRef = useRef(false);
   const [instance, setInstance] = useState<MapInstance | null>(null);
   const map = instance?.map;
-  // An AnimatedRegion needs MapView.Animated, which is not a map primitive.
-  const region = regionProp as Region | undefined;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const container = containerRef.current;
@@ -53,8 +49,7 @@ export function MapView({
       return;
     }
     const newInstance = createMap(container);
-    const firstRegion = region ?? initialRegion;
-    if (firstRegion) fitRegion(newInstance.map, firstRegion, mapPadding);
+    if (initialRegion) fitRegion(newInstance.map, initialRegion, mapPadding);
     setInstance(newInstance);
   }
 
@@ -102,13 +97,6 @@ export function MapView({
   useEffect(() => {
     if (map) setGesturesEnabled(map, scrollEnabled, zoomEnabled);
   }, [map, scrollEnabled, zoomEnabled]);
-
-  // Native props are compared by value, so an equal `region` moves nothing.
-  const serializedRegion = JSON.stringify(region);
-  const applyRegion = useEffectEvent(() => {
-    if (map && region) fitRegion(map, region, mapPadding);
-  });
-  useEffect(() => applyRegion(), [serializedRegion]);
 
   return (
     <View style={style} testID={testID} onLayout={handleLayout}>

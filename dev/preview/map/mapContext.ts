@@ -23,11 +23,7 @@ export function useMapInstance(): MapInstance {
   return instance;
 }
 
-/** Only `nativeEvent` and `stopPropagation` of a synthetic event are provided. */
+/** Only `nativeEvent` of a synthetic event is provided. */
 export function createMapEvent<const Payload>(nativeEvent: Payload) {
-  const event: Partial<NativeSyntheticEvent<Payload>> = {
-    nativeEvent,
-    stopPropagation: () => undefined,
-  };
-  return event as NativeSyntheticEvent<Payload>;
+  return { nativeEvent } as NativeSyntheticEvent<Payload>;
 }

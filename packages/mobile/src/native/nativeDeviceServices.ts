@@ -2,12 +2,11 @@
 
 import { Linking, Platform } from 'react-native';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
-import { Circle, Polygon } from 'react-native-maps';
+import { Circle, Marker, Polygon } from 'react-native-maps';
 import { resolveApiBaseUrl } from '../config/apiBaseUrl';
 import type { DeviceServices } from '../services/deviceServices';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { openDirections } from './directions';
-import { GoogleMapMarker } from './GoogleMapMarker';
 import { GoogleMapView } from './GoogleMapView';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { location } from './location';
@@ -25,7 +24,7 @@ export const nativeDeviceServices: DeviceServices = {
   platform: isIos ? 'ios' : 'android',
   apiBaseUrl,
   location,
-  map: { MapView: GoogleMapView, Marker: GoogleMapMarker, Circle, Polygon },
+  map: { MapView: GoogleMapView, Marker, Circle, Polygon },
   photos: { pickPhotos, importPhoto, deletePhoto, appendPhotoPart },
   DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
   notifications,

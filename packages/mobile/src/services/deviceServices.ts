@@ -67,7 +67,6 @@ export interface MapPrimitives {
       | 'style'
       | 'testID'
       | 'initialRegion'
-      | 'region'
       | 'customMapStyle'
       | 'mapPadding'
       | 'scrollEnabled'
