@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { createQuestion } from '../../services/pulse';
+import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 import { useTextDraftForm } from './useTextDraftForm';
 
 export function useAskForm(
@@ -18,6 +19,7 @@ export function useAskForm(
 ) {
   const { showError } = useFeedback();
   const { runAsMember } = useMemberAction();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const { form, submitDraft } = useTextDraftForm(
     'question-draft',
     createQuestionRequestSchema.shape.text
@@ -35,6 +37,7 @@ export function useAskForm(
           lifetime_hours: lifetimeHours,
         })
       );
+      requestNotificationPermission();
       return true;
     }).catch(showError);
   }

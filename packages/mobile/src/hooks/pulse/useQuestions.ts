@@ -14,15 +14,15 @@ export function useQuestions() {
   const { center, isManual, radiusKm } = useSearchArea();
   const { now } = useClock();
   // Identifies the list as the user sees it: walking on does not make a new one.
-  const listId = hashKey([isManual && center, radiusKm]);
+  const searchId = hashKey([isManual && center, radiusKm]);
   const query = useQuery({
-    queryKey: [QUERY_KEYS.questions, listId, center, radiusKm],
+    queryKey: [QUERY_KEYS.questions, searchId, center, radiusKm],
     queryFn: center
       ? () => fetchQuestions({ ...center, radius_km: radiusKm })
       : skipToken,
     enabled: useIsFocused() && center !== null,
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === listId ? previousData : undefined,
+      previousQuery?.queryKey[1] === searchId ? previousData : undefined,
     refetchInterval: POLLING_INTERVAL_MS,
   });
 

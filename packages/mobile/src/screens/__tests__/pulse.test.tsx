@@ -298,6 +298,16 @@ describe('asking', () => {
     expect(screen.getByText('Closes in 1 hour')).toBeOnTheScreen();
   });
 
+  it('requests the notification permission for its answers', async () => {
+    device.notifications.hasPermission.mockResolvedValue(false);
+    api.onPost('/questions').reply(201, question);
+    await typeQuestion();
+
+    await press('Ask people nearby');
+
+    expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('names a question that is too short', async () => {
     await typeQuestion('Eh?');
 
