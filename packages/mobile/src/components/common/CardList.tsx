@@ -5,26 +5,12 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { FetchStatus } from '@tanstack/react-query';
 import type { Ref } from 'react';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { useQueuedFetch } from '../../hooks/useQueuedFetch';
+import { useNextPage, type Paging } from '../../hooks/useNextPage';
 import { SPACING } from '../../theme/metrics';
-import { Button } from './Button';
-
-interface Paging {
-  fetchStatus: FetchStatus;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
-}
+import { PagingFooter } from './PagingFooter';
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -57,12 +43,7 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const { colors } = useTheme();
 
-  // FlashList reports the end again after each render, so a failed page waits
-  // for its button.
-  const queueNextPage = useQueuedFetch(paging?.fetchStatus ?? 'idle', () => {
-    if (paging?.hasNextPage && !paging.isFetchNextPageError)
-      void paging.fetchNextPage();
-  });
+  const loadNextPage = useNextPage(paging);
 
   return (
     <FlashList
@@ -82,26 +63,9 @@ export function CardList<Item>({
           progressBackgroundColor={colors.surface}
         />
       }
-      onEndReached={paging?.isFetchingNextPage ? undefined : queueNextPage}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {paging?.isFetchingNextPage && (
-            <ActivityIndicator
-              aria-label="Loading more"
-              color={colors.secondaryText}
-            />
-          )}
-          {paging?.isFetchNextPageError && !paging.isFetchingNextPage && (
-            <Button
-              label="Load more"
-              variant="text"
-              size="small"
-              onPress={() => void paging.fetchNextPage()}
-            />
-          )}
-        </View>
-      }
+      ListFooterComponent={paging && <PagingFooter paging={paging} />}
       {...listProps}
     />
   );
@@ -110,5 +74,4 @@ export function CardList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   gap: { height: 10 },
-  footer: { paddingTop: SPACING.sm },
 });

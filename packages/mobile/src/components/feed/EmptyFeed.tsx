@@ -1,4 +1,4 @@
-// What the feed and the map say when no post matches, with the next step.
+// What the feed says when no post matches, with the next step.
 
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';

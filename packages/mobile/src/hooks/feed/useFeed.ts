@@ -28,7 +28,7 @@ export function useFeed() {
   const { cell } = useFeedFilters().filters;
   const areaQuery = useAreaQuery();
   const query = areaQuery && { ...areaQuery, h3_cell: cell ?? undefined };
-  const { feed, listId } = useFeedPages(query);
+  const { feed, searchId } = useFeedPages(query);
   const pages = feed.data?.pages ?? [];
 
   const { isRefreshing, refresh } = usePullToRefresh(() => {
@@ -61,7 +61,7 @@ export function useFeed() {
 
   return {
     query: feed,
-    listId,
+    searchId,
     posts: filterLivePosts(
       isShowingSavedPosts ? savedPosts : order.shownPosts,
       now

@@ -1,37 +1,26 @@
 // The pages of GET /feed, kept current by socket events or by polling.
 
-import type { FeedResponse, MapQuery, Post } from '@hereabouts/shared';
-import { hashKey, skipToken, useInfiniteQuery } from '@tanstack/react-query';
-import { useSearchArea } from '../../context/SearchAreaContext';
-import { useSession } from '../../context/SessionContext';
+import type { FeedResponse, MapQuery } from '@hereabouts/shared';
+import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { fetchFeed } from '../../services/feed';
 import { QUERY_KEYS } from '../../services/queryKeys';
-import {
-  usePollingInterval,
-  useRooms,
-  useSocketEvent,
-} from '../useLiveUpdates';
+import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { useQueuedFetch } from '../useQueuedFetch';
-import { mayMatchQuery } from './useAreaQuery';
+import { useMatchingPostEvents } from './useMatchingPostEvents';
+import { useSearchId } from './useSearchId';
 
 export function useFeedPages(query: MapQuery | null) {
-  const userId = useSession().user?.id;
-  const { isManual } = useSearchArea();
-  // Identifies the list as the user sees it: walking on does not make a new one.
-  const listId = hashKey([
-    userId,
-    isManual ? query : { ...query, lat: null, lng: null },
-  ]);
+  const searchId = useSearchId(query);
 
   const feed = useInfiniteQuery({
-    queryKey: [QUERY_KEYS.feed, listId, query],
+    queryKey: [QUERY_KEYS.feed, searchId, query],
     queryFn: query
       ? ({ pageParam }) => fetchFeed({ ...query, cursor: pageParam })
       : skipToken,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: FeedResponse) => page.next_cursor,
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === listId ? previousData : undefined,
+      previousQuery?.queryKey[1] === searchId ? previousData : undefined,
     refetchInterval: usePollingInterval(),
   });
 
@@ -40,13 +29,8 @@ export function useFeedPages(query: MapQuery | null) {
     feed.fetchStatus,
     () => void feed.refetch()
   );
-  function refetchIfMatching(post: Post) {
-    if (query && mayMatchQuery(post, query)) queueRefetch();
-  }
   useRooms(firstPage?.room_ids, queueRefetch);
-  useSocketEvent('post:created', refetchIfMatching);
-  // An edit of the times can move a post to another tab.
-  useSocketEvent('post:updated', refetchIfMatching);
+  useMatchingPostEvents(query, queueRefetch);
 
-  return { feed, listId };
+  return { feed, searchId };
 }

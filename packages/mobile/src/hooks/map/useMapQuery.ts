@@ -4,17 +4,16 @@ import {
   isTrustState,
   type MapQuery,
   type MapResponse,
-  type Post,
   type PostState,
 } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';
-import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useSearchArea } from '../../context/SearchAreaContext';
-import { useSession } from '../../context/SessionContext';
 import { fetchMap } from '../../services/feed';
 import { QUERY_KEYS } from '../../services/queryKeys';
-import { mayMatchQuery, useAreaQuery } from '../feed/useAreaQuery';
+import { useAreaQuery } from '../feed/useAreaQuery';
+import { useMatchingPostEvents } from '../feed/useMatchingPostEvents';
+import { useSearchId } from '../feed/useSearchId';
 import {
   usePollingInterval,
   useRooms,
@@ -44,16 +43,10 @@ function useFetchCurrentMap() {
 }
 
 export function useMapQuery() {
-  const userId = useSession().user?.id;
-  const { isManual } = useSearchArea();
   const isFocused = useIsFocused();
   const query = useAreaQuery();
   const fetchCurrentMap = useFetchCurrentMap();
-  // Pins stay on screen while the centre follows the walking user.
-  const searchId = hashKey([
-    userId,
-    isManual ? query : { ...query, lat: null, lng: null },
-  ]);
+  const searchId = useSearchId(query);
 
   const mapQuery = useQuery({
     queryKey: [QUERY_KEYS.map, searchId, query],
@@ -68,13 +61,8 @@ export function useMapQuery() {
     mapQuery.fetchStatus,
     () => void mapQuery.refetch()
   );
-  function refetchIfMatching(post: Post) {
-    if (isFocused && query && mayMatchQuery(post, query)) queueRefetch();
-  }
-  useRooms(mapQuery.data?.room_ids, () => void mapQuery.refetch());
-  useSocketEvent('post:created', refetchIfMatching);
-  // An edit of the times can move a post to another tab.
-  useSocketEvent('post:updated', refetchIfMatching);
+  useRooms(mapQuery.data?.room_ids, queueRefetch);
+  useMatchingPostEvents(isFocused ? query : null, queueRefetch);
 
   return mapQuery;
 }

@@ -30,7 +30,7 @@ export function FeedScreen() {
           <StaleDataNotice query={feed.query} style={styles.notice} />
         )}
       </View>
-      <FeedList key={feed.listId} feed={feed} />
+      <FeedList key={feed.searchId} feed={feed} />
       {/* The empty state has its own buttons. */}
       {(hasPosts || !hasResponse) && (
         <FloatingButton label="Post" onPress={openCompose} />
