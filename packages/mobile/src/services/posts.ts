@@ -9,11 +9,21 @@ import type {
   UpdatePostRequest,
   VoteRequest,
 } from '@hereabouts/shared';
+import { hasErrorCode } from '../helpers/RequestError';
 import { apiClient } from './apiClient';
 
 export async function fetchPost(postId: string): Promise<Post> {
   const response = await apiClient.get<Post>(`/posts/${postId}`);
   return response.data;
+}
+
+export async function findPost(postId: string): Promise<Post | null> {
+  try {
+    return await fetchPost(postId);
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
 }
 
 export async function fetchPostPreview(

@@ -1,17 +1,19 @@
 // A scrolling form over its action bar. The bar rides on the keyboard and the
 // focused field scrolls above both, also where Android ignores adjustResize.
 
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/metrics';
 import { BottomBar } from './BottomBar';
 
 interface FormLayoutProps {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   actions: ReactNode;
   children: ReactNode;
 }
@@ -19,13 +21,14 @@ interface FormLayoutProps {
 // Room under the focused field for its error message.
 const FIELD_CLEARANCE = 48;
 
-export function FormLayout({ actions, children }: FormLayoutProps) {
+export function FormLayout({ scrollRef, actions, children }: FormLayoutProps) {
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={barHeight - insets.bottom + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -4,17 +4,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PostFormControl } from '../../hooks/compose/usePostForm';
 import { SPACING } from '../../theme/metrics';
-import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
+import { FormLayout } from '../common/FormLayout';
 import { ErrorAnchorsContext } from './ErrorAnchor';
 
 interface PostFormLayoutProps {
@@ -28,8 +23,6 @@ interface PostFormLayoutProps {
   children: ReactNode;
 }
 
-// Room under the focused field for its error message.
-const FIELD_CLEARANCE = 48;
 // Room above an error message for its field.
 const ERROR_SCROLL_MARGIN = 220;
 
@@ -42,10 +35,8 @@ export function PostFormLayout({
   onSubmit,
   children,
 }: PostFormLayoutProps) {
-  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const { isSubmitting, submitCount } = useFormState({ control });
-  const [barHeight, setBarHeight] = useState(0);
   const [errorAnchors] = useState(() => new Set<View>());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -66,10 +57,22 @@ export function PostFormLayout({
 
   return (
     <ErrorAnchorsContext value={errorAnchors}>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={barHeight - insets.bottom + FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
+      <FormLayout
+        scrollRef={scrollRef}
+        actions={
+          <>
+            {submitNote}
+            <Button
+              label={isSubmitting ? submittingLabel : submitLabel}
+              isLoading={isSubmitting}
+              isDisabled={isSubmitDisabled}
+              onPress={() => {
+                Keyboard.dismiss();
+                onSubmit();
+              }}
+            />
+          </>
+        }
       >
         <View
           ref={contentRef}
@@ -78,29 +81,12 @@ export function PostFormLayout({
         >
           {children}
         </View>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: insets.bottom }}
-        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
-      >
-        <BottomBar>
-          {submitNote}
-          <Button
-            label={isSubmitting ? submittingLabel : submitLabel}
-            isLoading={isSubmitting}
-            isDisabled={isSubmitDisabled}
-            onPress={() => {
-              Keyboard.dismiss();
-              onSubmit();
-            }}
-          />
-        </BottomBar>
-      </KeyboardStickyView>
+      </FormLayout>
     </ErrorAnchorsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
+  content: { gap: SPACING.lg },
   locked: { pointerEvents: 'box-only' },
 });

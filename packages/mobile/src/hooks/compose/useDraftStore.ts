@@ -7,7 +7,7 @@ import { deleteStoredDraft, getStoredDraft } from '../../services/postDraft';
 import { useIsMounted } from '../useIsMounted';
 import type { RestoredDraft } from './useRestoredDraft';
 
-export type SaveStatus = 'empty' | 'saved' | 'failed';
+type SaveStatus = 'empty' | 'saved' | 'failed';
 
 export interface DraftStore {
   draft: PostDraft;

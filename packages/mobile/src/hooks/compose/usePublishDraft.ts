@@ -9,8 +9,8 @@ import { hasErrorCode } from '../../helpers/RequestError';
 import { createPost } from '../../services/posts';
 import { QUERY_KEYS } from '../../services/queryKeys';
 import { useIsMounted } from '../useIsMounted';
+import { useDeleteOutdatedPost } from './useDeleteOutdatedPost';
 import type { DraftStore } from './useDraftStore';
-import { useDeleteOutdatedPost } from './useEarlierPost';
 
 /** The returned function resolves with null if it stops before the request. */
 export function usePublishDraft(
