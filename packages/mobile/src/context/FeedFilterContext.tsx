@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { createRequiredContext } from '../helpers/createRequiredContext';
 import { useSession } from './SessionContext';
 
-export interface FeedFilters {
+interface FeedFilters {
   tab: FeedTab;
   category: Category | null;
   isFollowedOnly: boolean;

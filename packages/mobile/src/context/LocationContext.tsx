@@ -11,7 +11,7 @@ import {
 import { useDeviceServices } from './DeviceServicesContext';
 import { usePreferences } from './PreferencesContext';
 
-export type LocationResult =
+type LocationResult =
   { fix: PositionFix; failure: null } | { fix: null; failure: LocationFailure };
 
 interface LocationState {

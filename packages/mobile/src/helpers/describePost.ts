@@ -14,7 +14,7 @@ import { formatDateTime, type Clock } from './formatTime';
 
 export type DetailValue = string | string[] | boolean;
 
-export interface PostFact {
+interface PostFact {
   label: string;
   value: string;
 }

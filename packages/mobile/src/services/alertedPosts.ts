@@ -5,7 +5,7 @@ import { createAccountValue } from './storage';
 
 const MAX_STORED_ID_COUNT = 500;
 
-export interface AlertedPosts {
+interface AlertedPosts {
   /** Resolves with false if `postId` was already recorded. */
   recordPost: (postId: string) => Promise<boolean>;
 }

@@ -7,7 +7,7 @@ import {
 } from '@hereabouts/shared';
 import { createStoredValue } from './storage';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Preferences {
   theme: ThemePreference;

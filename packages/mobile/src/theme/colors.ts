@@ -35,7 +35,7 @@ const LIGHT_COLORS = {
   scrim: '#00000099',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 /** The colours that have a tint. */

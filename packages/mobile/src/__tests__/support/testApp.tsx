@@ -130,6 +130,11 @@ export function listRequests(method, url) {
     }));
 }
 
+/** A reply for a request that stays pending. */
+export function withholdResponse() {
+  return new Promise(() => {});
+}
+
 /** Makes `handler` hold its responses. The returned function sends the oldest. */
 export function deferResponses(handler) {
   const resolvers = [];

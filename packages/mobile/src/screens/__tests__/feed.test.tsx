@@ -20,6 +20,7 @@ import {
   setOnline,
   socketServer,
   triggerEvent,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 
 async function renderFeed(feed, options = {}) {
@@ -105,7 +106,7 @@ describe('a card', () => {
 
   it('does not pass its pending vote to the post that reuses its row', async () => {
     const post = createPost({ confirm_count: 1 });
-    api.onPut(`/posts/${post.id}/vote`).reply(() => new Promise(() => {}));
+    api.onPut(`/posts/${post.id}/vote`).reply(withholdResponse);
     await renderFeed({ posts: [post, ...createPosts(29)] });
     await press('Confirm, 1');
 

@@ -24,6 +24,7 @@ import {
   setOnline,
   socketServer,
   triggerEvent,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
@@ -269,7 +270,7 @@ describe('offline', () => {
   });
 
   it('shows the saved cards at a start, before any response', async () => {
-    api.onGet('/feed').reply(() => new Promise(() => {}));
+    api.onGet('/feed').reply(withholdResponse);
 
     await restartApp();
 

@@ -18,6 +18,7 @@ import {
   listRequests,
   moveDevice,
   press,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import {
   fireMapEvent,
@@ -246,7 +247,7 @@ describe('a vote from the sheet', () => {
   const voteUrl = `/posts/${post.id}/vote`;
 
   it('shows on its pin before the server answers', async () => {
-    api.onPut(voteUrl).reply(() => new Promise(() => {}));
+    api.onPut(voteUrl).reply(withholdResponse);
     await openMap();
     await pressMarker(PIN_LABEL);
 

@@ -15,6 +15,7 @@ import {
   renderApp,
   setOnline,
   triggerEvent,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import {
   openMap,
@@ -168,7 +169,7 @@ describe('the map’s padding on a screen 514 points high', () => {
 
 describe('states', () => {
   it('shows progress while the pins load', async () => {
-    api.onGet('/map').reply(() => new Promise(() => {}));
+    api.onGet('/map').reply(withholdResponse);
 
     await openMap();
 

@@ -17,13 +17,13 @@ import {
   socketServer,
   triggerEvent,
   typeText,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import { createAccountValue } from '../../services/storage';
 import { DARK_THEME } from '../../theme/colors';
 
 const user = createUser({ notify_pulse: false });
 const accountValue = createAccountValue(user.id, 'example');
-const neverRespond = () => new Promise(() => {});
 
 async function openSettings(appOptions = { user }) {
   await openProfile(appOptions);
@@ -49,7 +49,7 @@ describe('a notification switch', () => {
   });
 
   it('changes before the server answers', async () => {
-    api.onPatch('/me').reply(neverRespond);
+    api.onPatch('/me').reply(withholdResponse);
     await openSettings();
 
     await press('Follows', 'switch');
@@ -148,7 +148,7 @@ describe('blocked users', () => {
   it('leave the list when unblocked', async () => {
     const author = createAuthor();
     api.onGet('/me/blocks').replyOnce(200, { users: [author] });
-    api.onGet('/me/blocks').reply(neverRespond);
+    api.onGet('/me/blocks').reply(withholdResponse);
     api.onDelete(`/me/blocks/${author.id}`).reply(204);
     await openSettings();
     await press('Blocked users');
@@ -237,7 +237,7 @@ describe('deleting the account', () => {
   });
 
   it('finishes when the socket is refused before any response', async () => {
-    api.onPost('/me/deletion').reply(neverRespond);
+    api.onPost('/me/deletion').reply(withholdResponse);
     await requestDeletion();
 
     await refuseSocket();
@@ -256,7 +256,7 @@ describe('deleting the account', () => {
   });
 
   it('finishes on the next start when the app is killed before the response', async () => {
-    api.onPost('/me/deletion').reply(neverRespond);
+    api.onPost('/me/deletion').reply(withholdResponse);
     await requestDeletion();
     api.onGet('/me').reply(...unauthenticatedReply);
 

@@ -21,6 +21,7 @@ import {
   setOnline,
   socketServer,
   triggerEvent,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import * as describePost from '../../helpers/describePost';
 import { LocationError } from '../../services/deviceServices';
@@ -35,7 +36,6 @@ const verifiedPost = {
   revision: 1,
 };
 const voteUrl = `/posts/${post.id}/vote`;
-const neverRespond = () => new Promise(() => {});
 
 beforeEach(() => {
   api
@@ -53,7 +53,7 @@ function getCard() {
 
 describe('casting a vote', () => {
   it('shows the vote before the server answers', async () => {
-    api.onPut(voteUrl).reply(neverRespond);
+    api.onPut(voteUrl).reply(withholdResponse);
     await renderApp();
 
     await press('Confirm, 2');
@@ -72,7 +72,7 @@ describe('casting a vote', () => {
   });
 
   it('does not count a pending vote twice when its own event arrives first', async () => {
-    api.onPut(voteUrl).reply(neverRespond);
+    api.onPut(voteUrl).reply(withholdResponse);
     await renderApp();
     await press('Confirm, 2');
 
@@ -105,7 +105,7 @@ describe('casting a vote', () => {
 
   it('keeps the vote on a saved card while the feed has no response', async () => {
     await renderApp();
-    api.onGet('/feed').reply(neverRespond);
+    api.onGet('/feed').reply(withholdResponse);
     await restartApp();
 
     await press('Confirm, 2');
