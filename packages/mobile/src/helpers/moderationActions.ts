@@ -8,7 +8,7 @@ import {
 } from '@hereabouts/shared';
 
 export type QueueStatus = ModerationQueueQuery['status'];
-export type ReviewAction = Exclude<ModerationAction, 'suspend_author'>;
+type ReviewAction = Exclude<ModerationAction, 'suspend_author'>;
 
 interface ActionText {
   label: string;
@@ -63,7 +63,7 @@ export function describeAction(
         label: 'Suspend author',
         question: `Suspend @${author.handle}?`,
         consequence: `They can’t post, vote, ask or answer for ${SUSPENSION_DAYS} days. This can’t be undone, and it hides nothing they wrote.`,
-        result: `Suspended @${author.handle}`,
+        result: `Suspended @${author.handle}.`,
       };
   }
 }

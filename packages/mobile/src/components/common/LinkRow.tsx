@@ -17,16 +17,11 @@ interface LinkRowProps {
   badge?: ReactNode;
 }
 
-export function LinkRow({ icon, tone, badge, ...rowProps }: LinkRowProps) {
+export function LinkRow({ icon, tone, ...rowProps }: LinkRowProps) {
   return (
     <Row
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={
-        <>
-          {badge}
-          <Icon icon={ChevronRight} size={18} color="secondaryText" />
-        </>
-      }
+      trailing={<Icon icon={ChevronRight} size={18} color="secondaryText" />}
       {...rowProps}
     />
   );

@@ -12,6 +12,8 @@ interface RowProps {
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** Beside the title, or under it where large text needs the width. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   /** Makes the row one option of a radio group. */
@@ -23,6 +25,7 @@ export function Row({
   subtitle,
   titleColor,
   leading,
+  badge,
   trailing,
   onPress,
   isSelected,
@@ -31,7 +34,12 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText color={titleColor}>{title}</AppText>
+        <View style={styles.titleRow}>
+          <AppText color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color="secondaryText">
             {subtitle}
@@ -65,4 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -40,6 +40,7 @@ export function ScreenHeader({
         role="heading"
         variant="cardTitle"
         isCompact
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {title}

@@ -9,14 +9,15 @@ import { IconLabel } from '../common/IconLabel';
 export function VisibilityNote({ isSensitive }: { isSensitive: boolean }) {
   return (
     <View style={styles.note}>
-      {isSensitive ? (
-        <IconLabel
-          icon={CircleDashed}
-          label="Others will see an approximate area"
-        />
-      ) : (
-        <IconLabel icon={MapPin} label="Everyone will see the exact spot" />
-      )}
+      <IconLabel
+        icon={isSensitive ? CircleDashed : MapPin}
+        label={
+          isSensitive
+            ? 'Others see an approximate area'
+            : 'Everyone will see the exact spot'
+        }
+        isCompact
+      />
     </View>
   );
 }

@@ -12,7 +12,11 @@ export const DEAL: PostKindDefinition<'deal'> = {
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, DAY_MS, 7 * DAY_MS],
   votePrompt: 'Does the deal work?',
   fields: {
-    merchant_name: { control: 'text', label: 'Shop', placeholder: 'Its name' },
+    merchant_name: {
+      control: 'text',
+      label: 'Shop',
+      placeholder: 'Name of the shop',
+    },
     offer_text: {
       control: 'text',
       label: 'Offer',

@@ -18,7 +18,11 @@ export const FOOD_TRUCK: PostKindDefinition<'food_truck'> = {
   durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 6 * HOUR_MS],
   votePrompt: 'Is the truck there?',
   fields: {
-    vendor_name: { control: 'text', label: 'Truck', placeholder: 'Its name' },
+    vendor_name: {
+      control: 'text',
+      label: 'Truck',
+      placeholder: 'Name on the truck',
+    },
     cuisine: {
       control: 'text',
       label: 'Food',

@@ -13,7 +13,7 @@ export function useBlockAuthor(onBlocked?: () => void) {
   const { mutate } = useMutation({
     mutationFn: (author: Author) => blockUser(author.id),
     onSuccess(_result, author) {
-      showToast(`Blocked @${author.handle}`);
+      showToast(`Blocked @${author.handle}.`);
       onBlocked?.();
       void queryClient.invalidateQueries();
     },

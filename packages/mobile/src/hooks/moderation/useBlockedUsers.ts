@@ -20,7 +20,7 @@ export function useUnblock() {
   return useMutation({
     mutationFn: (author: Author) => unblockUser(author.id),
     onSuccess(_result, author) {
-      showToast(`Unblocked @${author.handle}`);
+      showToast(`Unblocked @${author.handle}.`);
       queryClient.setQueryData<Author[]>([QUERY_KEYS.blocks], users =>
         users?.filter(({ id }) => id !== author.id)
       );

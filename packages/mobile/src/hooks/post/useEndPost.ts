@@ -24,7 +24,7 @@ export function useDeletePost(postId: string, onDeleted: () => void) {
   const mutation = useMutation({
     mutationFn: () => deletePost(postId),
     onSuccess() {
-      showToast('Post deleted');
+      showToast('Post deleted.');
       onDeleted();
       removePost(queryClient, postId);
     },

@@ -34,7 +34,7 @@ export function SummarySheet({ map, frame }: SummarySheetProps) {
   const postCount = formatCount(pins.length, 'post');
   const title = data?.is_truncated
     ? `Nearest ${postCount}`
-    : `${postCount} within ${radiusKm} km`;
+    : `${postCount} within ${radiusKm}\u00A0km`;
 
   return (
     <DockedSheet
