@@ -41,10 +41,18 @@ const BLOCK_DIRECTIONS = [
 
 describe('a new post', () => {
   it.each([
-    ['topic', follower => sendTopicFollow(follower)],
-    ['place', follower => sendPlaceFollow(follower)],
-    ['author', sendPersonFollow],
-  ])('notifies a follower of its %s', async (_name, sendFollow) => {
+    [
+      'topic',
+      follower => sendTopicFollow(follower),
+      'New post in a topic you follow',
+    ],
+    [
+      'place',
+      follower => sendPlaceFollow(follower),
+      'New post in a place you follow',
+    ],
+    ['author', sendPersonFollow, 'New post from @maple'],
+  ])('notifies a follower of its %s', async (_name, sendFollow, title) => {
     const author = await createUser({ handle: 'maple' });
     const follower = await createUser();
     await sendFollow(follower, author);
@@ -54,7 +62,7 @@ describe('a new post', () => {
     expect(await listNotifications(follower)).toMatchObject([
       {
         kind: 'follow',
-        title: 'New post from @maple',
+        title,
         body: 'Tacos on Damen',
         target_type: 'post',
         target_id: post.id,

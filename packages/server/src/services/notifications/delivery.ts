@@ -1,5 +1,6 @@
 // Decides who is notified of a new post or answer. Both run as background jobs.
 
+import type { Author, FollowTarget } from '@hereabouts/shared';
 import { sql } from 'kysely';
 import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
@@ -7,6 +8,14 @@ import { FOLLOW_MATCHES_POST } from '../follows/followMatch';
 import { hasPostEnded } from '../posts/postChanges';
 import { runForEach } from '../runForEach';
 import { isUserVisibleTo, isVisibleTo } from '../visibility';
+
+type FollowType = FollowTarget['target_type'];
+
+/** Names the most specific follow that matched. */
+function createFollowTitle(matchedTypes: FollowType[], author: Author): string {
+  if (matchedTypes.includes('person')) return `New post from @${author.handle}`;
+  return `New post in a ${matchedTypes.includes('place') ? 'place' : 'topic'} you follow`;
+}
 
 /** Excludes the author, frozen accounts, and both sides of a block. */
 function isEligibleRecipient(authorId: string) {
@@ -38,10 +47,7 @@ export async function notifyFollowers(
       'recipients.id',
       'recipients.notify_follows',
       'recipients.notify_safety',
-      sql<boolean>`bool_or(follows.target_type = 'place')`.as('is_place_match'),
-      sql<boolean>`bool_or(follows.target_type <> 'place')`.as(
-        'is_topic_or_person_match'
-      ),
+      sql<FollowType[]>`json_agg(follows.target_type)`.as('matched_types'),
     ])
     .where('posts.id', '=', postId)
     .where(isEligibleRecipient(post.author_id))
@@ -58,8 +64,10 @@ export async function notifyFollowers(
   const isSafetyPost = post.category === 'safety';
   await runForEach(recipients, async recipient => {
     // A safety post that matches by place alone obeys notify_safety alone.
-    const isSafetyAlert = isSafetyPost && recipient.is_place_match;
-    const isFollowUpdate = !isSafetyPost || recipient.is_topic_or_person_match;
+    const isSafetyAlert =
+      isSafetyPost && recipient.matched_types.includes('place');
+    const isFollowUpdate =
+      !isSafetyPost || recipient.matched_types.some(type => type !== 'place');
 
     if (isSafetyAlert && recipient.notify_safety) {
       await pushGateway.send(recipient.id, {
@@ -71,7 +79,7 @@ export async function notifyFollowers(
       await pushGateway.send(recipient.id, {
         ...payload,
         kind: 'follow',
-        title: `New post from @${post.author.handle}`,
+        title: createFollowTitle(recipient.matched_types, post.author),
       });
     }
   });
