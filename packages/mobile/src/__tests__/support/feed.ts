@@ -1,0 +1,31 @@
+// Steps that render and scroll the feed.
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFeed, createPost } from './factories';
+import { advanceTime, api, listRequests, renderApp } from './testApp';
+
+export async function renderFeed(feed, options = {}) {
+  api.onGet('/feed').reply(200, createFeed(feed));
+  await renderApp(options);
+}
+
+export async function scrollFeed(offset) {
+  fireEvent.scroll(screen.getByTestId('feed-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: 3_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+  await advanceTime();
+}
+
+export function createPosts(count) {
+  return Array.from({ length: count }, (_, index) =>
+    createPost({ title: `Post ${index}` })
+  );
+}
+
+export function getLastFeedQuery() {
+  return listRequests('get', '/feed').at(-1).params;
+}
