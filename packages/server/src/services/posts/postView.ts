@@ -12,7 +12,6 @@ import {
 } from '@hereabouts/shared';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database';
-import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import {
   selectPhotos,
@@ -67,7 +66,11 @@ export function listPostColumns(viewerId: string | null) {
       .as('last_confirmed_at'),
     'posts.revision',
     formatTimestamp('posts.created_at').as('created_at'),
-    selectAuthor('posts.author_id'),
+    // Not selectAuthor, whose JSON would be built and parsed for every card.
+    'posts.author_id',
+    sql<string>`(select handle from users where users.id = posts.author_id)`.as(
+      'author_handle'
+    ),
     selectPhotos('posts.id'),
     selectViewerVote(viewerId),
     sql<FlagReason[] | null>`case when posts.hidden_by is not null then (
@@ -106,7 +109,7 @@ export function toPost(
 
   const post: Post = {
     id: row.id,
-    author: row.author,
+    author: { id: row.author_id, handle: row.author_handle },
     title: row.title,
     body: row.body,
     display_lat: row.display_lat,
@@ -135,7 +138,7 @@ export function toPost(
     created_at: row.created_at,
     ...kind,
   };
-  return row.author.id === viewer.id
+  return row.author_id === viewer.id
     ? { ...post, ...getAuthorOnlyFields(row) }
     : post;
 }
