@@ -15,7 +15,7 @@ export interface ServerDependencies extends Dependencies {
   socketServer: SocketServer;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Lets requests and jobs in flight finish, then closes the dependencies. */
   stop(): Promise<void>;

@@ -17,7 +17,7 @@ interface ConfirmationOptions {
   isDestructive?: boolean;
 }
 
-export interface Confirmation extends ConfirmationOptions {
+interface Confirmation extends ConfirmationOptions {
   respond: (isConfirmed: boolean) => void;
 }
 

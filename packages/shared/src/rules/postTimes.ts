@@ -7,7 +7,7 @@ import {
 } from '../limits';
 import type { PostState } from './trust';
 
-export interface TimeWindowError {
+interface TimeWindowError {
   field: 'starts_at' | 'ends_at';
   message: string;
 }

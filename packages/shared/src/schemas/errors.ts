@@ -31,7 +31,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
-export interface ErrorBody {
+interface ErrorBody {
   code: ErrorCode;
   message: string;
   /** Messages by field path, such as `details.pet_name`. */

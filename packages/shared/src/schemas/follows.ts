@@ -36,9 +36,9 @@ export type FollowTarget = z.infer<typeof followTargetSchema>;
 
 export const followParamsSchema = z.object({ followId: idSchema });
 
-export type TopicFollow = z.infer<typeof topicTargetSchema> & { id: string };
+type TopicFollow = z.infer<typeof topicTargetSchema> & { id: string };
 export type PlaceFollow = z.infer<typeof placeTargetSchema> & { id: string };
-export type PersonFollow = z.infer<typeof personTargetSchema> & {
+type PersonFollow = z.infer<typeof personTargetSchema> & {
   id: string;
   person_handle: string;
 };

@@ -8,7 +8,7 @@ export const deviceTokenRequestSchema = z.object({
   token: idSchema,
   platform: z.enum(['ios', 'android']),
 });
-export type DeviceTokenRequest = z.infer<typeof deviceTokenRequestSchema>;
+type DeviceTokenRequest = z.infer<typeof deviceTokenRequestSchema>;
 export type DevicePlatform = DeviceTokenRequest['platform'];
 
 export type NotificationKind = 'follow' | 'pulse_answer' | 'safety_alert';

@@ -26,7 +26,7 @@ export const optionalPositionQuerySchema = positionQuerySchema
   .pipe(positionSchema.nullable());
 
 export const RADIUS_OPTIONS_KM = [1, 3, 5, 10] as const;
-export const radiusKmSchema = z.literal(RADIUS_OPTIONS_KM);
+const radiusKmSchema = z.literal(RADIUS_OPTIONS_KM);
 export type RadiusKm = z.infer<typeof radiusKmSchema>;
 export const DEFAULT_RADIUS_KM: RadiusKm = 3;
 

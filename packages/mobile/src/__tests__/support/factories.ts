@@ -41,8 +41,8 @@ export function createUser(fields = {}) {
   };
 }
 
-export function createAuthor(fields = {}) {
-  return { id: createUuid(), handle: 'north_ave', ...fields };
+export function createAuthor() {
+  return { id: createUuid(), handle: 'north_ave' };
 }
 
 export function createPhoto() {

@@ -4,9 +4,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFeed, createPost } from './factories';
 import { advanceTime, api, listRequests, renderApp } from './testApp';
 
-export async function renderFeed(feed, options = {}) {
+export async function renderFeed(feed) {
   api.onGet('/feed').reply(200, createFeed(feed));
-  await renderApp(options);
+  await renderApp();
 }
 
 export async function scrollFeed(offset) {

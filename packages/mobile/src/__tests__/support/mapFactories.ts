@@ -7,7 +7,7 @@ const GOLDEN_ANGLE_DEGREES = 137.508;
 /** The distance between the centres of neighbouring resolution-8 cells. */
 const CELL_SPACING_M = 920;
 
-export function convertToPin(post) {
+function convertToPin(post) {
   const { id, category, state, display_lat, display_lng, is_sensitive } = post;
   return { id, category, state, display_lat, display_lng, is_sensitive };
 }

@@ -1,6 +1,5 @@
 // A row with the platform's switch. The whole row is the touch target.
 
-import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Row } from './Row';
@@ -9,7 +8,6 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
-  leading?: ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   /** The text stays readable, because it gives the reason for the lock. */
@@ -19,7 +17,6 @@ interface SwitchRowProps {
 export function SwitchRow({
   title,
   subtitle,
-  leading,
   isOn,
   onChange,
   isLocked = false,
@@ -35,7 +32,6 @@ export function SwitchRow({
     <Row
       title={title}
       subtitle={subtitle}
-      leading={leading}
       trailing={
         <View aria-hidden style={[styles.switch, isLocked && styles.locked]}>
           <Switch

@@ -12,8 +12,8 @@ function createViewport({ zoom = 13, center = CITY_CENTER } = {}) {
   return { center, longitudeDelta, width: 430, height: 932 };
 }
 
-function createPinAt(northM, fields = {}) {
-  return createPin({ position: offsetNorth(CITY_CENTER, northM), ...fields });
+function createPinAt(northM) {
+  return createPin({ position: offsetNorth(CITY_CENTER, northM) });
 }
 
 function listMarkers(pins, viewport = createViewport(), selectedIds = []) {

@@ -2,7 +2,7 @@
 
 import { createTransport } from 'nodemailer';
 
-export interface SignInMail {
+interface SignInMail {
   recipient: string;
   code: string;
   lifetimeMinutes: number;

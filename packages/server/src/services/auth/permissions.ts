@@ -4,7 +4,7 @@ import type { Author, User } from '@hereabouts/shared';
 import { ApiError } from '../ApiError';
 import type { Session } from './sessions';
 
-export interface Caller {
+interface Caller {
   session: Session | null;
 }
 

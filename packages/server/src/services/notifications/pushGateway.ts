@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { getUserRoomId } from '../rooms';
 import { toNotification } from './notifications';
 
-export type PushPayload = Pick<
+type PushPayload = Pick<
   Row<'notifications'>,
   | 'kind'
   | 'title'

@@ -15,7 +15,7 @@ import { assertIsAuthor } from '../auth/permissions';
 
 export type PostRow = Row<'posts'>;
 
-export type PostChanges = Partial<
+type PostChanges = Partial<
   Pick<
     PostRow,
     | 'title'
