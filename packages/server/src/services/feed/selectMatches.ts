@@ -19,7 +19,7 @@ import {
   type PostSource,
 } from './postSearch';
 
-/** State, distance, starts_at and id. */
+/** A row's state, distance, starts_at and id: the content of a feed cursor. */
 export const sortKeySchema = z.tuple([
   z.enum(TRUST_STATES),
   z.number(),
@@ -31,11 +31,16 @@ export interface MatchOptions {
   /** A search of followed posts is always ordered by distance. */
   order: 'trust_then_distance' | 'distance';
   limit: number;
+  /** The sort key of the previous page's last row. */
   after?: z.infer<typeof sortKeySchema>;
 }
 
 type Match = Row<'posts'> & { distance: number };
 
+/**
+ * The scan from which every query below is built: the `limit` nearest matches in
+ * `source` that follow the cursor. It orders by distance only, as the index does.
+ */
 function selectNearest(
   source: PostSource,
   search: PostSearch,
@@ -48,12 +53,13 @@ function selectNearest(
     .selectAll()
     .select(distance.as('distance'))
     .orderBy('distance')
-    // With ties, because starts_at and id order the posts at one distance.
+    // Keeps every post at the last distance, for the sort by starts_at and id.
     .modifyEnd(sql`fetch first ${sql.lit(limit)} rows with ties`);
   if (!after) return query;
 
   const [lastState, lastDistance, lastStartsAt, lastId] = after;
   const isFarther = sql<boolean>`(${distance}, starts_at, id) > (${lastDistance}, ${new Date(lastStartsAt)}, ${lastId})`;
+  // post_state is declared in feed order. A later state starts at distance 0.
   return order === 'distance'
     ? query.where(isFarther)
     : query.where(eb => eb('state', '>', lastState).or(isFarther));
@@ -63,6 +69,7 @@ function sortByDistance(matches: Expression<unknown>) {
   return sql`select * from ${matches} as matches order by distance, starts_at, id`;
 }
 
+/** One scan over all trust states. */
 function selectByDistance(
   database: Database,
   search: PostSearch,
@@ -74,8 +81,9 @@ function selectByDistance(
 }
 
 /**
- * Ordinality needs no sort, so PostgreSQL appends the states' rows in their own
- * order and never searches a state that the page does not reach.
+ * One scan per trust state, from the cursor's state on. PostgreSQL knows that
+ * `with ordinality` yields its rows in `rank` order, so it sorts nothing and
+ * never scans a state that the page does not reach.
  */
 function selectByTrust(
   database: Database,
@@ -97,7 +105,11 @@ function selectByTrust(
   `;
 }
 
-/** Starts from the follows, because they may match few of the area's posts. */
+/**
+ * Starts from the follows, because they may match few of the area's posts: one
+ * scan per topic, one for all people and one per place. `distinct on` drops the
+ * copies of a post that several follows match.
+ */
 function selectFollowed(
   database: Database,
   search: PostSearch,
@@ -112,7 +124,8 @@ function selectFollowed(
     )`.as('posts')
   );
 
-  // A place that begins beyond a full page of other matches need not be searched.
+  // `<= all` skips a place whose nearest edge lies beyond a full page of other
+  // matches. Short of a full page its subquery is empty, and it is always true.
   return sql`
     with other_matches as (
       select nearest.* from follows, lateral ${nearest.where(TOPIC_MATCHES_POST)} as nearest
