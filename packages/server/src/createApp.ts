@@ -3,7 +3,7 @@
 import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { authenticate } from './middleware/authenticate';
+import { authenticateRequests } from './middleware/authenticateRequests';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { limitRequests } from './middleware/limitRequests';
 import { logRequests } from './middleware/logRequests';
@@ -34,7 +34,7 @@ export function createApp(dependencies: Dependencies): Express {
     next();
   });
   app.use(limitRequests(dependencies));
-  app.use(authenticate(dependencies));
+  app.use(authenticateRequests(dependencies));
   app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
 
   app.use(createFeedRouter(dependencies));

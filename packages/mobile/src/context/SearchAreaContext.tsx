@@ -21,7 +21,7 @@ interface SearchAreaValue {
   centerOnMapPosition: (position: Position) => void;
   centerOnDevice: () => void;
   /** Moves a centre that follows the device to the latest fix. */
-  recenter: () => void;
+  updateCenter: () => void;
 }
 
 const [SearchAreaContext, useSearchArea] =
@@ -31,7 +31,7 @@ export { useSearchArea };
 export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const { preferences, updatePreferences } = usePreferences();
   const { manualPlace, radiusKm } = preferences;
-  const { center: deviceCenter, hasFix, recenter } = useDeviceCenter();
+  const { center: deviceCenter, hasFix, updateCenter } = useDeviceCenter();
   const [mapCenter, setMapCenter] = useState<Position | null>(null);
   const placeCenter = useMemo(
     () => manualPlace && { lat: manualPlace.lat, lng: manualPlace.lng },
@@ -57,11 +57,11 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
       centerOnDevice() {
         setMapCenter(null);
         updatePreferences({ manualPlace: null, hasPassedLocationGate: true });
-        recenter();
+        updateCenter();
       },
-      recenter,
+      updateCenter,
     }),
-    [center, isManual, placeName, radiusKm, recenter, updatePreferences]
+    [center, isManual, placeName, radiusKm, updateCenter, updatePreferences]
   );
 
   return <SearchAreaContext value={value}>{children}</SearchAreaContext>;

@@ -7,11 +7,11 @@ export function usePullToRefresh(refetch: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isOnline = useIsOnline();
 
-  function refresh() {
+  function startRefresh() {
     setIsRefreshing(true);
     void refetch().finally(() => setIsRefreshing(false));
   }
 
   // Offline, a refetch stays pending until the connection is back.
-  return { isRefreshing: isRefreshing && isOnline, refresh };
+  return { isRefreshing: isRefreshing && isOnline, startRefresh };
 }

@@ -7,7 +7,7 @@ import {
   advanceTime,
   api,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   triggerEvent,
   typeText,
@@ -70,13 +70,13 @@ export async function openCompose() {
 export async function startPost(categoryLabel = 'Deal', appOptions) {
   await renderApp(appOptions);
   await openCompose();
-  await press(categoryLabel, 'radio');
+  await pressControl(categoryLabel, 'radio');
   await typeText('Title', 'Half-price espresso');
 }
 
 export async function addPhoto() {
-  await press('Add photo');
-  await press('Choose from library');
+  await pressControl('Add photo');
+  await pressControl('Choose from library');
 }
 
 export function confirmPicker(timestamp) {
@@ -86,8 +86,8 @@ export function confirmPicker(timestamp) {
 }
 
 export async function pickTime(optionName, timestamp) {
-  await press(/^When/);
-  await press(optionName);
+  await pressControl(/^When/);
+  await pressControl(optionName);
   await confirmPicker(timestamp);
 }
 

@@ -3,7 +3,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createAuthor, getTimestamp } from './factories';
-import { advanceTime, api, press, renderApp } from './testApp';
+import { advanceTime, api, pressControl, renderApp } from './testApp';
 
 beforeEach(() => {
   api.onGet('/me/posts').reply(200, { posts: [], next_cursor: null });
@@ -56,7 +56,7 @@ export function createQueueItem(fields = {}) {
 
 export async function openProfile(appOptions) {
   await renderApp(appOptions);
-  await press(/^Profile/);
+  await pressControl(/^Profile/);
 }
 
 /** Presses a button of the open sheet, whose name the screen under it may share. */

@@ -10,7 +10,7 @@ import {
 } from './factories';
 import {
   api,
-  press,
+  pressControl,
   renderApp,
   socketServer,
   triggerEvent,
@@ -51,15 +51,15 @@ export function publishEvent(name, payload) {
 
 export async function openPulse(options = {}) {
   await renderApp({ user, ...options });
-  await press(/Pulse/);
+  await pressControl(/Pulse/);
 }
 
 export async function openThread(options = {}) {
   await openPulse(options);
-  await press(/Is the market open/);
+  await pressControl(/Is the market open/);
 }
 
 export async function submitAnswer() {
   await typeText('Your answer', answer.text);
-  await press('Send answer');
+  await pressControl('Send answer');
 }

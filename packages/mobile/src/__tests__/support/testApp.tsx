@@ -76,7 +76,7 @@ export async function restartApp() {
   await mountApp();
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

@@ -8,7 +8,7 @@ import {
   advanceTime,
   api,
   device,
-  press,
+  pressControl,
   renderApp,
   socketServer,
   triggerEvent,
@@ -33,7 +33,7 @@ export async function fireMapEvent(name, ...eventArguments) {
 
 export async function openMap(options = {}) {
   await renderApp(options);
-  await press(/^Map/);
+  await pressControl(/^Map/);
   await fireMapEvent('mapReady');
 }
 

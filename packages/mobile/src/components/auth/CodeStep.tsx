@@ -15,13 +15,13 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
-  const { control, isSubmitting, submit, isResending, resendCode } =
+  const { control, isSubmitting, submitForm, isResending, resendCode } =
     useCodeForm(email);
 
   return (
     <FormLayout
       actions={
-        <Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
+        <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
       }
     >
       <StepIntro
@@ -36,7 +36,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         autoFocus
         autoComplete="one-time-code"
         keyboardType="number-pad"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         style={styles.code}
       />
       <View style={styles.links}>

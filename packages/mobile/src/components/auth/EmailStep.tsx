@@ -13,7 +13,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
-  const { control, isSubmitting, submit } = useEmailForm(
+  const { control, isSubmitting, submitForm } = useEmailForm(
     initialEmail,
     onCodeSent
   );
@@ -21,7 +21,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   return (
     <FormLayout
       actions={
-        <Button label="Send code" isLoading={isSubmitting} onPress={submit} />
+        <Button
+          label="Send code"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <StepIntro
@@ -41,7 +45,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         autoCorrect={false}
         keyboardType="email-address"
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormLayout>
   );

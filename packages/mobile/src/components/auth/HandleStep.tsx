@@ -12,12 +12,16 @@ import { StepIntro } from './StepIntro';
 
 export function HandleStep() {
   const navigation = useNavigation();
-  const { control, isSubmitting, submit } = useHandleForm();
+  const { control, isSubmitting, submitForm } = useHandleForm();
 
   return (
     <FormLayout
       actions={
-        <Button label="Continue" isLoading={isSubmitting} onPress={submit} />
+        <Button
+          label="Continue"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <StepIntro
@@ -25,7 +29,7 @@ export function HandleStep() {
         title="Pick a handle"
         message="It appears on your posts and answers. It doesn’t have to be your name."
       />
-      <HandleField control={control} onSubmit={submit} />
+      <HandleField control={control} onSubmit={submitForm} />
       <Notice
         icon={HeartHandshake}
         tone="primary"

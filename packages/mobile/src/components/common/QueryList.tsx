@@ -39,7 +39,7 @@ export function QueryList<Item>({
   ...listProps
 }: QueryListProps<Item>) {
   const insets = useSafeAreaInsets();
-  const { isRefreshing, refresh } = usePullToRefresh(onRefresh);
+  const { isRefreshing, startRefresh } = usePullToRefresh(onRefresh);
 
   return (
     <CardList
@@ -56,7 +56,7 @@ export function QueryList<Item>({
         </View>
       }
       isRefreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={startRefresh}
       bottomPadding={insets.bottom + SPACING.lg}
       {...listProps}
     />

@@ -69,7 +69,7 @@ export function FeedList({ feed }: { feed: Feed }) {
         getItemType={getItemType}
         ListHeaderComponent={<FeedStatus feed={feed} />}
         isRefreshing={feed.isRefreshing}
-        onRefresh={feed.refresh}
+        onRefresh={feed.startRefresh}
         paging={feed.query}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />

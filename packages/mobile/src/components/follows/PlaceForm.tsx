@@ -32,7 +32,7 @@ const VISIBLE_RADIUS_FACTOR = 1.2;
 const MAP_HEIGHT_RATIO = 0.36;
 
 export function PlaceForm({ form, position }: PlaceFormProps) {
-  const { control, setPosition, isSubmitting, submit } = form;
+  const { control, setPosition, isSubmitting, submitForm } = form;
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const { field: radiusField } = useController({
     control,
@@ -45,7 +45,7 @@ export function PlaceForm({ form, position }: PlaceFormProps) {
         <Button
           label="Follow this place"
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

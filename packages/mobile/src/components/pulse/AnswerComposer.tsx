@@ -17,7 +17,7 @@ const MIN_COUNTED_LENGTH = 200;
 
 export function AnswerComposer({ questionId }: { questionId: string }) {
   const { colors } = useTheme();
-  const { control, isSubmitting, submit } = useAnswerForm(questionId);
+  const { control, isSubmitting, submitForm } = useAnswerForm(questionId);
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -44,7 +44,7 @@ export function AnswerComposer({ questionId }: { questionId: string }) {
         <Touchable
           aria-label="Send answer"
           disabled={length === 0 || isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
           style={[styles.sendButton, { backgroundColor: colors.primary }]}
         >
           {isSubmitting ? (

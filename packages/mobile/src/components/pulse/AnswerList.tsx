@@ -25,7 +25,7 @@ interface AnswerListProps {
 export function AnswerList({ thread, query }: AnswerListProps) {
   const { answers } = thread;
   const userId = useSession().user?.id;
-  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
+  const { isRefreshing, startRefresh } = usePullToRefresh(query.refetch);
   const [menu, setMenu] = useState<{
     answer: PulseAnswer;
     isOpen: boolean;
@@ -58,7 +58,7 @@ export function AnswerList({ thread, query }: AnswerListProps) {
           />
         )}
         isRefreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={startRefresh}
         ListHeaderComponent={
           <View style={styles.header}>
             <StaleDataNotice query={query} />

@@ -41,7 +41,7 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
     setLifetimeHours,
     position,
     setPosition,
-    submit,
+    submitForm,
   } = useAskForm(initialPosition, onAsked);
 
   return (
@@ -50,7 +50,7 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
         <Button
           label="Ask people nearby"
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -12,7 +12,7 @@ import { TextField } from '../common/TextField';
 import { FeatureSection } from './FeatureSection';
 
 export function DeletionForm({ userId }: { userId: string }) {
-  const { control, isConfirmed, isSubmitting, submit } =
+  const { control, isConfirmed, isSubmitting, submitForm } =
     useDeletionForm(userId);
 
   return (
@@ -23,7 +23,7 @@ export function DeletionForm({ userId }: { userId: string }) {
           variant="destructive"
           isDisabled={!isConfirmed}
           isLoading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -24,7 +24,7 @@ export function useDeviceCenter() {
     setCenteredInitialFix(initialFix);
   }
 
-  const recenter = useCallback(() => setCenteredInitialFix(null), []);
+  const updateCenter = useCallback(() => setCenteredInitialFix(null), []);
 
-  return { center, hasFix: fix !== null, recenter };
+  return { center, hasFix: fix !== null, updateCenter };
 }

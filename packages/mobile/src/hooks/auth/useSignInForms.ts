@@ -31,7 +31,7 @@ export function useEmailForm(
     defaultValues: { email: initialEmail },
   });
 
-  const submit = handleSubmit(async request => {
+  const submitForm = handleSubmit(async request => {
     try {
       await requestSignInCode(request);
       onCodeSent(request.email);
@@ -43,7 +43,7 @@ export function useEmailForm(
   return {
     control,
     isSubmitting: formState.isSubmitting,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
   };
 }
 
@@ -55,7 +55,7 @@ export function useCodeForm(email: string) {
     defaultValues: { email, code: '' },
   });
 
-  const submit = handleSubmit(async request => {
+  const submitForm = handleSubmit(async request => {
     try {
       await signIn(await createSession(request));
     } catch (error) {
@@ -80,7 +80,7 @@ export function useCodeForm(email: string) {
   return {
     control,
     isSubmitting: formState.isSubmitting,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
     isResending: resend.isPending,
     resendCode: () => resend.mutate(),
   };
@@ -93,7 +93,7 @@ export function useHandleForm(onSaved?: () => void) {
     defaultValues: { handle: user?.handle ?? '' },
   });
 
-  const submit = handleSubmit(async changes => {
+  const submitForm = handleSubmit(async changes => {
     try {
       setUser(await updateUser(changes));
       onSaved?.();
@@ -105,6 +105,6 @@ export function useHandleForm(onSaved?: () => void) {
   return {
     control,
     isSubmitting: formState.isSubmitting,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
   };
 }

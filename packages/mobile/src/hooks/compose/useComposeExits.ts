@@ -15,7 +15,7 @@ export function useComposeExits({ getDraft, deleteDraft }: DraftStore) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { askConfirmation, showToast } = useFeedback();
-  const { recenter } = useSearchArea();
+  const { updateCenter } = useSearchArea();
   const isMounted = useIsMounted();
 
   function replaceWithDetail(post: Post) {
@@ -28,7 +28,7 @@ export function useComposeExits({ getDraft, deleteDraft }: DraftStore) {
   function openPublishedPost(post: Post) {
     void deleteDraft();
     storePost(queryClient, post);
-    recenter();
+    updateCenter();
     invalidatePostLists(queryClient);
     showToast('Posted.');
     replaceWithDetail(post);

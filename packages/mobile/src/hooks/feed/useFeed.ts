@@ -24,15 +24,15 @@ function filterLivePosts(posts: Post[], now: Date): Post[] {
 export function useFeed() {
   const { now } = useClock();
   const { user } = useSession();
-  const { recenter } = useSearchArea();
+  const { updateCenter } = useSearchArea();
   const { cell } = useFeedFilters().filters;
   const areaQuery = useAreaQuery();
   const query = areaQuery && { ...areaQuery, h3_cell: cell ?? undefined };
   const { feed, searchId } = useFeedPages(query);
   const pages = feed.data?.pages ?? [];
 
-  const { isRefreshing, refresh } = usePullToRefresh(() => {
-    recenter();
+  const { isRefreshing, startRefresh } = usePullToRefresh(() => {
+    updateCenter();
     return query ? feed.refetch() : Promise.resolve();
   });
 
@@ -70,7 +70,7 @@ export function useFeed() {
     newPosts: order.waitingPosts,
     showNewPosts: order.showWaitingPosts,
     isRefreshing,
-    refresh,
+    startRefresh,
   };
 }
 

@@ -37,7 +37,7 @@ export function usePlaceForm() {
     );
   }
 
-  const submit = handleSubmit(values => {
+  const submitForm = handleSubmit(values => {
     if (position)
       follow.mutate({
         ...values,
@@ -54,7 +54,7 @@ export function usePlaceForm() {
     setPosition,
     selectOrigin,
     isSubmitting: follow.isPending,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
   };
 }
 

@@ -24,7 +24,7 @@ export function useDeletionForm(userId: string) {
     defaultValues: { confirmation: '' },
   });
 
-  const submit = handleSubmit(async request => {
+  const submitForm = handleSubmit(async request => {
     try {
       await requestDeletion(userId, request);
     } catch (error) {
@@ -41,7 +41,7 @@ export function useDeletionForm(userId: string) {
     control,
     isConfirmed: formState.isValid,
     isSubmitting: formState.isSubmitting,
-    submit: () => void submit(),
+    submitForm: () => void submitForm(),
   };
 }
 

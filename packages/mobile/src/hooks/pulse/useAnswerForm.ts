@@ -19,7 +19,7 @@ export function useAnswerForm(questionId: string) {
     createAnswerRequestSchema.shape.text
   );
 
-  function submit() {
+  function submitForm() {
     submitDraft(async draft => {
       const position = await readOnSitePosition();
       if (!position) return false;
@@ -38,6 +38,6 @@ export function useAnswerForm(questionId: string) {
   return {
     control: form.control,
     isSubmitting: form.formState.isSubmitting,
-    submit,
+    submitForm,
   };
 }

@@ -28,7 +28,7 @@ export function useAskForm(
     useState<CreateQuestionRequest['lifetime_hours']>(1);
   const [position, setPosition] = useState(initialPosition);
 
-  function submit() {
+  function submitForm() {
     submitDraft(async draft => {
       onAsked(
         await createQuestion({
@@ -50,6 +50,6 @@ export function useAskForm(
     position,
     setPosition,
     // The session can end while the form is open.
-    submit: () => runAsMember(submit),
+    submitForm: () => runAsMember(submitForm),
   };
 }

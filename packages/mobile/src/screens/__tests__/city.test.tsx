@@ -10,7 +10,7 @@ import {
   api,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   renderApp,
   socketServer,
   triggerEvent,
@@ -34,7 +34,7 @@ function createCell(
 async function openCity(cells, place = CHICAGO) {
   api.onGet('/city').reply(200, { place, cells, room_ids: [ROOM_ID] });
   await renderApp();
-  await press(/City/);
+  await pressControl(/City/);
 }
 
 function publishCell(cell) {
@@ -135,7 +135,7 @@ describe('tapping a cell', () => {
   });
 
   it('shows a chip that clears the filter', async () => {
-    await press('Clear the area from City pulse');
+    await pressControl('Clear the area from City pulse');
 
     expect(listRequests('get', '/feed').at(-1).params.h3_cell).toBeUndefined();
   });

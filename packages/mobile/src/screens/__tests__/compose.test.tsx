@@ -16,7 +16,7 @@ import {
   api,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from '../../__tests__/support/testApp';
@@ -27,7 +27,7 @@ describe('posting', () => {
   it('needs only a category and a title', async () => {
     await startPost();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toEqual({
       id: expect.any(String),
@@ -45,7 +45,7 @@ describe('posting', () => {
   it('replaces the form with the post’s detail', async () => {
     await startPost();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(screen.getByText('Half-price espresso')).toBeVisible();
     expect(
@@ -57,7 +57,7 @@ describe('posting', () => {
     await startPost();
     await moveDevice({ lat: 41.909, lng: -87.677 });
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(listRequests('get', '/feed').at(-1).params.lat).toBe(41.909);
   });
@@ -65,9 +65,9 @@ describe('posting', () => {
   it('sends a picked start with the selected duration', async () => {
     await startPost('Traffic');
     await pickTime(/^Change start/, '2026-06-16T14:00:00.000Z');
-    await press('30 min', 'radio');
+    await pressControl('30 min', 'radio');
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({
       starts_at: '2026-06-16T14:00:00.000Z',
@@ -79,12 +79,12 @@ describe('posting', () => {
 describe('details', () => {
   it('sends choice, text and time fields', async () => {
     await startPost('Lost pet');
-    await press('Dog', 'radio');
+    await pressControl('Dog', 'radio');
     await typeText('Name', ' Biscuit ');
-    await press(/^Last seen/);
+    await pressControl(/^Last seen/);
     await confirmPicker('2026-06-15T13:15:00.000Z');
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest().details).toEqual({
       species: 'dog',
@@ -96,10 +96,10 @@ describe('details', () => {
   it('omits fields that were cleared', async () => {
     await startPost('Event');
     await typeText('Venue', '   ');
-    await press('Wheelchair accessible', 'switch');
-    await press('Wheelchair accessible', 'switch');
+    await pressControl('Wheelchair accessible', 'switch');
+    await pressControl('Wheelchair accessible', 'switch');
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest().details).toEqual({});
   });
@@ -108,8 +108,8 @@ describe('details', () => {
     await startPost();
     await typeText('Shop', 'Corner Roasters');
 
-    await press('Event', 'radio');
-    await press('Deal', 'radio');
+    await pressControl('Event', 'radio');
+    await pressControl('Deal', 'radio');
 
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Corner Roasters');
   });
@@ -117,9 +117,9 @@ describe('details', () => {
   it('ignores those of another category', async () => {
     await startPost();
     await typeText('Shop', 'x'.repeat(61));
-    await press('Event', 'radio');
+    await pressControl('Event', 'radio');
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest().details).toEqual({});
   });
@@ -130,7 +130,7 @@ describe('validation', () => {
     await renderApp();
     await openCompose();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(screen.getByText('Choose a category')).toBeVisible();
     expect(screen.getByText('Use at least 3 characters')).toBeVisible();
@@ -140,7 +140,7 @@ describe('validation', () => {
     await startPost();
     await typeText('Shop', '🌮'.repeat(61));
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(screen.getByText('Use at most 60 characters')).toBeVisible();
     expect(getLastPostRequest()).toBeUndefined();
@@ -166,7 +166,7 @@ describe('validation', () => {
         );
       await startPost();
 
-      await press('Post');
+      await pressControl('Post');
 
       expect(screen.getByText('Change this')).toBeVisible();
     }

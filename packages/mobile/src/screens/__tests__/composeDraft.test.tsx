@@ -23,7 +23,7 @@ import {
 import {
   api,
   device,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   triggerEvent,
@@ -49,7 +49,7 @@ describe('the draft', () => {
   it('survives Cancel', async () => {
     await startPost();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await openCompose();
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(
@@ -64,7 +64,7 @@ describe('the draft', () => {
 
     await restartApp();
     await openCompose();
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({
       details: { merchant_name: 'Corner Roasters' },
@@ -76,7 +76,7 @@ describe('the draft', () => {
     api.onPost('/posts').networkError();
     await startPost();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(await readStoredDraftJson()).not.toContain('41.908');
   });
@@ -90,8 +90,8 @@ describe('the draft', () => {
         })
     );
     await startPost();
-    await press('Post');
-    await press('Cancel');
+    await pressControl('Post');
+    await pressControl('Cancel');
     await openCompose();
     await typeText('Title', 'Free espresso');
 
@@ -129,8 +129,11 @@ describe('deleting the draft and its photo files', () => {
   const user = createUser();
 
   it.each([
-    ['posting', () => press('Post')],
-    ['discarding', () => press('Discard draft').then(() => press('Discard'))],
+    ['posting', () => pressControl('Post')],
+    [
+      'discarding',
+      () => pressControl('Discard draft').then(() => pressControl('Discard')),
+    ],
     ['signing out', () => clearAccountData(device, user.id)],
   ])('follows %s', async (_name, runAction) => {
     await startPost('Deal', { user });
@@ -147,8 +150,8 @@ describe('deleting the draft and its photo files', () => {
   it('does not follow a declined question', async () => {
     await startPost();
 
-    await press('Discard draft');
-    await press('Keep writing');
+    await pressControl('Discard draft');
+    await pressControl('Keep writing');
 
     expect(await readStoredDraftJson()).toContain('Half-price espresso');
   });
@@ -164,20 +167,20 @@ describe('after a 401', () => {
       .reply(201, { token: 'new-token', user: account });
     api.onGet('/me').reply(200, account);
     await typeText('E-mail address', 'resident@example.org');
-    await press('Send code');
+    await pressControl('Send code');
     await typeText('Code', '123456');
-    await press('Sign in');
+    await pressControl('Sign in');
   }
 
   beforeEach(async () => {
     api.onPost('/posts').reply(401, createErrorBody('unauthenticated'));
     await startPost('Deal', { user });
-    await press('Post');
+    await pressControl('Post');
     api.onPost('/posts').reply(storePostRequest);
   });
 
   it('posts the draft once its author has signed in again', async () => {
-    await press('Post');
+    await pressControl('Post');
 
     await signInAs(user);
 
@@ -185,7 +188,7 @@ describe('after a 401', () => {
   });
 
   it('keeps the draft from another account', async () => {
-    await press('Post');
+    await pressControl('Post');
 
     await signInAs(createUser());
 
@@ -198,12 +201,12 @@ describe('after a request that never arrived', () => {
   it('posts an edited draft under the same id, without a question', async () => {
     api.onPost('/posts').networkError();
     await startPost();
-    await press('Post');
+    await pressControl('Post');
     const { id } = getLastPostRequest();
     api.onPost('/posts').reply(storePostRequest);
 
     await typeText('Title', 'Free espresso');
-    await press('Post');
+    await pressControl('Post');
 
     expect(storedPosts.get(id).title).toBe('Free espresso');
   });
@@ -217,7 +220,7 @@ describe('after a lost response', () => {
     });
     await startPost();
     await addPhoto();
-    await press('Post');
+    await pressControl('Post');
     api.onPost('/posts').reply(storePostRequest);
   });
 
@@ -231,7 +234,7 @@ describe('after a lost response', () => {
     await restartApp();
     await openCompose();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(listStoredTitles()).toEqual(['Half-price espresso']);
     expect(await readStoredDraftJson()).toBeNull();
@@ -240,17 +243,17 @@ describe('after a lost response', () => {
   it('replaces the stored post with an edited draft', async () => {
     await typeText('Title', 'Free espresso');
 
-    await press('Post');
-    await press('Replace post');
+    await pressControl('Post');
+    await pressControl('Replace post');
 
     expect(listStoredTitles()).toEqual(['Free espresso']);
   });
 
   it('uploads the photos of a replaced post under new ids', async () => {
-    await press('Sensitive location', 'switch');
+    await pressControl('Sensitive location', 'switch');
 
-    await press('Post');
-    await press('Replace post');
+    await pressControl('Post');
+    await pressControl('Replace post');
 
     const [deletedId, newId] = listUploadIds();
     expect(newId).not.toBe(deletedId);
@@ -258,8 +261,8 @@ describe('after a lost response', () => {
   });
 
   it('keeps the stored post when the draft is discarded', async () => {
-    await press('Discard draft');
-    await press('Discard');
+    await pressControl('Discard draft');
+    await pressControl('Discard');
 
     expect(listStoredTitles()).toEqual(['Half-price espresso']);
   });

@@ -16,7 +16,7 @@ import {
   api,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   setOnline,
   triggerEvent,
@@ -85,9 +85,9 @@ describe('picking photos', () => {
     device.photos.pickPhotos.mockResolvedValue({ status: 'permission_denied' });
     await startPost();
 
-    await press('Add photo');
-    await press('Take a photo');
-    await press('Open settings');
+    await pressControl('Add photo');
+    await pressControl('Take a photo');
+    await pressControl('Open settings');
 
     expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -96,8 +96,8 @@ describe('picking photos', () => {
     await startPost();
     await addPhoto();
 
-    await press('Photo 1');
-    await press('Remove photo');
+    await pressControl('Photo 1');
+    await pressControl('Remove photo');
 
     expect(device.photos.deletePhoto).toHaveBeenCalledWith(
       'file:///picked.heic.jpg'
@@ -151,7 +151,7 @@ describe('uploading a photo', () => {
     await startPost();
     await addPhoto();
     jest.setSystemTime(Date.now() + 16 * MINUTE_MS);
-    await press('Photo 1');
+    await pressControl('Photo 1');
 
     await triggerEvent(
       screen.getAllByTestId('processed-photo').at(-1).props.onError
@@ -176,7 +176,7 @@ describe('uploading a photo', () => {
   });
 
   it.each([
-    ['on Retry', () => press('Retry')],
+    ['on Retry', () => pressControl('Retry')],
     ['on reconnection', () => setOnline(false).then(() => setOnline(true))],
   ])('is repeated after a failure %s', async (_name, runAction) => {
     api.onPost('/photos').networkError();
@@ -193,8 +193,8 @@ describe('uploading a photo', () => {
     await startPost();
     await addPhoto();
 
-    await press('Lost pet', 'radio');
-    await press('Post');
+    await pressControl('Lost pet', 'radio');
+    await pressControl('Post');
 
     const [unblurredId, blurredId] = listUploadIds();
     expect(blurredId).not.toBe(unblurredId);
@@ -205,8 +205,8 @@ describe('uploading a photo', () => {
     await startPost();
     await addPhoto();
 
-    await press('Event', 'radio');
-    await press('Post');
+    await pressControl('Event', 'radio');
+    await pressControl('Post');
 
     expect(listUploadIds()).toHaveLength(1);
   });
@@ -217,7 +217,7 @@ describe('posting with photos', () => {
     const finishUpload = deferUpload();
     await startPost();
     await addPhoto();
-    await press('Post');
+    await pressControl('Post');
     expect(getLastPostRequest()).toBeUndefined();
 
     await finishUpload();
@@ -229,9 +229,9 @@ describe('posting with photos', () => {
     const finishUpload = deferUpload();
     await startPost();
     await addPhoto();
-    await press('Post');
+    await pressControl('Post');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await finishUpload();
 
     expect(getLastPostRequest()).toBeUndefined();
@@ -242,7 +242,7 @@ describe('posting with photos', () => {
     await startPost();
     await addPhoto();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(screen.getByText(/Remove the photo that/)).toBeOnTheScreen();
     expect(getLastPostRequest()).toBeUndefined();
@@ -259,7 +259,7 @@ describe('posting with photos', () => {
     await startPost();
     await addPhoto();
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(storedPosts.size).toBe(1);
   });

@@ -22,7 +22,7 @@ import {
   device,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
@@ -33,7 +33,7 @@ describe('the position', () => {
     await startPost();
     await dragPin({ lat: 41.91, lng: -87.68 });
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({ lat: 41.91, lng: -87.68 });
   });
@@ -41,9 +41,9 @@ describe('the position', () => {
   it('is the device’s again after a reset', async () => {
     await startPost();
     await dragPin({ lat: 41.91, lng: -87.68 });
-    await press('Reset pin');
+    await pressControl('Reset pin');
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({ lat: 41.908, lng: -87.677 });
   });
@@ -52,7 +52,7 @@ describe('the position', () => {
     device.location.getPosition.mockRejectedValue(new LocationError('blocked'));
     await startPost('Deal', { preferences: { manualPlace: CHICAGO } });
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({ lat: 41.85, lng: -87.65 });
   });
@@ -64,7 +64,7 @@ describe('the position', () => {
       createFix({ lat: 42, lng: -88 })
     );
 
-    await press('Post');
+    await pressControl('Post');
 
     expect(getLastPostRequest()).toMatchObject({ lat: 42, lng: -88 });
   });
@@ -97,7 +97,7 @@ describe('the position', () => {
     mockPreview({ display_position: { lat: 41.907, lng: -87.676 } });
     await startPost();
 
-    await press('Sensitive location', 'switch');
+    await pressControl('Sensitive location', 'switch');
 
     expect(screen.getByTestId('shaded-circle').props).toMatchObject({
       center: { latitude: 41.907, longitude: -87.676 },
@@ -132,7 +132,7 @@ describe('duplicate suggestions', () => {
   it('confirms the existing post instead of posting', async () => {
     await startPost();
 
-    await press('Confirm this instead');
+    await pressControl('Confirm this instead');
 
     expect(listRequests('put', voteUrl)[0].body.kind).toBe('confirm');
     expect(screen.queryByText('New post')).toBeNull();
@@ -141,7 +141,7 @@ describe('duplicate suggestions', () => {
   it('keeps typed text as a draft after the confirmation', async () => {
     await startPost();
 
-    await press('Confirm this instead');
+    await pressControl('Confirm this instead');
 
     expect(await readStoredDraftJson()).toContain('Half-price espresso');
   });

@@ -11,7 +11,7 @@ import {
   advanceTime,
   api,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from '../../__tests__/support/testApp';
@@ -33,8 +33,8 @@ beforeEach(async () => {
       { ...post, ...JSON.parse(data), confirm_count: 0, revision: 1 },
     ]);
   await renderApp({ user: createUser({ id: post.author.id }) });
-  await press(/Tacos on Damen/);
-  await press('Edit');
+  await pressControl(/Tacos on Damen/);
+  await pressControl('Edit');
 });
 
 describe('editing a post', () => {
@@ -46,7 +46,7 @@ describe('editing a post', () => {
     await typeText('Title', 'Tacos on North');
     await typeText('Truck', '');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(listRequests('patch', postUrl)[0].body).toEqual({
       title: 'Tacos on North',
@@ -60,7 +60,7 @@ describe('editing a post', () => {
   it('returns to a detail that shows the change', async () => {
     await typeText('Title', 'Tacos on North');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(screen.getByText('Tacos on North')).toBeVisible();
   });
@@ -68,7 +68,7 @@ describe('editing a post', () => {
   it('sends nothing when only surrounding spaces changed', async () => {
     await typeText('Title', ' Tacos on Damen ');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(listRequests('patch', postUrl)).toEqual([]);
     expect(screen.queryByText('Edit post')).toBeNull();
@@ -81,7 +81,7 @@ describe('editing a post', () => {
     api.onPatch(postUrl).reply(status, createErrorBody(code));
     await typeText('Title', 'Tacos on North');
 
-    await press('Save changes');
+    await pressControl('Save changes');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tacos on North');
   });
@@ -89,7 +89,7 @@ describe('editing a post', () => {
 
 describe('leaving', () => {
   it('asks nothing without changes', async () => {
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.queryByText('Edit post')).toBeNull();
   });
@@ -97,8 +97,8 @@ describe('leaving', () => {
   it('keeps the changes when the question is declined', async () => {
     await typeText('Notes', 'Cash only');
 
-    await press('Cancel');
-    await press('Keep editing');
+    await pressControl('Cancel');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Cash only');
   });
@@ -106,8 +106,8 @@ describe('leaving', () => {
   it('closes the form when the question is confirmed', async () => {
     await typeText('Notes', 'Cash only');
 
-    await press('Cancel');
-    await press('Discard');
+    await pressControl('Cancel');
+    await pressControl('Discard');
 
     expect(screen.queryByText('Edit post')).toBeNull();
   });

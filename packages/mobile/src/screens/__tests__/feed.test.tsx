@@ -18,7 +18,7 @@ import {
   advanceTime,
   api,
   device,
-  press,
+  pressControl,
   renderApp,
   withholdResponse,
 } from '../../__tests__/support/testApp';
@@ -82,7 +82,7 @@ describe('a card', () => {
     const post = createPost({ confirm_count: 1 });
     api.onPut(`/posts/${post.id}/vote`).reply(withholdResponse);
     await renderFeed({ posts: [post, ...createPosts(29)] });
-    await press('Confirm, 1');
+    await pressControl('Confirm, 1');
 
     await scrollFeed(2_100);
 
@@ -106,7 +106,7 @@ describe('the request', () => {
   it('follows the chosen tab', async () => {
     await renderApp();
 
-    await press('Tomorrow', 'tab');
+    await pressControl('Tomorrow', 'tab');
 
     expect(getLastFeedQuery().tab).toBe('tomorrow');
   });
@@ -114,8 +114,8 @@ describe('the request', () => {
   it('follows the chosen radius', async () => {
     await renderApp();
 
-    await press('Radius, 3 km');
-    await press(/10 km/, 'radio');
+    await pressControl('Radius, 3 km');
+    await pressControl(/10 km/, 'radio');
 
     expect(getLastFeedQuery().radius_km).toBe(10);
   });
@@ -123,7 +123,7 @@ describe('the request', () => {
   it('follows the chosen category', async () => {
     await renderApp();
 
-    await press('Deal', 'checkbox');
+    await pressControl('Deal', 'checkbox');
 
     expect(getLastFeedQuery().category).toBe('deal');
   });
@@ -131,7 +131,7 @@ describe('the request', () => {
   it('follows the Followed toggle', async () => {
     await renderApp();
 
-    await press('Followed', 'checkbox');
+    await pressControl('Followed', 'checkbox');
 
     expect(getLastFeedQuery().followed).toBe(true);
   });
@@ -141,7 +141,7 @@ describe('without posts', () => {
   it('widens the radius by one step', async () => {
     await renderApp();
 
-    await press('Widen radius to 5 km');
+    await pressControl('Widen radius to 5 km');
 
     expect(
       screen.getByText('Nothing posted within 5 km yet')
@@ -170,7 +170,7 @@ describe('without posts', () => {
     await renderApp();
     api.onGet('/feed').reply(200, createFeed({ posts: [createPost()] }));
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });

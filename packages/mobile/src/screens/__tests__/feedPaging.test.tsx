@@ -16,7 +16,7 @@ import {
   api,
   deferResponses,
   listRequests,
-  press,
+  pressControl,
   setOnline,
   socketServer,
   triggerEvent,
@@ -68,7 +68,7 @@ describe('paging', () => {
     await scrollFeed(2_100);
     await respond(500, createErrorBody('internal_error'));
 
-    await press('Load more');
+    await pressControl('Load more');
     await respond(200, createFeed({ posts: [createPost()] }));
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import {
   api,
   device,
   listRequests,
-  press,
+  pressControl,
   triggerEvent,
   typeText,
 } from '../../__tests__/support/testApp';
@@ -38,15 +38,15 @@ async function openFollowing(listName, storedTarget) {
     return [204];
   });
   await openProfile();
-  await press(/^Following/);
-  await press(listName, 'tab');
+  await pressControl(/^Following/);
+  await pressControl(listName, 'tab');
 }
 
 describe('a topic', () => {
   it('is followed with one tap', async () => {
     await openFollowing('Topics');
 
-    await press('Follow Deal');
+    await pressControl('Follow Deal');
 
     expect(screen.getByLabelText('Unfollow Deal')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('a topic', () => {
   it('is unfollowed with one tap', async () => {
     await openFollowing('Topics', DEAL_TOPIC);
 
-    await press('Unfollow Deal');
+    await pressControl('Unfollow Deal');
 
     expect(screen.getByText(/^No topics yet/)).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('a topic', () => {
     device.notifications.hasPermission.mockResolvedValue(false);
     await openFollowing('Topics');
 
-    await press('Follow Deal');
+    await pressControl('Follow Deal');
 
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -78,7 +78,7 @@ describe('unfollowing', () => {
     async (listName, target, name, emptyTitle) => {
       await openFollowing(listName, target);
 
-      await press(`Unfollow ${name}`);
+      await pressControl(`Unfollow ${name}`);
       await confirmSheet(`Unfollow ${name}?`, 'Unfollow');
 
       expect(screen.getByText(emptyTitle)).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('unfollowing', () => {
       .onDelete('/follows/follow-1')
       .reply(401, createErrorBody('unauthenticated'));
 
-    await press('Unfollow Deal');
+    await pressControl('Unfollow Deal');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
@@ -103,15 +103,15 @@ describe('a new place', () => {
       .onGet('/places')
       .reply(200, { places: [{ ...CHICAGO, name: 'Evanston' }] });
     await openFollowing('Places');
-    await press('Add a place');
-    await press(/^Start from the current area/);
+    await pressControl('Add a place');
+    await pressControl(/^Start from the current area/);
   });
 
   async function changeTown() {
-    await press('Change town');
+    await pressControl('Change town');
     await typeText('Town or city', 'evan');
     await advanceTime(200);
-    await press(/^Evanston/);
+    await pressControl(/^Evanston/);
   }
 
   it('is sent with its dragged pin, radius and trimmed name', async () => {
@@ -120,10 +120,10 @@ describe('a new place', () => {
         nativeEvent: { coordinate: { latitude: 41.9, longitude: -87.7 } },
       })
     );
-    await press('500 m', 'radio');
+    await pressControl('500 m', 'radio');
     await typeText('Name', ' Home ');
 
-    await press('Follow this place');
+    await pressControl('Follow this place');
 
     expect(listRequests('post', '/follows')).toMatchObject([{ body: HOME }]);
   });
@@ -131,7 +131,7 @@ describe('a new place', () => {
   it('is listed after saving', async () => {
     await typeText('Name', 'Home');
 
-    await press('Follow this place');
+    await pressControl('Follow this place');
 
     expect(screen.getByLabelText('Unfollow Home')).toBeOnTheScreen();
   });
@@ -153,7 +153,7 @@ describe('a new place', () => {
   it('needs a name', async () => {
     await typeText('Name', '   ');
 
-    await press('Follow this place');
+    await pressControl('Follow this place');
 
     expect(screen.getByText('This can’t be empty')).toBeOnTheScreen();
   });
@@ -162,7 +162,7 @@ describe('a new place', () => {
     api.onPost('/follows').networkError();
     await typeText('Name', 'Home');
 
-    await press('Follow this place');
+    await pressControl('Follow this place');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
   });
@@ -170,7 +170,7 @@ describe('a new place', () => {
   it('is not discarded without a question', async () => {
     await typeText('Name', 'Home');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

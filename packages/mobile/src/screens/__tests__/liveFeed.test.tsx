@@ -19,7 +19,7 @@ import {
   advanceTime,
   api,
   deferResponses,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   setAppState,
@@ -96,7 +96,7 @@ describe('live events', () => {
     respondWithPosts([newPost, firstPost, secondPost]);
     await publishEvent('post:created', newPost);
 
-    await press('1 new post');
+    await pressControl('1 new post');
 
     expect(listTitles()).toContain('New post');
   });

@@ -11,7 +11,7 @@ import {
   device,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   setAppState,
@@ -61,7 +61,7 @@ describe('the location gate', () => {
   it('opens the feed at the device position when allowed', async () => {
     await renderNewInstall();
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(getFeedCenter()).toEqual(CITY_CENTER);
   });
@@ -72,7 +72,7 @@ describe('the location gate', () => {
     );
     await renderNewInstall();
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(screen.getByText('Near you')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('the location gate', () => {
     failLocation('timeout');
     await renderNewInstall();
 
-    await press('Use my location');
+    await pressControl('Use my location');
 
     expect(
       screen.getByText('We couldn’t find your position')
@@ -93,9 +93,9 @@ describe('a manual area', () => {
   async function chooseMunich() {
     failLocation('denied');
     await renderNewInstall();
-    await press('Choose a place instead');
+    await pressControl('Choose a place instead');
     await searchPlaces([MUNICH]);
-    await press(/Munich/);
+    await pressControl(/Munich/);
   }
 
   it('centres the feed on the chosen town', async () => {
@@ -115,15 +115,15 @@ describe('a manual area', () => {
   it('gives way to the device position on request', async () => {
     await renderApp({ preferences: { manualPlace: CHICAGO } });
 
-    await press('Search for a place');
-    await press('Use my location');
+    await pressControl('Search for a place');
+    await pressControl('Use my location');
 
     expect(getFeedCenter()).toEqual(CITY_CENTER);
   });
 
   it('says so when no town matches', async () => {
     await renderApp();
-    await press('Search for a place');
+    await pressControl('Search for a place');
 
     await searchPlaces([]);
 
@@ -195,7 +195,7 @@ describe('a permission revoked in the background', () => {
   });
 
   it('leads to the system settings', async () => {
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(device.openSystemSettings).toHaveBeenCalled();
   });

@@ -12,7 +12,7 @@ import {
   device,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   renderApp,
 } from '../../__tests__/support/testApp';
 import {
@@ -70,7 +70,7 @@ describe('the camera', () => {
   it('gets no command before the map is ready', async () => {
     await renderApp();
 
-    await press(/^Map/);
+    await pressControl(/^Map/);
     await waitForCamera();
 
     expect(device.map.animateToRegion).not.toHaveBeenCalled();
@@ -80,7 +80,7 @@ describe('the camera', () => {
     await openMap();
     await panMap(PANNED_CENTER);
 
-    await press('Radius, 3 km');
+    await pressControl('Radius, 3 km');
     fireEvent.press(screen.getByText('10 km'));
     await waitForCamera();
 
@@ -136,7 +136,7 @@ describe('“Search this area”', () => {
     await openMap();
     await panMap(PANNED_CENTER);
 
-    await press('Search this area');
+    await pressControl('Search this area');
 
     expect(listRequests('get', url).at(-1).params).toMatchObject(PANNED_CENTER);
   });
@@ -145,7 +145,7 @@ describe('“Search this area”', () => {
     await openMap();
     await panMap(PANNED_CENTER);
 
-    await press('Search this area');
+    await pressControl('Search this area');
 
     expect(screen.queryByText('Search this area')).toBeNull();
   });
@@ -154,7 +154,7 @@ describe('“Search this area”', () => {
     await openMap();
     await panMap({ lat: -16.8, lng: 180.25 });
 
-    await press('Search this area');
+    await pressControl('Search this area');
 
     expect(listRequests('get', '/map').at(-1).params.lng).toBe(-179.75);
   });
@@ -164,10 +164,10 @@ describe('“Search this area”', () => {
     api.onPut(voteUrl).reply(200, post);
     await openMap();
     await panMap(PANNED_CENTER);
-    await press('Search this area');
+    await pressControl('Search this area');
     await pressMarker(PIN_LABEL);
 
-    await press('Confirm, 0');
+    await pressControl('Confirm, 0');
 
     expect(listRequests('put', voteUrl)).toMatchObject([{ body: CITY_CENTER }]);
   });
@@ -179,7 +179,7 @@ describe('the locate button', () => {
     await panMap(PANNED_CENTER);
     device.map.animateToRegion.mockClear();
 
-    await press('Go to my location');
+    await pressControl('Go to my location');
     await waitForCamera();
 
     expect(getCameraRegion().latitude).toBe(41.908);
@@ -190,7 +190,7 @@ describe('the locate button', () => {
     await panMap(PANNED_CENTER);
     device.map.animateToRegion.mockClear();
 
-    await press('Go to my location');
+    await pressControl('Go to my location');
     await reportRegion(PANNED_CENTER, { isGesture: true });
 
     expect(getCameraRegion().latitude).toBe(41.908);
@@ -199,9 +199,9 @@ describe('the locate button', () => {
   it('returns a searched area to the user', async () => {
     await openMap();
     await panMap(PANNED_CENTER);
-    await press('Search this area');
+    await pressControl('Search this area');
 
-    await press('Go to my location');
+    await pressControl('Go to my location');
 
     expect(screen.getByTestId('radius-outline')).toHaveProp('center', {
       latitude: 41.908,
@@ -215,7 +215,7 @@ describe('the locate button', () => {
     );
     await openMap();
 
-    await press('Go to my location');
+    await pressControl('Go to my location');
 
     expect(screen.getByText('Open settings')).toBeOnTheScreen();
   });
@@ -223,8 +223,8 @@ describe('the locate button', () => {
 
 describe('opened from a post that the filters exclude', () => {
   async function openMapFromDetail() {
-    await press(/Tacos on Damen/);
-    await press('Show on the map');
+    await pressControl(/Tacos on Damen/);
+    await pressControl('Show on the map');
     await fireMapEvent('mapReady');
   }
 
@@ -246,8 +246,8 @@ describe('opened from a post that the filters exclude', () => {
   });
 
   it('shows its card again on a second visit', async () => {
-    await press('Close');
-    await press(/^Feed/);
+    await pressControl('Close');
+    await pressControl(/^Feed/);
 
     await openMapFromDetail();
 

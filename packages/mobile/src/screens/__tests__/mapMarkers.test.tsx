@@ -17,7 +17,7 @@ import {
   device,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   withholdResponse,
 } from '../../__tests__/support/testApp';
 import {
@@ -215,7 +215,7 @@ describe('live changes', () => {
 
   it('request no pins while another tab shows', async () => {
     await openMap();
-    await press(/^Feed/);
+    await pressControl(/^Feed/);
 
     await publishEvent('post:created', createPost());
 
@@ -251,7 +251,7 @@ describe('a vote from the sheet', () => {
     await openMap();
     await pressMarker(PIN_LABEL);
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
   });
@@ -261,7 +261,7 @@ describe('a vote from the sheet', () => {
     await openMap();
     await pressMarker(PIN_LABEL);
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });

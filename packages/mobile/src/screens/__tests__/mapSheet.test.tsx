@@ -11,7 +11,7 @@ import {
   api,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   setOnline,
   triggerEvent,
@@ -48,7 +48,7 @@ describe('the summary', () => {
   it('expands into the list of posts', async () => {
     await openMap();
 
-    await press(SUMMARY_LABEL);
+    await pressControl(SUMMARY_LABEL);
 
     expect(screen.getByTestId('map-list')).toHaveTextContent(
       /Half-price espresso.*Tacos on Damen/
@@ -59,7 +59,7 @@ describe('the summary', () => {
     await openMap();
     await pressMarker(PIN_LABEL);
 
-    await press('Today', 'tab');
+    await pressControl('Today', 'tab');
 
     expect(screen.getByLabelText(SUMMARY_LABEL)).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('a next page of the list that fails', () => {
       .onGet('/feed')
       .reply(({ params }) => (params.cursor ? [500] : [200, firstPage]));
     await openMap();
-    await press(SUMMARY_LABEL);
+    await pressControl(SUMMARY_LABEL);
     await reachListEnd();
   });
 
@@ -95,7 +95,7 @@ describe('a next page of the list that fails', () => {
   });
 
   it('is requested again by “Load more”', async () => {
-    await press('Load more');
+    await pressControl('Load more');
 
     expect(countPageRequests()).toBe(2);
   });
@@ -119,10 +119,10 @@ describe('on Android', () => {
 
 it('uses the tab and the category chosen in the feed', async () => {
   await renderApp();
-  await press('Tomorrow', 'tab');
-  await press('Deal', 'checkbox');
+  await pressControl('Tomorrow', 'tab');
+  await pressControl('Deal', 'checkbox');
 
-  await press(/^Map/);
+  await pressControl(/^Map/);
 
   expect(listRequests('get', '/map')).toMatchObject([
     { params: { tab: 'tomorrow', category: 'deal' } },
@@ -161,7 +161,7 @@ describe('the map’s padding on a screen 514 points high', () => {
   });
 
   it('leaves room for Google’s logo above the expanded list', async () => {
-    await press(SUMMARY_LABEL);
+    await pressControl(SUMMARY_LABEL);
 
     expect(getUncoveredHeight()).toBe(56);
   });
@@ -180,7 +180,7 @@ describe('states', () => {
     servePosts([]);
     await openMap();
 
-    await press('Widen radius to 5 km');
+    await pressControl('Widen radius to 5 km');
 
     expect(
       screen.getByText('Nothing posted within 5 km yet')
@@ -190,9 +190,9 @@ describe('states', () => {
   it('clears a filter that matches nothing', async () => {
     servePosts([]);
     await openMap();
-    await press('Deal', 'checkbox');
+    await pressControl('Deal', 'checkbox');
 
-    await press('Show all');
+    await pressControl('Show all');
 
     expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
   });
@@ -202,7 +202,7 @@ describe('states', () => {
     await openMap();
     servePosts([post]);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
@@ -222,7 +222,7 @@ describe('states', () => {
     await renderApp();
     await setOnline(false);
 
-    await press(/^Map/);
+    await pressControl(/^Map/);
 
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ import {
 import {
   api,
   listRequests,
-  press,
+  pressControl,
   setOnline,
 } from '../../__tests__/support/testApp';
 
@@ -31,11 +31,11 @@ async function openQueue(item, status) {
   mockQueue([item], status);
   api.onPost('/moderation/actions').reply(204);
   await openProfile({ user: moderator });
-  await press(/^Moderation queue/);
+  await pressControl(/^Moderation queue/);
 }
 
 async function applyAction(label) {
-  await press(label);
+  await pressControl(label);
   await confirmSheet(/\?$/, label);
 }
 
@@ -105,7 +105,7 @@ describe('a queue item', () => {
   it('can be restored under Hidden after a moderator hid it', async () => {
     await openQueue(createQueueItem({ hidden_by: 'moderator' }), 'hidden');
 
-    await press('Hidden', 'tab');
+    await pressControl('Hidden', 'tab');
 
     expect(listActionLabels()).toEqual(['Restore', 'Suspend author']);
   });
@@ -131,8 +131,8 @@ describe('a moderation action', () => {
   it('is not sent when its confirmation is cancelled', async () => {
     await openQueue(createQueueItem());
 
-    await press('Suspend author');
-    await press('Cancel');
+    await pressControl('Suspend author');
+    await pressControl('Cancel');
 
     expect(listRequests('post', '/moderation/actions')).toEqual([]);
   });

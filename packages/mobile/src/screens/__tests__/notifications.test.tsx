@@ -14,7 +14,7 @@ import {
   api,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   socketServer,
@@ -65,7 +65,7 @@ describe('the notification list', () => {
   beforeEach(async () => {
     mockNotifications([notification]);
     await openProfile();
-    await press(/^Notifications/);
+    await pressControl(/^Notifications/);
   });
 
   it('marks the notifications read with one request', () => {
@@ -77,15 +77,15 @@ describe('the notification list', () => {
   });
 
   it('has no unread mark on the next visit', async () => {
-    await press('Back');
+    await pressControl('Back');
 
-    await press(/^Notifications/);
+    await pressControl(/^Notifications/);
 
     expect(screen.getByLabelText(/^New post/)).toBeOnTheScreen();
   });
 
   it('opens the post of a notification', async () => {
-    await press(/New post/);
+    await pressControl(/New post/);
 
     expect(screen.getByText('Use Armitage instead')).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ import {
   api,
   device,
   moveDevice,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   setNetworkState,
@@ -79,7 +79,7 @@ describe('offline', () => {
     await setOnline(false);
     await restartApp();
 
-    await press(/First post/);
+    await pressControl(/First post/);
 
     expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
   });

@@ -14,7 +14,7 @@ import {
   api,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   socketServer,
   triggerEvent,
@@ -29,7 +29,7 @@ async function openPost(fields = {}) {
     .reply(200, createFeed({ posts: [{ ...post, state: 'unverified' }] }));
   api.onGet(`/posts/${post.id}`).reply(200, post);
   await renderApp({ user });
-  await press(/Tacos on Damen/);
+  await pressControl(/Tacos on Damen/);
   return post;
 }
 
@@ -55,7 +55,7 @@ describe('reading a post', () => {
   it('shares the post as text', async () => {
     await openPost();
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(device.shareText).toHaveBeenCalledWith(
       expect.stringContaining('Food truck: Tacos on Damen')
@@ -65,7 +65,7 @@ describe('reading a post', () => {
   it('opens directions to the post', async () => {
     await openPost({ position: CITY_CENTER });
 
-    await press('Directions');
+    await pressControl('Directions');
 
     expect(device.openDirections).toHaveBeenCalledWith(CITY_CENTER);
   });
@@ -79,7 +79,7 @@ describe('reading a post', () => {
   it('opens a photo full screen', async () => {
     await openPost({ photos: [createPhoto()] });
 
-    await press('View photo 1 full screen');
+    await pressControl('View photo 1 full screen');
 
     expect(
       screen.getByRole('button', { name: 'Close photo' })
@@ -104,7 +104,7 @@ describe('acting on someone else’s post', () => {
   it('follows the author', async () => {
     const post = await openPost();
 
-    await press('Follow @north_ave');
+    await pressControl('Follow @north_ave');
 
     expect(listRequests('post', '/follows')).toMatchObject([
       { body: { target_type: 'person', person_id: post.author.id } },
@@ -114,9 +114,9 @@ describe('acting on someone else’s post', () => {
   it('reports it with the chosen reason', async () => {
     const post = await openPost();
 
-    await press('Report or block');
-    await press('Report post');
-    await press('Spam');
+    await pressControl('Report or block');
+    await pressControl('Report post');
+    await pressControl('Spam');
 
     expect(listRequests('post', '/reports')).toMatchObject([
       { body: { target_type: 'post', target_id: post.id, reason: 'spam' } },
@@ -126,9 +126,9 @@ describe('acting on someone else’s post', () => {
   it('blocks the author after a confirmation', async () => {
     const post = await openPost();
 
-    await press('Report or block');
-    await press('Block @north_ave');
-    await press('Block');
+    await pressControl('Report or block');
+    await pressControl('Block @north_ave');
+    await pressControl('Block');
 
     expect(listRequests('put', `/me/blocks/${post.author.id}`)).toHaveLength(1);
   });
@@ -158,8 +158,8 @@ describe('the author’s own post', () => {
         revision: 1,
       });
 
-    await press('Close post');
-    await press('Sold out');
+    await pressControl('Close post');
+    await pressControl('Sold out');
 
     expect(
       screen.getByText('Closed by the author: Sold out')
@@ -169,8 +169,8 @@ describe('the author’s own post', () => {
   it('is not deleted when the confirmation is cancelled', async () => {
     const post = await openPost({ author: user });
 
-    await press('Delete');
-    await press('Cancel');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(listRequests('delete', `/posts/${post.id}`)).toEqual([]);
   });
@@ -179,8 +179,8 @@ describe('the author’s own post', () => {
     const post = await openPost({ author: user });
     api.onDelete(`/posts/${post.id}`).reply(204);
 
-    await press('Delete');
-    await press('Delete post');
+    await pressControl('Delete');
+    await pressControl('Delete post');
 
     expect(
       screen.getByText('Nothing posted within 3 km yet')

@@ -10,7 +10,7 @@ import { createOwnAnswer, openProfile } from '../../__tests__/support/profile';
 import {
   api,
   listRequests,
-  press,
+  pressControl,
   typeText,
 } from '../../__tests__/support/testApp';
 
@@ -21,7 +21,7 @@ function mockOwnPosts(posts) {
 async function openAnswers(answer) {
   api.onGet('/me/answers').reply(200, { answers: [answer], next_cursor: null });
   await openProfile();
-  await press('Answers', 'tab');
+  await pressControl('Answers', 'tab');
 }
 
 describe('own posts', () => {
@@ -39,10 +39,10 @@ describe('own posts', () => {
 
   it('refresh when the tab regains focus', async () => {
     await openProfile();
-    await press(/^Feed/);
+    await pressControl(/^Feed/);
     mockOwnPosts([createPost({ title: 'Posted meanwhile' })]);
 
-    await press(/^Profile/);
+    await pressControl(/^Profile/);
 
     expect(screen.getByText('Posted meanwhile')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('own posts', () => {
     await openProfile();
     mockOwnPosts([createPost()]);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('an own answer', () => {
     const answer = createOwnAnswer();
     await openAnswers(answer);
 
-    await press(/About ten people/);
+    await pressControl(/About ten people/);
 
     expect(
       listRequests('get', `/questions/${answer.question_id}`)
@@ -91,7 +91,7 @@ describe('changing the handle', () => {
 
   beforeEach(async () => {
     await openProfile({ user });
-    await press('Change handle');
+    await pressControl('Change handle');
     await typeText('Handle', 'oak_runs');
   });
 
@@ -99,7 +99,7 @@ describe('changing the handle', () => {
     api.onPatch('/me').reply(200, { ...user, handle: 'oak_runs' });
     api.onGet('/me').reply(200, { ...user, handle: 'oak_runs' });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('@oak_runs')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('changing the handle', () => {
   it('keeps a taken handle in the field, with the reason', async () => {
     api.onPatch('/me').reply(409, createErrorBody('handle_taken'));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByDisplayValue('oak_runs')).toBeOnTheScreen();
     expect(
@@ -116,7 +116,7 @@ describe('changing the handle', () => {
   });
 
   it('asks before discarding the typed handle', async () => {
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('account states', () => {
   it('lets an account without a handle pick one', async () => {
     await openProfile({ user: createUser({ handle: null }) });
 
-    await press('Pick a handle');
+    await pressControl('Pick a handle');
 
     expect(screen.getByLabelText('Handle')).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('account states', () => {
   it('offers deletion to an account without a handle', async () => {
     await openProfile({ user: createUser({ handle: null }) });
 
-    await press('Delete my data');
+    await pressControl('Delete my data');
 
     expect(screen.getByText('Request deletion')).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('account states', () => {
   it('offers sign-in to a signed-out user', async () => {
     await openProfile({ user: null });
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
@@ -173,7 +173,7 @@ describe('account states', () => {
     api.onGet('/about').reply(200, { contact_email: 'help@example.org' });
     await openProfile({ user: null });
 
-    await press('Contact and credits');
+    await pressControl('Contact and credits');
 
     expect(screen.getByText('help@example.org')).toBeOnTheScreen();
   });

@@ -21,7 +21,7 @@ import {
   device,
   listRequests,
   moveDevice,
-  press,
+  pressControl,
   restartApp,
   socketServer,
   triggerEvent,
@@ -84,7 +84,7 @@ describe('answering', () => {
     await openThread();
     await submitAnswer();
 
-    await press('Send answer');
+    await pressControl('Send answer');
 
     const ids = listRequests('post', `${threadUrl}/answers`).map(
       request => request.body.id
@@ -103,7 +103,7 @@ describe('answering', () => {
   it('asks a signed-out user to sign in', async () => {
     await openThread({ user: null });
 
-    await press('Sign in to answer');
+    await pressControl('Sign in to answer');
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
@@ -112,15 +112,15 @@ describe('answering', () => {
 describe('asking', () => {
   async function typeQuestion(text = question.text, options = {}) {
     await openPulse(options);
-    await press('Ask');
+    await pressControl('Ask');
     await typeText('Your question', text);
   }
 
   it('sends the chosen lifetime', async () => {
     await typeQuestion();
 
-    await press('6 hours', 'tab');
-    await press('Ask people nearby');
+    await pressControl('6 hours', 'tab');
+    await pressControl('Ask people nearby');
 
     expect(listRequests('post', '/questions')[0].body.lifetime_hours).toBe(6);
   });
@@ -129,7 +129,7 @@ describe('asking', () => {
     api.onPost('/questions').reply(201, question);
     await typeQuestion();
 
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
     expect(screen.getByText('Closes in 1 hour')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('asking', () => {
     api.onPost('/questions').reply(201, question);
     await typeQuestion();
 
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -147,7 +147,7 @@ describe('asking', () => {
   it('names a question that is too short', async () => {
     await typeQuestion('Eh?');
 
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
     expect(screen.getByText('Use at least 5 characters')).toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe('asking', () => {
       preferences: { manualPlace: CHICAGO },
     });
 
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
     expect(listRequests('post', '/questions')[0].body).toMatchObject({
       lat: 41.85,
@@ -169,9 +169,9 @@ describe('asking', () => {
   it('offers sign-in when the session has ended meanwhile', async () => {
     api.onPost('/questions').reply(401, createErrorBody('unauthenticated'));
     await typeQuestion();
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
-    await press('Ask people nearby');
+    await pressControl('Ask people nearby');
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
@@ -180,8 +180,8 @@ describe('asking', () => {
     await typeQuestion();
 
     await restartApp();
-    await press(/Pulse/);
-    await press('Ask');
+    await pressControl(/Pulse/);
+    await pressControl('Ask');
 
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue(
       question.text
@@ -195,8 +195,8 @@ describe('asking', () => {
     respondWithThread({ author: user });
     await openThread();
 
-    await press('Close your question');
-    await press('Close question');
+    await pressControl('Close your question');
+    await pressControl('Close question');
 
     expect(screen.getByText('This question has closed')).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ import {
   deferResponses,
   device,
   listRequests,
-  press,
+  pressControl,
   restartApp,
   setAppState,
   socketServer,
@@ -27,11 +27,11 @@ const accountValue = createAccountValue(user.id, 'example');
 
 async function openSettings(appOptions = { user }) {
   await openProfile(appOptions);
-  await press('Settings');
+  await pressControl('Settings');
 }
 
 async function signOut() {
-  await press('Sign out');
+  await pressControl('Sign out');
   await confirmSheet('Sign out?', 'Sign out');
 }
 
@@ -43,7 +43,7 @@ describe('a notification switch', () => {
   ])('named %s sends %j', async (name, body) => {
     await openSettings();
 
-    await press(name, 'switch');
+    await pressControl(name, 'switch');
 
     expect(listRequests('patch', '/me')[0].body).toEqual(body);
   });
@@ -52,7 +52,7 @@ describe('a notification switch', () => {
     api.onPatch('/me').reply(withholdResponse);
     await openSettings();
 
-    await press('Follows', 'switch');
+    await pressControl('Follows', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Follows' })).not.toBeChecked();
   });
@@ -61,7 +61,7 @@ describe('a notification switch', () => {
     api.onPatch('/me').reply(200, { ...user, notify_follows: false });
     await openSettings();
 
-    await press('Follows', 'switch');
+    await pressControl('Follows', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Follows' })).not.toBeChecked();
   });
@@ -70,7 +70,7 @@ describe('a notification switch', () => {
     api.onPatch('/me').reply(500, createErrorBody('internal_error'));
     await openSettings();
 
-    await press('Follows', 'switch');
+    await pressControl('Follows', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Follows' })).toBeChecked();
   });
@@ -87,29 +87,29 @@ describe('the notification permission', () => {
   });
 
   it('is requested when a switch is turned on', async () => {
-    await press('Pulse answers', 'switch');
+    await pressControl('Pulse answers', 'switch');
 
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('is not requested again after a denial', async () => {
-    await press('Allow');
+    await pressControl('Allow');
 
-    await press('Pulse answers', 'switch');
+    await pressControl('Pulse answers', 'switch');
 
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('leads to the system settings after a denial', async () => {
-    await press('Allow');
+    await pressControl('Allow');
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(device.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   it('is read again on the return to the foreground', async () => {
-    await press('Allow');
+    await pressControl('Allow');
     await setAppState('background');
     device.notifications.hasPermission.mockResolvedValue(true);
 
@@ -122,7 +122,7 @@ describe('the notification permission', () => {
 describe('the theme', () => {
   it('can be chosen signed out, and survives a restart', async () => {
     await openSettings({ user: null });
-    await press('Dark', 'tab');
+    await pressControl('Dark', 'tab');
 
     await restartApp();
 
@@ -138,7 +138,7 @@ describe('the theme', () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
     await openSettings({ preferences: { theme: 'light' } });
 
-    await press(name, 'tab');
+    await pressControl(name, 'tab');
 
     expect(setColorScheme).toHaveBeenLastCalledWith(nativeScheme);
   });
@@ -151,9 +151,9 @@ describe('blocked users', () => {
     api.onGet('/me/blocks').reply(withholdResponse);
     api.onDelete(`/me/blocks/${author.id}`).reply(204);
     await openSettings();
-    await press('Blocked users');
+    await pressControl('Blocked users');
 
-    await press('Unblock @north_ave');
+    await pressControl('Unblock @north_ave');
 
     expect(screen.getByText('You haven’t blocked anyone')).toBeOnTheScreen();
   });
@@ -184,12 +184,12 @@ describe('deleting the account', () => {
   beforeEach(async () => {
     await accountValue.save('draft');
     await openSettings();
-    await press('Delete my data');
+    await pressControl('Delete my data');
   });
 
   async function requestDeletion() {
     await typeText('Type DELETE to confirm', 'DELETE');
-    await press('Request deletion');
+    await pressControl('Request deletion');
   }
 
   function refuseSocket() {
@@ -277,7 +277,7 @@ describe('deleting the account', () => {
   it('is not reported by a sign-out after a failed request', async () => {
     api.onPost('/me/deletion').networkError();
     await requestDeletion();
-    await press('Back');
+    await pressControl('Back');
 
     await signOut();
 

@@ -12,7 +12,7 @@ import {
   deferResponses,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   setAppState,
   socketServer,
@@ -40,15 +40,15 @@ function acceptCodeAs(user) {
 
 async function submitEmail(email = 'resident@example.org') {
   await renderApp({ user: null });
-  await press('Confirm, 0');
+  await pressControl('Confirm, 0');
   await typeText('E-mail address', email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 async function submitCode(code = '123456') {
   await submitEmail();
   await typeText('Code', code);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 describe('the e-mail step', () => {
@@ -161,7 +161,7 @@ describe('the handle step', () => {
     acceptCodeAs(user);
     await submitCode();
     await typeText('Handle', 'maple');
-    await press('Continue');
+    await pressControl('Continue');
   }
 
   it('names a taken handle', async () => {
@@ -189,7 +189,7 @@ describe('a 401', () => {
   beforeEach(async () => {
     api.onPut(voteUrl).reply(401, createErrorBody('unauthenticated'));
     await renderApp();
-    await press('Confirm, 0');
+    await pressControl('Confirm, 0');
   });
 
   it('removes the token from the keychain', async () => {
@@ -197,7 +197,7 @@ describe('a 401', () => {
   });
 
   it('makes the next action ask for sign-in', async () => {
-    await press('Confirm, 0');
+    await pressControl('Confirm, 0');
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
@@ -215,7 +215,7 @@ describe('the end of a session', () => {
   it('discards a response to the account that arrives later', async () => {
     const respond = deferResponses(api.onPut(voteUrl));
     await renderApp();
-    await press('Confirm, 0');
+    await pressControl('Confirm, 0');
     await expireSession();
 
     await respond(200, votedPost);
@@ -234,7 +234,7 @@ describe('the end of a session', () => {
           : [503]
       );
     await typeText('Code', '123456');
-    await press('Sign in');
+    await pressControl('Sign in');
 
     await expireSession();
 

@@ -15,7 +15,7 @@ import {
   deferResponses,
   device,
   listRequests,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   setOnline,
@@ -56,7 +56,7 @@ describe('casting a vote', () => {
     api.onPut(voteUrl).reply(withholdResponse);
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(
       screen.getByRole('button', { name: 'Confirmed, 3' })
@@ -66,7 +66,7 @@ describe('casting a vote', () => {
   it('turns the badge to Verified on the third confirmation', async () => {
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(getCard().getByText('Verified')).toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ describe('casting a vote', () => {
   it('does not count a pending vote twice when its own event arrives first', async () => {
     api.onPut(voteUrl).reply(withholdResponse);
     await renderApp();
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     await triggerEvent(() =>
       socketServer.publish(
@@ -93,9 +93,9 @@ describe('casting a vote', () => {
     const respond = deferResponses(api.onPut(voteUrl));
     api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
     await renderApp();
-    await press('Confirm, 2');
-    await press('Dispute, 0');
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
+    await pressControl('Dispute, 0');
+    await pressControl('Confirm, 2');
 
     await respond(200, verifiedPost);
     await respond(200, { ...post, viewer_vote: 'dispute', revision: 2 });
@@ -108,7 +108,7 @@ describe('casting a vote', () => {
     api.onGet('/feed').reply(withholdResponse);
     await restartApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(getCard().getByText('Confirmed')).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('casting a vote', () => {
     await renderApp();
     const summarizePost = jest.spyOn(describePost, 'summarizePost');
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(
       new Set(summarizePost.mock.calls.map(([{ title }]) => title))
@@ -127,7 +127,7 @@ describe('casting a vote', () => {
   it('sends the device position, not the manual area', async () => {
     await renderApp({ preferences: { manualPlace: CHICAGO } });
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(listRequests('put', voteUrl)).toMatchObject([
       { body: { kind: 'confirm', ...CITY_CENTER } },
@@ -143,7 +143,7 @@ describe('a refused vote', () => {
   it('is rolled back', async () => {
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(
       screen.getByRole('button', { name: 'Confirm, 2' })
@@ -153,7 +153,7 @@ describe('a refused vote', () => {
   it('shows its reason', async () => {
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByText('Too far to verify')).toBeOnTheScreen();
   });
@@ -166,7 +166,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByText('Turn on location')).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByText('Turn on precise location')).toBeOnTheScreen();
   });
@@ -188,7 +188,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await press('Confirm, 2');
+    await pressControl('Confirm, 2');
 
     expect(screen.getByText('Near you')).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
 export function EditHandleScreen() {
   const [isSaved, setIsSaved] = useState(false);
-  const { control, isSubmitting, submit } = useHandleForm(() =>
+  const { control, isSubmitting, submitForm } = useHandleForm(() =>
     setIsSaved(true)
   );
   const { isDirty } = useFormState({ control });
@@ -27,11 +27,11 @@ export function EditHandleScreen() {
             label="Save"
             isDisabled={!isDirty}
             isLoading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
-        <HandleField control={control} onSubmit={submit} />
+        <HandleField control={control} onSubmit={submitForm} />
         <Notice
           icon={Info}
           tone="primary"

@@ -34,7 +34,7 @@ export function PulseScreen() {
   const { runAsMember } = useMemberAction();
   const areaName = useAreaName();
   const { query, questions } = useQuestions();
-  const { isRefreshing, refresh } = usePullToRefresh(
+  const { isRefreshing, startRefresh } = usePullToRefresh(
     async () => center && query.refetch()
   );
   const openAsk = () => runAsMember(() => navigation.navigate('Ask'));
@@ -64,7 +64,7 @@ export function PulseScreen() {
         keyExtractor={question => question.id}
         renderItem={({ item }) => <QuestionCard question={item} />}
         isRefreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={startRefresh}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,4 +1,4 @@
-// One page of the feed, with the nearest posts where the area is quiet.
+// One page of the feed, with the nearest posts where the area is sparse.
 
 import {
   calculateDistanceM,
@@ -18,9 +18,9 @@ import {
 import { searchPosts } from './searchPosts';
 import { sortKeySchema } from './selectMatches';
 
-// An area is quiet with fewer than this many posts within this radius.
-const QUIET_AREA_POST_COUNT = 5;
-const QUIET_AREA_RADIUS_M = 10_000;
+// An area is sparse with fewer than this many posts within this radius.
+const SPARSE_AREA_POST_COUNT = 5;
+const SPARSE_AREA_RADIUS_M = 10_000;
 const NEAREST_POST_COUNT = 20;
 
 async function findNearestPosts(
@@ -31,7 +31,7 @@ async function findNearestPosts(
   if (
     search.isFollowedOnly ||
     search.area?.cell ||
-    listedPosts.length >= QUIET_AREA_POST_COUNT
+    listedPosts.length >= SPARSE_AREA_POST_COUNT
   )
     return [];
 
@@ -43,9 +43,9 @@ async function findNearestPosts(
   const nearbyRows = rows.filter(
     row =>
       calculateDistanceM(search.origin, getDisplayPosition(row)) <=
-      QUIET_AREA_RADIUS_M
+      SPARSE_AREA_RADIUS_M
   );
-  if (nearbyRows.length >= QUIET_AREA_POST_COUNT) return [];
+  if (nearbyRows.length >= SPARSE_AREA_POST_COUNT) return [];
 
   return rows
     .filter(row => !listedPosts.some(post => post.id === row.id))

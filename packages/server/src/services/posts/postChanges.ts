@@ -70,7 +70,7 @@ export async function applyPostChanges(
   changes: PostChanges,
   now: Date
 ): Promise<PostRow> {
-  const tally = await transaction
+  const voteTotals = await transaction
     .selectFrom('votes')
     .select([
       sql<number>`count(*) filter (where kind = 'confirm')::int`.as(
@@ -90,9 +90,9 @@ export async function applyPostChanges(
     .updateTable('posts')
     .set({
       ...changes,
-      ...tally,
-      trust_score: calculateTrustScore(tally),
-      state: deriveState({ ...lockedPost, ...changes }, tally, now),
+      ...voteTotals,
+      trust_score: calculateTrustScore(voteTotals),
+      state: deriveState({ ...lockedPost, ...changes }, voteTotals, now),
       revision: lockedPost.revision + 1,
       updated_at: now,
     })

@@ -10,7 +10,9 @@ declare module 'express-serve-static-core' {
   }
 }
 
-export function authenticate(dependencies: Dependencies): RequestHandler {
+export function authenticateRequests(
+  dependencies: Dependencies
+): RequestHandler {
   return async (request, _response, next) => {
     request.session = await resolveSession(
       dependencies,
