@@ -1,3 +1,5 @@
+// Compiles the app, and inlines the API address from the build's environment.
+
 const { readApiUrl } = require('./scripts/buildEnvironment');
 
 module.exports = api => ({

@@ -1,3 +1,5 @@
+// Lets Metro resolve the shared package and the hoisted node_modules.
+
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 

@@ -1,5 +1,5 @@
-// The area that Feed, Map, Pulse and City show. It never counts as the user's
-// position for a vote or an answer.
+// The area that Feed, Map, Pulse and City show. Votes and answers ignore it and
+// read the device's position.
 
 import type { Place, Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';

@@ -23,7 +23,7 @@ interface SessionValue {
   token: string | null;
   user: User | null;
   signIn: (session: SessionResponse) => Promise<void>;
-  /** Also removes the account's cache and drafts from the phone. */
+  /** Also deletes everything that the phone stores for the account. */
   signOut: () => Promise<void>;
   /** Signs out after a 401. Drafts stay, for when the user signs in again. */
   expireSession: () => void;

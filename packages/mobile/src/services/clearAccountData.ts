@@ -1,4 +1,4 @@
-// Removes an account's cache and drafts from the phone.
+// Deletes an account's stored values and the photo files of its draft.
 
 import type { DeviceServices } from './deviceServices';
 import { deleteStoredDraft } from './postDraft';

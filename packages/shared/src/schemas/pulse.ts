@@ -27,7 +27,7 @@ export type CreateAnswerRequest = z.infer<typeof createAnswerRequestSchema>;
 export const closeQuestionRequestSchema = z.object({ question_id: idSchema });
 export type CloseQuestionRequest = z.infer<typeof closeQuestionRequestSchema>;
 
-/** `lat` and `lng` are the centre of the asker's resolution-9 H3 cell. */
+/** `lat` and `lng` are an H3 cell centre (resolution 9), not the asker's position. */
 export interface PulseQuestion extends Position {
   id: string;
   author: Author;

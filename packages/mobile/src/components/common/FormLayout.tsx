@@ -1,4 +1,4 @@
-// A scrolling form over its action bar. The bar rides on the keyboard and the
+// A scrolling form over its action bar. The bar stays above the keyboard and the
 // focused field scrolls above both, also where Android ignores adjustResize.
 
 import { useState, type ReactNode, type Ref } from 'react';
@@ -18,7 +18,7 @@ interface FormLayoutProps {
   children: ReactNode;
 }
 
-// Room under the focused field for its error message.
+// Space under the focused field for its error message.
 const FIELD_CLEARANCE = 48;
 
 export function FormLayout({ scrollRef, actions, children }: FormLayoutProps) {

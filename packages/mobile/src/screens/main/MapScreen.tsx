@@ -1,4 +1,4 @@
-// The Map tab: what is where, and whether to believe it.
+// The Map tab: the posts of the search area on a map, under a sheet.
 
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

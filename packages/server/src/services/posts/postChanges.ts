@@ -1,5 +1,5 @@
-// The one way to change a stored post: lock it, then apply the changes. Counts
-// and state are derived each time, so they cannot drift from the vote rows.
+// Changes one stored post: lock it, then apply the changes. Counts and state are
+// derived each time, so they cannot drift from the vote rows.
 
 import {
   calculateTrustScore,

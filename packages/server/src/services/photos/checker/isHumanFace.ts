@@ -1,5 +1,5 @@
 // Decides whether a detection is a human face. The face detector also fires on
-// about half of all pets, and a blurred pet defeats a lost-pet post.
+// about half of all pets, which must stay recognisable.
 
 import { getCoverage, getLongEdge, type Box, type Size } from './boxes';
 import type { Detection, Subjects } from './photoModels';
