@@ -7,10 +7,26 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
+const VIEW_LAYERS = ['navigation', 'screens', 'components'];
 
 const DEV_IMPORTS = {
   group: ['@hereabouts/dev', '**/dev/**', 'react-native-web', 'react-dom'],
   message: 'Production code must not import dev/ or the browser renderer.',
+};
+
+const WORKSPACE_IMPORTS = {
+  group: [
+    '@hereabouts/mobile',
+    '@hereabouts/server',
+    '**/mobile/**',
+    '**/server/**',
+  ],
+  message: 'The app and the server share code through @hereabouts/shared only.',
+};
+
+const NODE_IMPORTS = {
+  group: ['node:*', 'h3-js'],
+  message: 'This module does not load under Hermes.',
 };
 
 const NATIVE_IMPORTS = {
@@ -40,6 +56,7 @@ function forbidLayers(...layers) {
   };
 }
 
+/** For a file that several calls match, the last one applies. */
 function restrictImports(files, ...patterns) {
   return {
     files: [files],
@@ -47,10 +64,19 @@ function restrictImports(files, ...patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORTS, ...patterns] },
+        { patterns: [DEV_IMPORTS, WORKSPACE_IMPORTS, ...patterns] },
       ],
     },
   };
+}
+
+function restrictAppImports(directories, ...layers) {
+  return restrictImports(
+    `packages/mobile/src/${directories}/**`,
+    NODE_IMPORTS,
+    NATIVE_IMPORTS,
+    forbidLayers(...layers)
+  );
 }
 
 export default defineConfig(
@@ -101,6 +127,7 @@ export default defineConfig(
   },
 
   restrictImports('packages/**/*.{js,ts,tsx}'),
+  restrictImports('packages/shared/src/**', NODE_IMPORTS),
   restrictImports(
     'packages/server/src/{routes,realtime,jobs,middleware}/**',
     forbidLayers('db')
@@ -110,27 +137,24 @@ export default defineConfig(
     forbidLayers('routes', 'realtime', 'jobs', 'middleware')
   ),
   restrictImports(
-    'packages/server/src/db/**',
+    'packages/server/src/{db,config}/**',
     forbidLayers('routes', 'realtime', 'jobs', 'middleware', 'services')
   ),
+  restrictImports('packages/mobile/App.tsx', NODE_IMPORTS, NATIVE_IMPORTS),
   restrictImports(
-    'packages/mobile/src/{screens,navigation}/**',
-    NATIVE_IMPORTS,
-    forbidLayers('services')
+    'packages/mobile/src/native/**',
+    NODE_IMPORTS,
+    forbidLayers('navigation', 'screens')
   ),
-  restrictImports(
-    'packages/mobile/src/components/**',
-    NATIVE_IMPORTS,
-    forbidLayers('screens', 'services')
-  ),
-  restrictImports(
-    'packages/mobile/src/{hooks,context}/**',
-    NATIVE_IMPORTS,
-    forbidLayers('screens', 'components')
-  ),
-  restrictImports(
-    'packages/mobile/src/{services,helpers,theme}/**',
-    NATIVE_IMPORTS,
-    forbidLayers('screens', 'components', 'hooks', 'context')
+  restrictAppImports('{screens,navigation}', 'services'),
+  restrictAppImports('components', 'navigation', 'screens', 'services'),
+  restrictAppImports('{hooks,context}', ...VIEW_LAYERS),
+  restrictAppImports('services', ...VIEW_LAYERS, 'hooks', 'context'),
+  restrictAppImports(
+    '{helpers,config,theme}',
+    ...VIEW_LAYERS,
+    'hooks',
+    'context',
+    'services'
   )
 );
