@@ -75,13 +75,17 @@ function readLogWithoutNumbers() {
 }
 
 describe('a run through every route and event', () => {
-  it('leaves no viewer position or secret in a table or the log', async () => {
+  it('leaves no viewer position or token in a table', async () => {
     const tokens = await callEveryRouteAndEvent();
 
     const tables = await dumpTables();
     expect(tables).toContain('POINT(-87.677 41.908)');
     expect(tables.match(VIEWER_COORDINATES)).toBeNull();
     expect(tokens.filter(token => tables.includes(token))).toEqual([]);
+  });
+
+  it('leaves no viewer position or secret in the log', async () => {
+    const tokens = await callEveryRouteAndEvent();
 
     const log = readLogWithoutNumbers();
     const secrets = [

@@ -40,6 +40,16 @@ describe('an SMTP outage', () => {
       .send({ email: EMAIL, code });
 
     expect(response.status).toBe(200);
+  });
+
+  it('is logged without the address', async () => {
+    const { smtp, startServer } = await createDeployment();
+    const server = await startServer();
+
+    smtp.startOutage();
+    await requestCode(server).expect(503);
+    await server.waitForLog('Sending a sign-in mail failed');
+
     expect(server.output.stdout).not.toContain(EMAIL);
   });
 
