@@ -1,6 +1,6 @@
 <resources>
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:editTextBackground">@android:color/transparent</item>
         <item name="android:windowBackground">@color/background</item>
         <!-- Tints the text cursor and the date and time dialogs. -->
         <item name="colorAccent">@color/primary</item>
