@@ -1,3 +1,5 @@
+// Jest on React Native's preset.
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -21,6 +23,9 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // Each screen test file loads the whole app, so workers grow large.
+  maxWorkers: 3,
+  workerIdleMemoryLimit: '1GB',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

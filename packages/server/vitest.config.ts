@@ -1,3 +1,5 @@
+// Vitest against real PostgreSQL and the built server.
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({

@@ -5,6 +5,9 @@ import { IosDateTimePicker } from '../IosDateTimePicker';
 const MONDAY_NOON = new Date('2026-06-01T12:00');
 const TUESDAY_EVENING = new Date('2026-06-02T19:30');
 
+// Stops the sheet's opening animation from rendering between assertions.
+jest.useFakeTimers();
+
 async function renderPicker(range = {}) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   await renderAsync(
