@@ -17,6 +17,7 @@ import { useClock } from '../../hooks/useClock';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { RoundButton } from '../common/RoundButton';
+import { TopShade } from '../common/TopShade';
 import { ContentMenu } from '../moderation/ContentMenu';
 
 interface DetailToolbarProps {
@@ -45,6 +46,9 @@ export function DetailToolbar({ post, isOverPhoto }: DetailToolbarProps) {
         !isOverPhoto && { backgroundColor: colors.background },
       ]}
     >
+      {isOverPhoto && (
+        <TopShade color="black" opacity={0.7} height={insets.top + 40} />
+      )}
       {isOverPhoto && isFocused && <StatusBar barStyle="light-content" />}
       <RoundButton
         icon={ChevronLeft}

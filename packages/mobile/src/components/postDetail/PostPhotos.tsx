@@ -2,10 +2,8 @@
 
 import type { Photo } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { ApiImage } from '../common/ApiImage';
-import { TopShade } from '../common/TopShade';
 import { Touchable } from '../common/Touchable';
 import { PhotoPager } from './PhotoPager';
 
@@ -16,35 +14,31 @@ interface PostPhotosProps {
 
 export function PostPhotos({ photos, height }: PostPhotosProps) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
 
   return (
-    <View>
-      <PhotoPager
-        photos={photos}
-        height={height}
-        renderPhoto={(photo, index) => (
-          <Touchable
-            aria-label={`View photo ${index + 1} full screen`}
-            onPress={() =>
-              navigation.navigate('PhotoViewer', {
-                photos,
-                initialIndex: index,
-              })
-            }
-            style={styles.photo}
-          >
-            {/* The thumbnail shows while the photo loads, and offline. */}
-            <ApiImage path={photo.thumbnail_url} style={styles.photo} />
-            <ApiImage
-              path={photo.url}
-              style={[StyleSheet.absoluteFill, styles.overlay]}
-            />
-          </Touchable>
-        )}
-      />
-      <TopShade color="black" opacity={0.7} height={insets.top + 40} />
-    </View>
+    <PhotoPager
+      photos={photos}
+      height={height}
+      renderPhoto={(photo, index) => (
+        <Touchable
+          aria-label={`View photo ${index + 1} full screen`}
+          onPress={() =>
+            navigation.navigate('PhotoViewer', {
+              photos,
+              initialIndex: index,
+            })
+          }
+          style={styles.photo}
+        >
+          {/* The thumbnail shows while the photo loads, and offline. */}
+          <ApiImage path={photo.thumbnail_url} style={styles.photo} />
+          <ApiImage
+            path={photo.url}
+            style={[StyleSheet.absoluteFill, styles.overlay]}
+          />
+        </Touchable>
+      )}
+    />
   );
 }
 
