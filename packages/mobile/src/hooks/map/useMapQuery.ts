@@ -14,6 +14,7 @@ import { QUERY_KEYS } from '../../services/queryKeys';
 import { useAreaQuery } from '../feed/useAreaQuery';
 import { useMatchingPostEvents } from '../feed/useMatchingPostEvents';
 import { useSearchId } from '../feed/useSearchId';
+import { usePostStateEvent } from '../post/usePostStateEvent';
 import {
   usePollingInterval,
   useRooms,
@@ -24,7 +25,7 @@ import { useQueuedFetch } from '../useQueuedFetch';
 /** Pins have no revision, so events that overtake a response are applied to it. */
 function useFetchCurrentMap() {
   const newerStatesRef = useRef(new Map<string, PostState>());
-  useSocketEvent('post:state', ({ post_id, state }) =>
+  usePostStateEvent(({ post_id, state }) =>
     newerStatesRef.current.set(post_id, state)
   );
   useSocketEvent('post:removed', ({ post_id }) =>

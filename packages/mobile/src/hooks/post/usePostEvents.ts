@@ -7,11 +7,12 @@ import {
   removePost,
 } from '../../services/postCache';
 import { useSocketEvent } from '../useLiveUpdates';
+import { usePostStateEvent } from './usePostStateEvent';
 
 export function usePostEvents(): void {
   const queryClient = useQueryClient();
 
-  useSocketEvent('post:state', event => applyPostState(queryClient, event));
+  usePostStateEvent(event => applyPostState(queryClient, event));
   useSocketEvent('post:updated', post => applyPostEdit(queryClient, post));
   useSocketEvent('post:removed', event =>
     removePost(queryClient, event.post_id)

@@ -191,6 +191,15 @@ describe('live changes', () => {
     expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
   });
 
+  it('are not undone by an older event', async () => {
+    await openMap();
+    await publishEvent('post:state', { ...verifiedEvent, revision: 2 });
+
+    await publishEvent('post:state', createStateEvent(post, { revision: 1 }));
+
+    expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
+  });
+
   it('add the pin of a new post', async () => {
     servePosts([deal]);
     await openMap();
