@@ -104,7 +104,7 @@ function updatePostLists(
   );
 }
 
-function updatePost(
+function updateCachedPost(
   queryClient: QueryClient,
   postId: string,
   transform: (post: Post) => Post
@@ -144,7 +144,7 @@ export function storePost(queryClient: QueryClient, post: Post): void {
   const newestPost =
     queryClient.setQueryData<Post>([QUERY_KEYS.post, post.id], post) ?? post;
   // An event may have overtaken the response, but no event carries viewer_vote.
-  updatePost(queryClient, post.id, cachedPost => ({
+  updateCachedPost(queryClient, post.id, cachedPost => ({
     ...chooseNewerPost(cachedPost, newestPost),
     viewer_vote: post.viewer_vote,
   }));
@@ -159,7 +159,7 @@ export function applyPostState(
   queryClient: QueryClient,
   { post_id, ...trust }: ServerEventPayloads['post:state']
 ): void {
-  updatePost(queryClient, post_id, post => ({ ...post, ...trust }));
+  updateCachedPost(queryClient, post_id, post => ({ ...post, ...trust }));
   setPinState(
     queryClient,
     post_id,
@@ -172,7 +172,10 @@ export function applyPostEdit(
   queryClient: QueryClient,
   editedPost: Post
 ): void {
-  updatePost(queryClient, editedPost.id, post => ({ ...post, ...editedPost }));
+  updateCachedPost(queryClient, editedPost.id, post => ({
+    ...post,
+    ...editedPost,
+  }));
 }
 
 /** Detail and profile refetch, because they still show an ended post. */

@@ -14,11 +14,11 @@ import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { toLatLng } from '../../helpers/mapRegion';
 import { RADII } from '../../theme/metrics';
+import { CENTER_ANCHOR } from '../map/ViewMarker';
 
 const RING_DURATION_MS = 1_200;
 const RING_COUNT = 3;
 const RING_SIZE_RANGE = [18, 88];
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function PulseMarker({ position }: { position: Position }) {
   const { Marker } = useDeviceServices().map;
