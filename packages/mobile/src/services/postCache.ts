@@ -141,8 +141,10 @@ function setPinState(
 
 /** Stores the response to one of the viewer's own writes. */
 export function storePost(queryClient: QueryClient, post: Post): void {
-  const newestPost =
-    queryClient.setQueryData<Post>([QUERY_KEYS.post, post.id], post) ?? post;
+  const newestPost = chooseNewerPost(
+    findListedPost(queryClient, post.id),
+    queryClient.setQueryData<Post>([QUERY_KEYS.post, post.id], post) ?? post
+  );
   // An event may have overtaken the response, but no event carries viewer_vote.
   updateCachedPost(queryClient, post.id, cachedPost => ({
     ...chooseNewerPost(cachedPost, newestPost),
