@@ -148,7 +148,8 @@ export default defineConfig(
   ),
   restrictAppImports('{screens,navigation}', 'services'),
   restrictAppImports('components', 'navigation', 'screens', 'services'),
-  restrictAppImports('{hooks,context}', ...VIEW_LAYERS),
+  restrictAppImports('hooks', ...VIEW_LAYERS),
+  restrictAppImports('context', ...VIEW_LAYERS, 'hooks'),
   restrictAppImports('services', ...VIEW_LAYERS, 'hooks', 'context'),
   restrictAppImports(
     '{helpers,config,theme}',

@@ -1,7 +1,7 @@
 // The real Socket.IO client, connected through the preview server's proxy.
 
 import type { RealtimeSocket } from '@hereabouts/mobile/src/services/deviceServices';
-import { SOCKET_OPTIONS } from '@hereabouts/mobile/src/services/socketOptions';
+import { SOCKET_OPTIONS } from '@hereabouts/mobile/src/services/realtime/socketOptions';
 import { io, WebSocket as WebSocketTransport } from 'socket.io-client';
 
 /** Fails to connect while the simulated device is offline. */

@@ -1,6 +1,6 @@
 // Switches between the test logins and shows the latest sign-in code.
 
-import { activateSession } from '@hereabouts/mobile/src/services/storedSession';
+import { activateSession } from '@hereabouts/mobile/src/services/storage/storedSession';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { TEST_LOGINS } from '../../previewContract';

@@ -4,7 +4,7 @@ import {
   findCell,
   getCellCenter,
   QUESTION_CELL_RESOLUTION,
-} from '@hereabouts/server/services/cells';
+} from '@hereabouts/server/services/places/cells';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
 import { notifyAsker } from '@hereabouts/server/services/notifications/delivery';
 import { addHours, subMinutes } from 'date-fns';

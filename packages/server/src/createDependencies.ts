@@ -14,7 +14,7 @@ import { createSocketPushGateway } from './services/notifications/pushGateway';
 import { createModelPhotoChecker } from './services/photos/checker/modelPhotoChecker';
 import { createDirectoryPhotoStorage } from './services/photos/photoStorage';
 import { createDatabaseGazetteer } from './services/places/gazetteer';
-import { createRateLimiter } from './services/rateLimiter';
+import { createRateLimiter } from './services/limits/rateLimiter';
 import type { ServerDependencies } from './startServer';
 
 /** The dependencies that need nothing but PostgreSQL. */

@@ -1,6 +1,6 @@
 // The device services that the entry point handed to <App>.
 
-import { createRequiredContext } from '../helpers/createRequiredContext';
+import { createRequiredContext } from './createRequiredContext';
 import type { DeviceServices } from '../services/deviceServices';
 
 export const [DeviceServicesContext, useDeviceServices] =

@@ -2,7 +2,7 @@
 
 import type { Category, FeedTab } from '@hereabouts/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
+import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 
 interface FeedFilters {

@@ -1,8 +1,8 @@
 // Toasts and confirmation prompts. <FeedbackHost> draws them.
 
 import { useMemo, useState, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { describeError } from '../helpers/describeError';
+import { createRequiredContext } from './createRequiredContext';
+import { describeError } from '../helpers/errors/describeError';
 
 export interface ToastMessage {
   text: string;

@@ -1,8 +1,8 @@
 // The device's position, read only in the foreground and never stored.
 
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { useIsForeground } from '../hooks/useAppStatus';
+import { createRequiredContext } from './createRequiredContext';
+import { useIsForeground } from './useAppStatus';
 import {
   LocationError,
   type LocationFailure,

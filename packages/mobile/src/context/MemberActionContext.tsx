@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
+import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 
 interface MemberActionValue {

@@ -7,8 +7,11 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { storedPreferences, type Preferences } from '../services/preferences';
+import { createRequiredContext } from './createRequiredContext';
+import {
+  storedPreferences,
+  type Preferences,
+} from '../services/storage/preferences';
 
 interface PreferencesValue {
   preferences: Preferences;

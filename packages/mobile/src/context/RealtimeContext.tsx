@@ -2,12 +2,12 @@
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { useIsForeground, useIsOnline } from '../hooks/useAppStatus';
+import { createRequiredContext } from './createRequiredContext';
+import { useIsForeground, useIsOnline } from './useAppStatus';
 import {
   createRealtimeClient,
   type RealtimeClient,
-} from '../services/realtimeClient';
+} from '../services/realtime/realtimeClient';
 import { useDeviceServices } from './DeviceServicesContext';
 import { useSession } from './SessionContext';
 

@@ -3,8 +3,8 @@
 
 import type { Place, Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { useDeviceCenter } from '../hooks/area/useDeviceCenter';
+import { createRequiredContext } from './createRequiredContext';
+import { useDeviceCenter } from './useDeviceCenter';
 import { usePreferences } from './PreferencesContext';
 
 interface SearchAreaValue {

@@ -9,13 +9,13 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { createRequiredContext } from '../helpers/createRequiredContext';
-import { RequestError } from '../helpers/RequestError';
-import { subscribeToUnauthenticated } from '../services/apiClient';
-import { deleteSession, fetchUser } from '../services/auth';
-import { clearAccountData } from '../services/clearAccountData';
-import { QUERY_KEYS } from '../services/queryKeys';
-import { activateSession, storedUser } from '../services/storedSession';
+import { createRequiredContext } from './createRequiredContext';
+import { RequestError } from '../helpers/errors/RequestError';
+import { subscribeToUnauthenticated } from '../services/api/apiClient';
+import { deleteSession, fetchUser } from '../services/api/auth';
+import { clearAccountData } from '../services/storage/clearAccountData';
+import { QUERY_KEYS } from '../services/api/queryKeys';
+import { activateSession, storedUser } from '../services/storage/storedSession';
 import { useDeviceServices } from './DeviceServicesContext';
 import { useFeedback } from './FeedbackContext';
 

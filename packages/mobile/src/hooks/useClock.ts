@@ -2,7 +2,7 @@
 
 import { useEffect, useState } from 'react';
 import { useDeviceServices } from '../context/DeviceServicesContext';
-import type { Clock } from '../helpers/formatTime';
+import type { Clock } from '../helpers/format/formatTime';
 
 const DEFAULT_TICK_INTERVAL_MS = 20_000;
 

@@ -1,7 +1,7 @@
 // Shows the refresh spinner for the user's own pull, not for background fetches.
 
 import { useState } from 'react';
-import { useIsOnline } from './useAppStatus';
+import { useIsOnline } from '../context/useAppStatus';
 
 export function usePullToRefresh(refetch: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);

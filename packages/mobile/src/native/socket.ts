@@ -2,7 +2,7 @@
 
 import { io } from 'socket.io-client';
 import type { RealtimeSocket } from '../services/deviceServices';
-import { SOCKET_OPTIONS } from '../services/socketOptions';
+import { SOCKET_OPTIONS } from '../services/realtime/socketOptions';
 
 export function createSocket(
   apiBaseUrl: string,

@@ -10,7 +10,7 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
-import { formatBadgeCount } from '../helpers/formatBadgeCount';
+import { formatBadgeCount } from '../helpers/format/formatBadgeCount';
 import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';

@@ -2,16 +2,16 @@
 
 import type { SessionResponse } from '@hereabouts/shared';
 import { QueryClient } from '@tanstack/react-query';
-import { apiClient } from './apiClient';
+import { apiClient } from './api/apiClient';
 import type { DeviceServices } from './deviceServices';
 import { watchAppState, watchConnectivity } from './network';
-import { preferNewerPosts } from './postCache';
+import { preferNewerPosts } from './stores/postCache';
 import {
   DEFAULT_PREFERENCES,
   storedPreferences,
   type Preferences,
-} from './preferences';
-import { restoreSession } from './storedSession';
+} from './storage/preferences';
+import { restoreSession } from './storage/storedSession';
 
 export interface StartupState {
   queryClient: QueryClient;

@@ -3,8 +3,8 @@
 
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../services/dependencies';
-import { isTransientFault } from '../services/isTransientFault';
-import { unlockAbandonedJobs } from '../services/unlockAbandonedJobs';
+import { isTransientFault } from '../services/errors/isTransientFault';
+import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 import { createTaskList, CRONTAB } from './tasks';
 
 interface JobRunner {

@@ -4,14 +4,14 @@ import type { TaskList } from 'graphile-worker';
 import { purgeFrozenAccounts } from '../services/accounts/deletion';
 import { deleteExpiredSignInCodes } from '../services/auth/signInCodes';
 import type { Dependencies } from '../services/dependencies';
-import type { JobPayloads } from '../services/jobQueue';
+import type { JobPayloads } from '../services/queue/jobQueue';
 import {
   notifyAsker,
   notifyFollowers,
 } from '../services/notifications/delivery';
 import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
-import { unlockAbandonedJobs } from '../services/unlockAbandonedJobs';
+import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 
 // A failed run is not retried (max=1): the next run does its work.
 export const CRONTAB = `

@@ -5,9 +5,9 @@ import {
   MAX_MESSAGE_BYTES,
 } from '@hereabouts/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
-import { ApiError } from '../services/ApiError';
+import { ApiError } from '../services/errors/ApiError';
 import type { Dependencies } from '../services/dependencies';
-import { toApiError, toErrorResponse } from '../services/toApiError';
+import { toApiError, toErrorResponse } from '../services/errors/toApiError';
 
 /** Express gives a 4xx `status` to errors of a malformed path or body. */
 function translateExpressError(error: unknown): unknown {

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { MAX_PHOTO_BYTES } from '@hereabouts/shared';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { ApiError, createValidationError } from '../services/ApiError';
+import { ApiError, createValidationError } from '../services/errors/ApiError';
 import type { UploadedFile } from '../services/photos/photoChecker';
 
 const parseMultipart = promisify(

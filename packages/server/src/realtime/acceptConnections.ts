@@ -3,11 +3,11 @@
 import type { Acknowledgement, ClientEventName } from '@hereabouts/shared';
 import proxyAddress from 'proxy-addr';
 import type { Server, Socket } from 'socket.io';
-import { ApiError } from '../services/ApiError';
+import { ApiError } from '../services/errors/ApiError';
 import { resolveSession } from '../services/auth/sessions';
 import type { Dependencies } from '../services/dependencies';
-import { getSessionRoomId, getUserRoomId } from '../services/rooms';
-import { toApiError, toErrorResponse } from '../services/toApiError';
+import { getSessionRoomId, getUserRoomId } from '../services/events/rooms';
+import { toApiError, toErrorResponse } from '../services/errors/toApiError';
 import { CLIENT_EVENT_HANDLERS } from './clientEventHandlers';
 
 type Acknowledge = (acknowledgement: Acknowledgement<unknown>) => void;

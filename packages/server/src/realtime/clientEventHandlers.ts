@@ -10,7 +10,7 @@ import {
   type ClientEvents,
 } from '@hereabouts/shared';
 import type { Socket } from 'socket.io';
-import { ApiError } from '../services/ApiError';
+import { ApiError } from '../services/errors/ApiError';
 import { requireMember } from '../services/auth/permissions';
 import { resolveSession } from '../services/auth/sessions';
 import type { Dependencies } from '../services/dependencies';

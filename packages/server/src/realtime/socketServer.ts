@@ -4,8 +4,8 @@ import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
-import type { EventPublisher } from '../services/eventPublisher';
-import { getUserRoomId } from '../services/rooms';
+import type { EventPublisher } from '../services/events/eventPublisher';
+import { getUserRoomId } from '../services/events/rooms';
 import { createRelayAdapter } from './createRelayAdapter';
 
 export function createSocketServer(pool: pg.Pool, logger: Logger): Server {

@@ -2,7 +2,7 @@
 
 import type { AboutResponse } from '@hereabouts/shared';
 import { Router } from 'express';
-import { checkHealth } from '../services/checkHealth';
+import { checkHealth } from '../services/health/checkHealth';
 import type { Dependencies } from '../services/dependencies';
 
 export function createStatusRouter(dependencies: Dependencies): Router {

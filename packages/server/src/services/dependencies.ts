@@ -5,12 +5,12 @@ import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import type { Database } from '../db/database';
 import type { Mailer } from './auth/mailer';
-import type { EventPublisher } from './eventPublisher';
+import type { EventPublisher } from './events/eventPublisher';
 import type { PushGateway } from './notifications/pushGateway';
 import type { PhotoChecker } from './photos/photoChecker';
 import type { PhotoStorage } from './photos/photoStorage';
 import type { Gazetteer } from './places/gazetteer';
-import type { RateLimiter } from './rateLimiter';
+import type { RateLimiter } from './limits/rateLimiter';
 
 export interface Clock {
   getNow(): Date;

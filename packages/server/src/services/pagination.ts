@@ -3,7 +3,7 @@
 import { idSchema, PAGE_SIZE, timestampSchema } from '@hereabouts/shared';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { createValidationError } from './ApiError';
+import { createValidationError } from './errors/ApiError';
 
 interface Page<Row> {
   rows: Row[];

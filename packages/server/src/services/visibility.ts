@@ -3,7 +3,7 @@
 
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import type { Audience } from './eventPublisher';
+import type { Audience } from './events/eventPublisher';
 
 type ContentTable = 'posts' | 'questions' | 'answers';
 

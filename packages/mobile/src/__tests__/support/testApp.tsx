@@ -9,9 +9,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { AppState } from 'react-native';
 import { App } from '../../../App';
-import { apiClient } from '../../services/apiClient';
-import { storedPreferences } from '../../services/preferences';
-import { storedUser } from '../../services/storedSession';
+import { apiClient } from '../../services/api/apiClient';
+import { storedPreferences } from '../../services/storage/preferences';
+import { storedUser } from '../../services/storage/storedSession';
 import { CHICAGO, createFeed, createFix, createUser, NOW } from './factories';
 import { createMockDeviceServices } from './mockDeviceServices';
 

@@ -1,7 +1,7 @@
 // Drives the Map tab as the native map would.
 
 import { fireEvent, screen } from '@testing-library/react-native';
-import { toLatLng } from '../../helpers/mapRegion';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { AREA_ROOM_ID, createFeed } from './factories';
 import { createMapResponse } from './mapFactories';
 import {

@@ -4,8 +4,8 @@ import type { CityCell } from '@hereabouts/shared';
 import { memo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { getCellOpacity } from '../../helpers/cityCells';
-import { toLatLng } from '../../helpers/mapRegion';
+import { getCellOpacity } from '../../helpers/map/cityCells';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { applyOpacity } from '../../theme/colors';
 
 interface CellPolygonProps {

@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   calculateCameraRadiusM,
   calculateCellCenter,
-} from '../../helpers/cityCells';
-import { getRegionAround } from '../../helpers/mapRegion';
+} from '../../helpers/map/cityCells';
+import { getRegionAround } from '../../helpers/map/mapRegion';
 import type { MapHandle } from '../../services/deviceServices';
 import { RADII } from '../../theme/metrics';
 import { ThemedMap } from '../map/ThemedMap';

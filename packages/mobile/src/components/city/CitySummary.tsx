@@ -7,7 +7,7 @@ import {
 } from '@hereabouts/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { toLatLng } from '../../helpers/mapRegion';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { RADII } from '../../theme/metrics';
 import { CENTER_ANCHOR } from '../map/ViewMarker';
 

@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { CELL_SHADES } from '../../helpers/cityCells';
+import { CELL_SHADES } from '../../helpers/map/cityCells';
 import { applyOpacity } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

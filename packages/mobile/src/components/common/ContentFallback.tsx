@@ -3,7 +3,7 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { hasErrorCode } from '../../helpers/RequestError';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { SPACING } from '../../theme/metrics';
 import { EmptyState } from './EmptyState';
 import { QueryFallback } from './QueryFallback';

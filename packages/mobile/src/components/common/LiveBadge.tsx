@@ -3,7 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useRealtime } from '../../context/RealtimeContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useIsOnline } from '../../hooks/useAppStatus';
+import { useIsOnline } from '../../context/useAppStatus';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Badge } from './Badge';

@@ -3,8 +3,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { describeError } from '../../helpers/describeError';
-import { useIsOnline } from '../../hooks/useAppStatus';
+import { describeError } from '../../helpers/errors/describeError';
+import { useIsOnline } from '../../context/useAppStatus';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 

@@ -3,7 +3,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useIsOnline } from '../../hooks/useAppStatus';
+import { useIsOnline } from '../../context/useAppStatus';
 import { Notice } from './Notice';
 
 interface StaleDataNoticeProps {

@@ -2,7 +2,10 @@
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
-import { isAlwaysSensitive, isSensitiveDraft } from '../../helpers/postDraft';
+import {
+  isAlwaysSensitive,
+  isSensitiveDraft,
+} from '../../helpers/compose/postDraft';
 import { useCompose } from '../../hooks/compose/useCompose';
 import type { RestoredDraft } from '../../hooks/compose/useRestoredDraft';
 import { SPACING } from '../../theme/metrics';

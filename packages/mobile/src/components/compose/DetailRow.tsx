@@ -3,7 +3,7 @@
 import { DETAIL_TEXT_LENGTH, type Category } from '@hereabouts/shared';
 import { useController } from 'react-hook-form';
 import type { DetailField } from '../../config/postKinds/types';
-import { toggleOption } from '../../helpers/toggleOption';
+import { toggleOption } from '../../helpers/compose/toggleOption';
 import type { PostFormControl } from '../../hooks/compose/usePostForm';
 import { ChipGroup } from '../common/ChipGroup';
 import { SwitchRow } from '../common/SwitchRow';

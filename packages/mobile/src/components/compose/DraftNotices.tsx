@@ -9,8 +9,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useLocation } from '../../context/LocationContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { formatDistance } from '../../helpers/formatText';
-import type { PostDraft } from '../../helpers/postDraft';
+import { formatDistance } from '../../helpers/format/formatText';
+import type { PostDraft } from '../../helpers/compose/postDraft';
 import type { RestoredDraft } from '../../hooks/compose/useRestoredDraft';
 import { Notice } from '../common/Notice';
 

@@ -8,8 +8,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { formatCount } from '../../helpers/formatText';
-import { formatDuration } from '../../helpers/formatTime';
+import { formatCount } from '../../helpers/format/formatText';
+import { formatDuration } from '../../helpers/format/formatTime';
 import { useEditPost } from '../../hooks/compose/useEditPost';
 import { useClock } from '../../hooks/useClock';
 import { Button } from '../common/Button';

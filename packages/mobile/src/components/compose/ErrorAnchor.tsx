@@ -2,7 +2,7 @@
 
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createRequiredContext } from '../../helpers/createRequiredContext';
+import { createRequiredContext } from '../../context/createRequiredContext';
 
 const [ErrorAnchorsContext, useErrorAnchors] = createRequiredContext<Set<View>>(
   'ErrorAnchorsContext'

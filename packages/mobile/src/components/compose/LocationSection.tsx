@@ -8,7 +8,7 @@ import {
   isAlwaysSensitive,
   isSensitiveDraft,
   type PostDraft,
-} from '../../helpers/postDraft';
+} from '../../helpers/compose/postDraft';
 import { SPACING } from '../../theme/metrics';
 import { RoundButton } from '../common/RoundButton';
 import { RowGroup } from '../common/RowGroup';

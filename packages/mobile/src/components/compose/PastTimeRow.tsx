@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { formatDateTime } from '../../helpers/formatTime';
+import { formatDateTime } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { RoundButton } from '../common/RoundButton';
 import { FieldRow } from './FieldRow';

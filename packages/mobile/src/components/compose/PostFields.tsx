@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { POST_KINDS } from '../../config/postKinds';
-import { listDetailFields } from '../../helpers/describePost';
+import { listDetailFields } from '../../helpers/post/describePost';
 import type { PostFormControl } from '../../hooks/compose/usePostForm';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';

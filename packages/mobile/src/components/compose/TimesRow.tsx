@@ -16,8 +16,11 @@ import {
   formatDateTime,
   formatDuration,
   formatTimeRange,
-} from '../../helpers/formatTime';
-import { resolvePostTimes, type PostTimes } from '../../helpers/postTimes';
+} from '../../helpers/format/formatTime';
+import {
+  resolvePostTimes,
+  type PostTimes,
+} from '../../helpers/compose/postTimes';
 import type { PostFormControl } from '../../hooks/compose/usePostForm';
 import { useClock } from '../../hooks/useClock';
 import { ChipGroup } from '../common/ChipGroup';

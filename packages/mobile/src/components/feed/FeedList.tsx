@@ -6,7 +6,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import type { Feed } from '../../hooks/feed/useFeed';
 import { SHADOWS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';

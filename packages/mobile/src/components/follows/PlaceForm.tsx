@@ -8,7 +8,7 @@ import {
 import Star from 'lucide-react-native/icons/star';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatRadius } from '../../helpers/describeFollows';
+import { formatRadius } from '../../helpers/follows/describeFollows';
 import type { PlaceFormState } from '../../hooks/follows/usePlaceForm';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

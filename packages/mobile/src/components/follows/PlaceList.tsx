@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { formatRadius } from '../../helpers/describeFollows';
+import { formatRadius } from '../../helpers/follows/describeFollows';
 import { useFollows } from '../../hooks/follows/useFollows';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';

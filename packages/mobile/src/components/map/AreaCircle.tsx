@@ -6,7 +6,7 @@ import {
   areGroupsEqual,
   getGroupState,
   type PinGroup,
-} from '../../helpers/pinGroups';
+} from '../../helpers/map/pinGroups';
 import { ShadedCircle } from './ShadedCircle';
 
 export const AreaCircle = memo(

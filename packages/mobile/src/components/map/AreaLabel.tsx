@@ -8,7 +8,7 @@ import {
   getPrimaryPin,
   getTrustMix,
   type PinGroup,
-} from '../../helpers/pinGroups';
+} from '../../helpers/map/pinGroups';
 import { applyOpacity } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { formatBadgeCount } from '../../helpers/formatBadgeCount';
+import { formatBadgeCount } from '../../helpers/format/formatBadgeCount';
 import { RADII } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 

@@ -2,13 +2,13 @@
 // to one post renders one marker.
 
 import { memo } from 'react';
-import { describeGroup } from '../../helpers/describePins';
-import { toLatLng } from '../../helpers/mapRegion';
+import { describeGroup } from '../../helpers/map/describePins';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import {
   areGroupsEqual,
   getPrimaryPin,
   type PinGroup,
-} from '../../helpers/pinGroups';
+} from '../../helpers/map/pinGroups';
 import { AreaLabel } from './AreaLabel';
 import { ClusterRing } from './ClusterRing';
 import { PostPin } from './PostPin';

@@ -3,7 +3,11 @@
 import type { Position } from '@hereabouts/shared';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getRegionAround, toLatLng, toPosition } from '../../helpers/mapRegion';
+import {
+  getRegionAround,
+  toLatLng,
+  toPosition,
+} from '../../helpers/map/mapRegion';
 import type { MapHandle } from '../../services/deviceServices';
 import { RADII } from '../../theme/metrics';
 import { ThemedMap } from './ThemedMap';

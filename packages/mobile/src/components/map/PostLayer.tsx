@@ -4,10 +4,10 @@ import { SENSITIVE_AREA_RADIUS_M, type MapPin } from '@hereabouts/shared';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Region } from 'react-native-maps';
-import { chooseMapFeatures } from '../../helpers/mapFeatures';
-import { toPosition } from '../../helpers/mapRegion';
-import type { PinGroup } from '../../helpers/pinGroups';
-import { convertToPoints } from '../../helpers/viewport';
+import { chooseMapFeatures } from '../../helpers/map/mapFeatures';
+import { toPosition } from '../../helpers/map/mapRegion';
+import type { PinGroup } from '../../helpers/map/pinGroups';
+import { convertToPoints } from '../../helpers/map/viewport';
 import { AreaCircle } from './AreaCircle';
 import { GroupMarker } from './GroupMarker';
 

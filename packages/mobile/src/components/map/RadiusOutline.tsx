@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useTheme } from '../../context/ThemeContext';
-import { toLatLng } from '../../helpers/mapRegion';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { applyOpacity } from '../../theme/colors';
 
 export const RadiusOutline = memo(function RadiusOutline() {

@@ -3,7 +3,7 @@
 import type { Position } from '@hereabouts/shared';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { toLatLng } from '../../helpers/mapRegion';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { applyOpacity, type Tone } from '../../theme/colors';
 
 interface ShadedCircleProps {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useLocation } from '../../context/LocationContext';
 import { useTheme } from '../../context/ThemeContext';
-import { toLatLng } from '../../helpers/mapRegion';
+import { toLatLng } from '../../helpers/map/mapRegion';
 import { CENTER_ANCHOR, ViewMarker } from './ViewMarker';
 
 /** The halo shows around a cluster that covers the dot. */

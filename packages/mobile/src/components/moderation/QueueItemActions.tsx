@@ -11,9 +11,9 @@ import {
   describeAction,
   listReviewActions,
   type QueueStatus,
-} from '../../helpers/moderationActions';
+} from '../../helpers/moderation/moderationActions';
 import { useModerationAction } from '../../hooks/moderation/useModerationQueue';
-import { useIsOnline } from '../../hooks/useAppStatus';
+import { useIsOnline } from '../../context/useAppStatus';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { IconLabel } from '../common/IconLabel';

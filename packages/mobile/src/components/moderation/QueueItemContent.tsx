@@ -3,7 +3,7 @@
 import type { ModerationItem } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { listPostFacts } from '../../helpers/describePost';
+import { listPostFacts } from '../../helpers/post/describePost';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { ApiImage } from '../common/ApiImage';

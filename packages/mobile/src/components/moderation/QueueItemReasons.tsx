@@ -11,7 +11,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { StyleSheet, View } from 'react-native';
 import { FLAG_REASON_LABELS } from '../../config/flagReasons';
 import { useTheme } from '../../context/ThemeContext';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { IconLabel } from '../common/IconLabel';

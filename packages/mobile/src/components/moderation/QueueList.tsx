@@ -3,7 +3,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet } from 'react-native';
-import type { QueueStatus } from '../../helpers/moderationActions';
+import type { QueueStatus } from '../../helpers/moderation/moderationActions';
 import type { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

@@ -7,7 +7,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { formatAge } from '../../helpers/formatTime';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useNotificationTarget } from '../../hooks/notifications/useNotificationTarget';
 import { useClock } from '../../hooks/useClock';
 import type { Tone } from '../../theme/colors';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
 import { POST_STATES } from '../../config/postStates';
 import { useTheme } from '../../context/ThemeContext';
-import { describePostState } from '../../helpers/describePost';
+import { describePostState } from '../../helpers/post/describePost';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

@@ -2,7 +2,7 @@
 
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { summarizePost } from '../../helpers/describePost';
+import { summarizePost } from '../../helpers/post/describePost';
 import { RADII, SPACING } from '../../theme/metrics';
 import { ApiImage } from '../common/ApiImage';
 import { AppText } from '../common/AppText';

@@ -3,7 +3,7 @@
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
-import { formatAge } from '../../helpers/formatTime';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

@@ -12,7 +12,7 @@ import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { createShareText } from '../../helpers/createShareText';
+import { createShareText } from '../../helpers/post/createShareText';
 import { useClock } from '../../hooks/useClock';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';

@@ -2,7 +2,7 @@
 
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { listPostFacts } from '../../helpers/describePost';
+import { listPostFacts } from '../../helpers/post/describePost';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

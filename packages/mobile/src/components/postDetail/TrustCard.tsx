@@ -11,8 +11,8 @@ import { useTheme } from '../../context/ThemeContext';
 import {
   describeConfirmations,
   describeMissingConfirmations,
-} from '../../helpers/describeTrust';
-import { formatAge } from '../../helpers/formatTime';
+} from '../../helpers/post/describeTrust';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

@@ -6,7 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
 import { POST_STATES } from '../../config/postStates';
-import { formatAge } from '../../helpers/formatTime';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

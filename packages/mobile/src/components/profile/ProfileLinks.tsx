@@ -3,8 +3,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Star from 'lucide-react-native/icons/star';
-import { summarizeFollows } from '../../helpers/describeFollows';
-import { formatBadgeCount } from '../../helpers/formatBadgeCount';
+import { summarizeFollows } from '../../helpers/follows/describeFollows';
+import { formatBadgeCount } from '../../helpers/format/formatBadgeCount';
 import { useFollows } from '../../hooks/follows/useFollows';
 import { useUnreadCount } from '../../hooks/notifications/useNotifications';
 import { Badge } from '../common/Badge';

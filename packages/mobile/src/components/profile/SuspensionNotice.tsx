@@ -1,7 +1,7 @@
 // Tells a suspended member what is paused, and until when.
 
 import Ban from 'lucide-react-native/icons/ban';
-import { formatDateTime } from '../../helpers/formatTime';
+import { formatDateTime } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { Notice } from '../common/Notice';
 

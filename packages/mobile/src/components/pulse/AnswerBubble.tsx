@@ -4,7 +4,7 @@ import type { PulseAnswer } from '@hereabouts/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
-import { formatAge } from '../../helpers/formatTime';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

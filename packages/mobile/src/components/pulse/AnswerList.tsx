@@ -5,7 +5,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import type { useThread } from '../../hooks/pulse/useThread';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';

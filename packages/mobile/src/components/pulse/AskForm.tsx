@@ -11,7 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet } from 'react-native';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import { useAskForm } from '../../hooks/pulse/useAskForm';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';

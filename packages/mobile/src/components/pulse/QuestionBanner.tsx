@@ -3,8 +3,8 @@
 import type { PulseQuestion } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { joinParts } from '../../helpers/formatText';
-import { formatAge, formatDuration } from '../../helpers/formatTime';
+import { joinParts } from '../../helpers/format/formatText';
+import { formatAge, formatDuration } from '../../helpers/format/formatTime';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';

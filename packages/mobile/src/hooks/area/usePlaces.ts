@@ -3,8 +3,8 @@
 import { normalizeText } from '@hereabouts/shared';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { reverseGeocode, searchPlaces } from '../../services/places';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { reverseGeocode, searchPlaces } from '../../services/api/places';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 200;

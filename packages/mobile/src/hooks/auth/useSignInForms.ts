@@ -12,13 +12,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { describeError } from '../../helpers/describeError';
-import { isConnectionError } from '../../helpers/RequestError';
+import { describeError } from '../../helpers/errors/describeError';
+import { isConnectionError } from '../../helpers/errors/RequestError';
 import {
   createSession,
   requestSignInCode,
   updateUser,
-} from '../../services/auth';
+} from '../../services/api/auth';
 
 const handleFormSchema = z.object({ handle: handleSchema });
 

@@ -16,9 +16,9 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { calculateCellCenter } from '../../helpers/cityCells';
-import { fetchCity } from '../../services/city';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { calculateCellCenter } from '../../helpers/map/cityCells';
+import { fetchCity } from '../../services/api/city';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
   usePollingInterval,
   useRooms,

@@ -3,7 +3,7 @@
 import { CancelledError } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMemberAction } from '../../context/MemberActionContext';
-import type { PostFormValues } from '../../helpers/postForm';
+import type { PostFormValues } from '../../helpers/compose/postForm';
 import { useComposeExits } from './useComposeExits';
 import { useDraftStore } from './useDraftStore';
 import { useEarlierPost } from './useEarlierPost';

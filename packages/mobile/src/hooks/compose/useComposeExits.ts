@@ -5,8 +5,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { hasDraftContent } from '../../helpers/postDraft';
-import { invalidatePostLists, storePost } from '../../services/postCache';
+import { hasDraftContent } from '../../helpers/compose/postDraft';
+import {
+  invalidatePostLists,
+  storePost,
+} from '../../services/stores/postCache';
 import { useVote } from '../post/useVote';
 import { useIsMounted } from '../useIsMounted';
 import type { DraftStore } from './useDraftStore';

@@ -3,9 +3,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import { useFeedback } from '../../context/FeedbackContext';
-import { createDraftPhoto } from '../../helpers/postDraft';
-import { removePost } from '../../services/postCache';
-import { deletePost, findPost } from '../../services/posts';
+import { createDraftPhoto } from '../../helpers/compose/postDraft';
+import { removePost } from '../../services/stores/postCache';
+import { deletePost, findPost } from '../../services/api/posts';
 import type { DraftStore } from './useDraftStore';
 
 /**

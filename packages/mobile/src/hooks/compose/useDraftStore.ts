@@ -2,8 +2,11 @@
 
 import { useRef, useState } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import type { PostDraft } from '../../helpers/postDraft';
-import { deleteStoredDraft, getStoredDraft } from '../../services/postDraft';
+import type { PostDraft } from '../../helpers/compose/postDraft';
+import {
+  deleteStoredDraft,
+  getStoredDraft,
+} from '../../services/storage/postDraft';
 import { useIsMounted } from '../useIsMounted';
 import type { RestoredDraft } from './useRestoredDraft';
 

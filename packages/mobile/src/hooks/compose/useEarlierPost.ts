@@ -1,8 +1,8 @@
 // The post that an earlier attempt stored although its response was lost.
 
 import { useQuery } from '@tanstack/react-query';
-import { findPost } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { findPost } from '../../services/api/posts';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import type { DraftStore } from './useDraftStore';
 
 /** The stored post, for as long as the draft has not been edited since. */

@@ -5,9 +5,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { toFormValues, toUpdateRequest } from '../../helpers/postForm';
-import { invalidatePostLists, storePost } from '../../services/postCache';
-import { updatePost } from '../../services/posts';
+import { toFormValues, toUpdateRequest } from '../../helpers/compose/postForm';
+import {
+  invalidatePostLists,
+  storePost,
+} from '../../services/stores/postCache';
+import { updatePost } from '../../services/api/posts';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { usePostForm } from './usePostForm';
 

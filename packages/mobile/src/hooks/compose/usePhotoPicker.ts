@@ -4,7 +4,7 @@ import { MAX_PHOTOS_PER_POST } from '@hereabouts/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
-import { createDraftPhoto } from '../../helpers/postDraft';
+import { createDraftPhoto } from '../../helpers/compose/postDraft';
 import type { PhotoSource } from '../../services/deviceServices';
 import type { DraftStore } from './useDraftStore';
 

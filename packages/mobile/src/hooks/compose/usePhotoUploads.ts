@@ -13,14 +13,14 @@ import { useState } from 'react';
 import { PHOTO_REJECT_MESSAGES } from '../../config/photoRejectReasons';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { describeError } from '../../helpers/describeError';
+import { describeError } from '../../helpers/errors/describeError';
 import {
   getUploadId,
   type DraftPhoto,
   type PostDraft,
-} from '../../helpers/postDraft';
-import { uploadPhoto } from '../../services/photos';
-import { QUERY_KEYS } from '../../services/queryKeys';
+} from '../../helpers/compose/postDraft';
+import { uploadPhoto } from '../../services/api/photos';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 // Below the 15 minutes for which a signed URL is valid.
 const UPLOAD_STALE_TIME_MS = 14 * MINUTE_MS;

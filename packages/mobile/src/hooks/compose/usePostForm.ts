@@ -7,8 +7,8 @@ import {
   findFieldName,
   postFormSchema,
   type PostFormValues,
-} from '../../helpers/postForm';
-import { RequestError } from '../../helpers/RequestError';
+} from '../../helpers/compose/postForm';
+import { RequestError } from '../../helpers/errors/RequestError';
 
 export type PostFormControl = Control<PostFormValues>;
 

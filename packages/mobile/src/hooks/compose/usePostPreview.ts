@@ -2,9 +2,12 @@
 
 import type { Position } from '@hereabouts/shared';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { isSensitiveDraft, type PostDraft } from '../../helpers/postDraft';
-import { fetchPostPreview } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import {
+  isSensitiveDraft,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
+import { fetchPostPreview } from '../../services/api/posts';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 export function usePostPreview(draft: PostDraft, position: Position | null) {
   const { category } = draft.values;

@@ -3,11 +3,14 @@
 import type { Position, Post } from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { toCreateRequest, type DraftPhoto } from '../../helpers/postDraft';
-import type { PostFormValues } from '../../helpers/postForm';
-import { hasErrorCode } from '../../helpers/RequestError';
-import { createPost } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import {
+  toCreateRequest,
+  type DraftPhoto,
+} from '../../helpers/compose/postDraft';
+import type { PostFormValues } from '../../helpers/compose/postForm';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
+import { createPost } from '../../services/api/posts';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useIsMounted } from '../useIsMounted';
 import { useDeleteOutdatedPost } from './useDeleteOutdatedPost';
 import type { DraftStore } from './useDraftStore';

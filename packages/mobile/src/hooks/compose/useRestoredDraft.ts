@@ -6,8 +6,8 @@ import {
   createDraft,
   resetExpiredTimes,
   type PostDraft,
-} from '../../helpers/postDraft';
-import { getStoredDraft } from '../../services/postDraft';
+} from '../../helpers/compose/postDraft';
+import { getStoredDraft } from '../../services/storage/postDraft';
 
 export interface RestoredDraft {
   ownerId: string;

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
-import { useForegroundTimeMs } from '../useAppStatus';
+import { useForegroundTimeMs } from '../../context/useAppStatus';
 import { useClock } from '../useClock';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { useAreaQuery } from './useAreaQuery';

@@ -2,8 +2,8 @@
 
 import type { FeedResponse, MapQuery } from '@hereabouts/shared';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
-import { fetchFeed } from '../../services/feed';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchFeed } from '../../services/api/feed';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { useQueuedFetch } from '../useQueuedFetch';
 import { useMatchingPostEvents } from './useMatchingPostEvents';

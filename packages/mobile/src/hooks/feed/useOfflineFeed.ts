@@ -6,8 +6,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSession } from '../../context/SessionContext';
-import { loadOfflineFeed, saveOfflineFeed } from '../../services/offlineFeed';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import {
+  loadOfflineFeed,
+  saveOfflineFeed,
+} from '../../services/storage/offlineFeed';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 export function useOfflineFeed(firstPage: FeedResponse | undefined): Post[] {
   const userId = useSession().user?.id ?? null;

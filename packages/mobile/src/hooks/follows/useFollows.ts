@@ -8,9 +8,9 @@ import {
   createFollow,
   deleteFollow,
   fetchFollows,
-} from '../../services/follows';
-import { invalidatePostLists } from '../../services/postCache';
-import { QUERY_KEYS } from '../../services/queryKeys';
+} from '../../services/api/follows';
+import { invalidatePostLists } from '../../services/stores/postCache';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useFollows() {

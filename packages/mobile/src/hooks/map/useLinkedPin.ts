@@ -3,9 +3,9 @@
 
 import { isTrustState, type MapPin, type Post } from '@hereabouts/shared';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { hasErrorCode } from '../../helpers/RequestError';
-import { fetchPost } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
+import { fetchPost } from '../../services/api/posts';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 function convertToPin(post: Post): MapPin | null {
   const { state } = post;

@@ -10,9 +10,9 @@ import { useSearchArea } from '../../context/SearchAreaContext';
 import {
   getClusterRegion,
   getSelectionRegion,
-} from '../../helpers/cameraRegions';
-import { normalizeRegion, toPosition } from '../../helpers/mapRegion';
-import type { PinGroup } from '../../helpers/pinGroups';
+} from '../../helpers/map/cameraRegions';
+import { normalizeRegion, toPosition } from '../../helpers/map/mapRegion';
+import type { PinGroup } from '../../helpers/map/pinGroups';
 import type { MapHandle } from '../../services/deviceServices';
 import { useAreaChange } from './useAreaChange';
 

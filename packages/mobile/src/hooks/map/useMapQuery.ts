@@ -9,8 +9,8 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { fetchMap } from '../../services/feed';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchMap } from '../../services/api/feed';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useAreaQuery } from '../feed/useAreaQuery';
 import { useMatchingPostEvents } from '../feed/useMatchingPostEvents';
 import { useSearchId } from '../feed/useSearchId';

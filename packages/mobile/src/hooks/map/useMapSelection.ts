@@ -4,7 +4,7 @@
 import type { MapPin } from '@hereabouts/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { useFeedFilters } from '../../context/FeedFilterContext';
-import type { PinGroup } from '../../helpers/pinGroups';
+import type { PinGroup } from '../../helpers/map/pinGroups';
 import { useAreaChange } from './useAreaChange';
 import { useLinkedPin } from './useLinkedPin';
 

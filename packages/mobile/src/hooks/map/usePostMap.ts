@@ -4,9 +4,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { EdgePadding } from 'react-native-maps';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { getPostRegion, getSearchRegion } from '../../helpers/cameraRegions';
-import { toPosition } from '../../helpers/mapRegion';
-import { isSingleSpot, type PinGroup } from '../../helpers/pinGroups';
+import {
+  getPostRegion,
+  getSearchRegion,
+} from '../../helpers/map/cameraRegions';
+import { toPosition } from '../../helpers/map/mapRegion';
+import { isSingleSpot, type PinGroup } from '../../helpers/map/pinGroups';
 import { useLocateUser } from '../area/useLocateUser';
 import { useBackButton } from '../useBackButton';
 import { useMapCamera } from './useMapCamera';

@@ -3,7 +3,7 @@
 import type { Author } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { blockUser } from '../../services/blocks';
+import { blockUser } from '../../services/api/blocks';
 
 /** The returned function asks before it blocks. */
 export function useBlockAuthor(onBlocked?: () => void) {

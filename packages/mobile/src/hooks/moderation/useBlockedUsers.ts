@@ -3,8 +3,8 @@
 import type { Author } from '@hereabouts/shared';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { fetchBlockedUsers, unblockUser } from '../../services/blocks';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchBlockedUsers, unblockUser } from '../../services/api/blocks';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 export function useBlockedUsers() {
   return useQuery({

@@ -7,14 +7,14 @@ import { useSession } from '../../context/SessionContext';
 import {
   describeAction,
   type QueueStatus,
-} from '../../helpers/moderationActions';
-import { hasErrorCode } from '../../helpers/RequestError';
+} from '../../helpers/moderation/moderationActions';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
 import {
   fetchModerationQueue,
   sendModerationAction,
-} from '../../services/moderation';
-import { invalidatePostLists } from '../../services/postCache';
-import { QUERY_KEYS } from '../../services/queryKeys';
+} from '../../services/api/moderation';
+import { invalidatePostLists } from '../../services/stores/postCache';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
 interface ItemAction {

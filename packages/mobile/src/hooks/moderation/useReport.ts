@@ -2,7 +2,7 @@
 
 import { useMutation } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { sendReport } from '../../services/moderation';
+import { sendReport } from '../../services/api/moderation';
 
 export function useReport() {
   const { showError, showToast } = useFeedback();

@@ -3,8 +3,8 @@
 import { useEffect } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { registerDeviceToken } from '../../services/notifications';
-import { useIsOnline } from '../useAppStatus';
+import { registerDeviceToken } from '../../services/api/notifications';
+import { useIsOnline } from '../../context/useAppStatus';
 
 export function useDeviceRegistration(): void {
   const { platform } = useDeviceServices();

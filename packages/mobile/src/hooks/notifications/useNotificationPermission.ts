@@ -6,8 +6,8 @@ import {
   readNotificationPermission,
   requestNotificationPermission,
   type NotificationPermission,
-} from '../../services/notificationPermission';
-import { useIsForeground } from '../useAppStatus';
+} from '../../services/storage/notificationPermission';
+import { useIsForeground } from '../../context/useAppStatus';
 
 /** Call the returned function after an action that leads to notifications. */
 export function useRequestNotificationPermission(): () => void {

@@ -5,8 +5,8 @@ import type { User } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { updateUser } from '../../services/auth';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { updateUser } from '../../services/api/auth';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 export type NotificationSwitchName = Extract<keyof User, `notify_${string}`>;
 

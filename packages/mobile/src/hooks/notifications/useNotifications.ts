@@ -12,8 +12,8 @@ import { useSession } from '../../context/SessionContext';
 import {
   fetchNotifications,
   markNotificationsRead,
-} from '../../services/notifications';
-import { QUERY_KEYS } from '../../services/queryKeys';
+} from '../../services/api/notifications';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { usePollingInterval } from '../useLiveUpdates';
 import { usePagedQuery } from '../usePagedQuery';
 

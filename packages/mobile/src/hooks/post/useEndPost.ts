@@ -3,8 +3,8 @@
 import type { CloseReason } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { removePost, storePost } from '../../services/postCache';
-import { closePost, deletePost } from '../../services/posts';
+import { removePost, storePost } from '../../services/stores/postCache';
+import { closePost, deletePost } from '../../services/api/posts';
 
 export function useClosePost(postId: string) {
   const queryClient = useQueryClient();

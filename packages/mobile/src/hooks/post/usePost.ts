@@ -1,9 +1,9 @@
 // One post, kept current by socket events or by polling.
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { findListedPost } from '../../services/postCache';
-import { fetchPost } from '../../services/posts';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { findListedPost } from '../../services/stores/postCache';
+import { fetchPost } from '../../services/api/posts';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 
 export function usePost(postId: string) {

@@ -5,7 +5,7 @@ import {
   applyPostEdit,
   applyPostState,
   removePost,
-} from '../../services/postCache';
+} from '../../services/stores/postCache';
 import { useSocketEvent } from '../useLiveUpdates';
 import { usePostStateEvent } from './usePostStateEvent';
 

@@ -11,10 +11,10 @@ import {
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { applyVote } from '../../helpers/applyVote';
-import { hasErrorCode } from '../../helpers/RequestError';
-import { removePost, storePost } from '../../services/postCache';
-import { sendVote } from '../../services/posts';
+import { applyVote } from '../../helpers/post/applyVote';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
+import { removePost, storePost } from '../../services/stores/postCache';
+import { sendVote } from '../../services/api/posts';
 import { useOnSitePosition } from '../area/useOnSitePosition';
 
 interface PendingVote {

@@ -10,8 +10,8 @@ import { useSession } from '../../context/SessionContext';
 import {
   requestDeletion,
   storedDeletingUserId,
-} from '../../services/accountDeletion';
-import { clearAccountData } from '../../services/clearAccountData';
+} from '../../services/api/accountDeletion';
+import { clearAccountData } from '../../services/storage/clearAccountData';
 
 const DELETION_MESSAGE = 'You’re signed out, and your data is being deleted.';
 

@@ -1,7 +1,7 @@
 // The user's own posts and answers, newest first.
 
-import { fetchOwnAnswers, fetchOwnPosts } from '../../services/profile';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchOwnAnswers, fetchOwnPosts } from '../../services/api/profile';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { usePagedQuery } from '../usePagedQuery';
 
 export type OwnContentType = 'posts' | 'answers';

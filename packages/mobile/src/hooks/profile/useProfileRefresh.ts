@@ -3,7 +3,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 const PROFILE_QUERY_KEYS = new Set<unknown>([
   QUERY_KEYS.user,

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { storedDeletingUserId } from '../../services/accountDeletion';
+import { storedDeletingUserId } from '../../services/api/accountDeletion';
 
 export function useSignOut(): () => Promise<void> {
   const navigation = useNavigation();

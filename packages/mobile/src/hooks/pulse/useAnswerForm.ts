@@ -4,8 +4,8 @@ import { createAnswerRequestSchema } from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRealtime } from '../../context/RealtimeContext';
-import { sendAnswer } from '../../services/pulse';
-import { storeAnswer } from '../../services/threadCache';
+import { sendAnswer } from '../../services/api/pulse';
+import { storeAnswer } from '../../services/stores/threadCache';
 import { useOnSitePosition } from '../area/useOnSitePosition';
 import { useTextDraftForm } from './useTextDraftForm';
 

@@ -9,7 +9,7 @@ import {
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { createQuestion } from '../../services/pulse';
+import { createQuestion } from '../../services/api/pulse';
 import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 import { useTextDraftForm } from './useTextDraftForm';
 

@@ -3,8 +3,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRealtime } from '../../context/RealtimeContext';
-import { closeQuestion } from '../../services/pulse';
-import { storeClosingTime } from '../../services/threadCache';
+import { closeQuestion } from '../../services/api/pulse';
+import { storeClosingTime } from '../../services/stores/threadCache';
 
 export function useCloseQuestion(questionId: string): () => Promise<void> {
   const queryClient = useQueryClient();

@@ -4,8 +4,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { fetchQuestions } from '../../services/pulse';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchQuestions } from '../../services/api/pulse';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useClock } from '../useClock';
 
 const POLLING_INTERVAL_MS = 20_000;

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { useSession } from '../../context/SessionContext';
-import { createAccountValue } from '../../services/storage';
+import { createAccountValue } from '../../services/storage/storedValue';
 
 /** `id` changes with `text`, so only a repeat of the same text is deduplicated. */
 interface TextDraft {

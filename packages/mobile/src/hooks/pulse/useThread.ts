@@ -1,13 +1,13 @@
 // One question with its answers, kept current by socket events or by polling.
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchThread } from '../../services/pulse';
-import { QUERY_KEYS } from '../../services/queryKeys';
+import { fetchThread } from '../../services/api/pulse';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
   removeAnswer,
   storeAnswer,
   storeClosingTime,
-} from '../../services/threadCache';
+} from '../../services/stores/threadCache';
 import {
   usePollingInterval,
   useRooms,

@@ -29,7 +29,7 @@ import {
   triggerEvent,
   typeText,
 } from '../../__tests__/support/testApp';
-import { clearAccountData } from '../../services/clearAccountData';
+import { clearAccountData } from '../../services/storage/clearAccountData';
 
 beforeEach(mockComposeApi);
 

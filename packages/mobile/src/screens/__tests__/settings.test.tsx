@@ -19,7 +19,7 @@ import {
   typeText,
   withholdResponse,
 } from '../../__tests__/support/testApp';
-import { createAccountValue } from '../../services/storage';
+import { createAccountValue } from '../../services/storage/storedValue';
 import { DARK_THEME } from '../../theme/colors';
 
 const user = createUser({ notify_pulse: false });

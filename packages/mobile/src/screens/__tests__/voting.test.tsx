@@ -23,7 +23,7 @@ import {
   triggerEvent,
   withholdResponse,
 } from '../../__tests__/support/testApp';
-import * as describePost from '../../helpers/describePost';
+import * as describePost from '../../helpers/post/describePost';
 import { LocationError } from '../../services/deviceServices';
 
 const post = createPost({ confirm_count: 2, trust_score: 2 });

@@ -4,7 +4,7 @@ import { ContentFallback } from '../../components/common/ContentFallback';
 import { StaleDataNotice } from '../../components/common/StaleDataNotice';
 import { PostSkeleton } from '../../components/post/PostSkeleton';
 import { PostDetail } from '../../components/postDetail/PostDetail';
-import { hasErrorCode } from '../../helpers/RequestError';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { usePost } from '../../hooks/post/usePost';
 import type { StackScreenProps } from '../../navigation/types';
 

@@ -22,7 +22,7 @@ import { StaleDataNotice } from '../../components/common/StaleDataNotice';
 import { QuestionCard } from '../../components/pulse/QuestionCard';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { formatCount } from '../../helpers/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import { useAreaName } from '../../hooks/area/usePlaces';
 import { useQuestions } from '../../hooks/pulse/useQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';

@@ -11,7 +11,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { AnswerList } from '../../components/pulse/AnswerList';
 import { ThreadFooter } from '../../components/pulse/ThreadFooter';
 import { ThreadMenuButton } from '../../components/pulse/ThreadMenuButton';
-import { hasErrorCode } from '../../helpers/RequestError';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { useThread } from '../../hooks/pulse/useThread';
 import type { StackScreenProps } from '../../navigation/types';
 

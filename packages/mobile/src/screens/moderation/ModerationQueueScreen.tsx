@@ -9,7 +9,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { QueueList } from '../../components/moderation/QueueList';
-import type { QueueStatus } from '../../helpers/moderationActions';
+import type { QueueStatus } from '../../helpers/moderation/moderationActions';
 import { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
 import { SPACING } from '../../theme/metrics';
 

@@ -12,7 +12,7 @@ import {
   EVENT_PAYLOADS,
 } from '../../__tests__/support/validRequests';
 import { hashToken } from '../../services/auth/hashes';
-import { getSessionRoomId, getUserRoomId } from '../../services/rooms';
+import { getSessionRoomId, getUserRoomId } from '../../services/events/rooms';
 
 const ROOM = { room_id: 'area:852664cbfffffff' };
 

@@ -13,7 +13,7 @@ import {
   requestAs,
 } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
-import { findCell, getCellCenter } from '../../services/cells';
+import { findCell, getCellCenter } from '../../services/places/cells';
 
 const CENTRAL_CELL = findCell(CITY_CENTER, 8);
 const CELL_CENTER = getCellCenter(CENTRAL_CELL);

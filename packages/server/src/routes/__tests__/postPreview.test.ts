@@ -7,7 +7,7 @@ import {
 } from '../../__tests__/support/factories';
 import { insertPosts } from '../../__tests__/support/insertPosts';
 import { advanceClock, requestAs } from '../../__tests__/support/testServer';
-import { findCell, getCellCenter } from '../../services/cells';
+import { findCell, getCellCenter } from '../../services/places/cells';
 
 const CELL_CENTER = getCellCenter(findCell(CITY_CENTER, 8));
 

@@ -19,7 +19,7 @@ import {
   selectRows,
   setClock,
 } from '../../__tests__/support/testServer';
-import { findCell, getCellCenter } from '../../services/cells';
+import { findCell, getCellCenter } from '../../services/places/cells';
 
 async function listQuestionTexts() {
   const response = await fetchQuestions().expect(200);

@@ -27,7 +27,11 @@ import {
 import { baseUrl, requestAs } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
 import { insertPosts } from '../../__tests__/support/insertPosts';
-import { findCell, getCellCenter, getCellVertices } from '../../services/cells';
+import {
+  findCell,
+  getCellCenter,
+  getCellVertices,
+} from '../../services/places/cells';
 
 const cellArbitrary = fc
   .record({

@@ -22,7 +22,7 @@ import {
   DELETION_CASE,
   REMOVAL_CASES,
 } from '../../__tests__/support/visibilityCases';
-import { findCell } from '../../services/cells';
+import { findCell } from '../../services/places/cells';
 
 const MARKER = 'Marker text';
 

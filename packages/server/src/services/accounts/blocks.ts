@@ -1,7 +1,7 @@
 // The users whose content and notifications a user has chosen not to see.
 
 import { MAX_BLOCKS, type BlocksResponse } from '@hereabouts/shared';
-import { ApiError, createValidationError } from '../ApiError';
+import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';
 import { assertAuthorVisible, lockActiveUser } from './users';

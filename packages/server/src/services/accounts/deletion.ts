@@ -10,8 +10,8 @@ import {
   publishAnswerRemoved,
   publishQuestionRemoved,
 } from '../pulse/pulseEvents';
-import { getUserRoomId } from '../rooms';
-import { runForEach } from '../runForEach';
+import { getUserRoomId } from '../events/rooms';
+import { runForEach } from '../queue/runForEach';
 import { withdrawVotes } from '../votes/withdrawVotes';
 
 // Long enough for the account's requests in flight to finish.

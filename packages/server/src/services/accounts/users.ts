@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
-import { ApiError, createNotFoundError } from '../ApiError';
+import { ApiError, createNotFoundError } from '../errors/ApiError';
 import { assertNotSuspended } from '../auth/permissions';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';

@@ -1,7 +1,7 @@
 // Who may do what. HTTP requests and socket events pass the same checks.
 
 import type { Author, User } from '@hereabouts/shared';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { Session } from './sessions';
 
 interface Caller {

@@ -4,9 +4,9 @@ import { randomBytes } from 'node:crypto';
 import type { SessionRequest, SessionResponse, User } from '@hereabouts/shared';
 import { executePrepared } from '../../db/executePrepared';
 import { toUser, USER_COLUMNS } from '../accounts/users';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { getSessionRoomId } from '../rooms';
+import { getSessionRoomId } from '../events/rooms';
 import { hashToken } from './hashes';
 import { canonicalizeEmail, redeemSignInCode } from './signInCodes';
 

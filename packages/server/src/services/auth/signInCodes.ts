@@ -6,7 +6,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   type SessionRequest,
 } from '@hereabouts/shared';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { calculateHmac } from './hashes';
 

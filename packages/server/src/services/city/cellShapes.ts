@@ -3,7 +3,7 @@
 
 import type { Position } from '@hereabouts/shared';
 import { LRUCache } from 'lru-cache';
-import { getCellCenter, getCellVertices } from '../cells';
+import { getCellCenter, getCellVertices } from '../places/cells';
 
 interface CellShape {
   center: Position;

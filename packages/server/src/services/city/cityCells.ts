@@ -12,7 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies';
 import type { PostRow } from '../posts/postChanges';
-import { getCellRoomId, listCoveringRoomIds } from '../rooms';
+import { getCellRoomId, listCoveringRoomIds } from '../events/rooms';
 import { isVisibleTo } from '../visibility';
 import { getCellShape } from './cellShapes';
 

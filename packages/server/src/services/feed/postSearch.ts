@@ -10,9 +10,9 @@ import { getResolution, isValidCell } from 'h3-js';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isWithinRadius } from '../../db/geography';
 import type { Tables } from '../../db/tables';
-import { ApiError, createValidationError } from '../ApiError';
-import { getCellCenter, POST_CELL_RESOLUTION } from '../cells';
-import { listCoveringRoomIds } from '../rooms';
+import { ApiError, createValidationError } from '../errors/ApiError';
+import { getCellCenter, POST_CELL_RESOLUTION } from '../places/cells';
+import { listCoveringRoomIds } from '../events/rooms';
 import { isVisibleTo } from '../visibility';
 import { getTabWindow, type TabWindow } from './tabWindow';
 

@@ -2,7 +2,7 @@
 
 import type { FeedTab } from '@hereabouts/shared';
 import { DateTime, IANAZone } from 'luxon';
-import { createValidationError } from '../ApiError';
+import { createValidationError } from '../errors/ApiError';
 
 /** Both bounds are exclusive. */
 export interface TabWindow {

@@ -8,7 +8,7 @@ import {
 } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
 import { assertAuthorVisible, lockActiveUser } from '../accounts/users';
-import { ApiError, createValidationError } from '../ApiError';
+import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';
 

@@ -11,7 +11,7 @@ import {
   type ModerationActionRequest,
 } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
-import { createNotFoundError } from '../ApiError';
+import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { lockContent, publishVisibilityChange, setHiddenBy } from './content';
 

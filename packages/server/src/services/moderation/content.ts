@@ -2,7 +2,7 @@
 
 import type { ContentTarget, HiddenBy } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
-import { createNotFoundError } from '../ApiError';
+import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { applyPostChanges, hasPostEnded, lockPost } from '../posts/postChanges';
 import { publishPostCreated, publishPostRemoved } from '../posts/postEvents';

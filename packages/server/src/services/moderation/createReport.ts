@@ -1,7 +1,7 @@
 // Stores a user's report, and hides content that enough users have reported.
 
 import type { Author, ReportRequest } from '@hereabouts/shared';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { lockContent, publishVisibilityChange, setHiddenBy } from './content';
 

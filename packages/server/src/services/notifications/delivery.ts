@@ -6,7 +6,7 @@ import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { FOLLOW_MATCHES_POST } from '../follows/followMatch';
 import { hasPostEnded } from '../posts/postChanges';
-import { runForEach } from '../runForEach';
+import { runForEach } from '../queue/runForEach';
 import { isUserVisibleTo, isVisibleTo } from '../visibility';
 
 type FollowType = FollowTarget['target_type'];

@@ -4,7 +4,7 @@
 import type { DevicePlatform } from '@hereabouts/shared';
 import type { Row } from '../../db/tables';
 import type { Dependencies } from '../dependencies';
-import { getUserRoomId } from '../rooms';
+import { getUserRoomId } from '../events/rooms';
 import { toNotification } from './notifications';
 
 type PushPayload = Pick<

@@ -2,7 +2,7 @@
 
 import { CATEGORY_RULES } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import { addAutoFlag } from '../moderation/autoFlags';
 import type { PostRow } from '../posts/postChanges';
 

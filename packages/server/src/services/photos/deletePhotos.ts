@@ -2,7 +2,7 @@
 
 import { DAY_MS } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
-import { runForEach } from '../runForEach';
+import { runForEach } from '../queue/runForEach';
 
 const UNATTACHED_PHOTO_LIFETIME_MS = DAY_MS;
 

@@ -1,6 +1,6 @@
 // Reads a photo's file for anyone who may load it.
 
-import { createNotFoundError } from '../ApiError';
+import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo, isVisibleTo } from '../visibility';
 import type { PhotoVariant } from './photoStorage';

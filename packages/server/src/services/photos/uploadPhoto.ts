@@ -8,7 +8,7 @@ import {
   type PhotoUploadResponse,
 } from '@hereabouts/shared';
 import type { Row } from '../../db/tables';
-import { ApiError, createIdConflictError } from '../ApiError';
+import { ApiError, createIdConflictError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import type { PhotoCheckResult, UploadedFile } from './photoChecker';
 import { toSignedPhoto } from './photoView';

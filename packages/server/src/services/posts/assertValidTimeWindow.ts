@@ -1,7 +1,7 @@
 // Refuses a time window that breaks the shared rules.
 
 import { findTimeWindowError } from '@hereabouts/shared';
-import { createValidationError } from '../ApiError';
+import { createValidationError } from '../errors/ApiError';
 
 export function assertValidTimeWindow(
   startsAt: Date,

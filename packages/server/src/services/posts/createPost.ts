@@ -6,9 +6,9 @@ import {
   type CreatePostRequest,
   type Post,
 } from '@hereabouts/shared';
-import { createIdConflictError } from '../ApiError';
+import { createIdConflictError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { enqueueJob } from '../jobQueue';
+import { enqueueJob } from '../queue/jobQueue';
 import { flagAbusivePost } from '../moderation/autoFlags';
 import { attachPhotos } from '../photos/attachPhotos';
 import { assertValidTimeWindow } from './assertValidTimeWindow';

@@ -10,7 +10,7 @@ import {
   type Post,
   type UpdatePostRequest,
 } from '@hereabouts/shared';
-import { ApiError } from '../ApiError';
+import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { flagAbusivePost } from '../moderation/autoFlags';
 import { assertValidTimeWindow } from './assertValidTimeWindow';

@@ -7,7 +7,7 @@ import {
   type Post,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import { ApiError, createValidationError } from '../ApiError';
+import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { IS_LIVE } from '../feed/postSearch';
 import { applyPostChanges, lockOwnPost } from './postChanges';

@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
-import { ApiError, createNotFoundError } from '../ApiError';
+import { ApiError, createNotFoundError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
 
 export type PostRow = Row<'posts'>;

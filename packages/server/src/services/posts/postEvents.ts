@@ -3,7 +3,7 @@
 import { getDisplayPosition, type Post } from '@hereabouts/shared';
 import { publishCityCell } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
-import { getCellRoomId } from '../rooms';
+import { getCellRoomId } from '../events/rooms';
 import { findAudience } from '../visibility';
 import type { PostRow } from './postChanges';
 import { SIGNED_OUT_VIEWER } from './postView';

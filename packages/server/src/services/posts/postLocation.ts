@@ -5,7 +5,7 @@ import {
   type Category,
   type Position,
 } from '@hereabouts/shared';
-import { findCell, getCellCenter, POST_CELL_RESOLUTION } from '../cells';
+import { findCell, getCellCenter, POST_CELL_RESOLUTION } from '../places/cells';
 
 interface LocationRequest extends Position {
   category: Category;

@@ -18,7 +18,7 @@ import {
   toPublicPhoto,
   toSignedPhoto,
 } from '../photos/photoView';
-import { getCellRoomId } from '../rooms';
+import { getCellRoomId } from '../events/rooms';
 
 export interface Viewer {
   /** Null when signed out. */

@@ -1,7 +1,7 @@
 // Reads one post, or a user's own. An author also sees their hidden posts.
 
 import type { OwnPostsResponse, PageQuery, Post } from '@hereabouts/shared';
-import { createNotFoundError } from '../ApiError';
+import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';

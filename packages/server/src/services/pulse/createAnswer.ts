@@ -12,9 +12,9 @@ import {
   ApiError,
   createIdConflictError,
   createNotFoundError,
-} from '../ApiError';
+} from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { enqueueJob } from '../jobQueue';
+import { enqueueJob } from '../queue/jobQueue';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { isVisibleTo } from '../visibility';
 import { publishAnswerCreated } from './pulseEvents';

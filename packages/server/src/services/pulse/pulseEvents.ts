@@ -2,7 +2,7 @@
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
-import { getQuestionRoomId } from '../rooms';
+import { getQuestionRoomId } from '../events/rooms';
 import { findAudience, isVisibleTo } from '../visibility';
 import { selectAnswers, toAnswer } from './pulseView';
 

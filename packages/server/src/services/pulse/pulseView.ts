@@ -10,7 +10,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { selectAuthor } from '../accounts/users';
-import { getQuestionRoomId } from '../rooms';
+import { getQuestionRoomId } from '../events/rooms';
 import { isVisibleTo } from '../visibility';
 
 /** Applies the visibility rule to `answer_count` only. */

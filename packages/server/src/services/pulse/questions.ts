@@ -8,9 +8,13 @@ import {
   type PulseQuestion,
 } from '@hereabouts/shared';
 import { lockActiveUser } from '../accounts/users';
-import { ApiError, createIdConflictError } from '../ApiError';
+import { ApiError, createIdConflictError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
-import { findCell, getCellCenter, QUESTION_CELL_RESOLUTION } from '../cells';
+import {
+  findCell,
+  getCellCenter,
+  QUESTION_CELL_RESOLUTION,
+} from '../places/cells';
 import type { Dependencies } from '../dependencies';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { publishQuestionClosed } from './pulseEvents';

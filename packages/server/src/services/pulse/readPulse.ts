@@ -9,7 +9,7 @@ import type {
   QuestionsResponse,
 } from '@hereabouts/shared';
 import { isWithinRadius, measureDistanceM } from '../../db/geography';
-import { createNotFoundError } from '../ApiError';
+import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';

@@ -11,8 +11,8 @@ import {
   type VoteRequest,
 } from '@hereabouts/shared';
 import { lockActiveUser } from '../accounts/users';
-import { ApiError, createNotFoundError } from '../ApiError';
-import { getCellVertices } from '../cells';
+import { ApiError, createNotFoundError } from '../errors/ApiError';
+import { getCellVertices } from '../places/cells';
 import type { Dependencies } from '../dependencies';
 import {
   assertPostNotEnded,

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../../context/LocationContext';
 import type { PostMap } from '../../../hooks/map/usePostMap';
-import { useIsOnline } from '../../../hooks/useAppStatus';
+import { useIsOnline } from '../../../context/useAppStatus';
 import { SPACING } from '../../../theme/metrics';
 import { LocationNotice } from '../../area/LocationNotice';
 import { Notice } from '../../common/Notice';

@@ -1,8 +1,8 @@
 // The card of a pin's post. A pin carries no text, so the card loads the post.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { describeError } from '../../../helpers/describeError';
-import { hasErrorCode } from '../../../helpers/RequestError';
+import { describeError } from '../../../helpers/errors/describeError';
+import { hasErrorCode } from '../../../helpers/errors/RequestError';
 import { usePost } from '../../../hooks/post/usePost';
 import { Notice } from '../../common/Notice';
 import { QueryFallback } from '../../common/QueryFallback';

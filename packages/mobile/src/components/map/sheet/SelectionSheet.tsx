@@ -2,7 +2,7 @@
 
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../../helpers/formatText';
+import { formatCount } from '../../../helpers/format/formatText';
 import type { PostMap } from '../../../hooks/map/usePostMap';
 import { useMeasuredHeight } from '../../../hooks/useMeasuredHeight';
 import { SPACING } from '../../../theme/metrics';

@@ -2,8 +2,8 @@
 
 import type { MapPin } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { formatTrustCount } from '../../../helpers/describePins';
-import { countTrustStates } from '../../../helpers/pinGroups';
+import { formatTrustCount } from '../../../helpers/map/describePins';
+import { countTrustStates } from '../../../helpers/map/pinGroups';
 import { SPACING } from '../../../theme/metrics';
 import { AppText } from '../../common/AppText';
 import { TrustDot } from '../TrustDot';

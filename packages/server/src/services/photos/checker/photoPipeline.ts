@@ -1,7 +1,7 @@
 // The steps from an uploaded file to storable bytes, behind a bounded queue.
 
 import pLimit from 'p-limit';
-import { ApiError } from '../../ApiError';
+import { ApiError } from '../../errors/ApiError';
 import type { PhotoChecker, ProcessedPhoto } from '../photoChecker';
 import { blurFaces } from './blurFaces';
 import { findFaces } from './findFaces';

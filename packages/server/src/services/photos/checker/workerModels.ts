@@ -2,7 +2,7 @@
 // replaced after any failure.
 
 import { Piscina } from 'piscina';
-import { ApiError } from '../../ApiError';
+import { ApiError } from '../../errors/ApiError';
 import type { PhotoModels } from './photoModels';
 import type { RgbImage } from './rgbImage';
 

@@ -1,0 +1,21 @@
+// The value of a choice field after a tap on one of its options.
+
+import type { DetailField } from '../../config/postKinds/types';
+import type { DetailValue } from '../post/describePost';
+
+/** Returns null for an empty selection. Several options keep their display order. */
+export function toggleOption(
+  field: Extract<DetailField, { options: unknown }>,
+  value: DetailValue | null,
+  option: string
+): DetailValue | null {
+  if (field.control === 'choice') return value === option ? null : option;
+
+  const previousOptions = [value].flat();
+  const selectedOptions = Object.keys(field.options).filter(key =>
+    key === option
+      ? !previousOptions.includes(key)
+      : previousOptions.includes(key)
+  );
+  return selectedOptions.length > 0 ? selectedOptions : null;
+}

@@ -1,0 +1,31 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
+import { getTimestamp, NOW } from '../../../__tests__/support/factories';
+import { formatAge, formatDuration, formatTimeWindow } from '../formatTime';
+
+const clock = { now: NOW, is24Hour: false };
+
+it.each([
+  [0, 40 * MINUTE_MS, '40 min left'],
+  [0, 2 * HOUR_MS, 'Until 2:00 PM'],
+  [0, 2 * DAY_MS, '2 days left'],
+  [3 * HOUR_MS, 5 * HOUR_MS, 'Today 3:00 PM to 5:00 PM'],
+  [10 * HOUR_MS, 13 * HOUR_MS, 'Today 10:00 PM to Tomorrow 1:00 AM'],
+  [2 * DAY_MS, 2 * DAY_MS + HOUR_MS, 'Wed, Jun 17, 12:00 PM to 1:00 PM'],
+  [-2 * HOUR_MS, -HOUR_MS, 'Ended 1 hour ago'],
+])(
+  'formats the window from %i ms to %i ms as "%s"',
+  (startOffsetMs, endOffsetMs, expected) => {
+    const startsAt = new Date(getTimestamp(startOffsetMs));
+    const endsAt = new Date(getTimestamp(endOffsetMs));
+
+    expect(formatTimeWindow(startsAt, endsAt, clock)).toBe(expected);
+  }
+);
+
+it('rounds 59.6 minutes to an hour, not to 60 minutes', () => {
+  expect(formatDuration(59.6 * MINUTE_MS)).toBe('1 hour');
+});
+
+it('reads a timestamp slightly ahead of the phone’s clock as just now', () => {
+  expect(formatAge(getTimestamp(5_000), clock)).toBe('just now');
+});

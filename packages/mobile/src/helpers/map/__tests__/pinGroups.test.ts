@@ -1,0 +1,24 @@
+import { createPin } from '../../../__tests__/support/mapFactories';
+import { getPrimaryPin } from '../pinGroups';
+
+describe('a group’s primary pin', () => {
+  it('is the most trusted one', () => {
+    const pins = [
+      createPin({ category: 'safety', state: 'disputed' }),
+      createPin({ category: 'other', state: 'verified' }),
+      createPin({ category: 'deal', state: 'unverified' }),
+    ];
+
+    expect(getPrimaryPin({ pins }).state).toBe('verified');
+  });
+
+  it.each([
+    ['safety', ['lost_pet', 'safety']],
+    ['lost_pet', ['deal', 'lost_pet']],
+    ['deal', ['other', 'deal', 'event']],
+  ])('is %s among the equally trusted %j', (expectedCategory, categories) => {
+    const pins = categories.map(category => createPin({ category }));
+
+    expect(getPrimaryPin({ pins }).category).toBe(expectedCategory);
+  });
+});

@@ -1,0 +1,128 @@
+import { createPost, NOW } from '../../../__tests__/support/factories';
+import { createShareText } from '../createShareText';
+import { listPostFacts, summarizePost } from '../describePost';
+import { describeMissingConfirmations } from '../describeTrust';
+
+const clock = { now: NOW, is24Hour: false };
+
+describe('summarizePost', () => {
+  it.each([
+    [
+      'food_truck',
+      { vendor_name: 'Ember Wagon', queue_length: 'none' },
+      'Ember Wagon · No line',
+    ],
+    [
+      'traffic',
+      { incident_type: 'roadworks', severity: 'blocked' },
+      'Roadworks · Road blocked',
+    ],
+    [
+      'safety',
+      { hazard_type: 'ice', is_reported_to_authorities: false },
+      'Ice',
+    ],
+    [
+      'lost_pet',
+      { report_type: 'lost', species: 'dog', pet_name: 'Biscuit' },
+      'Lost dog · Answers to Biscuit',
+    ],
+    ['lost_pet', { report_type: 'found' }, 'Found pet'],
+    [
+      'garage_sale',
+      { item_types: ['tools', 'books'], payment_methods: [] },
+      'Tools, Books',
+    ],
+    [
+      'popup',
+      { organizer_name: 'Kiln Club', popup_type: 'other' },
+      'Kiln Club',
+    ],
+    [
+      'deal',
+      { merchant_name: 'Roasters', offer_text: '50% off' },
+      'Roasters · 50% off',
+    ],
+    [
+      'event',
+      { admission_text: 'Free', is_wheelchair_accessible: true },
+      'Free · Wheelchair accessible',
+    ],
+    ['other', {}, ''],
+  ])('summarises %s %j', (category, details, expected) => {
+    expect(summarizePost({ category, details })).toBe(expected);
+  });
+});
+
+describe('listPostFacts', () => {
+  it('leaves out empty values', () => {
+    const kind = {
+      category: 'deal',
+      details: { merchant_name: '', coupon_code: 'BEAN' },
+    };
+
+    expect(listPostFacts(kind, clock)).toEqual([
+      { label: 'Code', value: 'BEAN' },
+    ]);
+  });
+
+  it('shows a time in the phone’s time zone', () => {
+    const kind = {
+      category: 'lost_pet',
+      details: { last_seen_at: '2026-06-14T13:15:00Z' },
+    };
+
+    expect(listPostFacts(kind, clock)).toEqual([
+      { label: 'Last seen', value: 'Yesterday 8:15 AM' },
+    ]);
+  });
+});
+
+describe('describeMissingConfirmations', () => {
+  it.each([
+    [0, 0, '3 confirmations to verify'],
+    [2, 0, '1 more confirmation to verify'],
+    [3, 1, '2 more confirmations to verify'],
+    [
+      0,
+      2,
+      'People nearby say this isn’t right. It needs 6 confirmations to verify.',
+    ],
+    [3, 0, null],
+  ])(
+    'describes %i confirmations and %i disputes',
+    (confirm_count, dispute_count, expected) => {
+      expect(
+        describeMissingConfirmations({ confirm_count, dispute_count })
+      ).toBe(expected);
+    }
+  );
+});
+
+describe('createShareText', () => {
+  it('holds the facts of the kind, dated times, the place and the trust', () => {
+    const post = createPost({
+      details: { cuisine: 'Tacos' },
+      confirm_count: 3,
+      state: 'verified',
+    });
+
+    expect(createShareText(post, clock).split('\n')).toEqual([
+      'Food truck: Tacos on Damen',
+      'Food: Tacos',
+      'When: Jun 15, 12:00 PM to Jun 15, 2:00 PM',
+      'Where: https://www.google.com/maps/search/?api=1&query=41.90800,-87.67700',
+      'Verified on Hereabouts (3 confirmed, 0 disputed)',
+    ]);
+  });
+
+  it('leaves out the true position when an author shares a sensitive post', () => {
+    const post = createPost({
+      is_sensitive: true,
+      lat: 41.90123,
+      lng: -87.67123,
+    });
+
+    expect(createShareText(post, clock)).not.toContain('41.90123');
+  });
+});

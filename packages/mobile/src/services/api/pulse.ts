@@ -1,0 +1,79 @@
+// API calls for Pulse. Answering and closing use the socket when it is up.
+
+import type {
+  AreaQuery,
+  ClientEventName,
+  ClientEvents,
+  CreateAnswerRequest,
+  CreateQuestionRequest,
+  PulseAnswer,
+  PulseQuestion,
+  PulseThread,
+  QuestionsResponse,
+} from '@hereabouts/shared';
+import { RequestError } from '../../helpers/errors/RequestError';
+import { apiClient } from './apiClient';
+import type { RealtimeSocket } from '../deviceServices';
+
+export async function fetchQuestions(
+  area: AreaQuery
+): Promise<PulseQuestion[]> {
+  const response = await apiClient.get<QuestionsResponse>('/questions', {
+    params: area,
+  });
+  return response.data.questions;
+}
+
+export async function fetchThread(questionId: string): Promise<PulseThread> {
+  const response = await apiClient.get<PulseThread>(`/questions/${questionId}`);
+  return response.data;
+}
+
+export async function createQuestion(
+  request: CreateQuestionRequest
+): Promise<PulseQuestion> {
+  const response = await apiClient.post<PulseQuestion>('/questions', request);
+  return response.data;
+}
+
+/** An event without an acknowledgement is repeated over HTTP, which is safe. */
+async function sendEvent<Name extends ClientEventName>(
+  socket: RealtimeSocket,
+  name: Name,
+  httpPath: string,
+  request: ClientEvents[Name]['request']
+): Promise<ClientEvents[Name]['response']> {
+  const acknowledgement = socket.connected
+    ? await socket.emitWithAck(name, request).catch(() => null)
+    : null;
+  if (!acknowledgement) {
+    const response = await apiClient.post<ClientEvents[Name]['response']>(
+      httpPath,
+      request
+    );
+    return response.data;
+  }
+  if ('error' in acknowledgement) throw new RequestError(acknowledgement.error);
+  return acknowledgement.data;
+}
+
+export function sendAnswer(
+  socket: RealtimeSocket,
+  request: CreateAnswerRequest
+): Promise<PulseAnswer> {
+  return sendEvent(
+    socket,
+    'answer:new',
+    `/questions/${request.question_id}/answers`,
+    request
+  );
+}
+
+export function closeQuestion(
+  socket: RealtimeSocket,
+  questionId: string
+): Promise<PulseQuestion> {
+  return sendEvent(socket, 'question:close', `/questions/${questionId}/close`, {
+    question_id: questionId,
+  });
+}

@@ -1,0 +1,30 @@
+// The settings that belong to the phone and not to an account.
+
+import {
+  DEFAULT_RADIUS_KM,
+  type Place,
+  type RadiusKm,
+} from '@hereabouts/shared';
+import { createStoredValue } from './storedValue';
+
+type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface Preferences {
+  theme: ThemePreference;
+  radiusKm: RadiusKm;
+  /** The town chosen in place search. Never a device position. */
+  manualPlace: Place | null;
+  hasRequestedLocation: boolean;
+  hasPassedLocationGate: boolean;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  radiusKm: DEFAULT_RADIUS_KM,
+  manualPlace: null,
+  hasRequestedLocation: false,
+  hasPassedLocationGate: false,
+};
+
+export const storedPreferences =
+  createStoredValue<Partial<Preferences>>('preferences');

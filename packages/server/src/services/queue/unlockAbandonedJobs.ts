@@ -1,0 +1,17 @@
+// Requeues the jobs of a process that was killed or lost the database, which
+// graphile-worker would leave locked for four hours. Every job is idempotent,
+// so requeuing one that is only slow does no harm.
+
+import { sql } from 'kysely';
+import type { Dependencies } from '../dependencies';
+
+export async function unlockAbandonedJobs({
+  database,
+}: Dependencies): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where locked_at < now() - interval '1 minute' and attempts < max_attempts
+    ))
+  `.execute(database);
+}
