@@ -5,6 +5,7 @@ import { parseConfig } from './config/config';
 import { runEntryPoint } from './config/StartupError';
 import { createDependencies } from './createDependencies';
 import { assertDatabaseMigrated } from './db/migrate';
+import { isTransientFault } from './services/errors/isTransientFault';
 import { startServer } from './startServer';
 
 // Below the 30 s after which container runtimes commonly kill a process.
@@ -13,7 +14,16 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
   await assertDatabaseMigrated(config.databaseUrl);
-  const server = await startServer(createDependencies(config));
+  const dependencies = createDependencies(config);
+
+  // graphile-worker does not await the query that stores a job's outcome, so an
+  // outage would end the process. unlockAbandonedJobs requeues such a job.
+  process.on('unhandledRejection', error => {
+    if (!isTransientFault(error)) throw error;
+    dependencies.logger.error({ err: error }, 'A background query failed');
+  });
+
+  const server = await startServer(dependencies);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   setTimeout(() => {

@@ -25,34 +25,50 @@ function insertFor499Users(user, insertStatement) {
   );
 }
 
-describe('hourly limits', () => {
-  it.each([
-    ['code_per_email', 5, 'POST /auth/codes'],
-    ['code_per_ip', 300, 'POST /auth/codes'],
-    ['post', 30, 'POST /posts'],
-    ['photo', 120, 'POST /photos'],
-    ['vote', 200, 'PUT /posts/:postId/vote'],
-    ['question', 30, 'POST /questions'],
-    ['answer', 60, 'POST /questions/:questionId/answers'],
-    ['report', 30, 'POST /reports'],
-  ])(
-    '%s allows %i uses, then names the wait',
-    async (limitName, limit, route) => {
-      const scenario = await createScenario();
-      const sendNextRequest = () =>
-        sendRequest(scenario.user, route, ROUTE_REQUESTS[route](scenario));
-      await sendNextRequest();
-      await setUseCount(limitName, limit - 1);
+describe.each([
+  ['code_per_email', 5, 'POST /auth/codes'],
+  ['code_per_ip', 300, 'POST /auth/codes'],
+  ['post', 30, 'POST /posts'],
+  ['photo', 120, 'POST /photos'],
+  ['vote', 200, 'PUT /posts/:postId/vote'],
+  ['question', 30, 'POST /questions'],
+  ['answer', 60, 'POST /questions/:questionId/answers'],
+  ['report', 30, 'POST /reports'],
+])('the %s limit of %i per hour', (limitName, limit, route) => {
+  /** Resolves with the response to the hour's request number `ordinal`. */
+  async function sendNthRequest(ordinal) {
+    const scenario = await createScenario();
+    const sendNextRequest = () =>
+      sendRequest(scenario.user, route, ROUTE_REQUESTS[route](scenario));
+    await sendNextRequest();
+    await setUseCount(limitName, ordinal - 1);
+    return sendNextRequest();
+  }
 
-      const lastAllowed = await sendNextRequest();
-      const refusal = await sendNextRequest();
+  it(`accepts request ${limit}`, async () => {
+    const response = await sendNthRequest(limit);
 
-      expect(lastAllowed.ok).toBe(true);
-      expect(refusal.body.error.code).toBe('rate_limited');
-      expect(Number(refusal.get('Retry-After'))).toBeGreaterThan(3_500);
-      expect(Number(refusal.get('Retry-After'))).toBeLessThanOrEqual(3_600);
-    }
-  );
+    expect(response.ok).toBe(true);
+  });
+
+  it(`rejects request ${limit + 1} with rate_limited`, async () => {
+    const response = await sendNthRequest(limit + 1);
+
+    expect(response.body.error.code).toBe('rate_limited');
+  });
+});
+
+describe('an hourly limit', () => {
+  it('sets the Retry-After header to the rest of the hour', async () => {
+    const author = await createUser();
+    await sendPost(author);
+    await setUseCount('post', 30);
+
+    const response = await sendPost(author);
+
+    expect(Number(response.get('Retry-After'))).toBeGreaterThan(3_500);
+    expect(Number(response.get('Retry-After'))).toBeLessThanOrEqual(3_600);
+  });
 
   it('refuses a photo before checking it', async () => {
     const owner = await createUser();

@@ -3,14 +3,8 @@
 
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../services/dependencies';
-import { isTransientFault } from '../services/errors/isTransientFault';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 import { createTaskList, CRONTAB } from './tasks';
-
-interface JobRunner {
-  /** Lets running jobs finish. */
-  stop(): Promise<void>;
-}
 
 /** A runner caches the failure of its first poll, and then never runs a job. */
 function waitForFirstPoll({ events }: Runner): Promise<unknown> {
@@ -25,16 +19,8 @@ function waitForFirstPoll({ events }: Runner): Promise<unknown> {
 
 export async function startJobRunner(
   dependencies: Dependencies
-): Promise<JobRunner> {
+): Promise<Runner> {
   const { logger, pool } = dependencies;
-
-  // graphile-worker does not await the query that stores a job's outcome, so an
-  // outage would end the process. unlockAbandonedJobs requeues such a job.
-  function handleRejection(error: unknown): void {
-    if (!isTransientFault(error)) throw error;
-    logger.error({ err: error }, 'A background query failed');
-  }
-  process.on('unhandledRejection', handleRejection);
 
   await unlockAbandonedJobs(dependencies);
   const runner = await run({
@@ -49,11 +35,5 @@ export async function startJobRunner(
     }),
   });
   await waitForFirstPoll(runner);
-
-  return {
-    async stop() {
-      await runner.stop();
-      process.off('unhandledRejection', handleRejection);
-    },
-  };
+  return runner;
 }

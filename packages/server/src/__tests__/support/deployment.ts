@@ -56,6 +56,17 @@ export async function createDeployment() {
   return { database, smtp, photoDirectory, environment, startServer };
 }
 
+/** Starts a deployment with one server that reaches the database via `proxy`. */
+export async function startProxiedServer(overrides = {}) {
+  const deployment = await createDeployment();
+  const proxy = await deployment.database.startProxy();
+  const server = await deployment.startServer({
+    DATABASE_URL: proxy.url,
+    ...overrides,
+  });
+  return { ...deployment, proxy, server };
+}
+
 export function sendPost(server, author, fields = {}) {
   const post = { id: randomUUID(), category: 'deal', title: 'Free coffee' };
   return server
