@@ -12,7 +12,7 @@ async function getPosition(): Promise<PositionFix> {
   const { permission, position, accuracyM } = loadDeviceState();
   switch (permission) {
     case 'granted':
-      return { position, accuracyM, timestampMs: Date.now() };
+      return { position, accuracyM, timestampMs: Date.now(), isMocked: false };
     case 'no_answer':
       await new Promise(resolve =>
         window.setTimeout(resolve, POSITION_TIMEOUT_MS)

@@ -6,6 +6,7 @@ import Geolocation, {
   type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 import { LocationError, type PositionFix } from '../services/deviceServices';
 import type { LocationPermission } from './locationPermission';
 
@@ -26,11 +27,18 @@ function notifySubscribers(notify: (subscriber: Subscriber) => void) {
   subscribers.forEach(notify);
 }
 
-function publishFix({ coords, timestamp }: GeolocationResponse) {
+/** The native modules send `mocked`, which the library's types omit. */
+function publishFix({
+  coords,
+  timestamp,
+  mocked,
+}: GeolocationResponse & { mocked?: boolean }) {
   const fix = {
     position: { lat: coords.latitude, lng: coords.longitude },
     accuracyM: coords.accuracy,
     timestampMs: timestamp,
+    // iOS sets `mocked` for every fix in the Simulator.
+    isMocked: Platform.OS === 'android' && mocked === true,
   };
   notifySubscribers(subscriber => subscriber.onFix(fix));
 }

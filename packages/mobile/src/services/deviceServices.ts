@@ -25,6 +25,8 @@ export interface PositionFix {
   position: Position;
   accuracyM: number;
   timestampMs: number;
+  /** Android marks a fix that a mock location app supplied. */
+  isMocked: boolean;
 }
 
 /** `blocked`: only the system settings can grant the permission. */

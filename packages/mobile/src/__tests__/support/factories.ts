@@ -24,7 +24,7 @@ export function offsetNorth(position, distanceM) {
 }
 
 export function createFix(position = CITY_CENTER, accuracyM = 10) {
-  return { position, accuracyM, timestampMs: Date.now() };
+  return { position, accuracyM, timestampMs: Date.now(), isMocked: false };
 }
 
 export function createUser(fields = {}) {

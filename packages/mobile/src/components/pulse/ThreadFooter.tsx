@@ -12,7 +12,7 @@ import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
 import { measureAnswerRange } from '../../helpers/pulse/answerRange';
 import { formatDistance } from '../../helpers/format/formatText';
-import { useOnSitePosition } from '../../hooks/area/useOnSitePosition';
+import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
 import { Button } from '../common/Button';
 import { FeatureRow } from '../common/FeatureRow';
@@ -22,7 +22,7 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
   const { user } = useSession();
   const { fix, failure } = useLocation();
   const { runAsMember } = useMemberAction();
-  const readOnSitePosition = useOnSitePosition();
+  const readPosition = usePrecisePosition();
   const isClosed = useRemainingMs(question) === 0;
 
   if (isClosed)
@@ -45,7 +45,7 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
         icon={LocateFixed}
         variant="secondary"
         size="small"
-        onPress={() => void readOnSitePosition()}
+        onPress={() => void readPosition()}
       />
     );
   }

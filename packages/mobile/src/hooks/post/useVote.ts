@@ -15,7 +15,7 @@ import { applyVote } from '../../helpers/post/applyVote';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { removePost, storePost } from '../../services/stores/postCache';
 import { sendVote } from '../../services/api/posts';
-import { useOnSitePosition } from '../area/useOnSitePosition';
+import { usePrecisePosition } from '../area/usePrecisePosition';
 
 interface PendingVote {
   kind: VoteKind;
@@ -46,14 +46,14 @@ export function useVote(onVoted?: (post: Post) => void) {
   const queryClient = useQueryClient();
   const { showError } = useFeedback();
   const { runAsMember } = useMemberAction();
-  const readOnSitePosition = useOnSitePosition();
+  const readPosition = usePrecisePosition();
 
   const { mutate } = useMutation({
     mutationKey: VOTE_MUTATION_KEY,
     // One at a time, so that the last tap is also the last vote stored.
     scope: { id: 'vote' },
     async mutationFn({ kind, predictedPost }: PendingVote) {
-      const position = await readOnSitePosition();
+      const position = await readPosition();
       return position && sendVote(predictedPost.id, { kind, ...position });
     },
     onSuccess(post) {

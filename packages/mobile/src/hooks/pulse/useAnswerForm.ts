@@ -6,14 +6,14 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useRealtime } from '../../context/RealtimeContext';
 import { sendAnswer } from '../../services/api/pulse';
 import { storeAnswer } from '../../services/stores/threadCache';
-import { useOnSitePosition } from '../area/useOnSitePosition';
+import { usePrecisePosition } from '../area/usePrecisePosition';
 import { useTextDraftForm } from './useTextDraftForm';
 
 export function useAnswerForm(questionId: string) {
   const queryClient = useQueryClient();
   const { socket } = useRealtime();
   const { showError } = useFeedback();
-  const readOnSitePosition = useOnSitePosition();
+  const readPosition = usePrecisePosition();
   const { form, submitDraft } = useTextDraftForm(
     `answer-draft/${questionId}`,
     createAnswerRequestSchema.shape.text
@@ -21,7 +21,7 @@ export function useAnswerForm(questionId: string) {
 
   function submitForm() {
     submitDraft(async draft => {
-      const position = await readOnSitePosition();
+      const position = await readPosition();
       if (!position) return false;
       storeAnswer(
         queryClient,

@@ -17,11 +17,11 @@ const nativeWatches = new Set();
 let Geolocation, Platform, checkMultiple, requestMultiple, location;
 
 /** Lets the adapter finish its permission check first. */
-async function emitFix({ ageMs = 0, accuracy = 30 } = {}) {
+async function emitFix({ ageMs = 0, accuracy = 30, mocked = false } = {}) {
   await jest.advanceTimersByTimeAsync(0);
   const coords = { latitude: POSITION.lat, longitude: POSITION.lng, accuracy };
   nativeWatches.forEach(watch =>
-    watch.onFix({ coords, timestamp: Date.now() - ageMs })
+    watch.onFix({ coords, timestamp: Date.now() - ageMs, mocked })
   );
 }
 
@@ -260,5 +260,20 @@ describe('a watch', () => {
     const { onError } = await startWatch();
 
     expect(onError.mock.lastCall[0].failure).toBe('blocked');
+  });
+});
+
+describe('mock locations', () => {
+  it.each([
+    ['android', true, true],
+    ['android', false, false],
+    ['ios', true, false],
+  ])('on %s maps mocked %s to isMocked %s', async (os, mocked, expected) => {
+    Platform.OS = os;
+
+    const read = location.getPosition();
+    await emitFix({ mocked });
+
+    expect((await read).isMocked).toBe(expected);
   });
 });

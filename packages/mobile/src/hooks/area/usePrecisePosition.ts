@@ -1,12 +1,12 @@
-// Reads the fresh, precise device position that a vote or an answer needs.
+// Reads the fresh, precise device position that a vote, an answer or an update needs.
 
 import { MAX_POSITION_ACCURACY_M, type Position } from '@hereabouts/shared';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRequestLocation } from '../../context/LocationContext';
 
-/** The returned function resolves with null after telling the user why. */
-export function useOnSitePosition(): () => Promise<Position | null> {
+/** `readPosition` shows the cause and resolves with null if the fix is missing, approximate or mocked. */
+export function usePrecisePosition(): () => Promise<Position | null> {
   const { openSystemSettings } = useDeviceServices();
   const { askConfirmation, showWarning } = useFeedback();
   const requestLocation = useRequestLocation();
@@ -15,21 +15,24 @@ export function useOnSitePosition(): () => Promise<Position | null> {
     const isConfirmed = await askConfirmation({
       title,
       message:
-        'Only people on the spot can vote and answer. Your position is checked once and never stored.',
+        'Only people on the spot can vote, answer and add updates. Your position is checked once and never stored.',
       confirmLabel: 'Open settings',
       cancelLabel: 'Not now',
     });
     if (isConfirmed) await openSystemSettings();
   }
 
-  return async () => {
+  return async function readPosition() {
     const { fix, failure } = await requestLocation();
-    if (fix && fix.accuracyM <= MAX_POSITION_ACCURACY_M) return fix.position;
 
     if (failure === 'timeout')
       showWarning('We couldn’t find your position. Try again.');
-    else
-      void offerSettings(fix ? 'Turn on precise location' : 'Turn on location');
+    else if (!fix) void offerSettings('Turn on location');
+    else if (fix.isMocked)
+      showWarning('Your phone is using a mock location. Turn it off first.');
+    else if (fix.accuracyM > MAX_POSITION_ACCURACY_M)
+      void offerSettings('Turn on precise location');
+    else return fix.position;
     return null;
   };
 }
