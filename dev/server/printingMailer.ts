@@ -1,7 +1,8 @@
-// A Mailer that prints each sign-in code and remembers it for the control server.
+// A Mailer that prints each mail, and stores sign-in codes for the control server.
 
-import type { Mailer } from '@hereabouts/server/services/auth/mailer';
+import type { Mailer } from '@hereabouts/server/services/mail/mailer';
 import type { MailedCode } from '../previewContract';
+import { extractCode } from '../standIns/extractCode';
 
 export interface PrintingMailer extends Mailer {
   /** Without `email`, the latest code for any address. */
@@ -12,9 +13,14 @@ export function createPrintingMailer(): PrintingMailer {
   const mailedCodes: MailedCode[] = [];
 
   return {
-    sendSignInCode({ recipient, code }) {
-      console.log(`Sign-in code for ${recipient}: ${code}`);
-      mailedCodes.push({ email: recipient, code });
+    sendMail(mail) {
+      const code = extractCode(mail);
+      if (code) {
+        console.log(`Sign-in code for ${mail.recipient}: ${code}`);
+        mailedCodes.push({ email: mail.recipient, code });
+      } else {
+        console.log(`Mail to ${mail.recipient}: ${mail.subject}\n${mail.text}`);
+      }
       return Promise.resolve();
     },
     findLatestCode: email =>

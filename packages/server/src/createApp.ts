@@ -5,7 +5,6 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { authenticateRequests } from './middleware/authenticateRequests';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
-import { limitRequests } from './middleware/limitRequests';
 import { logRequests } from './middleware/logRequests';
 import { createAuthRouter } from './routes/auth';
 import { createCityRouter } from './routes/city';
@@ -33,7 +32,6 @@ export function createApp(dependencies: Dependencies): Express {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  app.use(limitRequests(dependencies));
   app.use(authenticateRequests(dependencies));
   app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
 

@@ -8,7 +8,7 @@ import {
   createEventPublisher,
   createSocketServer,
 } from './realtime/socketServer';
-import { createSmtpMailer } from './services/auth/mailer';
+import { createSmtpMailer } from './services/mail/mailer';
 import type { Clock } from './services/dependencies';
 import { createSocketPushGateway } from './services/notifications/pushGateway';
 import { createModelPhotoChecker } from './services/photos/checker/modelPhotoChecker';

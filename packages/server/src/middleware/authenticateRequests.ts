@@ -1,7 +1,9 @@
-// Resolves the bearer token of every request to `request.session`.
+// Resolves the bearer token of every request to `request.session`, and applies
+// the request limit.
 
 import type { RequestHandler } from 'express';
-import { resolveSession, type Session } from '../services/auth/sessions';
+import { authenticateClient } from '../services/auth/authenticateClient';
+import type { Session } from '../services/auth/sessions';
 import type { Dependencies } from '../services/dependencies';
 
 declare module 'express-serve-static-core' {
@@ -14,9 +16,10 @@ export function authenticateRequests(
   dependencies: Dependencies
 ): RequestHandler {
   return async (request, _response, next) => {
-    request.session = await resolveSession(
+    request.session = await authenticateClient(
       dependencies,
-      request.headers.authorization
+      request.headers.authorization,
+      request.ip
     );
     next();
   };

@@ -4,34 +4,36 @@ import type { Acknowledgement, ClientEventName } from '@hereabouts/shared';
 import proxyAddress from 'proxy-addr';
 import type { Server, Socket } from 'socket.io';
 import { ApiError } from '../services/errors/ApiError';
-import { resolveSession } from '../services/auth/sessions';
+import { authenticateClient } from '../services/auth/authenticateClient';
 import type { Dependencies } from '../services/dependencies';
 import { getSessionRoomId, getUserRoomId } from '../services/events/rooms';
 import { toApiError, toErrorResponse } from '../services/errors/toApiError';
+import { getClientKey } from '../services/limits/clientKey';
 import { CLIENT_EVENT_HANDLERS } from './clientEventHandlers';
 
 type Acknowledge = (acknowledgement: Acknowledgement<unknown>) => void;
 
-async function limitRequests(
-  { config, rateLimiter }: Dependencies,
-  socket: Socket
-): Promise<void> {
-  const ipAddress = proxyAddress(
-    socket.request,
-    (_address, hopIndex) => hopIndex < config.trustedProxyCount
-  );
-  await rateLimiter.consume('request', ipAddress);
+interface SocketData {
+  /** The result of `getClientKey` at the handshake. */
+  clientKey: string;
 }
 
 async function authenticateHandshake(
   dependencies: Dependencies,
   socket: Socket
 ): Promise<void> {
-  await limitRequests(dependencies, socket);
-  const session = await resolveSession(
-    dependencies,
-    socket.handshake.headers.authorization
+  const ip = proxyAddress(
+    socket.request,
+    (_address, hopIndex) => hopIndex < dependencies.config.trustedProxyCount
   );
+  const session = await authenticateClient(
+    dependencies,
+    socket.handshake.headers.authorization,
+    ip
+  );
+  socket.data = {
+    clientKey: getClientKey({ session, ip }),
+  } satisfies SocketData;
   if (session)
     await socket.join([
       getUserRoomId(session.user.id),
@@ -50,7 +52,8 @@ async function handleEvent(
   payload: unknown
 ): Promise<Acknowledgement<unknown>> {
   try {
-    await limitRequests(dependencies, socket);
+    const { clientKey } = socket.data as SocketData;
+    await dependencies.rateLimiter.consume('request', clientKey);
     if (!isClientEventName(eventName))
       throw new ApiError('not_found', `No handler for the event ${eventName}`);
 

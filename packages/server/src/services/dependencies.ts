@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import type { Database } from '../db/database';
-import type { Mailer } from './auth/mailer';
+import type { Mailer } from './mail/mailer';
 import type { EventPublisher } from './events/eventPublisher';
 import type { PushGateway } from './notifications/pushGateway';
 import type { PhotoChecker } from './photos/photoChecker';

@@ -39,7 +39,7 @@ const logger = createLogger('debug', { write: line => logLines.push(line) });
 
 export const dependencies = {
   ...createDatabaseDependencies(config, logger, { getNow: () => currentTime }),
-  mailer: { sendSignInCode: async mail => void sentMails.push(mail) },
+  mailer: { sendMail: async mail => void sentMails.push(mail) },
   photoStorage,
   photoChecker: createFileNamePhotoChecker(),
   gazetteer: createFixedGazetteer(),

@@ -1,3 +1,4 @@
+import { extractCode } from '@hereabouts/dev/standIns/extractCode';
 import { MINUTE_MS } from '@hereabouts/shared';
 import { describe, expect, it, vi } from 'vitest';
 import {
@@ -22,7 +23,7 @@ function sendCodeRequest(email = EMAIL) {
 
 async function requestCode(email = EMAIL) {
   await sendCodeRequest(email).expect(204);
-  return sentMails.at(-1).code;
+  return extractCode(sentMails.at(-1));
 }
 
 function sendCode(code, email = EMAIL) {
@@ -45,7 +46,7 @@ describe('requesting a code', () => {
     await sendCodeRequest();
 
     expect(sentMails).toMatchObject([
-      { recipient: EMAIL, code: expect.stringMatching(/^\d{6}$/) },
+      { recipient: EMAIL, text: expect.stringMatching(/code is \d{6}\n/) },
     ]);
   });
 
@@ -81,7 +82,7 @@ describe('requesting a code', () => {
 
 describe('a mail that cannot be sent', () => {
   it('gives service_unavailable', async () => {
-    vi.spyOn(dependencies.mailer, 'sendSignInCode').mockRejectedValue(
+    vi.spyOn(dependencies.mailer, 'sendMail').mockRejectedValue(
       new Error('ECONNREFUSED')
     );
 
@@ -92,7 +93,7 @@ describe('a mail that cannot be sent', () => {
 
   it('does not count against the limit of the address', async () => {
     const sendMail = vi
-      .spyOn(dependencies.mailer, 'sendSignInCode')
+      .spyOn(dependencies.mailer, 'sendMail')
       .mockRejectedValue(new Error('ECONNREFUSED'));
     for (let index = 0; index < 5; index++) await sendCodeRequest().expect(503);
     sendMail.mockRestore();
@@ -103,12 +104,10 @@ describe('a mail that cannot be sent', () => {
   });
 
   it('counts against the limit if its code received a guess', async () => {
-    vi.spyOn(dependencies.mailer, 'sendSignInCode').mockImplementation(
-      async mail => {
-        await sendWrongCodes(mail.code, 1);
-        throw new Error('ETIMEDOUT');
-      }
-    );
+    vi.spyOn(dependencies.mailer, 'sendMail').mockImplementation(async mail => {
+      await sendWrongCodes(extractCode(mail), 1);
+      throw new Error('ETIMEDOUT');
+    });
     for (let index = 0; index < 5; index++) await sendCodeRequest().expect(503);
 
     const response = await sendCodeRequest();

@@ -77,17 +77,18 @@ export async function sendSignInCode(
     .executeTakeFirstOrThrow();
 
   try {
-    await mailer.sendSignInCode({
+    await mailer.sendMail({
       recipient: email,
-      code,
-      lifetimeMinutes: CODE_LIFETIME_MINUTES,
+      subject: 'Your Hereabouts sign-in code',
+      text: [
+        `Your Hereabouts sign-in code is ${code}`,
+        '',
+        `It works once, within ${CODE_LIFETIME_MINUTES} minutes.`,
+        'If you did not ask for it, you can ignore this e-mail.',
+      ].join('\n'),
     });
   } catch (error) {
-    // An SMTP error's message can quote the recipient.
-    logger.error(
-      { smtpErrorCode: (error as NodeJS.ErrnoException).code },
-      'Sending a sign-in mail failed'
-    );
+    logger.error({ err: error }, 'Sending a sign-in mail failed');
     await revokeUnsentCode(dependencies, storedCode.id);
     throw new ApiError(
       'service_unavailable',

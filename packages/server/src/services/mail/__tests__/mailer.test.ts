@@ -6,12 +6,16 @@ import { createSmtpMailer } from '../mailer';
 
 const MAIL = {
   recipient: 'resident+2@example.org',
-  code: '012345',
-  lifetimeMinutes: 10,
+  subject: 'Biscuit was seen',
+  text: 'Near the park gate',
 };
 
 /** Returns a mailer for a new SMTP server on loopback, and what that receives. */
-async function startSmtpServer({ password = 'p@ss word', ...handlers } = {}) {
+async function startSmtpServer({
+  password = 'p@ss word',
+  timeoutMs = undefined,
+  ...handlers
+} = {}) {
   const messages = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -33,8 +37,13 @@ async function startSmtpServer({ password = 'p@ss word', ...handlers } = {}) {
 
   const smtpUrl = `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${listener.address().port}`;
   return {
+    server,
     messages,
-    mailer: createSmtpMailer(smtpUrl, 'Hereabouts <hello@example.org>'),
+    mailer: createSmtpMailer(
+      smtpUrl,
+      'Hereabouts <hello@example.org>',
+      timeoutMs
+    ),
   };
 }
 
@@ -42,7 +51,7 @@ describe('the SMTP mailer', () => {
   it('sends one mail from MAIL_FROM to the recipient', async () => {
     const { mailer, messages } = await startSmtpServer();
 
-    await mailer.sendSignInCode(MAIL);
+    await mailer.sendMail(MAIL);
 
     expect(messages).toMatchObject([
       {
@@ -54,21 +63,22 @@ describe('the SMTP mailer', () => {
     ]);
   });
 
-  it('puts the code and its lifetime in a plain-text body', async () => {
+  it('sends the subject and a plain-text body', async () => {
     const { mailer, messages } = await startSmtpServer();
 
-    await mailer.sendSignInCode(MAIL);
+    await mailer.sendMail(MAIL);
 
     expect(messages[0].source).toContain('Content-Type: text/plain');
-    expect(messages[0].source).toContain('sign-in code is 012345');
-    expect(messages[0].source).toContain('within 10 minutes');
+    expect(messages[0].source).toContain('Subject: Biscuit was seen');
+    expect(messages[0].source).toContain('Near the park gate');
   });
 
   it('rejects when the password in SMTP_URL is wrong', async () => {
     const { mailer } = await startSmtpServer({ password: 'wrong' });
 
-    await expect(mailer.sendSignInCode(MAIL)).rejects.toMatchObject({
-      code: 'EAUTH',
+    await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({
+      message: 'Sending a mail failed with EAUTH',
+      isDeliveryUnknown: false,
     });
   });
 
@@ -78,8 +88,33 @@ describe('the SMTP mailer', () => {
         callback(new Error('No such mailbox')),
     });
 
-    await expect(mailer.sendSignInCode(MAIL)).rejects.toMatchObject({
-      code: 'EENVELOPE',
+    await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({
+      message: 'Sending a mail failed with EENVELOPE',
+      isDeliveryUnknown: false,
+    });
+  });
+
+  it('rejects as undelivered when no greeting arrives within timeoutMs', async () => {
+    const { mailer } = await startSmtpServer({
+      timeoutMs: 200,
+      onConnect: () => undefined,
+    });
+
+    await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({
+      isDeliveryUnknown: false,
+    });
+  });
+
+  it('rejects with isDeliveryUnknown when the connection closes after DATA', async () => {
+    const { mailer, server } = await startSmtpServer({
+      async onData(stream) {
+        await text(stream);
+        for (const connection of server.connections) connection.close();
+      },
+    });
+
+    await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({
+      isDeliveryUnknown: true,
     });
   });
 });
