@@ -1,6 +1,7 @@
 // One valid request for every route and socket event, with all optional fields.
 
 import { randomUUID } from 'node:crypto';
+import { extractCode } from '@hereabouts/dev/standIns/extractCode';
 import { HOUR_MS } from '@hereabouts/shared';
 import {
   CITY_CENTER,
@@ -38,7 +39,7 @@ export async function createScenario() {
     requestAs(user).post('/follows').send(PLACE_FOLLOW),
     requestAs().post('/auth/codes').send({ email: user.email }),
   ]);
-  const { code } = sentMails.at(-1);
+  const code = extractCode(sentMails.at(-1));
   const followId = follow.body.id;
   return { user, neighbor, ownPost, post, question, photo, followId, code };
 }
