@@ -4,9 +4,9 @@ import type { PushGateway } from '@hereabouts/server/services/notifications/push
 
 export function createLoggingPushGateway(delegate: PushGateway): PushGateway {
   return {
-    registerToken(token, platform, userId) {
-      console.log(`Push: registered an ${platform} device for user ${userId}`);
-      return delegate.registerToken(token, platform, userId);
+    registerToken(token, platform) {
+      console.log(`Push: registered an ${platform} device`);
+      return delegate.registerToken(token, platform);
     },
     send(userId, payload) {
       console.log(`Push: "${payload.title}" to user ${userId}`);

@@ -2,13 +2,13 @@
 
 import type { Database } from '@hereabouts/server/db/database';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
-import { notifyFollowers } from '@hereabouts/server/services/notifications/delivery';
+import { storeNotifications } from '@hereabouts/server/services/notifications/delivery';
+import { listPostDeliveries } from '@hereabouts/server/services/notifications/notifyFollowers';
 import {
   recountVotes,
   type PostRow,
 } from '@hereabouts/server/services/posts/postChanges';
 import { derivePostLocation } from '@hereabouts/server/services/posts/postLocation';
-import { backdateDependencies } from './backdateDependencies';
 import { CITY_POSTS } from './content/cityPosts';
 import { NEIGHBORHOOD_POSTS } from './content/posts';
 import type { DemoPost } from './content/types';
@@ -98,10 +98,8 @@ export async function writePosts(
       post
     );
     if (row.ends_at > now) {
-      await notifyFollowers(
-        backdateDependencies(dependencies, row.created_at),
-        row.id
-      );
+      for (const delivery of await listPostDeliveries(dependencies, row))
+        await storeNotifications(database, delivery, row.created_at);
     }
     ids.push(row.id);
   }

@@ -6,9 +6,9 @@ import {
   QUESTION_CELL_RESOLUTION,
 } from '@hereabouts/server/services/places/cells';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
-import { notifyAsker } from '@hereabouts/server/services/notifications/delivery';
+import { storeNotifications } from '@hereabouts/server/services/notifications/delivery';
+import { findAnswerDelivery } from '@hereabouts/server/services/notifications/notifyAsker';
 import { addHours, subMinutes } from 'date-fns';
-import { backdateDependencies } from './backdateDependencies';
 import { QUESTIONS } from './content/questions';
 import type { DemoAnswer } from './content/types';
 import { createDemoId } from './demoIds';
@@ -46,7 +46,8 @@ async function writeAnswer(
     { target_type: 'answer', target_id: row.id },
     answer
   );
-  await notifyAsker(backdateDependencies(dependencies, row.created_at), row.id);
+  const delivery = await findAnswerDelivery(database, row.id);
+  if (delivery) await storeNotifications(database, delivery, row.created_at);
   return row.id;
 }
 

@@ -39,7 +39,7 @@ export function createDatabaseDependencies(
     socketServer,
     events,
     rateLimiter: createRateLimiter(pool, config.readLimitPerMinute),
-    pushGateway: createSocketPushGateway({ clock, database, events }),
+    pushGateway: createSocketPushGateway(events),
     gazetteer: createDatabaseGazetteer(database),
   };
 }

@@ -11,6 +11,7 @@ import * as moderation from './migrations/004_moderation';
 import * as follows from './migrations/005_follows';
 import * as gazetteer from './migrations/006_gazetteer';
 import * as coordination from './migrations/007_coordination';
+import * as notifications from './migrations/008_notifications';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -20,9 +21,10 @@ const MIGRATIONS = {
   '005_follows': follows,
   '006_gazetteer': gazetteer,
   '007_coordination': coordination,
+  '008_notifications': notifications,
 };
 
-function createMigrator(database: Database): Migrator {
+export function createMigrator(database: Database): Migrator {
   return new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },

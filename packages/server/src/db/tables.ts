@@ -152,14 +152,19 @@ export interface Tables {
     updated_at: Date;
   };
   notifications: {
-    id: Generated<string>;
+    /** Shared by all recipients of one event. */
+    id: string;
     user_id: string;
     kind: NotificationKind;
-    title: string;
-    body: string;
+    /** Facts for the text that the referenced content does not hold. */
+    details: Generated<{
+      follow_type?: FollowTarget['target_type'];
+      town?: string;
+    }>;
     target_type: NotificationTarget['target_type'];
     target_id: string;
     post_id: string | null;
+    question_id: string | null;
     answer_id: string | null;
     is_read: Generated<boolean>;
     created_at: Date;

@@ -5,10 +5,10 @@ import { purgeFrozenAccounts } from '../services/accounts/deletion';
 import { deleteExpiredSignInCodes } from '../services/auth/signInCodes';
 import type { Dependencies } from '../services/dependencies';
 import type { JobPayloads } from '../services/queue/jobQueue';
-import {
-  notifyAsker,
-  notifyFollowers,
-} from '../services/notifications/delivery';
+import { deliverNotification } from '../services/notifications/delivery';
+import { deleteExpiredNotifications } from '../services/notifications/notifications';
+import { notifyAsker } from '../services/notifications/notifyAsker';
+import { notifyFollowers } from '../services/notifications/notifyFollowers';
 import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
@@ -20,6 +20,7 @@ export const CRONTAB = `
   10 * * * * delete_unattached_photos ?max=1
   20 * * * * purge_frozen_accounts ?max=1
   30 * * * * delete_expired_sign_in_codes ?max=1
+  40 * * * * delete_expired_notifications ?max=1
 `;
 
 export function createTaskList(dependencies: Dependencies): TaskList {
@@ -34,6 +35,13 @@ export function createTaskList(dependencies: Dependencies): TaskList {
         dependencies,
         (payload as JobPayloads['notify_asker']).answerId
       ),
+    deliver_notification: payload =>
+      deliverNotification(
+        dependencies,
+        payload as JobPayloads['deliver_notification']
+      ),
+    delete_expired_notifications: () =>
+      deleteExpiredNotifications(dependencies),
     expire_posts: () => expirePosts(dependencies),
     unlock_abandoned_jobs: () => unlockAbandonedJobs(dependencies),
     delete_unattached_photos: () => deleteUnattachedPhotos(dependencies),

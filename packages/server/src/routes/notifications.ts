@@ -1,6 +1,10 @@
 // The signed-in user's notifications and device token.
 
-import { deviceTokenRequestSchema, pageQuerySchema } from '@hereabouts/shared';
+import {
+  deviceTokenRequestSchema,
+  markNotificationsReadRequestSchema,
+  pageQuerySchema,
+} from '@hereabouts/shared';
 import { Router } from 'express';
 import { requireUser } from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
@@ -8,6 +12,7 @@ import {
   listNotifications,
   markNotificationsRead,
 } from '../services/notifications/notifications';
+import { registerDeviceToken } from '../services/notifications/registerDeviceToken';
 
 export function createNotificationsRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -21,16 +26,17 @@ export function createNotificationsRouter(dependencies: Dependencies): Router {
 
   router.post('/me/notifications/read', async (request, response) => {
     const user = requireUser(request);
+    const filter = markNotificationsReadRequestSchema.parse(request.body);
 
-    await markNotificationsRead(dependencies, user.id);
+    await markNotificationsRead(dependencies, user.id, filter);
     response.sendStatus(204);
   });
 
   router.put('/me/device-token', async (request, response) => {
     const user = requireUser(request);
-    const { token, platform } = deviceTokenRequestSchema.parse(request.body);
+    const device = deviceTokenRequestSchema.parse(request.body);
 
-    await dependencies.pushGateway.registerToken(token, platform, user.id);
+    await registerDeviceToken(dependencies, user.id, device);
     response.sendStatus(204);
   });
 

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createDeployment,
   createPost,
-  followDeals,
+  followPlace,
   sendPost,
   sendVote,
   startProxiedServer,
@@ -113,7 +113,7 @@ describe('terminated database connections', () => {
   it('do not stop jobs', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
-    await followDeals(server, await database.createUser());
+    await followPlace(server, await database.createUser());
     const author = await database.createUser();
     const id = randomUUID();
 

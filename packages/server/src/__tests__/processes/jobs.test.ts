@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createDeployment,
   createPost,
-  followDeals,
+  followPlace,
 } from '../support/deployment';
 import { getPreloadOption, runCommand } from '../support/serverProcess';
 
@@ -26,7 +26,7 @@ function countCompletedJobs(servers, taskName) {
 
 /** Resolves, once a job is stalled, with the function that lets it continue. */
 async function startStalledJob(database, server) {
-  await followDeals(server, await database.createUser());
+  await followPlace(server, await database.createUser());
   const unlockTable = await database.lockTable('notifications');
   await createPost(server, await database.createUser());
   await database.waitForStalledWrite();
@@ -66,7 +66,7 @@ describe('queued jobs', () => {
     expect(
       await database.runQuery(`
         select attempts, locked_at is not null as is_locked
-        from graphile_worker.jobs where task_identifier = 'notify_followers'
+        from graphile_worker.jobs where task_identifier = 'deliver_notification'
       `)
     ).toEqual([{ attempts: 1, is_locked: true }]);
   });
@@ -137,7 +137,7 @@ describe('scheduled jobs', { timeout: 3 * MINUTE_MS }, () => {
 
     await expect
       .poll(
-        () => countCompletedJobs([server], 'notify_followers'),
+        () => countCompletedJobs([server], 'deliver_notification'),
         SCHEDULE_POLL_OPTIONS
       )
       .toBe(1);

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createDeployment,
   createPost,
-  followDeals,
+  followPlace,
   sendPost,
 } from '../support/deployment';
 import { openTcpConnection } from '../support/loopback';
@@ -42,7 +42,7 @@ describe('SIGTERM', () => {
   it('lets a running job finish', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
-    await followDeals(server, await database.createUser());
+    await followPlace(server, await database.createUser());
     const unlockTable = await database.lockTable('notifications');
     await createPost(server, await database.createUser());
     await database.waitForStalledWrite();

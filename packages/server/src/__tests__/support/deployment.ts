@@ -86,11 +86,17 @@ export function sendVote(server, voter, post, kind = 'confirm') {
     .send({ kind, ...POSITION });
 }
 
-/** Makes `user` follow the category of sendPost. */
-export function followDeals(server, user) {
+/** Makes `user` follow a place that contains POSITION. */
+export function followPlace(server, user) {
   return server
     .requestAs(user)
     .post('/follows')
-    .send({ target_type: 'topic', topic: 'deal' })
+    .send({
+      target_type: 'place',
+      place_name: 'Home',
+      place_lat: POSITION.lat,
+      place_lng: POSITION.lng,
+      place_radius_m: 1_000,
+    })
     .expect(201);
 }

@@ -1,27 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@hereabouts/shared';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '@hereabouts/shared';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   createPost,
   createUser,
+  createUsers,
   listNotifications,
+  sendPersonFollow,
+  sendPlaceFollow,
   sendPostEdit,
-  sendTopicFollow,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
   baseUrl,
+  dependencies,
   requestAs,
   selectRows,
   waitForJobs,
 } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
+import { deleteExpiredNotifications } from '../../services/notifications/notifications';
 
 let follower;
 
 beforeEach(async () => {
   follower = await createUser();
-  await sendTopicFollow(follower);
+  await sendPlaceFollow(follower);
 });
 
 async function getUnreadCount(user) {
@@ -47,16 +51,16 @@ describe('a notification', () => {
   });
 
   it('does not reach the socket of another user', async () => {
-    const dealFollower = await createUser();
-    await sendTopicFollow(dealFollower, 'deal');
-    const listener = await connectSocket(baseUrl, { user: dealFollower });
+    const [author, otherUser] = await createUsers(2);
+    await sendPersonFollow(otherUser, author);
+    const listener = await connectSocket(baseUrl, { user: otherUser });
 
-    await createPost({ category: 'food_truck' });
+    await createPost();
     await waitForJobs();
-    const deal = await createPost({ category: 'deal' });
+    const followedPost = await createPost({ author });
 
     expect(await listener.waitForEvent('notification:created')).toMatchObject({
-      target_id: deal.id,
+      target_id: followedPost.id,
     });
   });
 
@@ -71,6 +75,37 @@ describe('a notification', () => {
       { body: 'Tamales' },
     ]);
   });
+
+  it('names the current handle of the author', async () => {
+    const author = await createUser({ handle: 'maple' });
+    await sendPersonFollow(follower, author);
+    await createPost({ author });
+    await waitForJobs();
+
+    await dependencies.pool.query(
+      "update users set handle = 'birch' where handle = 'maple'"
+    );
+
+    expect(await listNotifications(follower)).toMatchObject([
+      { title: 'New post from @birch' },
+    ]);
+  });
+
+  it.each([
+    [90 * DAY_MS, 1],
+    [90 * DAY_MS + 1, 0],
+  ])(
+    'at the age of %i ms leaves %i rows after the cleanup',
+    async (ageMs, expectedRowCount) => {
+      await createPost();
+      await waitForJobs();
+      advanceClock(ageMs);
+
+      await deleteExpiredNotifications(dependencies);
+
+      expect(await selectRows('notifications')).toHaveLength(expectedRowCount);
+    }
+  );
 });
 
 describe('the notification list', () => {
@@ -94,6 +129,23 @@ describe('the notification list', () => {
     expect(await getUnreadCount(follower)).toBe(1);
   });
 
+  it('marks only the notifications of target_id as read', async () => {
+    await createPost({ title: 'Not opened' });
+    await waitForJobs();
+    advanceClock(MINUTE_MS);
+    const post = await createPost({ title: 'Opened' });
+    await waitForJobs();
+
+    await requestAs(follower)
+      .post('/me/notifications/read')
+      .send({ target_type: 'post', target_id: post.id });
+
+    expect(await listNotifications(follower)).toMatchObject([
+      { body: 'Opened', is_read: true },
+      { body: 'Not opened', is_read: false },
+    ]);
+  });
+
   it('is not marked read by another user', async () => {
     await createPost();
 
@@ -104,6 +156,33 @@ describe('the notification list', () => {
 });
 
 describe('a device token', () => {
+  it('is passed to the gateway with its platform', async () => {
+    const token = randomUUID();
+    const registerToken = vi.spyOn(dependencies.pushGateway, 'registerToken');
+
+    await requestAs(follower)
+      .put('/me/device-token')
+      .send({ token, platform: 'ios' });
+
+    expect(registerToken.mock.calls).toEqual([[token, 'ios']]);
+  });
+
+  it('is deleted when its user has registered 10 newer ones', async () => {
+    const tokens = Array.from({ length: 11 }, () => randomUUID());
+
+    for (const token of tokens) {
+      advanceClock(MINUTE_MS);
+      await requestAs(follower)
+        .put('/me/device-token')
+        .send({ token, platform: 'ios' });
+    }
+
+    const rows = await selectRows('device_tokens');
+    expect(new Set(rows.map(row => row.token))).toEqual(
+      new Set(tokens.slice(1))
+    );
+  });
+
   it('belongs to the user who registered it last', async () => {
     const device = { token: randomUUID(), platform: 'android' };
     const nextUser = await createUser();

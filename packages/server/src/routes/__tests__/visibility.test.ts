@@ -13,7 +13,7 @@ import {
   fetchThread,
   offsetNorth,
   sendAnswer,
-  sendTopicFollow,
+  sendPlaceFollow,
   sendVote,
 } from '../../__tests__/support/factories';
 import { requestAs, waitForJobs } from '../../__tests__/support/testServer';
@@ -58,7 +58,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE, BLOCK_CASE])(
       ['the response to a vote', post => sendVote(viewer, post)],
       ['notifications', fetchNotifications],
     ])('disappears from %s', async (_path, fetchPath) => {
-      await sendTopicFollow(viewer);
+      await sendPlaceFollow(viewer);
       const post = await createPost({ author });
       expect((await fetchPath(post)).text).toContain(`"${post.id}"`);
 

@@ -5,7 +5,7 @@ import {
   createQuestion,
   createUsers,
   sendBlock,
-  sendTopicFollow,
+  sendPlaceFollow,
 } from '../../__tests__/support/factories';
 import {
   baseUrl,
@@ -19,7 +19,7 @@ import {
   DELETION_CASE,
   REMOVAL_CASES,
 } from '../../__tests__/support/visibilityCases';
-import { notifyFollowers } from '../../services/notifications/delivery';
+import { notifyFollowers } from '../../services/notifications/notifyFollowers';
 import {
   publishPostCreated,
   publishPostState,
@@ -98,7 +98,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE, BLOCK_CASE])(
       const visiblePost = await createPost();
       const rows = await selectRows('posts');
       await waitForJobs();
-      await sendTopicFollow(viewer);
+      await sendPlaceFollow(viewer);
       await removeContent({ viewer, author, type: 'post', content: post });
       const listener = await connectViewer(post);
 

@@ -3,7 +3,7 @@
 import type { ServerEventName, ServerEventPayloads } from '@hereabouts/shared';
 
 export interface Audience {
-  roomId: string;
+  roomId: string | string[];
   excludedUserIds?: string[];
 }
 

@@ -12,12 +12,6 @@ export const PLACE_MATCHES_POST = sql<boolean>`
 `;
 
 // Redundant, but an index of follows can only be searched with a constant radius.
-const PLACE_MAY_MATCH_POST = sql<boolean>`
+export const PLACE_MAY_MATCH_POST = sql<boolean>`
   st_dwithin(follows.place_position, posts.display_position, ${sql.lit(MAX_PLACE_RADIUS_M)}, false)
 `;
-
-export const FOLLOW_MATCHES_POST = sql<boolean>`(
-  ${TOPIC_MATCHES_POST}
-  or ${PERSON_MATCHES_POST}
-  or (${PLACE_MATCHES_POST} and ${PLACE_MAY_MATCH_POST})
-)`;

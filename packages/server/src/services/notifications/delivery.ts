@@ -1,120 +1,118 @@
-// Decides who is notified of a new post or answer. Both run as background jobs.
+// Stores notifications and passes them to the PushGateway, in background jobs
+// of at most BATCH_SIZE recipients.
 
-import type { Author, FollowTarget } from '@hereabouts/shared';
-import { sql } from 'kysely';
-import { selectAuthor } from '../accounts/users';
+import type { NotificationKind } from '@hereabouts/shared';
+import { sql, type Insertable } from 'kysely';
+import { NIL as NIL_UUID, v5 as deriveUuid } from 'uuid';
+import type { Database } from '../../db/database';
+import type { Tables } from '../../db/tables';
 import type { Dependencies } from '../dependencies';
-import { FOLLOW_MATCHES_POST } from '../follows/followMatch';
-import { hasPostEnded } from '../posts/postChanges';
-import { runForEach } from '../queue/runForEach';
-import { isUserVisibleTo, isVisibleTo } from '../visibility';
+import { enqueueJob } from '../queue/jobQueue';
+import { isUserVisibleTo } from '../visibility';
+import { NOTIFICATION_KINDS } from './notificationKinds';
+import { selectVisibleNotifications, toNotification } from './notificationView';
 
-type FollowType = FollowTarget['target_type'];
-
-/** Names the most specific follow that matched. */
-function createFollowTitle(matchedTypes: FollowType[], author: Author): string {
-  if (matchedTypes.includes('person')) return `New post from @${author.handle}`;
-  return `New post in a ${matchedTypes.includes('place') ? 'place' : 'topic'} you follow`;
+export interface Delivery {
+  /** Identifies the event: a user gets at most one notification per key. */
+  eventKey: string;
+  /** The user who caused the event, or null if blocks do not apply to it. */
+  actorId: string | null;
+  recipientIds: string[];
+  notification: Omit<
+    Insertable<Tables['notifications']>,
+    'id' | 'user_id' | 'created_at'
+  >;
 }
 
-/** Excludes the author, frozen accounts, and both sides of a block. */
-function isEligibleRecipient(authorId: string) {
+// A job of this size takes tens of milliseconds, which is the longest that a
+// job of higher priority waits for a worker.
+const BATCH_SIZE = 1_000;
+
+/** Call it in the transaction of the write that causes the notification. */
+export async function enqueueNotification(
+  transaction: Database,
+  { recipientIds, ...delivery }: Delivery
+): Promise<void> {
+  for (let start = 0; start < recipientIds.length; start += BATCH_SIZE) {
+    await enqueueJob(
+      transaction,
+      'deliver_notification',
+      {
+        ...delivery,
+        recipientIds: recipientIds.slice(start, start + BATCH_SIZE),
+      },
+      NOTIFICATION_KINDS[delivery.notification.kind].priority
+    );
+  }
+}
+
+/**
+ * A condition on `users`. It excludes frozen accounts, users who turned `kind`
+ * off, the actor, and both sides of a block with the actor.
+ */
+export function isEligibleRecipient(
+  kind: NotificationKind,
+  actorId: string | null
+) {
+  const { switchColumn } = NOTIFICATION_KINDS[kind];
   return sql<boolean>`(
-    recipients.id <> ${authorId}
-    and ${isUserVisibleTo(authorId, 'recipients.id')}
-    and recipients.id not in (select blocker_id from blocks where blocked_id = ${authorId})
+    ${switchColumn ? sql.ref(`users.${switchColumn}`) : sql`true`}
+    and users.id is distinct from ${actorId}
+    and ${isUserVisibleTo(actorId, 'users.id')}
+    and users.id not in (select blocker_id from blocks where blocked_id = ${actorId})
   )`;
 }
 
-export async function notifyFollowers(
-  { clock, database, pushGateway }: Dependencies,
-  postId: string
-): Promise<void> {
-  const post = await database
-    .selectFrom('posts')
-    .selectAll()
-    .select(selectAuthor('posts.author_id'))
-    .where('id', '=', postId)
-    .where(isVisibleTo(null, 'posts'))
-    .executeTakeFirst();
-  if (!post || hasPostEnded(post, clock.getNow())) return;
+/** Resolves with the inserted rows: none for a user who already has one. */
+export function storeNotifications(
+  database: Database,
+  { eventKey, actorId, recipientIds, notification }: Delivery,
+  createdAt: Date
+): Promise<{ id: string; user_id: string }[]> {
+  const values = {
+    ...notification,
+    id: deriveUuid(eventKey, NIL_UUID),
+    created_at: createdAt,
+  };
+  const columns = Object.keys(values) as (keyof typeof values)[];
 
-  const recipients = await database
-    .selectFrom('posts')
-    .innerJoin('follows', join => join.on(FOLLOW_MATCHES_POST))
-    .innerJoin('users as recipients', 'recipients.id', 'follows.user_id')
-    .select([
-      'recipients.id',
-      'recipients.notify_follows',
-      'recipients.notify_safety',
-      sql<FollowType[]>`json_agg(follows.target_type)`.as('matched_types'),
-    ])
-    .where('posts.id', '=', postId)
-    .where(isEligibleRecipient(post.author_id))
-    .groupBy('recipients.id')
+  return database
+    .insertInto('notifications')
+    .columns(['user_id', ...columns])
+    .expression(
+      database
+        .selectFrom('users')
+        .select('users.id as user_id')
+        .select(columns.map(column => sql.val(values[column]).as(column)))
+        .where(sql<boolean>`users.id = any(${recipientIds})`)
+        .where(isEligibleRecipient(notification.kind, actorId))
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .returning(['id', 'user_id'])
     .execute();
-
-  const payload = {
-    body: post.title,
-    target_type: 'post',
-    target_id: postId,
-    post_id: postId,
-    answer_id: null,
-  } as const;
-  const isSafetyPost = post.category === 'safety';
-  await runForEach(recipients, async recipient => {
-    // A safety post that matches by place alone obeys notify_safety alone.
-    const isSafetyAlert =
-      isSafetyPost && recipient.matched_types.includes('place');
-    const isFollowUpdate =
-      !isSafetyPost || recipient.matched_types.some(type => type !== 'place');
-
-    if (isSafetyAlert && recipient.notify_safety) {
-      await pushGateway.send(recipient.id, {
-        ...payload,
-        kind: 'safety_alert',
-        title: 'Safety alert in a place you follow',
-      });
-    } else if (isFollowUpdate && recipient.notify_follows) {
-      await pushGateway.send(recipient.id, {
-        ...payload,
-        kind: 'follow',
-        title: createFollowTitle(recipient.matched_types, post.author),
-      });
-    }
-  });
 }
 
-export async function notifyAsker(
-  { database, pushGateway }: Dependencies,
-  answerId: string
+/** Sends at most once: a retry after a gateway error finds the rows stored. */
+export async function deliverNotification(
+  { clock, database, pushGateway }: Dependencies,
+  delivery: Delivery
 ): Promise<void> {
-  const answer = await database
-    .selectFrom('answers')
-    .select(['question_id', 'text', selectAuthor('answers.author_id')])
-    .where('id', '=', answerId)
-    .where(isVisibleTo(null, 'answers'))
-    .executeTakeFirst();
-  if (!answer) return;
+  const storedRows = await storeNotifications(
+    database,
+    delivery,
+    clock.getNow()
+  );
+  const [firstRow] = storedRows;
+  if (!firstRow) return;
 
-  const asker = await database
-    .selectFrom('questions')
-    .innerJoin('users as recipients', 'recipients.id', 'questions.author_id')
-    .select('recipients.id')
-    .where('questions.id', '=', answer.question_id)
-    .where(isVisibleTo(null, 'questions'))
-    .where('recipients.notify_pulse', '=', true)
-    .where(isEligibleRecipient(answer.author.id))
+  // The rows differ only in user_id, so all recipients get the same payload.
+  const row = await selectVisibleNotifications(database, firstRow.user_id)
+    .where('notifications.id', '=', firstRow.id)
     .executeTakeFirst();
-  if (!asker) return;
+  if (!row) return;
 
-  await pushGateway.send(asker.id, {
-    kind: 'pulse_answer',
-    title: `@${answer.author.handle} answered your question`,
-    body: answer.text,
-    target_type: 'question',
-    target_id: answer.question_id,
-    post_id: null,
-    answer_id: answerId,
-  });
+  const payload = toNotification({ ...row, is_read: false });
+  await Promise.all(
+    storedRows.map(({ user_id }) => pushGateway.send(user_id, payload))
+  );
 }

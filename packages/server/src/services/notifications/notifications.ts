@@ -1,82 +1,71 @@
-// A user's stored notifications, less those about content they may no longer see.
+// Lists a user's notifications, marks them read and deletes the expired ones.
 
-import type {
-  NotificationsResponse,
-  PageQuery,
-  UserNotification,
+import {
+  NOTIFICATION_RETENTION_MS,
+  type MarkNotificationsReadRequest,
+  type NotificationsResponse,
+  type PageQuery,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
-import type { Row } from '../../db/tables';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
-import { isVisibleTo } from '../visibility';
+import { enqueueJob } from '../queue/jobQueue';
+import { selectVisibleNotifications, toNotification } from './notificationView';
 
-export function toNotification(row: Row<'notifications'>): UserNotification {
-  return {
-    id: row.id,
-    kind: row.kind,
-    title: row.title,
-    body: row.body,
-    target_type: row.target_type,
-    target_id: row.target_id,
-    is_read: row.is_read,
-    created_at: row.created_at.toISOString(),
-  };
-}
-
-function filterVisibleNotifications(database: Database, userId: string) {
-  return database
-    .selectFrom('notifications')
-    .where('user_id', '=', userId)
-    .where(eb =>
-      eb.or([
-        eb.exists(
-          eb
-            .selectFrom('posts')
-            .whereRef('posts.id', '=', 'notifications.post_id')
-            .where(isVisibleTo(userId, 'posts'))
-        ),
-        eb.exists(
-          eb
-            .selectFrom('answers')
-            .innerJoin('questions', 'questions.id', 'answers.question_id')
-            .whereRef('answers.id', '=', 'notifications.answer_id')
-            .where(isVisibleTo(userId, 'answers'))
-            .where(isVisibleTo(userId, 'questions'))
-        ),
-      ])
-    );
-}
+const DELETION_BATCH_SIZE = 10_000;
 
 export async function listNotifications(
   { database }: Dependencies,
   userId: string,
   { cursor }: PageQuery
 ): Promise<NotificationsResponse> {
-  const visibleNotifications = filterVisibleNotifications(database, userId);
-  const [page, unread] = await Promise.all([
-    fetchNewestFirst(visibleNotifications.selectAll(), 'notifications', cursor),
-    visibleNotifications
-      .select(sql<number>`count(*)::int`.as('count'))
+  const query = selectVisibleNotifications(database, userId);
+  const [page, { unread_count }] = await Promise.all([
+    fetchNewestFirst(query, 'notifications', cursor),
+    query
+      .clearSelect()
+      .select(sql<number>`count(*)::int`.as('unread_count'))
       .where('is_read', '=', false)
       .executeTakeFirstOrThrow(),
   ]);
   return {
     notifications: page.rows.map(toNotification),
-    unread_count: unread.count,
+    unread_count,
     next_cursor: page.nextCursor,
   };
 }
 
+/** Marks the notifications that match every field of `filter`. */
 export async function markNotificationsRead(
   { database }: Dependencies,
-  userId: string
+  userId: string,
+  filter: MarkNotificationsReadRequest
 ): Promise<void> {
   await database
     .updateTable('notifications')
     .set({ is_read: true })
-    .where('user_id', '=', userId)
-    .where('is_read', '=', false)
+    .where(eb => eb.and({ ...filter, user_id: userId, is_read: false }))
     .execute();
+}
+
+/** Deletes one batch, and queues another job if the batch was full. */
+export async function deleteExpiredNotifications({
+  clock,
+  database,
+}: Dependencies): Promise<void> {
+  const minCreatedAt = new Date(
+    clock.getNow().getTime() - NOTIFICATION_RETENTION_MS
+  );
+  const { numDeletedRows } = await database
+    .deleteFrom('notifications')
+    .where(
+      sql<boolean>`ctid = any(array(
+        select ctid from notifications
+        where created_at < ${minCreatedAt} limit ${DELETION_BATCH_SIZE}
+      ))`
+    )
+    .executeTakeFirst();
+
+  if (numDeletedRows >= DELETION_BATCH_SIZE)
+    await enqueueJob(database, 'delete_expired_notifications', {}, 'low');
 }

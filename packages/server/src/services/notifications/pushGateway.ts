@@ -1,67 +1,35 @@
-// Delivers notifications without a push vendor: each is stored, then sent to
-// the user's open sockets.
+// The PushGateway interface, and its implementation without a push vendor, which
+// sends to the user's open sockets.
 
-import type { DevicePlatform } from '@hereabouts/shared';
-import type { Row } from '../../db/tables';
-import type { Dependencies } from '../dependencies';
+import { setImmediate } from 'node:timers/promises';
+import type { DevicePlatform, UserNotification } from '@hereabouts/shared';
+import type { EventPublisher } from '../events/eventPublisher';
 import { getUserRoomId } from '../events/rooms';
-import { toNotification } from './notifications';
 
-type PushPayload = Pick<
-  Row<'notifications'>,
-  | 'kind'
-  | 'title'
-  | 'body'
-  | 'target_type'
-  | 'target_id'
-  | 'post_id'
-  | 'answer_id'
->;
-
+/** Delivers only: the token and the notification are stored before each call. */
 export interface PushGateway {
-  registerToken(
-    token: string,
-    platform: DevicePlatform,
-    userId: string
-  ): Promise<void>;
-  /** Delivers once per user and event, however often a job repeats the call. */
-  send(userId: string, payload: PushPayload): Promise<void>;
+  registerToken(token: string, platform: DevicePlatform): Promise<void>;
+  send(userId: string, payload: UserNotification): Promise<void>;
 }
 
-export function createSocketPushGateway({
-  clock,
-  database,
-  events,
-}: Pick<Dependencies, 'clock' | 'database' | 'events'>): PushGateway {
-  return {
-    async registerToken(token, platform, userId) {
-      const registration = {
-        user_id: userId,
-        platform,
-        updated_at: clock.getNow(),
-      };
-      await database
-        .insertInto('device_tokens')
-        .values({ token, ...registration })
-        .onConflict(conflict =>
-          conflict.column('token').doUpdateSet(registration)
-        )
-        .execute();
-    },
+export function createSocketPushGateway(events: EventPublisher): PushGateway {
+  const pendingRoomIds = new Map<UserNotification, string[]>();
 
+  return {
+    // Sockets are addressed by user, not by token.
+    registerToken: () => Promise.resolve(),
+
+    // Each broadcast costs a query, so the calls of one event loop turn that
+    // share a `payload` become one broadcast.
     async send(userId, payload) {
-      const row = await database
-        .insertInto('notifications')
-        .values({ ...payload, user_id: userId, created_at: clock.getNow() })
-        .onConflict(conflict => conflict.doNothing())
-        .returningAll()
-        .executeTakeFirst();
-      if (row)
-        events.publish(
-          { roomId: getUserRoomId(userId) },
-          'notification:created',
-          toNotification(row)
-        );
+      const roomIds = pendingRoomIds.get(payload) ?? [];
+      roomIds.push(getUserRoomId(userId));
+      if (roomIds.length > 1) return;
+
+      pendingRoomIds.set(payload, roomIds);
+      await setImmediate();
+      pendingRoomIds.delete(payload);
+      events.publish({ roomId: roomIds }, 'notification:created', payload);
     },
   };
 }

@@ -8,8 +8,8 @@ import {
 } from '@hereabouts/shared';
 import { createIdConflictError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { enqueueJob } from '../queue/jobQueue';
 import { flagAbusivePost } from '../moderation/autoFlags';
+import { enqueueNotifyFollowers } from '../notifications/notifyFollowers';
 import { attachPhotos } from '../photos/attachPhotos';
 import { assertValidTimeWindow } from './assertValidTimeWindow';
 import type { PostRow } from './postChanges';
@@ -54,7 +54,7 @@ async function insertPost(
 
     await attachPhotos(transaction, post, request.photo_ids);
     await flagAbusivePost(transaction, post);
-    await enqueueJob(transaction, 'notify_followers', { postId: post.id });
+    await enqueueNotifyFollowers(transaction, post);
     return post;
   });
 }

@@ -72,13 +72,6 @@ export async function editPost(
         now
       );
       await flagAbusivePost(transaction, editedPost);
-      // Notifications quote the title, and must not keep retracted text.
-      await transaction
-        .updateTable('notifications')
-        .set({ body: content.title })
-        .where('post_id', '=', postId)
-        .where('body', '!=', content.title)
-        .execute();
       return true;
     });
 

@@ -3,22 +3,33 @@
 
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import type { Delivery } from '../notifications/delivery';
 
 export interface JobPayloads {
   notify_followers: { postId: string };
   notify_asker: { answerId: string };
+  deliver_notification: Delivery;
+  delete_expired_notifications: Record<string, never>;
 }
+
+// A worker takes the lowest value first. Scheduled jobs have the value 0.
+const PRIORITY_VALUES = { high: -1, normal: 0, low: 1 };
+export type JobPriority = keyof typeof PRIORITY_VALUES;
 
 const MAX_ATTEMPT_COUNT = 8;
 
 export async function enqueueJob<Name extends keyof JobPayloads>(
   transaction: Database,
   name: Name,
-  payload: JobPayloads[Name]
+  payload: JobPayloads[Name],
+  priority: JobPriority = 'normal'
 ): Promise<void> {
   await sql`
-    select graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${MAX_ATTEMPT_COUNT}
+    select from graphile_worker.add_job(
+      ${name},
+      ${JSON.stringify(payload)}::json,
+      max_attempts => ${MAX_ATTEMPT_COUNT},
+      priority => ${PRIORITY_VALUES[priority]}
     )
   `.execute(transaction);
 }
