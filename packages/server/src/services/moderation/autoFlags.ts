@@ -1,18 +1,9 @@
 // Auto-flags put content in the moderation queue. They never hide it.
 
 import type { AutoFlagReason, ContentTarget } from '@hereabouts/shared';
-import {
-  englishDataset,
-  englishRecommendedTransformers,
-  RegExpMatcher,
-} from 'obscenity';
 import type { Database } from '../../db/database';
 import type { PostRow } from '../posts/postChanges';
-
-const abusiveWordMatcher = new RegExpMatcher({
-  ...englishDataset.build(),
-  ...englishRecommendedTransformers,
-});
+import { hasAbusiveWord } from './abusiveWords';
 
 export async function addAutoFlag(
   transaction: Database,
@@ -31,7 +22,7 @@ export async function flagAbusiveText(
   target: ContentTarget,
   text: string
 ): Promise<void> {
-  if (abusiveWordMatcher.hasMatch(text))
+  if (hasAbusiveWord(text))
     await addAutoFlag(transaction, target, 'abusive_language');
 }
 
