@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { ANSWER_LENGTH, QUESTION_LENGTH } from '../limits';
 import type { Author } from './accounts';
 import { createTextSchema, idSchema } from './fields';
+import type { HiddenStatus } from './moderation';
 import { positionSchema, type Position } from './position';
 
 export const QUESTION_LIFETIMES_HOURS = [1, 3, 6] as const;
@@ -27,7 +28,7 @@ export type CreateAnswerRequest = z.infer<typeof createAnswerRequestSchema>;
 export const closeQuestionRequestSchema = z.object({ question_id: idSchema });
 export type CloseQuestionRequest = z.infer<typeof closeQuestionRequestSchema>;
 
-/** `lat` and `lng` are an H3 cell centre (resolution 9), not the asker's position. */
+/** `lat` and `lng` are an H3 cell center (resolution 9), not the asker's position. */
 export interface PulseQuestion extends Position {
   id: string;
   author: Author;
@@ -36,6 +37,8 @@ export interface PulseQuestion extends Position {
   closes_at: string;
   answer_count: number;
   room_id: string;
+  /** Set while the question is hidden, when only its author can read it. */
+  hidden_status?: HiddenStatus;
   created_at: string;
 }
 
@@ -60,6 +63,7 @@ export interface OwnAnswer extends PulseAnswer {
   /** Null when the viewer may no longer see the question. */
   question_text: string | null;
   is_hidden: boolean;
+  hidden_status?: HiddenStatus;
 }
 
 /** GET /me/answers */

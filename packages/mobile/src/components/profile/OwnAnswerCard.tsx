@@ -15,6 +15,7 @@ import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { IconTile } from '../common/IconTile';
 import { Touchable } from '../common/Touchable';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 
 export function OwnAnswerCard({ answer }: { answer: OwnAnswer }) {
   const navigation = useNavigation();
@@ -40,6 +41,9 @@ export function OwnAnswerCard({ answer }: { answer: OwnAnswer }) {
         {answer.is_hidden && <Badge {...POST_STATES.hidden} />}
       </View>
       <AppText>{answer.text}</AppText>
+      {answer.hidden_status && (
+        <HiddenNotice type="answer" status={answer.hidden_status} />
+      )}
       <IconLabel
         icon={Clock}
         label={`Answered ${formatAge(answer.created_at, clock)}`}

@@ -16,6 +16,7 @@ import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
 import { Button } from '../common/Button';
 import { FeatureRow } from '../common/FeatureRow';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { AnswerComposer } from './AnswerComposer';
 
 export function ThreadFooter({ question }: { question: PulseQuestion }) {
@@ -25,6 +26,8 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
   const readPosition = usePrecisePosition();
   const isClosed = useRemainingMs(question) === 0;
 
+  if (question.hidden_status)
+    return <HiddenNotice type="question" status={question.hidden_status} />;
   if (isClosed)
     return (
       <FeatureRow

@@ -11,6 +11,7 @@ import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { selectAuthor } from '../accounts/users';
 import { getQuestionRoomId } from '../events/rooms';
+import { selectHiddenStatus } from '../moderation/hiddenStatus';
 import { isVisibleTo } from '../visibility';
 
 /** Applies the visibility rule to `answer_count` only. */
@@ -23,6 +24,7 @@ export function selectQuestions(database: Database, viewerId: string | null) {
     'closes_at',
     'created_at',
     selectAuthor('questions.author_id'),
+    selectHiddenStatus('question'),
     sql<number>`(
         select count(*)::int from answers
         where question_id = questions.id and ${isVisibleTo(viewerId, 'answers')}
@@ -43,6 +45,7 @@ export function toQuestion(
     closes_at: row.closes_at.toISOString(),
     answer_count: row.answer_count,
     room_id: getQuestionRoomId(row.id),
+    hidden_status: row.hidden_status ?? undefined,
     created_at: row.created_at.toISOString(),
   };
 }

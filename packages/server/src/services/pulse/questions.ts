@@ -52,6 +52,7 @@ async function insertQuestion(
       .select('id')
       .where('author_id', '=', author.id)
       .where('closes_at', '>', now)
+      .where('hidden_by', 'is', null)
       .execute();
     if (openQuestions.length > MAX_OPEN_QUESTIONS) {
       throw new ApiError(

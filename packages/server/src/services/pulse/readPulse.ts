@@ -11,6 +11,7 @@ import type {
 import { isWithinRadius, measureDistanceM } from '../../db/geography';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { selectHiddenStatus } from '../moderation/hiddenStatus';
 import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';
 import {
@@ -39,13 +40,16 @@ export async function listOpenQuestions(
   return { questions: rows.map(toQuestion) };
 }
 
+/** The author also reads their hidden question. */
 export async function getQuestion(
   { database }: Dependencies,
   viewerId: string | null,
   questionId: string
 ): Promise<PulseQuestion> {
   const row = await selectQuestions(database, viewerId)
-    .where(isVisibleTo(viewerId, 'questions'))
+    .where(eb =>
+      eb('author_id', '=', viewerId).or(isVisibleTo(viewerId, 'questions'))
+    )
     .where('id', '=', questionId)
     .executeTakeFirstOrThrow(() => createNotFoundError('question', questionId));
   return toQuestion(row);
@@ -81,7 +85,7 @@ export async function listOwnAnswers(
         .onRef('questions.id', '=', 'answers.question_id')
         .on(isVisibleTo(userId, 'questions'))
     )
-    .select(['questions.text as question_text', 'answers.hidden_by'])
+    .select(['questions.text as question_text', selectHiddenStatus('answer')])
     .where('answers.author_id', '=', userId);
   const page = await fetchNewestFirst(query, 'answers', cursor);
 
@@ -89,7 +93,8 @@ export async function listOwnAnswers(
     answers: page.rows.map(row => ({
       ...toAnswer(row),
       question_text: row.question_text,
-      is_hidden: row.hidden_by !== null,
+      is_hidden: row.hidden_status !== null,
+      hidden_status: row.hidden_status ?? undefined,
     })),
     next_cursor: page.nextCursor,
   };
