@@ -5,7 +5,7 @@ import type { Dependencies } from '@hereabouts/server/services/dependencies';
 import { storeNotifications } from '@hereabouts/server/services/notifications/delivery';
 import { listPostDeliveries } from '@hereabouts/server/services/notifications/notifyFollowers';
 import {
-  recountVotes,
+  recountPost,
   type PostRow,
 } from '@hereabouts/server/services/posts/postChanges';
 import { derivePostLocation } from '@hereabouts/server/services/posts/postLocation';
@@ -90,7 +90,7 @@ export async function writePosts(
   for (const post of [...NEIGHBORHOOD_POSTS, ...CITY_POSTS]) {
     const row = await upsertPost(database, post, now);
     await writeVotes(database, row, post, now);
-    await recountVotes(database, row, now);
+    await recountPost(database, row, now);
     await writePhotos(dependencies, row, post.illustrations ?? []);
     await writeReports(
       database,

@@ -18,6 +18,7 @@ import { createPlacesRouter } from './routes/places';
 import { createPostsRouter } from './routes/posts';
 import { createQuestionsRouter } from './routes/questions';
 import { createStatusRouter } from './routes/status';
+import { createUpdatesRouter } from './routes/updates';
 import type { Dependencies } from './services/dependencies';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -37,6 +38,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createFeedRouter(dependencies));
   app.use(createPostsRouter(dependencies));
+  app.use(createUpdatesRouter(dependencies));
   app.use(createPhotosRouter(dependencies));
   app.use(createQuestionsRouter(dependencies));
   app.use(createCityRouter(dependencies));

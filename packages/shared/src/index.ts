@@ -21,3 +21,4 @@ export * from './schemas/position';
 export * from './schemas/postKinds';
 export * from './schemas/posts';
 export * from './schemas/pulse';
+export * from './schemas/updates';

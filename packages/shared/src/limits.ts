@@ -11,6 +11,7 @@ export const BODY_LENGTH: LengthRange = { min: 0, max: 500 };
 export const DETAIL_TEXT_LENGTH: LengthRange = { min: 0, max: 60 };
 export const QUESTION_LENGTH: LengthRange = { min: 5, max: 140 };
 export const ANSWER_LENGTH: LengthRange = { min: 1, max: 280 };
+export const UPDATE_LENGTH: LengthRange = { min: 1, max: 280 };
 export const HANDLE_LENGTH: LengthRange = { min: 3, max: 20 };
 export const PLACE_NAME_LENGTH: LengthRange = { min: 1, max: 60 };
 export const PLACE_QUERY_LENGTH: LengthRange = { min: 1, max: 100 };
@@ -23,6 +24,9 @@ export const DEFAULT_POST_DURATION_MS = 3 * HOUR_MS;
 export const MAX_POST_DURATION_MS = 7 * DAY_MS;
 export const MAX_POST_LEAD_TIME_MS = 7 * DAY_MS;
 export const EDIT_WINDOW_MS = 30 * MINUTE_MS;
+export const VOTE_RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
+/** After this, an ended post is private and its sightings are erased. */
+export const POST_ARCHIVE_DELAY_DAYS = 30;
 
 export const VOTE_RADIUS_M = 2_000;
 export const QUESTION_RADIUS_M = 1_000;

@@ -33,6 +33,7 @@ describe.each([
   ['vote', 200, 'PUT /posts/:postId/vote'],
   ['question', 30, 'POST /questions'],
   ['answer', 60, 'POST /questions/:questionId/answers'],
+  ['update', 60, 'POST /posts/:postId/updates'],
   ['report', 30, 'POST /reports'],
 ])('the %s limit of %i per hour', (limitName, limit, route) => {
   /** Resolves with the response to the hour's request number `ordinal`. */

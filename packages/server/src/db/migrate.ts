@@ -12,6 +12,7 @@ import * as follows from './migrations/005_follows';
 import * as gazetteer from './migrations/006_gazetteer';
 import * as coordination from './migrations/007_coordination';
 import * as notifications from './migrations/008_notifications';
+import * as updates from './migrations/009_updates';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '006_gazetteer': gazetteer,
   '007_coordination': coordination,
   '008_notifications': notifications,
+  '009_updates': updates,
 };
 
 export function createMigrator(database: Database): Migrator {

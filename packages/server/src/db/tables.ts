@@ -16,6 +16,7 @@ import type {
   PostKind,
   PostState,
   Role,
+  UpdateType,
   VoteKind,
 } from '@hereabouts/shared';
 import type { Generated, Selectable } from 'kysely';
@@ -29,6 +30,8 @@ export interface Tables {
     notify_follows: Generated<boolean>;
     notify_pulse: Generated<boolean>;
     notify_safety: Generated<boolean>;
+    notify_updates: Generated<boolean>;
+    last_pet_mail_at: Date | null;
     suspended_until: Date | null;
     deletion_requested_at: Date | null;
     created_at: Date;
@@ -60,10 +63,15 @@ export interface Tables {
     state: Generated<PostState>;
     hidden_by: HiddenBy | null;
     close_reason: CloseReason | null;
+    closed_at: Date | null;
     confirm_count: Generated<number>;
     dispute_count: Generated<number>;
     trust_score: Generated<number>;
     last_confirmed_at: Date | null;
+    last_disputed_at: Date | null;
+    recent_dispute_count: Generated<number>;
+    update_count: Generated<number>;
+    last_update_at: Date | null;
     revision: Generated<number>;
     created_at: Date;
     updated_at: Date;
@@ -73,12 +81,30 @@ export interface Tables {
     user_id: string;
     kind: VoteKind;
     distance_m: number;
+    /** When the vote was last cast, changed or renewed. */
+    created_at: Date;
+    /** Set when a later vote overwrites the `created_at` of a confirmation. */
+    first_confirmed_at: Date | null;
+  };
+  updates: {
+    id: string;
+    post_id: string;
+    author_id: string;
+    type: UpdateType;
+    /** Null once a sighting or claim is erased. */
+    text: string | null;
+    contact_text: string | null;
+    seen_lat: number | null;
+    seen_lng: number | null;
+    seen_at: Date | null;
+    hidden_by: HiddenBy | null;
     created_at: Date;
   };
   photos: {
     id: string;
     owner_id: string;
     post_id: string | null;
+    update_id: string | null;
     sort_index: Generated<number>;
     storage_key: Generated<string>;
     width: Generated<number>;
@@ -108,7 +134,7 @@ export interface Tables {
     hidden_by: HiddenBy | null;
     created_at: Date;
   };
-  /** A view of posts, questions and answers. */
+  /** A view of posts, questions, answers and updates. */
   contents: {
     type: ContentType;
     id: string;
@@ -166,6 +192,7 @@ export interface Tables {
     post_id: string | null;
     question_id: string | null;
     answer_id: string | null;
+    update_id: string | null;
     is_read: Generated<boolean>;
     created_at: Date;
   };

@@ -12,11 +12,13 @@ import { notifyFollowers } from '../services/notifications/notifyFollowers';
 import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
+import { erasePrivateUpdates } from '../services/updates/updateChanges';
 
 // A failed run is not retried (max=1): the next run does its work.
 export const CRONTAB = `
   * * * * * expire_posts ?max=1
   * * * * * unlock_abandoned_jobs ?max=1
+  5 * * * * erase_private_updates ?max=1
   10 * * * * delete_unattached_photos ?max=1
   20 * * * * purge_frozen_accounts ?max=1
   30 * * * * delete_expired_sign_in_codes ?max=1
@@ -44,6 +46,7 @@ export function createTaskList(dependencies: Dependencies): TaskList {
       deleteExpiredNotifications(dependencies),
     expire_posts: () => expirePosts(dependencies),
     unlock_abandoned_jobs: () => unlockAbandonedJobs(dependencies),
+    erase_private_updates: () => erasePrivateUpdates(dependencies),
     delete_unattached_photos: () => deleteUnattachedPhotos(dependencies),
     purge_frozen_accounts: () => purgeFrozenAccounts(dependencies),
     delete_expired_sign_in_codes: () => deleteExpiredSignInCodes(dependencies),

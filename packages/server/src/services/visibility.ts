@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Audience } from './events/eventPublisher';
 
-type ContentTable = 'posts' | 'questions' | 'answers';
+type ContentTable = 'posts' | 'questions' | 'answers' | 'updates';
 
 /** `viewerId` is null for a signed-out viewer. */
 export function isUserVisibleTo(viewerId: string | null, userIdColumn: string) {

@@ -1,6 +1,7 @@
 // The rules that differ between post categories.
 
-import type { Category, CloseReason } from '../schemas/postKinds';
+import type { Category, CloseReason, PostKind } from '../schemas/postKinds';
+import type { PrivateUpdateType } from '../schemas/updates';
 
 interface CategoryRules {
   /** The position is always approximate and faces in photos are blurred. */
@@ -56,3 +57,9 @@ export const CATEGORY_RULES: Record<Category, CategoryRules> = {
     closeReasons: ['ended'],
   },
 };
+
+/** A lost pet's post accepts sightings, and a found pet's post accepts claims. */
+export function getPrivateUpdateType(kind: PostKind): PrivateUpdateType | null {
+  if (kind.category !== 'lost_pet') return null;
+  return kind.details.report_type === 'found' ? 'claim' : 'sighting';
+}

@@ -49,6 +49,7 @@ export const updateUserRequestSchema = z
     notify_follows: z.boolean(),
     notify_pulse: z.boolean(),
     notify_safety: z.boolean(),
+    notify_updates: z.boolean(),
   })
   .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
@@ -84,6 +85,7 @@ export interface User {
   notify_follows: boolean;
   notify_pulse: boolean;
   notify_safety: boolean;
+  notify_updates: boolean;
   suspended_until: string | null;
   created_at: string;
 }

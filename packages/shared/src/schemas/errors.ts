@@ -12,6 +12,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   vote_distance_exceeded: 403,
   self_vote_forbidden: 403,
   answer_distance_exceeded: 403,
+  update_distance_exceeded: 403,
   not_found: 404,
   id_conflict: 409,
   handle_taken: 409,

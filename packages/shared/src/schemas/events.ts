@@ -11,6 +11,7 @@ import type {
   PulseAnswer,
   PulseQuestion,
 } from './pulse';
+import type { PostUpdate } from './updates';
 
 /** Matches public rooms only: the server assigns the private ones. */
 export const roomRequestSchema = z.object({
@@ -29,6 +30,9 @@ export interface ServerEventPayloads {
   'post:removed': { post_id: string };
   'answer:created': PulseAnswer;
   'answer:removed': { answer_id: string; question_id: string };
+  /** A sighting or claim is redacted. */
+  'update:created': PostUpdate;
+  'update:removed': { update_id: string; post_id: string };
   'question:closed': { question_id: string; closes_at: string };
   'question:removed': { question_id: string };
   'city:cell': CityCell;

@@ -5,9 +5,10 @@ import type { Author } from './accounts';
 import { idSchema, pageQuerySchema } from './fields';
 import type { Photo } from './photos';
 import type { PostKind } from './postKinds';
+import type { PostUpdate } from './updates';
 
 const contentTargetSchema = z.object({
-  target_type: z.enum(['post', 'question', 'answer']),
+  target_type: z.enum(['post', 'question', 'answer', 'update']),
   target_id: idSchema,
 });
 export type ContentTarget = z.infer<typeof contentTargetSchema>;
@@ -48,14 +49,15 @@ export interface HiddenStatus {
   reasons: FlagReason[];
 }
 
-export interface ModerationItem extends ContentTarget {
+export interface ModerationItem
+  extends ContentTarget, Pick<PostUpdate, 'sighting' | 'claim'> {
   author: Author;
   is_author_suspended: boolean;
-  /** The category and details of a post; null for a question or an answer. */
+  /** The category and details of a post; null for other content. */
   kind: PostKind | null;
-  /** A post's title, a question's text, or the text of an answer's question. */
+  /** The title or text of the post or question, also for its update or answer. */
   title: string;
-  /** A post's body or an answer's text; empty for a question. */
+  /** A post's body, or the text of an answer or update; empty for a question. */
   text: string;
   photos: Photo[];
   reasons: { reason: FlagReason; report_count: number }[];

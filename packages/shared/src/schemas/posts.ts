@@ -68,11 +68,16 @@ export const postPreviewQuerySchema = positionQuerySchema.extend({
 });
 export type PostPreviewQuery = z.infer<typeof postPreviewQuerySchema>;
 
-/** The fields of a post that a vote changes for every viewer. */
+/** The fields of a post that a vote or an update changes for every viewer. */
 export interface PostTrust extends VoteCounts {
   state: PostState;
   trust_score: number;
   last_confirmed_at: string | null;
+  last_disputed_at: string | null;
+  /** Disputes cast since a voter last confirmed the post for the first time. */
+  recent_dispute_count: number;
+  update_count: number;
+  last_update_at: string | null;
   /** Increases with every change, so that a client can drop a stale update. */
   revision: number;
 }
@@ -91,6 +96,8 @@ interface PostFields extends PostTrust {
   ends_at: string;
   close_reason: CloseReason | null;
   viewer_vote: VoteKind | null;
+  /** When `viewer_vote` was last cast or renewed. */
+  viewer_voted_at: string | null;
   photos: Photo[];
   /** The room that carries this post's `post:*` events. */
   room_id: string;

@@ -25,6 +25,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   vote_distance_exceeded: 'Too far to verify',
   self_vote_forbidden: 'You can’t vote on your own post.',
   answer_distance_exceeded: 'Get closer to answer',
+  update_distance_exceeded: 'Get closer to add an update',
   not_found: 'This is no longer available.',
   id_conflict: 'That couldn’t be saved. Start a new one.',
   handle_taken: 'That handle is taken. Try another.',

@@ -11,6 +11,7 @@ import {
   createUser,
 } from './factories';
 import { getTimestamp, requestAs, sentMails } from './testServer';
+import { createUpdate } from './updateFactories';
 
 /** Where the user stands, as opposed to where they put a post or a place. */
 export const VIEWER_POSITION = { lat: 41.9091234, lng: -87.6785432 };
@@ -41,7 +42,18 @@ export async function createScenario() {
   ]);
   const code = extractCode(sentMails.at(-1));
   const followId = follow.body.id;
-  return { user, neighbor, ownPost, post, question, photo, followId, code };
+  const update = await createUpdate(ownPost, { writer: user });
+  return {
+    user,
+    neighbor,
+    ownPost,
+    post,
+    update,
+    question,
+    photo,
+    followId,
+    code,
+  };
 }
 
 export function encodeCursor(sortKey) {
@@ -113,6 +125,17 @@ export const ROUTE_REQUESTS = {
   'PUT /posts/:postId/vote': ({ post }) => ({
     params: { postId: post.id },
     body: { kind: 'confirm', ...VIEWER_POSITION },
+  }),
+  'POST /posts/:postId/updates': ({ post }) => ({
+    params: { postId: post.id },
+    body: createMessage(),
+  }),
+  'GET /posts/:postId/updates': ({ ownPost }) => ({
+    params: { postId: ownPost.id },
+    query: { cursor: createCursor() },
+  }),
+  'DELETE /updates/:updateId': ({ update }) => ({
+    params: { updateId: update.id },
   }),
   'POST /photos': () => ({ fields: { id: randomUUID(), category: 'deal' } }),
   'GET /photos/:photoId/:variant': ({ post }) => ({

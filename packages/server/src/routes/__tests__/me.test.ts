@@ -24,6 +24,7 @@ describe('reading the account', () => {
       notify_follows: true,
       notify_pulse: true,
       notify_safety: true,
+      notify_updates: true,
       suspended_until: null,
       created_at: '2026-06-15T17:00:00.000Z',
     });

@@ -15,6 +15,8 @@ const MEMBER_ROUTES = [
   ['delete', '/posts/:id'],
   ['post', '/posts/:id/close'],
   ['put', '/posts/:id/vote'],
+  ['post', '/posts/:id/updates'],
+  ['delete', '/updates/:id'],
   ['post', '/photos'],
   ['post', '/questions'],
   ['post', '/questions/:id/answers'],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
+  createPost,
   createQuestion,
   createUser,
   createUsers,
@@ -16,6 +17,7 @@ import {
   getTimestamp,
   selectRows,
 } from '../../__tests__/support/testServer';
+import { sendUpdate } from '../../__tests__/support/updateFactories';
 
 // `prepare` returns a function that sends the write as a user, with given fields.
 const WRITES_WITH_ID = [
@@ -27,6 +29,14 @@ const WRITES_WITH_ID = [
     async prepare() {
       const question = await createQuestion();
       return (author, fields) => sendAnswer(author, question, fields);
+    },
+  },
+  {
+    type: 'update',
+    table: 'updates',
+    async prepare() {
+      const post = await createPost();
+      return (author, fields) => sendUpdate(author, post, fields);
     },
   },
 ];

@@ -12,7 +12,8 @@ import {
 } from '../pulse/pulseEvents';
 import { getUserRoomId } from '../events/rooms';
 import { runForEach } from '../queue/runForEach';
-import { withdrawVotes } from '../votes/withdrawVotes';
+import { publishUpdateRemoved } from '../updates/updateEvents';
+import { withdrawContributions } from '../posts/withdrawContributions';
 
 // Long enough for the account's requests in flight to finish.
 const PURGE_DELAY_MS = HOUR_MS;
@@ -51,6 +52,15 @@ async function publishContentRemoved(
     .where('closes_at', '>', now)
     .execute();
   for (const answer of answers) publishAnswerRemoved(dependencies, answer);
+
+  const updates = await database
+    .selectFrom('updates')
+    .innerJoin('posts', 'posts.id', 'updates.post_id')
+    .select(['updates.id', 'updates.post_id', 'display_lat', 'display_lng'])
+    .where('updates.author_id', '=', authorId)
+    .where('ends_at', '>', now)
+    .execute();
+  for (const update of updates) publishUpdateRemoved(dependencies, update);
 }
 
 export async function freezeAccount(
@@ -72,7 +82,7 @@ export async function freezeAccount(
         .deleteFrom('sessions')
         .where('user_id', '=', userId)
         .execute();
-      return withdrawVotes(transaction, userId, now);
+      return withdrawContributions(transaction, userId, now);
     });
 
   events.disconnectRoom(getUserRoomId(userId));

@@ -17,14 +17,12 @@ export const USER_COLUMNS = [
   'users.notify_follows',
   'users.notify_pulse',
   'users.notify_safety',
+  'users.notify_updates',
   'users.suspended_until',
   'users.created_at',
 ] as const;
 
-export function toUser(
-  row: Omit<Row<'users'>, 'email' | 'deletion_requested_at'>,
-  now: Date
-): User {
+export function toUser(row: Pick<Row<'users'>, keyof User>, now: Date): User {
   return {
     id: row.id,
     handle: row.handle,
@@ -32,6 +30,7 @@ export function toUser(
     notify_follows: row.notify_follows,
     notify_pulse: row.notify_pulse,
     notify_safety: row.notify_safety,
+    notify_updates: row.notify_updates,
     suspended_until:
       row.suspended_until && row.suspended_until > now
         ? row.suspended_until.toISOString()

@@ -32,6 +32,7 @@ function createLimiters(pool: pg.Pool, readLimitPerMinute: number) {
     vote: createHourlyLimiter('vote', 200),
     question: createHourlyLimiter('question', 30),
     answer: createHourlyLimiter('answer', 60),
+    update: createHourlyLimiter('update', 60),
     report: createHourlyLimiter('report', 30),
   };
 }

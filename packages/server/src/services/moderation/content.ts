@@ -1,10 +1,15 @@
-// Locks, hides and shows a post, a question or an answer.
+// Locks, hides and shows a post, a question, an answer or an update.
 
 import type { ContentTarget, HiddenBy } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { applyPostChanges, hasPostEnded, lockPost } from '../posts/postChanges';
+import {
+  applyPostChanges,
+  hasPostEnded,
+  lockPost,
+  recountPost,
+} from '../posts/postChanges';
 import { publishPostCreated, publishPostRemoved } from '../posts/postEvents';
 import { publishCityCell } from '../city/cityCells';
 import {
@@ -12,17 +17,21 @@ import {
   publishAnswerRemoved,
   publishQuestionRemoved,
 } from '../pulse/pulseEvents';
+import { lockPostOfUpdate } from '../updates/updateChanges';
+import { publishUpdateVisibility } from '../updates/updateEvents';
 
 const TABLE_BY_CONTENT_TYPE = {
   post: 'posts',
   question: 'questions',
   answer: 'answers',
+  update: 'updates',
 } as const;
 
 export async function lockContent(
   transaction: Database,
   { target_type, target_id }: ContentTarget
 ) {
+  if (target_type === 'update') await lockPostOfUpdate(transaction, target_id);
   return transaction
     .selectFrom(TABLE_BY_CONTENT_TYPE[target_type])
     .select(['author_id', 'hidden_by'])
@@ -51,6 +60,10 @@ export async function setHiddenBy(
       .set({ hidden_by: hiddenBy })
       .where('id', '=', target_id)
       .execute();
+  }
+  if (target_type === 'update') {
+    const post = await lockPostOfUpdate(transaction, target_id);
+    if (post) await recountPost(transaction, post, now);
   }
 }
 
@@ -108,5 +121,7 @@ export async function publishVisibilityChange(
       return publishQuestionVisibility(dependencies, target_id);
     case 'answer':
       return publishAnswerVisibility(dependencies, target_id);
+    case 'update':
+      return publishUpdateVisibility(dependencies, target_id);
   }
 }

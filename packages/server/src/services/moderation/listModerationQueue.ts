@@ -11,6 +11,7 @@ import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
 import { selectPhotos, toSignedPhoto } from '../photos/photoView';
+import { PRIVATE_UPDATE_COLUMNS, toPrivateFields } from '../updates/updateView';
 import { isUserVisibleTo } from '../visibility';
 
 function selectItems(database: Database, now: Date) {
@@ -33,15 +34,26 @@ function selectItems(database: Database, now: Date) {
         sql`coalesce(answers.question_id, contents.id)`
       )
     )
+    .leftJoin('updates', join =>
+      join
+        .onRef('updates.id', '=', 'contents.id')
+        .on('contents.type', '=', 'update')
+    )
+    .leftJoin('posts as updated_posts', 'updated_posts.id', 'updates.post_id')
     .select([
+      ...PRIVATE_UPDATE_COLUMNS,
       'contents.id',
       'contents.type',
       'contents.hidden_by',
       'contents.created_at',
       selectAuthor('contents.author_id'),
       selectPhotos('posts.id'),
-      sql<string>`coalesce(posts.title, questions.text)`.as('title'),
-      sql<string>`coalesce(posts.body, answers.text, '')`.as('text'),
+      sql<string>`coalesce(posts.title, updated_posts.title, questions.text)`.as(
+        'title'
+      ),
+      sql<string>`coalesce(posts.body, answers.text, updates.text, '')`.as(
+        'text'
+      ),
       sql<ModerationItem['kind']>`case when posts.id is not null then
         json_build_object('category', posts.category, 'details', posts.details)
       end`.as('kind'),
@@ -99,6 +111,7 @@ export async function listModerationQueue(
       title: row.title,
       text: row.text,
       photos: row.photos.map(photo => toSignedPhoto(dependencies, photo)),
+      ...toPrivateFields(dependencies, row),
       reasons: row.reasons,
       hidden_by: row.hidden_by,
       created_at: row.created_at.toISOString(),

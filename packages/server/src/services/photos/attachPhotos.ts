@@ -1,46 +1,83 @@
-// Attaches uploaded photos to a new post. A refusal rolls the post back.
+// Attaches uploaded photos to a new post or sighting. An error rolls that back.
 
-import { CATEGORY_RULES } from '@hereabouts/shared';
+import { CATEGORY_RULES, type Category } from '@hereabouts/shared';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import type { Row } from '../../db/tables';
 import { ApiError } from '../errors/ApiError';
 import { addAutoFlag } from '../moderation/autoFlags';
-import type { PostRow } from '../posts/postChanges';
+
+export const IS_UNATTACHED = sql<boolean>`(photos.post_id is null and photos.update_id is null)`;
+
+interface PhotoParent {
+  type: 'post' | 'update';
+  id: string;
+  author_id: string;
+  category: Category;
+}
+
+async function attachPhoto(
+  transaction: Database,
+  parent: PhotoParent,
+  photoId: string,
+  sortIndex: number
+): Promise<void> {
+  const photo = await transaction
+    .updateTable('photos')
+    .set(`${parent.type}_id`, parent.id)
+    .set('sort_index', sortIndex)
+    .where('id', '=', photoId)
+    .where('owner_id', '=', parent.author_id)
+    .where('check_status', '=', 'passed')
+    .where(IS_UNATTACHED)
+    .returning(['is_face_checked', 'is_flagged'])
+    .executeTakeFirst();
+
+  if (!photo)
+    throw new ApiError(
+      'photo_not_passed',
+      `Photo ${photoId} is not a passed, unattached photo of the author`
+    );
+  if (
+    CATEGORY_RULES[parent.category].isAlwaysSensitive &&
+    !photo.is_face_checked
+  ) {
+    throw new ApiError(
+      'photo_requires_face_blur',
+      `Photo ${photoId} must be uploaded with category ${parent.category}`
+    );
+  }
+  if (photo.is_flagged)
+    await addAutoFlag(
+      transaction,
+      { target_type: parent.type, target_id: parent.id },
+      'explicit_photo'
+    );
+}
 
 export async function attachPhotos(
   transaction: Database,
-  post: PostRow,
+  post: Row<'posts'>,
   photoIds: string[]
 ): Promise<void> {
-  for (const [sortIndex, photoId] of photoIds.entries()) {
-    const photo = await transaction
-      .updateTable('photos')
-      .set({ post_id: post.id, sort_index: sortIndex })
-      .where('id', '=', photoId)
-      .where('owner_id', '=', post.author_id)
-      .where('check_status', '=', 'passed')
-      .where('post_id', 'is', null)
-      .returning(['is_face_checked', 'is_flagged'])
-      .executeTakeFirst();
+  for (const [sortIndex, photoId] of photoIds.entries())
+    await attachPhoto(
+      transaction,
+      { ...post, type: 'post' },
+      photoId,
+      sortIndex
+    );
+}
 
-    if (!photo)
-      throw new ApiError(
-        'photo_not_passed',
-        `Photo ${photoId} is not a passed, unattached photo of the author`
-      );
-    if (
-      CATEGORY_RULES[post.category].isAlwaysSensitive &&
-      !photo.is_face_checked
-    ) {
-      throw new ApiError(
-        'photo_requires_face_blur',
-        `Photo ${photoId} must be uploaded with category ${post.category}`
-      );
-    }
-    if (photo.is_flagged)
-      await addAutoFlag(
-        transaction,
-        { target_type: 'post', target_id: post.id },
-        'explicit_photo'
-      );
-  }
+export async function attachSightingPhoto(
+  transaction: Database,
+  sighting: Row<'updates'>,
+  photoId: string
+): Promise<void> {
+  await attachPhoto(
+    transaction,
+    { ...sighting, type: 'update', category: 'lost_pet' },
+    photoId,
+    0
+  );
 }

@@ -3,16 +3,37 @@
 import { DAY_MS } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
 import { runForEach } from '../queue/runForEach';
+import { IS_UNATTACHED } from './attachPhotos';
 
 const UNATTACHED_PHOTO_LIFETIME_MS = DAY_MS;
 
+interface StoredPhoto {
+  id: string;
+  storage_key: string;
+}
+
 export async function deletePhotos(
   { database, photoStorage }: Dependencies,
-  photos: { id: string; storage_key: string }[]
+  photos: StoredPhoto[]
 ): Promise<void> {
   for (const photo of photos) {
     await photoStorage.deletePhoto(photo.storage_key);
     await database.deleteFrom('photos').where('id', '=', photo.id).execute();
+  }
+}
+
+/** Only logs an error: `photos` are unattached, so deleteUnattachedPhotos retries them. */
+export async function deleteDetachedPhotos(
+  dependencies: Dependencies,
+  photos: StoredPhoto[]
+): Promise<void> {
+  try {
+    await deletePhotos(dependencies, photos);
+  } catch (error) {
+    dependencies.logger.error(
+      { err: error },
+      'Deleting detached photos failed'
+    );
   }
 }
 
@@ -23,7 +44,7 @@ export async function deleteUnattachedPhotos(
   const photos = await database
     .selectFrom('photos')
     .select('id')
-    .where('post_id', 'is', null)
+    .where(IS_UNATTACHED)
     .where(
       'created_at',
       '<=',
@@ -43,7 +64,7 @@ async function deleteIfUnattached(
       .selectFrom('photos')
       .select(['id', 'storage_key'])
       .where('id', '=', photoId)
-      .where('post_id', 'is', null)
+      .where(IS_UNATTACHED)
       .forUpdate()
       .execute();
     await deletePhotos({ ...dependencies, database: transaction }, photos);

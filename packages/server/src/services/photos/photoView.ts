@@ -16,12 +16,15 @@ export interface UrlSignature {
 
 const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
 
+const PHOTO_JSON = sql`json_build_object('id', id, 'width', width, 'height', height)`;
+
+export const SIGHTING_PHOTO = sql<PhotoRow | null>`(
+  select ${PHOTO_JSON} from photos where photos.update_id = updates.id
+)`.as('sighting_photo');
+
 export function selectPhotos(postIdColumn: string) {
   return sql<PhotoRow[]>`(
-    select coalesce(json_agg(
-      json_build_object('id', id, 'width', width, 'height', height)
-      order by sort_index
-    ), '[]')
+    select coalesce(json_agg(${PHOTO_JSON} order by sort_index), '[]')
     from photos where photos.post_id = ${sql.ref(postIdColumn)}
   )`.as('photos');
 }

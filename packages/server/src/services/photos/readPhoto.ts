@@ -2,7 +2,8 @@
 
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { isUserVisibleTo, isVisibleTo } from '../visibility';
+import { isPostReadableBy } from '../posts/readPosts';
+import { isUserVisibleTo } from '../visibility';
 import type { PhotoVariant } from './photoStorage';
 import { isSignatureValid, type UrlSignature } from './photoView';
 
@@ -21,7 +22,7 @@ export async function readPhoto(
           eb
             .selectFrom('posts')
             .whereRef('posts.id', '=', 'photos.post_id')
-            .where(isVisibleTo(null, 'posts'))
+            .where(isPostReadableBy(null, dependencies.clock.getNow()))
         )
         .as('is_public'),
     ])

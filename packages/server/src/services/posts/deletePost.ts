@@ -1,9 +1,9 @@
-// Deletes a post and its photos. Deleting a post that is gone succeeds.
+// Deletes a post with its updates and photos. An unknown id succeeds.
 
 import type { Author } from '@hereabouts/shared';
 import { assertIsAuthor } from '../auth/permissions';
 import type { Dependencies } from '../dependencies';
-import { deletePhotos } from '../photos/deletePhotos';
+import { deleteDetachedPhotos } from '../photos/deletePhotos';
 import { publishPostRemoved } from './postEvents';
 
 export async function deletePost(
@@ -11,7 +11,7 @@ export async function deletePost(
   author: Author,
   postId: string
 ): Promise<void> {
-  const { database, logger } = dependencies;
+  const { database } = dependencies;
   const post = await database
     .selectFrom('posts')
     .selectAll()
@@ -24,17 +24,15 @@ export async function deletePost(
     .selectFrom('photos')
     .select(['id', 'storage_key'])
     .where('post_id', '=', postId)
+    .unionAll(
+      database
+        .selectFrom('photos')
+        .innerJoin('updates', 'updates.id', 'photos.update_id')
+        .select(['photos.id', 'photos.storage_key'])
+        .where('updates.post_id', '=', postId)
+    )
     .execute();
   await database.deleteFrom('posts').where('id', '=', postId).execute();
   await publishPostRemoved(dependencies, post);
-
-  try {
-    await deletePhotos(dependencies, photos);
-  } catch (error) {
-    // The photos are now unattached, so deleteUnattachedPhotos retries them.
-    logger.error(
-      { err: error, postId },
-      'Deleting the photos of a post failed'
-    );
-  }
+  await deleteDetachedPhotos(dependencies, photos);
 }

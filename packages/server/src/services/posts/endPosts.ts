@@ -43,7 +43,7 @@ export async function closePost(
       return applyPostChanges(
         transaction,
         post,
-        { close_reason: closeReason },
+        { close_reason: closeReason, closed_at: now },
         now
       );
     });
@@ -56,7 +56,7 @@ export async function closePost(
 export async function expirePosts(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.getNow();
 
-  // Waiting for locks could deadlock with withdrawVotes, which also holds
+  // Waiting for locks could deadlock with withdrawContributions, which also holds
   // several. The next run expires a skipped post.
   const endedPostIds = dependencies.database
     .selectFrom('posts')

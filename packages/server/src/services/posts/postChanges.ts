@@ -1,5 +1,5 @@
 // Changes one stored post: lock it, then apply the changes. Counts and state are
-// derived each time, so they cannot drift from the vote rows.
+// derived each time, so they cannot drift from the vote and update rows.
 
 import {
   calculateTrustScore,
@@ -12,6 +12,7 @@ import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { ApiError, createNotFoundError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
+import { isVisibleTo } from '../visibility';
 
 export type PostRow = Row<'posts'>;
 
@@ -24,6 +25,7 @@ type PostChanges = Partial<
     | 'starts_at'
     | 'ends_at'
     | 'close_reason'
+    | 'closed_at'
     | 'hidden_by'
   >
 >;
@@ -37,15 +39,30 @@ export function assertPostNotEnded(post: PostRow, now: Date): void {
     throw new ApiError('post_expired', `Post ${post.id} has ended`);
 }
 
-export async function lockPost(
-  transaction: Database,
-  postId: string
-): Promise<PostRow> {
+function selectPostForUpdate(transaction: Database, postId: string) {
   return transaction
     .selectFrom('posts')
     .selectAll()
     .where('id', '=', postId)
-    .forNoKeyUpdate()
+    .forNoKeyUpdate();
+}
+
+export async function lockPost(
+  transaction: Database,
+  postId: string
+): Promise<PostRow> {
+  return selectPostForUpdate(transaction, postId).executeTakeFirstOrThrow(() =>
+    createNotFoundError('post', postId)
+  );
+}
+
+export async function lockVisiblePost(
+  transaction: Database,
+  viewerId: string,
+  postId: string
+): Promise<PostRow> {
+  return selectPostForUpdate(transaction, postId)
+    .where(isVisibleTo(viewerId, 'posts'))
     .executeTakeFirstOrThrow(() => createNotFoundError('post', postId));
 }
 
@@ -64,14 +81,25 @@ function deriveState(post: PostRow, counts: VoteCounts, now: Date): PostState {
   return hasPostEnded(post, now) ? 'expired' : calculateTrustState(counts);
 }
 
-export async function applyPostChanges(
-  transaction: Database,
-  lockedPost: PostRow,
-  changes: PostChanges,
-  now: Date
-): Promise<PostRow> {
-  const voteTotals = await transaction
-    .selectFrom('votes')
+function calculateTotals(transaction: Database, postId: string) {
+  // A renewed or re-cast confirmation must not reset recent_dispute_count.
+  const lastFirstConfirmationTime = sql`(
+    select coalesce(max(coalesce(first_confirmed_at, created_at)), '-infinity')
+    from counted_votes where kind = 'confirm'
+  )`;
+
+  return transaction
+    .with('counted_votes', query =>
+      query.selectFrom('votes').selectAll().where('post_id', '=', postId)
+    )
+    .with('counted_updates', query =>
+      query
+        .selectFrom('updates')
+        .select('created_at')
+        .where('post_id', '=', postId)
+        .where(isVisibleTo(null, 'updates'))
+    )
+    .selectFrom('counted_votes')
     .select([
       sql<number>`count(*) filter (where kind = 'confirm')::int`.as(
         'confirm_count'
@@ -82,17 +110,37 @@ export async function applyPostChanges(
       sql<Date | null>`max(created_at) filter (where kind = 'confirm')`.as(
         'last_confirmed_at'
       ),
+      sql<Date | null>`max(created_at) filter (where kind = 'dispute')`.as(
+        'last_disputed_at'
+      ),
+      sql<number>`count(*) filter (
+        where kind = 'dispute' and created_at > ${lastFirstConfirmationTime}
+      )::int`.as('recent_dispute_count'),
+      sql<number>`(select count(*)::int from counted_updates)`.as(
+        'update_count'
+      ),
+      sql<Date | null>`(select max(created_at) from counted_updates)`.as(
+        'last_update_at'
+      ),
     ])
-    .where('post_id', '=', lockedPost.id)
     .executeTakeFirstOrThrow();
+}
+
+export async function applyPostChanges(
+  transaction: Database,
+  lockedPost: PostRow,
+  changes: PostChanges,
+  now: Date
+): Promise<PostRow> {
+  const totals = await calculateTotals(transaction, lockedPost.id);
 
   return transaction
     .updateTable('posts')
     .set({
       ...changes,
-      ...voteTotals,
-      trust_score: calculateTrustScore(voteTotals),
-      state: deriveState({ ...lockedPost, ...changes }, voteTotals, now),
+      ...totals,
+      trust_score: calculateTrustScore(totals),
+      state: deriveState({ ...lockedPost, ...changes }, totals, now),
       revision: lockedPost.revision + 1,
       updated_at: now,
     })
@@ -101,7 +149,7 @@ export async function applyPostChanges(
     .executeTakeFirstOrThrow();
 }
 
-export async function recountVotes(
+export async function recountPost(
   transaction: Database,
   lockedPost: PostRow,
   now: Date

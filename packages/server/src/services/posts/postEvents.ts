@@ -29,6 +29,10 @@ function toStateEvent(post: Post) {
     dispute_count: post.dispute_count,
     trust_score: post.trust_score,
     last_confirmed_at: post.last_confirmed_at,
+    last_disputed_at: post.last_disputed_at,
+    recent_dispute_count: post.recent_dispute_count,
+    update_count: post.update_count,
+    last_update_at: post.last_update_at,
     revision: post.revision,
   };
 }

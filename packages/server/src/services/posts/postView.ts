@@ -29,16 +29,21 @@ export interface Viewer {
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
 /** As toISOString does, without parsing and printing a Date for each value. */
-function formatTimestamp(column: string) {
-  return sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+function formatTimestamp<Value extends string | null = string>(column: string) {
+  return sql<Value>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 function selectViewerVote(viewerId: string | null) {
   const vote =
     viewerId === null
       ? sql`null`
-      : sql`(select kind from votes where post_id = posts.id and user_id = ${viewerId})`;
-  return vote.$castTo<VoteKind | null>().as('viewer_vote');
+      : sql`(
+          select json_build_object('kind', kind, 'time', ${formatTimestamp('votes.created_at')})
+          from votes where post_id = posts.id and user_id = ${viewerId}
+        )`;
+  return vote
+    .$castTo<{ kind: VoteKind; time: string } | null>()
+    .as('viewer_vote');
 }
 
 export function listPostColumns(viewerId: string | null) {
@@ -61,9 +66,15 @@ export function listPostColumns(viewerId: string | null) {
     'posts.confirm_count',
     'posts.dispute_count',
     'posts.trust_score',
-    formatTimestamp('posts.last_confirmed_at')
-      .$castTo<string | null>()
-      .as('last_confirmed_at'),
+    formatTimestamp<string | null>('posts.last_confirmed_at').as(
+      'last_confirmed_at'
+    ),
+    formatTimestamp<string | null>('posts.last_disputed_at').as(
+      'last_disputed_at'
+    ),
+    'posts.recent_dispute_count',
+    'posts.update_count',
+    formatTimestamp<string | null>('posts.last_update_at').as('last_update_at'),
     'posts.revision',
     formatTimestamp('posts.created_at').as('created_at'),
     // Not selectAuthor, whose JSON would be built and parsed for every card.
@@ -85,7 +96,10 @@ export function selectPosts(database: Database, viewerId: string | null) {
   return database.selectFrom('posts').select(listPostColumns(viewerId));
 }
 
-type PostViewRow = InferResult<ReturnType<typeof selectPosts>>[number];
+type PostViewRow = InferResult<ReturnType<typeof selectPosts>>[number] & {
+  /** Absent in queries that select live posts only. */
+  is_archived?: boolean;
+};
 
 function getAuthorOnlyFields(
   row: PostViewRow
@@ -99,6 +113,12 @@ function getAuthorOnlyFields(
   };
 }
 
+function omitContact(kind: PostKind): PostKind {
+  return kind.category === 'lost_pet'
+    ? { ...kind, details: { ...kind.details, contact_text: undefined } }
+    : kind;
+}
+
 export function toPost(
   dependencies: Dependencies,
   row: PostViewRow,
@@ -106,6 +126,7 @@ export function toPost(
 ): Post {
   // postKindSchema checked the pair before it was stored.
   const kind = { category: row.category, details: row.details } as PostKind;
+  const arePhotosPublic = !row.hidden_by && !row.is_archived;
 
   const post: Post = {
     id: row.id,
@@ -129,16 +150,23 @@ export function toPost(
     dispute_count: row.dispute_count,
     trust_score: row.trust_score,
     last_confirmed_at: row.last_confirmed_at,
+    last_disputed_at: row.last_disputed_at,
+    recent_dispute_count: row.recent_dispute_count,
+    update_count: row.update_count,
+    last_update_at: row.last_update_at,
     revision: row.revision,
-    viewer_vote: row.viewer_vote,
+    viewer_vote: row.viewer_vote?.kind ?? null,
+    viewer_voted_at: row.viewer_vote?.time ?? null,
     photos: row.photos.map(photo =>
-      row.hidden_by ? toSignedPhoto(dependencies, photo) : toPublicPhoto(photo)
+      arePhotosPublic
+        ? toPublicPhoto(photo)
+        : toSignedPhoto(dependencies, photo)
     ),
     room_id: getCellRoomId('area', getDisplayPosition(row)),
     created_at: row.created_at,
     ...kind,
   };
-  return row.author_id === viewer.id
-    ? { ...post, ...getAuthorOnlyFields(row) }
-    : post;
+  if (row.author_id === viewer.id)
+    return { ...post, ...getAuthorOnlyFields(row) };
+  return post.state === 'expired' ? { ...post, ...omitContact(kind) } : post;
 }

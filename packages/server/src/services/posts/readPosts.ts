@@ -1,22 +1,35 @@
-// Reads one post, or a user's own. An author also sees their hidden posts.
+// Reads one post, or a user's own posts.
 
 import type { OwnPostsResponse, PageQuery, Post } from '@hereabouts/shared';
+import { sql } from 'kysely';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';
+import { isPostArchived } from './postArchive';
 import { selectPosts, toPost, type Viewer } from './postView';
+
+/** An author reads all their posts. Of other users, only moderators read an archived one. */
+export function isPostReadableBy(viewerId: string | null, now: Date) {
+  return sql<boolean>`(
+    posts.author_id = ${viewerId}
+    or ${isVisibleTo(viewerId, 'posts')} and (
+      not ${isPostArchived(now)}
+      or exists (select from users where id = ${viewerId} and role = 'moderator')
+    )
+  )`;
+}
 
 export async function findPost(
   dependencies: Dependencies,
   viewer: Viewer,
   postId: string
 ): Promise<Post | null> {
+  const now = dependencies.clock.getNow();
   const row = await selectPosts(dependencies.database, viewer.id)
+    .select(isPostArchived(now).as('is_archived'))
     .where('posts.id', '=', postId)
-    .where(eb =>
-      eb('posts.author_id', '=', viewer.id).or(isVisibleTo(viewer.id, 'posts'))
-    )
+    .where(isPostReadableBy(viewer.id, now))
     .executeTakeFirst();
   return row ? toPost(dependencies, row, viewer) : null;
 }
@@ -37,11 +50,9 @@ export async function listOwnPosts(
   { cursor }: PageQuery
 ): Promise<OwnPostsResponse> {
   const page = await fetchNewestFirst(
-    selectPosts(dependencies.database, userId).where(
-      'posts.author_id',
-      '=',
-      userId
-    ),
+    selectPosts(dependencies.database, userId)
+      .select(isPostArchived(dependencies.clock.getNow()).as('is_archived'))
+      .where('posts.author_id', '=', userId),
     'posts',
     cursor
   );

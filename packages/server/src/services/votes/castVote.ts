@@ -1,38 +1,28 @@
-// Stores or changes one user's vote on a post.
+// Stores, changes or renews one user's vote on a post.
 
 import {
   calculateDistanceM,
   roundStoredDistanceM,
-  VOTE_RADIUS_M,
+  VOTE_RENEWAL_INTERVAL_MS,
   getDisplayPosition,
   type Author,
   type Position,
   type Post,
   type VoteRequest,
 } from '@hereabouts/shared';
+import { sql } from 'kysely';
 import { lockActiveUser } from '../accounts/users';
-import { ApiError, createNotFoundError } from '../errors/ApiError';
-import { getCellVertices } from '../places/cells';
+import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import {
   assertPostNotEnded,
-  recountVotes,
+  lockVisiblePost,
+  recountPost,
   type PostRow,
 } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
 import { getPost } from '../posts/readPosts';
-import { isVisibleTo } from '../visibility';
-
-// Testing a sensitive post's true position would let refusals trilaterate it.
-// A voter in range of every vertex of the cell is in range of any point in it.
-function isInVotingRange(post: PostRow, voterPosition: Position): boolean {
-  const points = post.is_sensitive
-    ? getCellVertices(post.h3_cell)
-    : [getDisplayPosition(post)];
-  return points.every(
-    point => calculateDistanceM(voterPosition, point) <= VOTE_RADIUS_M
-  );
-}
+import { assertInVotingRange } from './votingRange';
 
 function assertMayVote(
   post: PostRow,
@@ -46,12 +36,7 @@ function assertMayVote(
       'An author cannot vote on their own post'
     );
   assertPostNotEnded(post, now);
-  if (!isInVotingRange(post, voterPosition)) {
-    throw new ApiError(
-      'vote_distance_exceeded',
-      `lat and lng must be within ${VOTE_RADIUS_M} m of the post`
-    );
-  }
+  assertInVotingRange(post, voterPosition, 'vote_distance_exceeded');
 }
 
 export async function castVote(
@@ -65,13 +50,7 @@ export async function castVote(
 
   const hasChanged = await database.transaction().execute(async transaction => {
     await lockActiveUser(transaction, voter.id);
-    const post = await transaction
-      .selectFrom('posts')
-      .selectAll()
-      .where('id', '=', postId)
-      .where(isVisibleTo(voter.id, 'posts'))
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError('post', postId));
+    const post = await lockVisiblePost(transaction, voter.id, postId);
     const now = clock.getNow();
     assertMayVote(post, voter, position, now);
 
@@ -82,18 +61,31 @@ export async function castVote(
       ),
       created_at: now,
     };
+    const renewalCutoff = new Date(now.getTime() - VOTE_RENEWAL_INTERVAL_MS);
     const changedVote = await transaction
       .insertInto('votes')
       .values({ post_id: postId, user_id: voter.id, ...vote })
       .onConflict(conflict =>
         conflict
           .columns(['post_id', 'user_id'])
-          .doUpdateSet(vote)
-          .where('votes.kind', '!=', kind)
+          .doUpdateSet({
+            ...vote,
+            first_confirmed_at: sql`coalesce(
+              votes.first_confirmed_at,
+              case when votes.kind = 'confirm' then votes.created_at end
+            )`,
+          })
+          .where(eb =>
+            eb('votes.kind', '!=', kind).or(
+              'votes.created_at',
+              '<=',
+              renewalCutoff
+            )
+          )
       )
       .returning('kind')
       .executeTakeFirst();
-    if (changedVote) await recountVotes(transaction, post, now);
+    if (changedVote) await recountPost(transaction, post, now);
     return changedVote !== undefined;
   });
 

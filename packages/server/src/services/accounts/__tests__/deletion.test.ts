@@ -23,6 +23,7 @@ import {
   selectRows,
   waitForJobs,
 } from '../../../__tests__/support/testServer';
+import { createUpdate } from '../../../__tests__/support/updateFactories';
 import { calculateEmailHmac } from '../../auth/signInCodes';
 import { purgeFrozenAccounts } from '../deletion';
 
@@ -86,6 +87,7 @@ async function createUserWithData() {
     const photo = await createPhoto(author);
     const post = await createPost({ author, photo_ids: [photo.id] });
     await createAnswer(await createQuestion({ author }), { author: reader });
+    await createUpdate(post, { writer: reader });
     await sendVote(reader, post).expect(200);
     await sendReport(reader, 'post', post).expect(204);
     await sendModerationAction(reader, 'dismiss', 'post', post).expect(204);
