@@ -1,15 +1,27 @@
-// Text normalisation and length, identical in app, server and database.
+// Text normalization and length, identical in app, server and database.
 
-// Spaces, and the zero-width, directional and filler characters that trim() keeps.
-const BLANK_TEXT =
-  /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164]*$/;
+// iOS dictation and pasted attachments leave U+FFFC behind.
+const OBJECT_REPLACEMENT_CHARACTER = /\uFFFC/g;
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+// U+2800 is the blank Braille pattern, which Unicode classifies as a symbol.
+const INVISIBLE_LINE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
-/** Text without a visible character becomes empty. */
+/**
+ * Empties each line that has no visible character, and keeps at most one empty
+ * line between two paragraphs.
+ */
 export function normalizeText(text: string): string {
-  return BLANK_TEXT.test(text) ? '' : text.trim().normalize('NFC');
+  return text
+    .replace(OBJECT_REPLACEMENT_CHARACTER, '')
+    .split(LINE_BREAK)
+    .map(line => (INVISIBLE_LINE.test(line) ? '' : line))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim()
+    .normalize('NFC');
 }
 
-/** Counts code points after normalisation, as PostgreSQL's char_length does. */
+/** Counts code points after normalization, as PostgreSQL's char_length does. */
 export function countCharacters(text: string): number {
   return Array.from(normalizeText(text)).length;
 }

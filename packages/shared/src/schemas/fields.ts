@@ -7,6 +7,7 @@ import { countCharacters, normalizeText } from '../rules/text';
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const MAX_LINE_COUNT = 20;
 
 export function createTextSchema({ min, max }: LengthRange) {
   return z
@@ -23,6 +24,10 @@ export function createTextSchema({ min, max }: LengthRange) {
     .refine(
       text => countCharacters(text) <= max,
       `Use at most ${max} characters`
+    )
+    .refine(
+      text => text.split('\n').length <= MAX_LINE_COUNT,
+      `Use at most ${MAX_LINE_COUNT} lines`
     );
 }
 

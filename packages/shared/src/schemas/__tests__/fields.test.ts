@@ -19,11 +19,23 @@ describe('createTextSchema', () => {
     ],
     ['a NUL character', 'ab\0c', 'Remove the unsupported characters'],
     ['an unpaired surrogate', 'abc\uD83C', 'Remove the unsupported characters'],
-  ])('refuses %s', (_name, text, message) => {
+  ])('rejects %s', (_name, text, message) => {
     expect(schema.safeParse(text).error.issues[0].message).toBe(message);
   });
 
-  it('says that required text cannot be empty', () => {
+  it('accepts 20 lines', () => {
+    const result = createTextSchema({ min: 1, max: 280 }).safeParse('a\n'.repeat(20));
+
+    expect(result.success).toBe(true);
+  });
+
+  it('rejects 21 lines', () => {
+    const result = createTextSchema({ min: 1, max: 280 }).safeParse('a\n'.repeat(21));
+
+    expect(result.error.issues[0].message).toBe('Use at most 20 lines');
+  });
+
+  it('rejects empty text when min is 1', () => {
     const result = createTextSchema({ min: 1, max: 5 }).safeParse('');
 
     expect(result.error.issues[0].message).toBe('This can’t be empty');
@@ -47,7 +59,7 @@ describe('timestampSchema', () => {
   );
 
   it.each(['2026-06-15T12:00:00', '2026-02-30T12:00:00Z', '2026-06-15'])(
-    'refuses %s',
+    'rejects %s',
     timestamp => {
       expect(timestampSchema.safeParse(timestamp).success).toBe(false);
     }
