@@ -16,13 +16,13 @@ const DAY_NAMES_BY_OFFSET = new Map([
   [1, 'Tomorrow'],
 ]);
 
-/** "40 min", "3 hours" or "2 days". */
+/** "40 min", "3 hours" or "2 days". Days are rounded down. */
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(1, Math.round(durationMs / MINUTE_MS));
   if (minuteCount < 60) return `${minuteCount} min`;
   const hourCount = Math.round(durationMs / HOUR_MS);
   if (hourCount < 24) return formatCount(hourCount, 'hour');
-  return formatCount(Math.round(durationMs / DAY_MS), 'day');
+  return formatCount(Math.floor(hourCount / 24), 'day');
 }
 
 /** "just now" or "4 min ago". */
@@ -87,7 +87,9 @@ export function formatTimeWindow(
   const remainingMs = endsAt.getTime() - clock.now.getTime();
   if (remainingMs <= 0)
     return `Ended ${formatAge(endsAt.toISOString(), clock)}`;
-  if (remainingMs >= HOUR_MS && remainingMs < 12 * HOUR_MS)
-    return `Until ${formatTimeOfDay(endsAt, clock)}`;
-  return `${formatDuration(remainingMs)} left`;
+  if (remainingMs < HOUR_MS || remainingMs >= 2 * DAY_MS)
+    return `${formatDuration(remainingMs)} left`;
+  return remainingMs < 12 * HOUR_MS
+    ? `Until ${formatTimeOfDay(endsAt, clock)}`
+    : `${Math.floor(remainingMs / HOUR_MS)} hours left`;
 }
