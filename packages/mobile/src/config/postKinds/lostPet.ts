@@ -13,6 +13,7 @@ export const LOST_PET: PostKindDefinition<'lost_pet'> = {
   icon: PawPrint,
   titleHint: 'Gray cat, red collar',
   durationPresetsMs: [3 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS],
+  durationHint: 'A search usually takes days, so keep this up long enough.',
   votePrompt: 'Seen this pet nearby?',
   fields: {
     report_type: {

@@ -29,6 +29,7 @@ export const TRAFFIC: PostKindDefinition<'traffic'> = {
       control: 'choice',
       label: 'Incident',
       options: INCIDENT_TYPES,
+      titles: INCIDENT_TYPES,
     },
     road_name: {
       control: 'text',

@@ -9,7 +9,7 @@ interface TextField {
   placeholder: string;
   /** Shown under the field. */
   hint?: string;
-  /** The keyboard must neither capitalise nor correct the value. */
+  /** The keyboard must neither capitalize nor correct the value. */
   isVerbatim?: boolean;
 }
 
@@ -28,6 +28,8 @@ interface ChoiceField<Control, Value extends string> {
   label: string;
   /** Labels by stored value. */
   options: Record<Value, string>;
+  /** Default post titles by stored value. The form shows such a field first. */
+  titles?: Record<Value, string>;
 }
 
 export type DetailField =
@@ -53,6 +55,8 @@ export interface PostKindDefinition<Name extends Category> {
   /** Advice at the top of the form. */
   formNotice?: string;
   durationPresetsMs: number[];
+  /** Advice under the duration presets. */
+  durationHint?: string;
   /** What Confirm and Dispute mean for this kind. */
   votePrompt: string;
   /** One entry per key of the kind's `details`, in display order. */
