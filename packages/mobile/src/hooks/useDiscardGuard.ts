@@ -1,7 +1,11 @@
 // Asks before a form's screen closes with unsaved changes, and closes it once
 // the form is saved.
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
 
@@ -18,6 +22,7 @@ export function useDiscardGuard({
   message,
 }: DiscardGuardOptions): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { askConfirmation } = useFeedback();
 
   usePreventRemove(isDirty && !isSaved, ({ data }) => {
@@ -33,7 +38,8 @@ export function useDiscardGuard({
   });
 
   // In an effect, so that usePreventRemove is off before the screen closes.
+  // goBack() pops the top screen, which is another one unless `isFocused`.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && isFocused) navigation.goBack();
+  }, [isFocused, isSaved, navigation]);
 }

@@ -23,7 +23,12 @@ export const SAFETY: PostKindDefinition<'safety'> = {
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, 12 * HOUR_MS, DAY_MS],
   votePrompt: 'Is the hazard still there?',
   fields: {
-    hazard_type: { control: 'choice', label: 'Hazard', options: HAZARD_TYPES, titles: { ...HAZARD_TYPES, other: 'Hazard' } },
+    hazard_type: {
+      control: 'choice',
+      label: 'Hazard',
+      options: HAZARD_TYPES,
+      titles: { ...HAZARD_TYPES, other: 'Hazard' },
+    },
     is_reported_to_authorities: {
       control: 'switch',
       label: 'Reported to authorities',

@@ -42,6 +42,12 @@ export function useTextDraftForm(storageKey: string, textSchema: z.ZodString) {
     });
   }, [setValue, storageKey, subscribe, userId]);
 
+  async function clearDraft() {
+    form.reset();
+    // The subscription has ended if the screen has unmounted.
+    await createAccountValue(userId, storageKey).save(null);
+  }
+
   /** Clears the draft when `send` resolves with true, unless it has changed. */
   function submitDraft(
     send: (draft: TextDraft) => Promise<boolean>
@@ -49,12 +55,9 @@ export function useTextDraftForm(storageKey: string, textSchema: z.ZodString) {
     return form.handleSubmit(async ({ text }) => {
       const { id } = draftRef.current;
       const isSent = await send({ id, text });
-      if (!isSent || draftRef.current.id !== id) return;
-      form.reset();
-      // The subscription has ended if the user left the screen meanwhile.
-      await createAccountValue(userId, storageKey).save(null);
+      if (isSent && draftRef.current.id === id) await clearDraft();
     })();
   }
 
-  return { form, submitDraft };
+  return { form, submitDraft, clearDraft };
 }

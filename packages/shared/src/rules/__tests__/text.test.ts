@@ -7,14 +7,22 @@ describe('normalizeText', () => {
     expect(normalizeText('  Cafe\u0301\n')).toBe('Caf\u00E9');
   });
 
-  it.each(['200B', '200F', '3164', '2800', 'FE0F', 'FFA0', '034F', '061C', '0007', 'E0020'])(
-    'empties text that consists of U+%s',
-    hex => {
-      const character = String.fromCodePoint(parseInt(hex, 16));
+  it.each([
+    '200B',
+    '200F',
+    '3164',
+    '2800',
+    'FE0F',
+    'FFA0',
+    '034F',
+    '061C',
+    '0007',
+    'E0020',
+  ])('empties text that consists of U+%s', hex => {
+    const character = String.fromCodePoint(parseInt(hex, 16));
 
-      expect(normalizeText(`${character} ${character}`)).toBe('');
-    }
-  );
+    expect(normalizeText(`${character} ${character}`)).toBe('');
+  });
 
   it('removes U+FFFC', () => {
     expect(normalizeText('\uFFFC Taco\uFFFC truck')).toBe('Taco truck');
@@ -23,7 +31,9 @@ describe('normalizeText', () => {
   it.each(['\n', '\r\n', '\r', '\u2028', '\n ', '\n\u2800'])(
     'collapses 270 repeats of %j into one empty line',
     lineBreak => {
-      expect(normalizeText(`Yes${lineBreak.repeat(270)}\nNo`)).toBe('Yes\n\nNo');
+      expect(normalizeText(`Yes${lineBreak.repeat(270)}\nNo`)).toBe(
+        'Yes\n\nNo'
+      );
     }
   );
 

@@ -24,13 +24,17 @@ describe('createTextSchema', () => {
   });
 
   it('accepts 20 lines', () => {
-    const result = createTextSchema({ min: 1, max: 280 }).safeParse('a\n'.repeat(20));
+    const result = createTextSchema({ min: 1, max: 280 }).safeParse(
+      'a\n'.repeat(20)
+    );
 
     expect(result.success).toBe(true);
   });
 
   it('rejects 21 lines', () => {
-    const result = createTextSchema({ min: 1, max: 280 }).safeParse('a\n'.repeat(21));
+    const result = createTextSchema({ min: 1, max: 280 }).safeParse(
+      'a\n'.repeat(21)
+    );
 
     expect(result.error.issues[0].message).toBe('Use at most 20 lines');
   });
