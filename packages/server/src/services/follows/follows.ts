@@ -84,7 +84,11 @@ export async function createFollow(
       .insertInto('follows')
       .values({ ...target, user_id: userId, created_at: clock.getNow() })
       .execute();
-    return toFollow(await followQuery.executeTakeFirstOrThrow());
+    // followQuery has no row if person_id requested deletion since the check above.
+    const row = await followQuery.executeTakeFirstOrThrow(
+      () => new ApiError('not_found', 'The user in person_id does not exist')
+    );
+    return toFollow(row);
   });
 }
 
