@@ -13,6 +13,7 @@ import * as gazetteer from './migrations/006_gazetteer';
 import * as coordination from './migrations/007_coordination';
 import * as notifications from './migrations/008_notifications';
 import * as updates from './migrations/009_updates';
+import * as borders from './migrations/010_borders';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '007_coordination': coordination,
   '008_notifications': notifications,
   '009_updates': updates,
+  '010_borders': borders,
 };
 
 export function createMigrator(database: Database): Migrator {

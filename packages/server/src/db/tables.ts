@@ -200,13 +200,19 @@ export interface Tables {
     id: number;
     name: string;
     region: string | null;
+    /** ISO 3166-2 without the country, or empty. */
+    region_code: string;
     country_code: string;
     qualifiers: string;
+    /** GeoNames' administrative codes, from the country down. */
+    division_codes: string[];
     population: number;
+    core_radius_m: number;
     is_town: boolean;
     lat: number;
     lng: number;
   };
+  borders: { code: string };
   place_names: { search_name: string; place_id: number; weight: number };
   rate_limits: { key: string; points: number; expire: string | null };
 }

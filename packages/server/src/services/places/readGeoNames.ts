@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import type { Row } from '../../db/tables';
+import { COUNTRY_NAMES_BY_CODE, findRegionCode } from './regions';
 import { toSearchText } from './toSearchText';
 
 export interface GazetteerEntry {
@@ -22,19 +23,27 @@ const COLUMNS = {
   featureCode: 7,
   countryCode: 8,
   regionCode: 10,
+  countyCode: 11,
+  municipalityCode: 12,
+  localityCode: 13,
   population: 14,
 };
+const DIVISION_COLUMNS = [
+  'countryCode',
+  'regionCode',
+  'countyCode',
+  'municipalityCode',
+  'localityCode',
+] as const;
 // Districts, and historical, abandoned and destroyed places.
 const NON_TOWN_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
-const COUNTRY_ALIASES: Partial<Record<string, string>> = {
-  GB: 'UK',
-  US: 'USA',
-};
-const ALTERNATE_NAME_WEIGHT = 0.02;
+// A town's core is the circle that holds its population at a high density.
+const CORE_PEOPLE_PER_M2 = 0.01;
+const MIN_CORE_RADIUS_M = 800;
+const ALTERNATE_NAME_WEIGHT = 0.01;
 const BATCH_SIZE = 10_000;
 
 const require = createRequire(import.meta.url);
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 async function readRecords<Field extends string>(moduleName: string) {
   const text = await readFile(require.resolve(moduleName), 'utf8');
@@ -67,22 +76,23 @@ function parseEntry(
     getValue('regionCode');
   const region =
     regions.namesByCode.get(`${countryCode}.${regionCode}`) ?? null;
+  const population = Math.max(1, Number(getValue('population')));
 
   const place = {
     id: Number(getValue('id')),
     name: getValue('name'),
     region,
     country_code: countryCode,
+    region_code: (region && findRegionCode(countryCode, region)) ?? '',
     qualifiers: toSearchText(
-      [
-        countryNames.of(countryCode),
-        countryCode,
-        COUNTRY_ALIASES[countryCode],
-        region,
-        regionCode,
-      ].join(' ')
+      [COUNTRY_NAMES_BY_CODE.get(countryCode), region].join(' ')
     ),
-    population: Math.max(1, Number(getValue('population'))),
+    division_codes: DIVISION_COLUMNS.map(getValue).filter(Boolean),
+    population,
+    core_radius_m: Math.max(
+      MIN_CORE_RADIUS_M,
+      Math.sqrt(population / CORE_PEOPLE_PER_M2 / Math.PI)
+    ),
     is_town: !NON_TOWN_FEATURE_CODES.includes(getValue('featureCode')),
     lat: Number(getValue('lat')),
     lng: Number(getValue('lng')),

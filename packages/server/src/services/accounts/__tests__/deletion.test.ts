@@ -31,6 +31,7 @@ import { purgeFrozenAccounts } from '../deletion';
 const TABLES_WITHOUT_USER_DATA = [
   'kysely_migration',
   'kysely_migration_lock',
+  'borders',
   'place_names',
   'places',
   // Holds large events in transit; the socket adapter deletes them itself.
