@@ -11,6 +11,7 @@ import { notifyAsker } from '../services/notifications/notifyAsker';
 import { notifyFollowers } from '../services/notifications/notifyFollowers';
 import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
+import { publishPostStarted } from '../services/posts/postEvents';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 import { erasePrivateUpdates } from '../services/updates/updateChanges';
 
@@ -44,6 +45,11 @@ export function createTaskList(dependencies: Dependencies): TaskList {
       ),
     delete_expired_notifications: () =>
       deleteExpiredNotifications(dependencies),
+    publish_post_started: payload =>
+      publishPostStarted(
+        dependencies,
+        (payload as JobPayloads['publish_post_started']).postId
+      ),
     expire_posts: () => expirePosts(dependencies),
     unlock_abandoned_jobs: () => unlockAbandonedJobs(dependencies),
     erase_private_updates: () => erasePrivateUpdates(dependencies),

@@ -1,9 +1,11 @@
 // The one rule for what a viewer may see: content that is not hidden, whose
 // author is neither frozen nor blocked by the viewer.
 
+import type { Position } from '@hereabouts/shared';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Audience } from './events/eventPublisher';
+import { listAreaRoomIdsAt } from './events/rooms';
 
 type ContentTable = 'posts' | 'questions' | 'answers' | 'updates';
 
@@ -32,7 +34,7 @@ export function isVisibleTo(viewerId: string | null, table: ContentTable) {
  */
 export async function findAudience(
   database: Database,
-  roomId: string,
+  roomId: Audience['roomId'],
   authorIds: string[]
 ): Promise<Audience> {
   const blocks = await database
@@ -41,4 +43,13 @@ export async function findAudience(
     .where('blocked_id', 'in', authorIds)
     .execute();
   return { roomId, excludedUserIds: blocks.map(block => block.blocker_id) };
+}
+
+/** The audience of content that `authorId` published at `position`. */
+export function findAreaAudience(
+  database: Database,
+  position: Position,
+  authorId: string
+): Promise<Audience> {
+  return findAudience(database, listAreaRoomIdsAt(position), [authorId]);
 }

@@ -2,6 +2,7 @@
 
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
+import { SENSITIVE_AREA_RADIUS_M, VOTE_RADIUS_M } from '../limits';
 import type { Position } from '../schemas/position';
 import type { Post } from '../schemas/posts';
 
@@ -57,6 +58,14 @@ export function calculateDisplayDistanceM(
     roundUp(distanceM, SENSITIVE_DISTANCE_STEP_M),
     SENSITIVE_DISTANCE_STEP_M
   );
+}
+
+/**
+ * The distance from the display position within which every vote is in range.
+ * A voter on a sensitive post must be within VOTE_RADIUS_M of its whole cell.
+ */
+export function getVoteRangeM(post: Pick<Post, 'is_sensitive'>): number {
+  return VOTE_RADIUS_M - (post.is_sensitive ? SENSITIVE_AREA_RADIUS_M : 0);
 }
 
 /** The distance that a vote or an answer stores in place of a position. */

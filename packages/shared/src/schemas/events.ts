@@ -26,8 +26,12 @@ export interface ServerEventPayloads {
   'post:created': Post;
   /** Sent after an edit, in the same form. */
   'post:updated': Post;
-  'post:state': PostTrust & { post_id: string };
-  'post:removed': { post_id: string };
+  /** Sent at `starts_at` of a scheduled post, in the same form. */
+  'post:started': Post;
+  /** Holds the whole post if `state` changed, so that a list can insert it. */
+  'post:state': (PostTrust | Post) & { post_id: string };
+  /** For an ended post, follows a `post:state` with the same `revision`. */
+  'post:removed': { post_id: string; revision: number };
   'answer:created': PulseAnswer;
   'answer:removed': { answer_id: string; question_id: string };
   /** A sighting or claim is redacted. */

@@ -37,11 +37,16 @@ export interface FeedResponse {
 
 export interface MapPin {
   id: string;
+  author_id: string;
   category: Category;
   state: TrustState;
   display_lat: number;
   display_lng: number;
   is_sensitive: boolean;
+  h3_cell: string;
+  starts_at: string;
+  ends_at: string;
+  revision: number;
 }
 
 export interface MapResponse {

@@ -90,6 +90,8 @@ interface PostFields extends PostTrust {
   display_lat: number;
   display_lng: number;
   is_sensitive: boolean;
+  /** The resolution-8 H3 cell of the display position. */
+  h3_cell: string;
   /** Null without a viewer position. */
   distance_m: number | null;
   starts_at: string;

@@ -9,7 +9,9 @@ import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 function convertToPin(post: Post): MapPin | null {
   const { state } = post;
-  return isTrustState(state) ? { ...post, state } : null;
+  return isTrustState(state)
+    ? { ...post, state, author_id: post.author.id }
+    : null;
 }
 
 export function useLinkedPin(postId: string | null): MapPin | null {

@@ -72,11 +72,11 @@ export function selectRows(table) {
   return dependencies.database.selectFrom(table).selectAll().execute();
 }
 
-/** Waits until every queued job has finished or failed. */
+/** Waits until every job that is due has finished or failed. */
 export async function waitForJobs() {
   const countPendingJobs = async () => {
     const result = await dependencies.pool.query(
-      'select from graphile_worker.jobs where last_error is null'
+      'select from graphile_worker.jobs where last_error is null and run_at <= now()'
     );
     return result.rowCount;
   };

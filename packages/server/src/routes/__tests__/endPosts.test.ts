@@ -94,6 +94,7 @@ describe('closing a post', () => {
     });
     expect(await listener.waitForEvent('post:removed')).toEqual({
       post_id: post.id,
+      revision: 1,
     });
   });
 });
@@ -145,6 +146,7 @@ describe('expiry', () => {
 
     expect(await listener.waitForEvent('post:removed')).toEqual({
       post_id: post.id,
+      revision: 1,
     });
   });
 });

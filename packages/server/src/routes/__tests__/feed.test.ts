@@ -12,7 +12,8 @@ import {
   offsetNorth,
   sendVote,
 } from '../../__tests__/support/factories';
-import { getTimestamp } from '../../__tests__/support/testServer';
+import { baseUrl, getTimestamp } from '../../__tests__/support/testServer';
+import { connectSocket } from '../../__tests__/support/testSocket';
 
 function createPostAt(distanceM, fields = {}) {
   return createPost({
@@ -120,16 +121,26 @@ describe('response', () => {
     expect(response.body.posts).toEqual([detail.body]);
   });
 
-  it('names the rooms of posts on the edge of the radius', async () => {
-    const { body } = await fetchFeed({ radius_km: 10 });
+  it.each([3, 10])(
+    'returns room_ids that carry each post on the edge of %i km once',
+    async radius_km => {
+      const { body } = await fetchFeed({ radius_km });
+      const listener = await connectSocket(baseUrl, { roomIds: body.room_ids });
 
-    for (let bearing = 0; bearing < 360; bearing += 45) {
-      const post = await createPost({
-        position: offsetPosition(CITY_CENTER, 9_999, bearing),
-      });
-      expect(body.room_ids).toContain(post.room_id);
+      for (const bearing of [0, 120, 240]) {
+        await createPost({
+          title: `Bearing ${bearing}`,
+          position: offsetPosition(CITY_CENTER, radius_km * 1_000 - 1, bearing),
+        });
+      }
+
+      await expect
+        .poll(() =>
+          listener.listPayloads('post:created').map(post => post.title)
+        )
+        .toEqual(['Bearing 0', 'Bearing 120', 'Bearing 240']);
     }
-  });
+  );
 });
 
 describe('bad input', () => {

@@ -31,7 +31,8 @@ const PLAIN_QUERY = `
     and (not $6 or exists (
       select from follows
       where topic = category or person_id = author_id
-        or st_distance(place_position, display_position, false) <= place_radius_m
+        or st_distance(place_position, display_position, false)
+          <= place_radius_m + 600 * is_sensitive::int
     ))
   order by case when not $6 then state end, distance, starts_at, id
 `;

@@ -22,6 +22,7 @@ import {
 import { notifyFollowers } from '../../services/notifications/notifyFollowers';
 import {
   publishPostCreated,
+  publishPostStarted,
   publishPostState,
   publishPostUpdated,
 } from '../../services/posts/postEvents';
@@ -41,7 +42,7 @@ function connectViewer({ room_id }) {
 describe.each([...REMOVAL_CASES, DELETION_CASE])(
   'a post that is %s',
   (_name, removeContent) => {
-    it('is announced as post:removed', async () => {
+    it('is published as post:removed with an incremented revision', async () => {
       const post = await createPost({ author });
       const listener = await connectViewer(post);
 
@@ -49,6 +50,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE])(
 
       expect(await listener.waitForEvent('post:removed')).toEqual({
         post_id: post.id,
+        revision: 1,
       });
     });
   }
@@ -91,6 +93,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE, BLOCK_CASE])(
     it.each([
       ['post:created', row => publishPostCreated(dependencies, row)],
       ['post:updated', row => publishPostUpdated(dependencies, row.id)],
+      ['post:started', row => publishPostStarted(dependencies, row.id)],
       ['post:state', row => publishPostState(dependencies, row.id)],
       ['notification:created', row => notifyFollowers(dependencies, row.id)],
     ])('is not sent as %s', async (eventName, publishEvent) => {

@@ -2,9 +2,9 @@
 
 import { HOUR_MS, isTrustState } from '@hereabouts/shared';
 import { calculateEmailHmac } from '../auth/signInCodes';
-import { getCityWindowStart } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
 import { deletePhotos } from '../photos/deletePhotos';
+import { incrementPostRevisions } from '../posts/incrementPostRevisions';
 import { publishPostRemoved, publishPostState } from '../posts/postEvents';
 import {
   publishAnswerRemoved,
@@ -25,14 +25,7 @@ async function publishContentRemoved(
 ): Promise<void> {
   const { database } = dependencies;
 
-  const posts = await database
-    .selectFrom('posts')
-    .selectAll()
-    .where('author_id', '=', authorId)
-    .where(eb =>
-      eb('ends_at', '>', now).or('created_at', '>', getCityWindowStart(now))
-    )
-    .execute();
+  const posts = await incrementPostRevisions(database, authorId, now);
   for (const post of posts) await publishPostRemoved(dependencies, post);
 
   const questions = await database

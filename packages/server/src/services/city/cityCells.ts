@@ -12,7 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies';
 import type { PostRow } from '../posts/postChanges';
-import { getCellRoomId, listCoveringRoomIds } from '../events/rooms';
+import { getCityRoomId, listCityRoomIds } from '../events/rooms';
 import { isVisibleTo } from '../visibility';
 import { getCellShape } from './cellShapes';
 
@@ -64,7 +64,7 @@ export async function getCity(
           CITY_RADIUS_M
       )
       .map(row => toCityCell(row.h3_cell, row.post_count)),
-    room_ids: listCoveringRoomIds('city', center, CITY_RADIUS_M),
+    room_ids: listCityRoomIds(center),
   };
 }
 
@@ -77,7 +77,7 @@ export async function publishCityCell(
     .where('h3_cell', '=', cell)
     .executeTakeFirst();
   dependencies.events.publish(
-    { roomId: getCellRoomId('city', getCellShape(cell).center) },
+    { roomId: getCityRoomId(getCellShape(cell).center) },
     'city:cell',
     toCityCell(cell, row?.post_count ?? 0)
   );

@@ -1,34 +1,89 @@
-// The ids of socket rooms. Area rooms carry post:* events and city rooms
-// city:cell; both are resolution-5 H3 cells.
+// The ids of socket rooms. Area rooms carry the events about a position, and
+// city rooms city:cell. Both are H3 cells.
 
-import { calculateDistanceM, type Position } from '@hereabouts/shared';
+import {
+  calculateDistanceM,
+  CITY_RADIUS_M,
+  type Position,
+} from '@hereabouts/shared';
 import { gridDisk } from 'h3-js';
-import { findCell, getCellCenter } from '../places/cells';
+import { getCellShape } from '../city/cellShapes';
+import { findCell } from '../places/cells';
 
-type CellRoomType = 'area' | 'city';
-
-const ROOM_RESOLUTION = 5;
-// Bounds on the size of a resolution-5 cell anywhere on Earth.
-const MIN_ROOM_EDGE_M = 6_000;
-const MAX_ROOM_CIRCUMRADIUS_M = 11_000;
-
-export function getCellRoomId(type: CellRoomType, position: Position): string {
-  return `${type}:${findCell(position, ROOM_RESOLUTION)}`;
+interface RoomGrid {
+  type: 'area' | 'city';
+  resolution: number;
+  /** A lower bound on the edge of a hexagon of `resolution` anywhere on Earth. */
+  minEdgeM: number;
 }
 
-export function listCoveringRoomIds(
-  type: CellRoomType,
+const FINE_AREA_GRID: RoomGrid = {
+  type: 'area',
+  resolution: 7,
+  minEdgeM: 1_000,
+};
+const COARSE_AREA_GRID: RoomGrid = {
+  type: 'area',
+  resolution: 6,
+  minEdgeM: 2_600,
+};
+const CITY_GRID: RoomGrid = {
+  type: 'city',
+  resolution: 5,
+  minEdgeM: 6_900,
+};
+
+// A larger radius would take too many of a socket's MAX_ROOMS_PER_SOCKET rooms.
+const MAX_FINE_GRID_RADIUS_M = 3_000;
+
+function getRoomId({ type, resolution }: RoomGrid, position: Position): string {
+  return `${type}:${findCell(position, resolution)}`;
+}
+
+function listCoveringRoomIds(
+  { type, resolution, minEdgeM }: RoomGrid,
   center: Position,
   radiusM: number
 ): string[] {
-  const ringCount = Math.ceil(radiusM / MIN_ROOM_EDGE_M);
-  return gridDisk(findCell(center, ROOM_RESOLUTION), ringCount)
-    .filter(
-      cell =>
-        calculateDistanceM(center, getCellCenter(cell)) <=
-        radiusM + MAX_ROOM_CIRCUMRADIUS_M
-    )
+  return gridDisk(findCell(center, resolution), Math.ceil(radiusM / minEdgeM))
+    .filter(cell => {
+      const shape = getCellShape(cell);
+      return (
+        calculateDistanceM(center, shape.center) <=
+        radiusM + shape.circumradiusM
+      );
+    })
     .map(cell => `${type}:${cell}`);
+}
+
+/** The smallest room that carries the events about `position`. */
+export function getAreaRoomId(position: Position): string {
+  return getRoomId(FINE_AREA_GRID, position);
+}
+
+/** The rooms to which an event about `position` is published. */
+export function listAreaRoomIdsAt(position: Position): string[] {
+  return [FINE_AREA_GRID, COARSE_AREA_GRID].map(grid =>
+    getRoomId(grid, position)
+  );
+}
+
+/** The rooms that carry every event within `radiusM` of `center`. */
+export function listAreaRoomIdsWithin(
+  center: Position,
+  radiusM: number
+): string[] {
+  const grid =
+    radiusM <= MAX_FINE_GRID_RADIUS_M ? FINE_AREA_GRID : COARSE_AREA_GRID;
+  return listCoveringRoomIds(grid, center, radiusM);
+}
+
+export function getCityRoomId(position: Position): string {
+  return getRoomId(CITY_GRID, position);
+}
+
+export function listCityRoomIds(center: Position): string[] {
+  return listCoveringRoomIds(CITY_GRID, center, CITY_RADIUS_M);
 }
 
 export function getQuestionRoomId(questionId: string): string {

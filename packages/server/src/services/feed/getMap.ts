@@ -8,10 +8,12 @@ import {
 } from '@hereabouts/shared';
 import { executePrepared } from '../../db/executePrepared';
 import type { Dependencies } from '../dependencies';
-import { createPostSearch, listAreaRoomIds } from './postSearch';
+import { listAreaRoomIdsWithin } from '../events/rooms';
+import { formatTimestamp } from '../posts/postView';
+import { createPostSearch } from './postSearch';
 import { selectMatches } from './selectMatches';
 
-/** A truncated response holds the nearest pins, so that it favours no state. */
+/** A truncated response holds the nearest pins, so that it favors no state. */
 export async function getMap(
   { clock, database, pool }: Dependencies,
   viewerId: string | null,
@@ -29,11 +31,16 @@ export async function getMap(
       )
       .select([
         'id',
+        'author_id',
         'category',
         'state',
         'display_lat',
         'display_lng',
         'is_sensitive',
+        'h3_cell',
+        formatTimestamp('starts_at').as('starts_at'),
+        formatTimestamp('ends_at').as('ends_at'),
+        'revision',
       ])
       .$narrowType<{ state: TrustState }>()
   );
@@ -41,6 +48,6 @@ export async function getMap(
   return {
     pins: pins.slice(0, MAX_MAP_PINS),
     is_truncated: pins.length > MAX_MAP_PINS,
-    room_ids: listAreaRoomIds(search.area),
+    room_ids: listAreaRoomIdsWithin(search.area.center, search.area.radiusM),
   };
 }

@@ -4,6 +4,7 @@
 import {
   CATEGORY_RULES,
   getDisplayPosition,
+  getTabWindow,
   type PostPreviewQuery,
   type PostPreviewResponse,
 } from '@hereabouts/shared';
@@ -12,7 +13,6 @@ import { derivePostLocation } from '../posts/postLocation';
 import { toPost } from '../posts/postView';
 import { getCellArea } from './postSearch';
 import { searchPosts } from './searchPosts';
-import { getCurrentWindow } from './tabWindow';
 
 const DUPLICATE_RADIUS_M = 300;
 const MAX_SIMILAR_POST_COUNT = 3;
@@ -34,7 +34,7 @@ export async function getPostPreview(
     viewerId,
     origin: center,
     category: query.category,
-    window: getCurrentWindow(dependencies.clock.getNow()),
+    window: getTabWindow('now', dependencies.clock.getNow()),
   };
   const [rowsInRadius, rowsInCell] = await Promise.all([
     searchPosts(

@@ -5,6 +5,7 @@ import {
   type Category,
   type MapQuery,
   type Position,
+  type TabWindow,
 } from '@hereabouts/shared';
 import { getResolution, isValidCell } from 'h3-js';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -12,9 +13,8 @@ import { isWithinRadius } from '../../db/geography';
 import type { Tables } from '../../db/tables';
 import { ApiError, createValidationError } from '../errors/ApiError';
 import { getCellCenter, POST_CELL_RESOLUTION } from '../places/cells';
-import { listCoveringRoomIds } from '../events/rooms';
 import { isVisibleTo } from '../visibility';
-import { getTabWindow, type TabWindow } from './tabWindow';
+import { getZonedTabWindow } from './getZonedTabWindow';
 
 interface SearchArea {
   center: Position;
@@ -67,17 +67,13 @@ export function createPostSearch(
   return {
     viewerId,
     origin,
-    window: getTabWindow(query.tab, query.time_zone, now),
+    window: getZonedTabWindow(query.tab, query.time_zone, now),
     area: query.h3_cell
       ? getCellArea(query.h3_cell)
       : { center: origin, radiusM: query.radius_km * 1_000 },
     category: query.category,
     isFollowedOnly: query.followed,
   };
-}
-
-export function listAreaRoomIds({ center, radiusM }: SearchArea): string[] {
-  return listCoveringRoomIds('area', center, radiusM);
 }
 
 // Given the value, the planner expects few live posts to end in the future, as

@@ -1,7 +1,12 @@
 // The query behind the feed and the map. It reads a spatial index nearest first
 // and stops at the limit, so its cost does not grow with the posts in the area.
 
-import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';
+import {
+  idSchema,
+  SENSITIVE_AREA_RADIUS_M,
+  timestampSchema,
+  TRUST_STATES,
+} from '@hereabouts/shared';
 import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
@@ -135,7 +140,7 @@ function selectFollowed(
     ), place_matches as (
       select nearest.* from follows, lateral ${nearest.where(PLACE_MATCHES_POST)} as nearest
       where user_id = ${search.viewerId} and place_name is not null
-        and ${measureDistanceM('place_position', search.origin)} - place_radius_m <= all (
+        and ${measureDistanceM('place_position', search.origin)} - place_radius_m - ${sql.lit(SENSITIVE_AREA_RADIUS_M)} <= all (
           select distinct distance from other_matches
           order by distance offset ${sql.lit(options.limit - 1)} limit 1
         )

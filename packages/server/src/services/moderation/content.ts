@@ -10,7 +10,11 @@ import {
   lockPost,
   recountPost,
 } from '../posts/postChanges';
-import { publishPostCreated, publishPostRemoved } from '../posts/postEvents';
+import {
+  publishPostCreated,
+  publishPostRemoved,
+  publishPostState,
+} from '../posts/postEvents';
 import { publishCityCell } from '../city/cityCells';
 import {
   publishAnswerCreated,
@@ -79,9 +83,10 @@ async function publishPostVisibility(
   if (!post) return;
 
   if (post.hidden_by) await publishPostRemoved(dependencies, post);
-  else if (hasPostEnded(post, dependencies.clock.getNow()))
+  else if (hasPostEnded(post, dependencies.clock.getNow())) {
+    await publishPostState(dependencies, postId);
     await publishCityCell(dependencies, post);
-  else await publishPostCreated(dependencies, post);
+  } else await publishPostCreated(dependencies, post);
 }
 
 async function publishAnswerVisibility(

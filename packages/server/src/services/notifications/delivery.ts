@@ -41,7 +41,7 @@ export async function enqueueNotification(
         ...delivery,
         recipientIds: recipientIds.slice(start, start + BATCH_SIZE),
       },
-      NOTIFICATION_KINDS[delivery.notification.kind].priority
+      { priority: NOTIFICATION_KINDS[delivery.notification.kind].priority }
     );
   }
 }

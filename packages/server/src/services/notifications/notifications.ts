@@ -67,5 +67,10 @@ export async function deleteExpiredNotifications({
     .executeTakeFirst();
 
   if (numDeletedRows >= DELETION_BATCH_SIZE)
-    await enqueueJob(database, 'delete_expired_notifications', {}, 'low');
+    await enqueueJob(
+      database,
+      'delete_expired_notifications',
+      {},
+      { priority: 'low' }
+    );
 }

@@ -26,7 +26,7 @@ export function enqueueNotifyFollowers(
     transaction,
     'notify_followers',
     { postId: post.id },
-    NOTIFICATION_KINDS[kind].priority
+    { priority: NOTIFICATION_KINDS[kind].priority }
   );
 }
 

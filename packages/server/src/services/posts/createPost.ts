@@ -16,6 +16,7 @@ import type { PostRow } from './postChanges';
 import { publishPostCreated } from './postEvents';
 import { derivePostLocation } from './postLocation';
 import { findPost } from './readPosts';
+import { schedulePostStart } from './schedulePostStart';
 
 /** Resolves with undefined when a post with this id already exists. */
 async function insertPost(
@@ -52,6 +53,7 @@ async function insertPost(
       .executeTakeFirst();
     if (!post) return undefined;
 
+    if (startsAt > now) await schedulePostStart(transaction, post);
     await attachPhotos(transaction, post, request.photo_ids);
     await flagAbusivePost(transaction, post);
     await enqueueNotifyFollowers(transaction, post);

@@ -32,7 +32,15 @@ export async function deletePost(
         .where('updates.post_id', '=', postId)
     )
     .execute();
-  await database.deleteFrom('posts').where('id', '=', postId).execute();
-  await publishPostRemoved(dependencies, post);
+  const deletedPost = await database
+    .deleteFrom('posts')
+    .where('id', '=', postId)
+    .returningAll()
+    .executeTakeFirst();
+  if (!deletedPost) return;
+  await publishPostRemoved(dependencies, {
+    ...deletedPost,
+    revision: deletedPost.revision + 1,
+  });
   await deleteDetachedPhotos(dependencies, photos);
 }

@@ -20,8 +20,9 @@ import {
   lockOwnPost,
   type PostRow,
 } from './postChanges';
-import { publishPostUpdated } from './postEvents';
+import { publishPostUpdated, publishVoteCounts } from './postEvents';
 import { getPost } from './readPosts';
+import { schedulePostStart } from './schedulePostStart';
 
 function mergeContent(post: PostRow, request: UpdatePostRequest) {
   return {
@@ -44,13 +45,13 @@ export async function editPost(
 ): Promise<Post> {
   const now = dependencies.clock.getNow();
 
-  const hasChanged = await dependencies.database
+  const changedPost = await dependencies.database
     .transaction()
     .execute(async transaction => {
       const post = await lockOwnPost(transaction, author.id, postId);
       const storedContent = mergeContent(post, {});
       const content = mergeContent(post, request);
-      if (isDeepStrictEqual(content, storedContent)) return false;
+      if (isDeepStrictEqual(content, storedContent)) return null;
 
       if (!isEditWindowOpen(post.created_at, now)) {
         throw new ApiError(
@@ -71,10 +72,15 @@ export async function editPost(
         content,
         now
       );
+      if (post.starts_at > now || editedPost.starts_at > now)
+        await schedulePostStart(transaction, editedPost);
       await flagAbusivePost(transaction, editedPost);
-      return true;
+      return editedPost;
     });
 
-  if (hasChanged) await publishPostUpdated(dependencies, postId);
+  if (changedPost && !changedPost.hidden_by) {
+    await publishPostUpdated(dependencies, postId);
+    await publishVoteCounts(dependencies, changedPost);
+  }
   return getPost(dependencies, { id: author.id, position: null }, postId);
 }

@@ -1,40 +1,25 @@
-// Tells the listeners of a post's area about it. Call these after the commit.
+// Publishes a post's events to the rooms of its area. Call these after the commit.
 
-import { getDisplayPosition, type Post } from '@hereabouts/shared';
+import { getDisplayPosition, isTrustState } from '@hereabouts/shared';
 import { publishCityCell } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
-import { getCellRoomId } from '../events/rooms';
-import { findAudience } from '../visibility';
+import { listAreaRoomIdsAt } from '../events/rooms';
+import { findAreaAudience } from '../visibility';
 import type { PostRow } from './postChanges';
 import { SIGNED_OUT_VIEWER } from './postView';
 import { findPost } from './readPosts';
 
+/** Resolves with null if a signed-out viewer may not see the post. */
 async function findBroadcast(dependencies: Dependencies, postId: string) {
   const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
-  return (
-    post && {
-      post,
-      audience: await findAudience(dependencies.database, post.room_id, [
-        post.author.id,
-      ]),
-    }
-  );
-}
+  if (!post) return null;
 
-function toStateEvent(post: Post) {
-  return {
-    post_id: post.id,
-    state: post.state,
-    confirm_count: post.confirm_count,
-    dispute_count: post.dispute_count,
-    trust_score: post.trust_score,
-    last_confirmed_at: post.last_confirmed_at,
-    last_disputed_at: post.last_disputed_at,
-    recent_dispute_count: post.recent_dispute_count,
-    update_count: post.update_count,
-    last_update_at: post.last_update_at,
-    revision: post.revision,
-  };
+  const audience = await findAreaAudience(
+    dependencies.database,
+    getDisplayPosition(post),
+    post.author.id
+  );
+  return { post, audience };
 }
 
 export async function publishPostCreated(
@@ -51,7 +36,7 @@ export async function publishPostCreated(
   await publishCityCell(dependencies, post);
 }
 
-export async function publishPostState(
+export async function publishPostUpdated(
   dependencies: Dependencies,
   postId: string
 ): Promise<void> {
@@ -59,34 +44,66 @@ export async function publishPostState(
   if (broadcast)
     dependencies.events.publish(
       broadcast.audience,
-      'post:state',
-      toStateEvent(broadcast.post)
+      'post:updated',
+      broadcast.post
     );
 }
 
-export async function publishPostUpdated(
+export async function publishPostStarted(
   dependencies: Dependencies,
   postId: string
 ): Promise<void> {
   const broadcast = await findBroadcast(dependencies, postId);
-  if (!broadcast) return;
-  dependencies.events.publish(
-    broadcast.audience,
-    'post:updated',
-    broadcast.post
-  );
-  dependencies.events.publish(
-    broadcast.audience,
+  if (broadcast && isTrustState(broadcast.post.state))
+    dependencies.events.publish(
+      broadcast.audience,
+      'post:started',
+      broadcast.post
+    );
+}
+
+/** Publishes post:state with the whole post, for a change of `state`. */
+export async function publishPostState(
+  dependencies: Dependencies,
+  postId: string
+): Promise<void> {
+  const broadcast = await findBroadcast(dependencies, postId);
+  if (broadcast)
+    dependencies.events.publish(broadcast.audience, 'post:state', {
+      post_id: postId,
+      ...broadcast.post,
+    });
+}
+
+/** Publishes post:state with the trust fields only. `post` must be visible. */
+export async function publishVoteCounts(
+  { database, events }: Dependencies,
+  post: PostRow
+): Promise<void> {
+  events.publish(
+    await findAreaAudience(database, getDisplayPosition(post), post.author_id),
     'post:state',
-    toStateEvent(broadcast.post)
+    {
+      post_id: post.id,
+      state: post.state,
+      confirm_count: post.confirm_count,
+      dispute_count: post.dispute_count,
+      trust_score: post.trust_score,
+      last_confirmed_at: post.last_confirmed_at?.toISOString() ?? null,
+      last_disputed_at: post.last_disputed_at?.toISOString() ?? null,
+      recent_dispute_count: post.recent_dispute_count,
+      update_count: post.update_count,
+      last_update_at: post.last_update_at?.toISOString() ?? null,
+      revision: post.revision,
+    }
   );
 }
 
 function publishRemovalFromFeed({ events }: Dependencies, post: PostRow): void {
   events.publish(
-    { roomId: getCellRoomId('area', getDisplayPosition(post)) },
+    { roomId: listAreaRoomIdsAt(getDisplayPosition(post)) },
     'post:removed',
-    { post_id: post.id }
+    { post_id: post.id, revision: post.revision }
   );
 }
 
@@ -99,6 +116,7 @@ export async function publishPostEnded(
   publishRemovalFromFeed(dependencies, post);
 }
 
+/** `post.revision` must exceed every revision at which the post was visible. */
 export async function publishPostRemoved(
   dependencies: Dependencies,
   post: PostRow

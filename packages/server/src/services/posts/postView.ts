@@ -18,7 +18,7 @@ import {
   toPublicPhoto,
   toSignedPhoto,
 } from '../photos/photoView';
-import { getCellRoomId } from '../events/rooms';
+import { getAreaRoomId } from '../events/rooms';
 
 export interface Viewer {
   /** Null when signed out. */
@@ -29,7 +29,9 @@ export interface Viewer {
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
 /** As toISOString does, without parsing and printing a Date for each value. */
-function formatTimestamp<Value extends string | null = string>(column: string) {
+export function formatTimestamp<Value extends string | null = string>(
+  column: string
+) {
   return sql<Value>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
@@ -58,6 +60,7 @@ export function listPostColumns(viewerId: string | null) {
     'posts.display_lat',
     'posts.display_lng',
     'posts.is_sensitive',
+    'posts.h3_cell',
     formatTimestamp('posts.starts_at').as('starts_at'),
     formatTimestamp('posts.ends_at').as('ends_at'),
     'posts.state',
@@ -136,6 +139,7 @@ export function toPost(
     display_lat: row.display_lat,
     display_lng: row.display_lng,
     is_sensitive: row.is_sensitive,
+    h3_cell: row.h3_cell,
     distance_m:
       viewer.position && calculateDisplayDistanceM(viewer.position, row),
     starts_at: row.starts_at,
@@ -162,7 +166,7 @@ export function toPost(
         ? toPublicPhoto(photo)
         : toSignedPhoto(dependencies, photo)
     ),
-    room_id: getCellRoomId('area', getDisplayPosition(row)),
+    room_id: getAreaRoomId(getDisplayPosition(row)),
     created_at: row.created_at,
     ...kind,
   };

@@ -10,11 +10,19 @@ export interface JobPayloads {
   notify_asker: { answerId: string };
   deliver_notification: Delivery;
   delete_expired_notifications: Record<string, never>;
+  publish_post_started: { postId: string };
 }
 
 // A worker takes the lowest value first. Scheduled jobs have the value 0.
 const PRIORITY_VALUES = { high: -1, normal: 0, low: 1 };
 export type JobPriority = keyof typeof PRIORITY_VALUES;
+
+interface JobOptions {
+  priority?: JobPriority;
+  runAt?: Date;
+  /** The job replaces a pending job that has the same key. */
+  jobKey?: string;
+}
 
 const MAX_ATTEMPT_COUNT = 8;
 
@@ -22,14 +30,16 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   transaction: Database,
   name: Name,
   payload: JobPayloads[Name],
-  priority: JobPriority = 'normal'
+  { priority = 'normal', runAt, jobKey }: JobOptions = {}
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
       ${name},
       ${JSON.stringify(payload)}::json,
       max_attempts => ${MAX_ATTEMPT_COUNT},
-      priority => ${PRIORITY_VALUES[priority]}
+      priority => ${PRIORITY_VALUES[priority]},
+      run_at => ${runAt ?? null},
+      job_key => ${jobKey ?? null}
     )
   `.execute(transaction);
 }

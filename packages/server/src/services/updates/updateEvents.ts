@@ -2,7 +2,7 @@
 
 import { getDisplayPosition } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
-import { getCellRoomId } from '../events/rooms';
+import { getAreaRoomId } from '../events/rooms';
 import type { PostRow } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
 import { isPostReadableBy } from '../posts/readPosts';
@@ -12,7 +12,7 @@ import { selectUpdates, toPublicUpdate } from './updateView';
 type PostPosition = Pick<PostRow, 'display_lat' | 'display_lng'>;
 
 function getPostRoomId(post: PostPosition): string {
-  return getCellRoomId('area', getDisplayPosition(post));
+  return getAreaRoomId(getDisplayPosition(post));
 }
 
 export function publishUpdateRemoved(

@@ -20,7 +20,7 @@ import {
   recountPost,
   type PostRow,
 } from '../posts/postChanges';
-import { publishPostState } from '../posts/postEvents';
+import { publishPostState, publishVoteCounts } from '../posts/postEvents';
 import { getPost } from '../posts/readPosts';
 import { assertInVotingRange } from './votingRange';
 
@@ -48,7 +48,7 @@ export async function castVote(
   const { clock, database, rateLimiter } = dependencies;
   await rateLimiter.consume('vote', voter.id);
 
-  const hasChanged = await database.transaction().execute(async transaction => {
+  const change = await database.transaction().execute(async transaction => {
     await lockActiveUser(transaction, voter.id);
     const post = await lockVisiblePost(transaction, voter.id, postId);
     const now = clock.getNow();
@@ -85,10 +85,14 @@ export async function castVote(
       )
       .returning('kind')
       .executeTakeFirst();
-    if (changedVote) await recountPost(transaction, post, now);
-    return changedVote !== undefined;
+    if (!changedVote) return null;
+    return { before: post, after: await recountPost(transaction, post, now) };
   });
 
-  if (hasChanged) await publishPostState(dependencies, postId);
+  if (change) {
+    await (change.after.state === change.before.state
+      ? publishVoteCounts(dependencies, change.after)
+      : publishPostState(dependencies, postId));
+  }
   return getPost(dependencies, { id: voter.id, position }, postId);
 }

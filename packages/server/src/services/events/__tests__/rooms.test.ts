@@ -1,9 +1,14 @@
-import { offsetPosition } from '@hereabouts/shared';
+import { NEAREST_POST_COUNT, offsetPosition } from '@hereabouts/shared';
 import fc from 'fast-check';
 import { getPentagons } from 'h3-js';
 import { expect, it } from 'vitest';
 import { getCellCenter } from '../../places/cells';
-import { getCellRoomId, listCoveringRoomIds } from '../rooms';
+import {
+  getCityRoomId,
+  listAreaRoomIdsAt,
+  listAreaRoomIdsWithin,
+  listCityRoomIds,
+} from '../rooms';
 
 const bearingArbitrary = fc.nat(359);
 
@@ -18,18 +23,62 @@ const centerArbitrary = fc
     offsetPosition(pentagon, distanceM, bearing)
   );
 
-it.each([600, 1_000, 3_000, 5_000, 10_000, 20_000])(
-  'covers the edge of a %i m radius anywhere on Earth',
-  radiusM => {
-    fc.assert(
-      fc.property(centerArbitrary, bearingArbitrary, (center, bearing) => {
-        const edge = offsetPosition(center, radiusM, bearing);
+function assertWorldwide(assertion) {
+  fc.assert(fc.property(centerArbitrary, bearingArbitrary, assertion), {
+    seed: 1,
+    numRuns: 2_000,
+  });
+}
 
-        expect(listCoveringRoomIds('area', center, radiusM)).toContain(
-          getCellRoomId('area', edge)
-        );
-      }),
-      { seed: 1, numRuns: 2_000 }
-    );
+function listCommonRoomIds(center, radiusM, eventPosition) {
+  const joinedRoomIds = listAreaRoomIdsWithin(center, radiusM);
+  return listAreaRoomIdsAt(eventPosition).filter(roomId =>
+    joinedRoomIds.includes(roomId)
+  );
+}
+
+it.each([600, 1_000, 3_000, 5_000, 10_000])(
+  'covers the edge of a %i m radius with one room anywhere on Earth',
+  radiusM => {
+    assertWorldwide((center, bearing) => {
+      const edge = offsetPosition(center, radiusM, bearing);
+
+      expect(listCommonRoomIds(center, radiusM, edge)).toHaveLength(1);
+    });
+  }
+);
+
+it.each([
+  [1_000, 4_200],
+  [3_000, 6_200],
+  [10_000, 18_300],
+])('excludes from a %i m radius an event %i m away', (radiusM, distanceM) => {
+  assertWorldwide((center, bearing) => {
+    const position = offsetPosition(center, distanceM, bearing);
+
+    expect(listCommonRoomIds(center, radiusM, position)).toEqual([]);
+  });
+});
+
+it('covers the edge of a city anywhere on Earth', () => {
+  assertWorldwide((center, bearing) => {
+    const edge = offsetPosition(center, 20_000, bearing);
+
+    expect(listCityRoomIds(center)).toContain(getCityRoomId(edge));
+  });
+});
+
+it.each([3_000, 10_000])(
+  'fits two %i m areas, the nearest posts, the city, a post and a question in 100 rooms',
+  radiusM => {
+    assertWorldwide(center => {
+      const roomCount =
+        2 * listAreaRoomIdsWithin(center, radiusM).length +
+        NEAREST_POST_COUNT +
+        listCityRoomIds(center).length +
+        2;
+
+      expect(roomCount).toBeLessThanOrEqual(100);
+    });
   }
 );
