@@ -41,6 +41,7 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SESSION_IDLE_TIMEOUT_DAYS = 180;
 export const MAX_OPEN_QUESTIONS = 3;
 export const SUSPENSION_DAYS = 30;
 export const MAX_FOLLOWS = 500;

@@ -26,7 +26,8 @@ function insertFor499Users(user, insertStatement) {
 }
 
 describe.each([
-  ['code_per_email', 5, 'POST /auth/codes'],
+  ['code_per_email_and_ip', 5, 'POST /auth/codes'],
+  ['code_per_email', 15, 'POST /auth/codes'],
   ['code_per_ip', 300, 'POST /auth/codes'],
   ['post', 30, 'POST /posts'],
   ['photo', 120, 'POST /photos'],

@@ -14,6 +14,7 @@ import * as coordination from './migrations/007_coordination';
 import * as notifications from './migrations/008_notifications';
 import * as updates from './migrations/009_updates';
 import * as borders from './migrations/010_borders';
+import * as signIn from './migrations/011_sign_in';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '008_notifications': notifications,
   '009_updates': updates,
   '010_borders': borders,
+  '011_sign_in': signIn,
 };
 
 export function createMigrator(database: Database): Migrator {

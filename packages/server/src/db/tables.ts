@@ -19,12 +19,13 @@ import type {
   UpdateType,
   VoteKind,
 } from '@hereabouts/shared';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface Tables {
   users: {
     id: Generated<string>;
     email: string;
+    mailbox_key: GeneratedAlways<string>;
     handle: string | null;
     role: Generated<Role>;
     notify_follows: Generated<boolean>;
@@ -40,10 +41,18 @@ export interface Tables {
     id: Generated<string>;
     email_hmac: string;
     code_hmac: string;
-    failed_attempt_count: Generated<number>;
+    /** The network that requested the code. */
+    network_hmac: string;
+    /** One entry per wrong guess. */
+    failed_network_hmacs: Generated<string[]>;
     expires_at: Date;
   };
-  sessions: { token_hash: string; user_id: string; created_at: Date };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    created_at: Date;
+    last_used_at: Generated<Date>;
+  };
   blocks: { blocker_id: string; blocked_id: string };
   posts: {
     id: string;

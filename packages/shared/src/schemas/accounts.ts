@@ -5,16 +5,33 @@ import { HANDLE_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits';
 import { createTextSchema, idSchema } from './fields';
 
 const MAX_EMAIL_LENGTH = 254;
+// An RFC 5322 dot-atom at an internationalized domain. It excludes `%` and `!`,
+// with which some mail servers route to another mailbox.
+const EMAIL_PATTERN =
+  /^(?!\.)(?!.*\.[.@])[\w.#$&'*+/=?^`{|}~-]+@(?:[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
 
 export const roleSchema = z.enum(['member', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
 
+export const INVALID_EMAIL_MESSAGE =
+  'Enter an e-mail address like name@example.org';
+
+/** Undoes what phone keyboards and pasting do to an address. */
+function normalizeEmail(email: string): string {
+  return email
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/。/g, '.');
+}
+
 const emailSchema = z
   .string()
+  .overwrite(normalizeEmail)
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, 'That e-mail address is too long')
-  .pipe(z.email('Enter an e-mail address like name@example.org'));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: INVALID_EMAIL_MESSAGE }));
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
@@ -93,6 +110,11 @@ export interface User {
 export interface SessionResponse {
   token: string;
   user: User;
+}
+
+/** GET /auth/accounts/:id */
+export interface AccountStatus {
+  is_deleted: boolean;
 }
 
 /** GET /me/blocks */

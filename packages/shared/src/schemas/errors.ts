@@ -6,6 +6,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   forbidden: 403,
   handle_required: 403,
+  disposable_email: 403,
   account_frozen: 403,
   account_suspended: 403,
   edit_window_closed: 403,

@@ -17,6 +17,8 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   unauthenticated: 'You’ve been signed out. Sign in again to continue.',
   forbidden: 'You’re not allowed to do that.',
   handle_required: 'Pick a handle first.',
+  disposable_email:
+    'Disposable e-mail addresses can’t be used. Use one that you’ll keep.',
   account_frozen:
     'This account is being deleted. You can sign up again in a day.',
   account_suspended:

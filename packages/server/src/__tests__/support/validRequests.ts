@@ -163,6 +163,10 @@ export const ROUTE_REQUESTS = {
     body: { email: user.email, code },
   }),
   'DELETE /auth/sessions/current': () => ({}),
+  'DELETE /auth/sessions': () => ({}),
+  'GET /auth/accounts/:userId': ({ neighbor }) => ({
+    params: { userId: neighbor.id },
+  }),
   'GET /me': () => ({}),
   'PATCH /me': () => ({ body: { handle: 'maple', notify_pulse: false } }),
   'POST /me/deletion': () => ({ body: { confirmation: 'DELETE' } }),

@@ -50,6 +50,25 @@ describe('picking a handle', () => {
     expect(response.body.error.code).toBe('handle_taken');
   });
 
+  it('refuses a handle that poses as staff', async () => {
+    const response = await sendUserUpdate(await createUser(), {
+      handle: 'Hereabouts_Moderator',
+    });
+
+    expect(response.body.error.fields).toEqual({
+      handle: 'That handle looks like it belongs to our staff. Try another.',
+    });
+  });
+
+  it.each([
+    ['a moderator', { role: 'moderator' }],
+    ['its current holder', { handle: 'admin' }],
+  ])('accepts a staff handle from %s', async (_name, columns) => {
+    const user = await createUser(columns);
+
+    expect((await sendUserUpdate(user, { handle: 'admin' })).status).toBe(200);
+  });
+
   it('gives a handle to one of two concurrent users', async () => {
     const users = await createUsers(2, { handle: null });
 

@@ -1,14 +1,25 @@
 // The user's own account, and its public form as an author.
 
-import type { Author, Role, UpdateUserRequest, User } from '@hereabouts/shared';
+import type {
+  AccountStatus,
+  Author,
+  Role,
+  UpdateUserRequest,
+  User,
+} from '@hereabouts/shared';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
-import { ApiError, createNotFoundError } from '../errors/ApiError';
+import {
+  ApiError,
+  createNotFoundError,
+  createValidationError,
+} from '../errors/ApiError';
 import { assertNotSuspended } from '../auth/permissions';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';
+import { isStaffHandle } from './isStaffHandle';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -46,7 +57,7 @@ export function selectAuthor(userIdColumn: string) {
   )`.as('author');
 }
 
-/** Serialises a user's writes with each other and with the account's freeze. */
+/** Serializes a user's writes with each other and with the account's freeze. */
 export async function lockActiveUser(
   transaction: Database,
   userId: string
@@ -76,6 +87,20 @@ export async function assertAuthorVisible(
     .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
 }
 
+/** An unknown `userId` counts as deleted, because a purge leaves no row. */
+export async function getAccountStatus(
+  { database }: Dependencies,
+  userId: string
+): Promise<AccountStatus> {
+  const activeUser = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('deletion_requested_at', 'is', null)
+    .executeTakeFirst();
+  return { is_deleted: !activeUser };
+}
+
 export async function updateUser(
   { clock, database }: Dependencies,
   user: User,
@@ -83,8 +108,13 @@ export async function updateUser(
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return user;
   // A handle is public text, unlike the notification switches.
-  if (changes.handle && changes.handle !== user.handle)
+  if (changes.handle && changes.handle !== user.handle) {
     assertNotSuspended(user);
+    if (user.role !== 'moderator' && isStaffHandle(changes.handle))
+      throw createValidationError({
+        handle: 'That handle looks like it belongs to our staff. Try another.',
+      });
+  }
 
   try {
     const row = await database

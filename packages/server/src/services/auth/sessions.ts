@@ -1,18 +1,34 @@
 // Creates, resolves and ends bearer-token sessions.
 
 import { randomBytes } from 'node:crypto';
-import type { SessionRequest, SessionResponse, User } from '@hereabouts/shared';
+import {
+  DAY_MS,
+  HOUR_MS,
+  SESSION_IDLE_TIMEOUT_DAYS,
+  type SessionRequest,
+  type SessionResponse,
+  type User,
+} from '@hereabouts/shared';
 import { executePrepared } from '../../db/executePrepared';
+import { findUserByEmail, registerUser } from '../accounts/registration';
 import { toUser, USER_COLUMNS } from '../accounts/users';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { getSessionRoomId } from '../events/rooms';
+import { getSessionRoomId, getUserRoomId } from '../events/rooms';
 import { hashToken } from './hashes';
-import { canonicalizeEmail, redeemSignInCode } from './signInCodes';
+import { redeemSignInCode } from './signInCodes';
 
 export interface Session {
   tokenHash: string;
   user: User;
+}
+
+// Keeps most requests free of a write.
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+/** A session has expired if its `last_used_at` is at or before the result. */
+function getIdleCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_DAYS * DAY_MS);
 }
 
 export async function issueSessionToken(
@@ -20,12 +36,14 @@ export async function issueSessionToken(
   userId: string
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
+  const now = clock.getNow();
   await database
     .insertInto('sessions')
     .values({
       token_hash: hashToken(token),
       user_id: userId,
-      created_at: clock.getNow(),
+      created_at: now,
+      last_used_at: now,
     })
     .execute();
   return token;
@@ -34,24 +52,20 @@ export async function issueSessionToken(
 /** Creates the account on its first sign-in. */
 export async function createSession(
   dependencies: Dependencies,
-  request: SessionRequest
+  request: SessionRequest,
+  ip: string | undefined
 ): Promise<SessionResponse> {
-  await redeemSignInCode(dependencies, request);
+  await redeemSignInCode(dependencies, request, ip);
 
-  const now = dependencies.clock.getNow();
-  const email = canonicalizeEmail(request.email);
-  const user = await dependencies.database
-    .insertInto('users')
-    .values({ email, created_at: now })
-    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const user =
+    (await findUserByEmail(dependencies.database, request.email)) ??
+    (await registerUser(dependencies, request.email));
   if (user.deletion_requested_at)
     throw new ApiError('account_frozen', 'The account is awaiting deletion');
 
   return {
     token: await issueSessionToken(dependencies, user.id),
-    user: toUser(user, now),
+    user: toUser(user, dependencies.clock.getNow()),
   };
 }
 
@@ -62,22 +76,34 @@ export async function resolveSession(
 ): Promise<Session | null> {
   if (authorizationHeader === undefined) return null;
 
+  const now = clock.getNow();
   const tokenHash = hashToken(
     /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1] ?? ''
   );
-  const [user] = await executePrepared(
+  const [row] = await executePrepared(
     pool,
     database
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.user_id')
-      .select(USER_COLUMNS)
+      .select([...USER_COLUMNS, 'last_used_at'])
       .where('token_hash', '=', tokenHash)
+      .where('last_used_at', '>', getIdleCutoff(now))
       .where('deletion_requested_at', 'is', null)
   );
-  if (!user)
-    throw new ApiError('unauthenticated', 'The bearer token is invalid');
+  if (!row)
+    throw new ApiError(
+      'unauthenticated',
+      'The bearer token is invalid or expired'
+    );
 
-  return { tokenHash, user: toUser(user, clock.getNow()) };
+  if (now.getTime() - row.last_used_at.getTime() >= LAST_USED_RESOLUTION_MS) {
+    await database
+      .updateTable('sessions')
+      .set({ last_used_at: now })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return { tokenHash, user: toUser(row, now) };
 }
 
 export async function deleteSession(
@@ -89,4 +115,22 @@ export async function deleteSession(
     .where('token_hash', '=', tokenHash)
     .execute();
   events.disconnectRoom(getSessionRoomId(tokenHash));
+}
+
+export async function deleteUserSessions(
+  { database, events }: Dependencies,
+  userId: string
+): Promise<void> {
+  await database.deleteFrom('sessions').where('user_id', '=', userId).execute();
+  events.disconnectRoom(getUserRoomId(userId));
+}
+
+export async function deleteExpiredSessions({
+  clock,
+  database,
+}: Dependencies): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', getIdleCutoff(clock.getNow()))
+    .execute();
 }

@@ -1,32 +1,83 @@
 // Issues and redeems the single-use codes that prove an e-mail address.
+// Requests and guesses are counted per network, so that one network cannot use
+// up the allowance of a mailbox.
 
 import { randomInt } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import {
   MINUTE_MS,
   SIGN_IN_CODE_LENGTH,
   type SessionRequest,
 } from '@hereabouts/shared';
-import { ApiError } from '../errors/ApiError';
+import { sql } from 'kysely';
+import type { Row } from '../../db/tables';
 import type { Dependencies } from '../dependencies';
+import { ApiError } from '../errors/ApiError';
+import { getNetworkKey } from '../limits/clientKey';
+import type { Counter } from '../limits/rateLimiter';
+import { MailError, type Mail } from '../mail/mailer';
+import {
+  calculateEmailHmac,
+  toDeliveryAddress,
+  toMailboxKey,
+} from './emailAddresses';
 import { calculateHmac } from './hashes';
 
+type StoredCode = Row<'sign_in_codes'>;
+
+interface CodeParameters {
+  email: string;
+  ip: string | undefined;
+  /** Names the code in the mail. */
+  purpose: 'sign-in' | 'account deletion';
+}
+
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_FAILED_ATTEMPT_COUNT = 5;
-
-/** Drops a `+tag`. The schema has already trimmed and lowercased `email`. */
-export function canonicalizeEmail(email: string): string {
-  return email.replace(/(?<=.)\+[^@]*/, '');
-}
-
-export function calculateEmailHmac(authSecret: string, email: string): string {
-  return calculateHmac(authSecret, 'email', canonicalizeEmail(email));
-}
+const MAX_FAILED_ATTEMPTS_PER_NETWORK = 5;
+const MAX_FAILED_ATTEMPTS_PER_CODE = 10;
+// Shorter than the app's request timeout of 10 s, so that the app gets the error.
+const MAIL_DEADLINE_MS = 7_000;
 
 function calculateCodeHmac(
   authSecret: string,
   { email, code }: SessionRequest
 ): string {
-  return calculateHmac(authSecret, 'code', canonicalizeEmail(email), code);
+  return calculateHmac(authSecret, 'code', toMailboxKey(email), code);
+}
+
+function calculateNetworkHmac(
+  authSecret: string,
+  ip: string | undefined
+): string {
+  return calculateHmac(authSecret, 'ip', getNetworkKey(ip));
+}
+
+/** The narrowest counter is first, so that its refusals reach no shared counter. */
+function listCounters({
+  email_hmac,
+  network_hmac,
+}: Pick<StoredCode, 'email_hmac' | 'network_hmac'>): Counter[] {
+  return [
+    ['code_per_email_and_ip', `${email_hmac}:${network_hmac}`],
+    ['code_per_email', email_hmac],
+    ['code_per_ip', network_hmac],
+  ];
+}
+
+function createCodeMail(
+  { email, purpose }: CodeParameters,
+  code: string
+): Mail {
+  return {
+    recipient: toDeliveryAddress(email),
+    subject: `Your Hereabouts ${purpose} code`,
+    text: [
+      `Your Hereabouts ${purpose} code is ${code}`,
+      '',
+      `It works once, within ${CODE_LIFETIME_MINUTES} minutes.`,
+      'If you did not ask for it, you can ignore this e-mail.',
+    ].join('\n'),
+  };
 }
 
 /**
@@ -40,34 +91,54 @@ async function revokeUnsentCode(
   const code = await database
     .deleteFrom('sign_in_codes')
     .where('id', '=', codeId)
-    .returning(['email_hmac', 'failed_attempt_count'])
+    .returningAll()
     .executeTakeFirst();
-  if (code?.failed_attempt_count === 0)
-    await rateLimiter.refund('code_per_email', code.email_hmac);
+  if (code?.failed_network_hmacs.length === 0)
+    await rateLimiter.refundAll(listCounters(code));
 }
 
-/** Earlier codes stay valid, because mails can arrive late or out of order. */
+/** Resolves with true if the SMTP server accepted `mail`. */
+async function deliverCode(
+  dependencies: Dependencies,
+  codeId: string,
+  mail: Mail
+): Promise<boolean> {
+  try {
+    await dependencies.mailer.sendMail(mail);
+    return true;
+  } catch (error) {
+    dependencies.logger.error({ err: error }, 'Sending a sign-in mail failed');
+    if (!(error instanceof MailError && error.isDeliveryUnknown))
+      await revokeUnsentCode(dependencies, codeId);
+    return false;
+  }
+}
+
+/**
+ * Earlier codes stay valid, because mails can arrive late or out of order. After
+ * `deadlineMs` it rejects, while delivery continues and the code stays valid.
+ */
 export async function sendSignInCode(
   dependencies: Dependencies,
-  email: string,
-  ipAddress: string
+  parameters: CodeParameters,
+  deadlineMs = MAIL_DEADLINE_MS
 ): Promise<void> {
-  const { config, clock, database, logger, mailer, rateLimiter } = dependencies;
-  const emailHmac = calculateEmailHmac(config.authSecret, email);
-  await rateLimiter.consume(
-    'code_per_ip',
-    calculateHmac(config.authSecret, 'ip', ipAddress)
-  );
-  await rateLimiter.consume('code_per_email', emailHmac);
+  const { config, clock, database, rateLimiter } = dependencies;
+  const { email, ip } = parameters;
+  const requester = {
+    email_hmac: calculateEmailHmac(config.authSecret, email),
+    network_hmac: calculateNetworkHmac(config.authSecret, ip),
+  };
+  await rateLimiter.consumeAll(listCounters(requester));
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0'
   );
-  const storedCode = await database
+  const { id } = await database
     .insertInto('sign_in_codes')
     .values({
-      email_hmac: emailHmac,
+      ...requester,
       code_hmac: calculateCodeHmac(config.authSecret, { email, code }),
       expires_at: new Date(
         clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS
@@ -76,48 +147,53 @@ export async function sendSignInCode(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  try {
-    await mailer.sendMail({
-      recipient: email,
-      subject: 'Your Hereabouts sign-in code',
-      text: [
-        `Your Hereabouts sign-in code is ${code}`,
-        '',
-        `It works once, within ${CODE_LIFETIME_MINUTES} minutes.`,
-        'If you did not ask for it, you can ignore this e-mail.',
-      ].join('\n'),
-    });
-  } catch (error) {
-    logger.error({ err: error }, 'Sending a sign-in mail failed');
-    await revokeUnsentCode(dependencies, storedCode.id);
+  const isAccepted = await Promise.race([
+    deliverCode(dependencies, id, createCodeMail(parameters, code)),
+    setTimeout(deadlineMs, false, { ref: false }),
+  ]);
+  if (!isAccepted)
     throw new ApiError(
       'service_unavailable',
-      'The SMTP server did not accept the mail'
+      `The SMTP server did not accept the mail within ${deadlineMs} ms`
     );
-  }
+}
+
+/** The network that requested `code` keeps its attempts whatever others guess. */
+function canAttemptCode(code: StoredCode, networkHmac: string): boolean {
+  const failures = code.failed_network_hmacs;
+  const ownFailures = failures.filter(hmac => hmac === networkHmac);
+  return (
+    ownFailures.length < MAX_FAILED_ATTEMPTS_PER_NETWORK &&
+    (networkHmac === code.network_hmac ||
+      failures.length < MAX_FAILED_ATTEMPTS_PER_CODE)
+  );
 }
 
 export async function redeemSignInCode(
   { config, clock, database }: Dependencies,
-  request: SessionRequest
+  request: SessionRequest,
+  ip: string | undefined
 ): Promise<void> {
   const emailHmac = calculateEmailHmac(config.authSecret, request.email);
   const codeHmac = calculateCodeHmac(config.authSecret, request);
+  const networkHmac = calculateNetworkHmac(config.authSecret, ip);
 
   const isRedeemed = await database.transaction().execute(async transaction => {
-    // The lock makes concurrent guesses count one after the other.
-    const validCodes = await transaction
+    // The lock serializes concurrent guesses, so that each one is counted.
+    const unexpiredCodes = await transaction
       .selectFrom('sign_in_codes')
-      .select('code_hmac')
+      .selectAll()
       .where('email_hmac', '=', emailHmac)
       .where('expires_at', '>', clock.getNow())
-      .where('failed_attempt_count', '<', MAX_FAILED_ATTEMPT_COUNT)
       .orderBy('id')
       .forUpdate()
       .execute();
-    if (validCodes.length === 0) return false;
+    const codes = unexpiredCodes.filter(code =>
+      canAttemptCode(code, networkHmac)
+    );
+    if (codes.length === 0) return false;
 
-    if (validCodes.some(code => code.code_hmac === codeHmac)) {
+    if (codes.some(code => code.code_hmac === codeHmac)) {
       await transaction
         .deleteFrom('sign_in_codes')
         .where('email_hmac', '=', emailHmac)
@@ -126,8 +202,14 @@ export async function redeemSignInCode(
     }
     await transaction
       .updateTable('sign_in_codes')
-      .set(eb => ({ failed_attempt_count: eb('failed_attempt_count', '+', 1) }))
-      .where('email_hmac', '=', emailHmac)
+      .set({
+        failed_network_hmacs: sql`array_append(failed_network_hmacs, ${networkHmac})`,
+      })
+      .where(
+        'id',
+        'in',
+        codes.map(code => code.id)
+      )
       .execute();
     return false;
   });
@@ -148,3 +230,4 @@ export async function deleteExpiredSignInCodes({
     .where('expires_at', '<=', clock.getNow())
     .execute();
 }
+export { calculateEmailHmac };

@@ -25,7 +25,8 @@ function createLimiters(pool: pg.Pool, readLimitPerMinute: number) {
       points: readLimitPerMinute,
       duration: 60,
     }),
-    code_per_email: createHourlyLimiter('code_per_email', 5),
+    code_per_email_and_ip: createHourlyLimiter('code_per_email_and_ip', 5),
+    code_per_email: createHourlyLimiter('code_per_email', 15),
     code_per_ip: createHourlyLimiter('code_per_ip', 300),
     post: createHourlyLimiter('post', 30),
     photo: createHourlyLimiter('photo', 120),
@@ -39,11 +40,15 @@ function createLimiters(pool: pg.Pool, readLimitPerMinute: number) {
 
 type LimitName = keyof ReturnType<typeof createLimiters>;
 
+export type Counter = [limitName: LimitName, key: string];
+
 export interface RateLimiter {
   /** Counts one use by `key`. Rejects with `rate_limited` past the limit. */
   consume(limitName: LimitName, key: string): Promise<void>;
-  /** Takes back one counted use. */
-  refund(limitName: LimitName, key: string): Promise<void>;
+  /** Counts one use on every counter, or on none if one is past its limit. */
+  consumeAll(counters: Counter[]): Promise<void>;
+  /** Subtracts one use from every counter. */
+  refundAll(counters: Counter[]): Promise<void>;
 }
 
 export function createRateLimiter(
@@ -52,25 +57,37 @@ export function createRateLimiter(
 ): RateLimiter {
   const limiters = createLimiters(pool, readLimitPerMinute);
 
-  return {
-    async consume(limitName, key) {
-      const limiter = limiters[limitName];
-      try {
-        await limiter.consume(key);
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        throw new ApiError(
-          'rate_limited',
-          `The ${limitName} limit is ${limiter.points} per ${limiter.duration} s`,
-          {
-            retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1_000),
-          }
-        );
-      }
-    },
+  async function consume(limitName: LimitName, key: string): Promise<void> {
+    const limiter = limiters[limitName];
+    try {
+      await limiter.consume(key);
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      throw new ApiError(
+        'rate_limited',
+        `The ${limitName} limit is ${limiter.points} per ${limiter.duration} s`,
+        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1_000) }
+      );
+    }
+  }
 
-    async refund(limitName, key) {
+  async function refundAll(counters: Counter[]): Promise<void> {
+    for (const [limitName, key] of counters)
       await limiters[limitName].reward(key);
-    },
-  };
+  }
+
+  async function consumeAll(counters: Counter[]): Promise<void> {
+    for (const [index, counter] of counters.entries()) {
+      try {
+        await consume(...counter);
+      } catch (error) {
+        // A limiter also counts the use that it refuses.
+        if (error instanceof ApiError)
+          await refundAll(counters.slice(0, index + 1));
+        throw error;
+      }
+    }
+  }
+
+  return { consume, consumeAll, refundAll };
 }

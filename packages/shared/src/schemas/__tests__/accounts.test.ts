@@ -7,14 +7,25 @@ import {
 } from '../accounts';
 
 describe('e-mail addresses', () => {
-  it('trims and lowercases an address', () => {
-    expect(
-      codeRequestSchema.parse({ email: ' Resident@Example.org ' })
-    ).toEqual({ email: 'resident@example.org' });
+  it.each([
+    [' Resident@Example.org ', 'resident@example.org'],
+    ['tom&ann@example.org', 'tom&ann@example.org'],
+    ['info@bäckerei.example', 'info@bäckerei.example'],
+    ['info@example.xn--p1ai', 'info@example.xn--p1ai'],
+    ['o’neil@example.org', "o'neil@example.org"],
+    ['dan＠example。org', 'dan@example.org'],
+    ['\u200F dan@example.org\u200F', 'dan@example.org'],
+  ])('parses %j as %j', (input, email) => {
+    expect(codeRequestSchema.parse({ email: input })).toEqual({ email });
   });
 
   it.each([
     ['no domain', 'resident@'],
+    ['no top-level domain', 'resident@example'],
+    ['an IP address as domain', 'resident@192.0.2.10'],
+    ['consecutive dots', 'a..b@example.org'],
+    ['a display name', 'Ann <a@example.org>'],
+    ['a source route', 'a%example.com@example.org'],
     ['two addresses', 'a@example.org, b@example.org'],
     ['a line break', 'a@example.org\r\nBcc: b@example.org'],
     ['more than 254 characters', `${'a'.repeat(250)}@example.org`],

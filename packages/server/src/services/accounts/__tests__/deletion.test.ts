@@ -24,7 +24,7 @@ import {
   waitForJobs,
 } from '../../../__tests__/support/testServer';
 import { createUpdate } from '../../../__tests__/support/updateFactories';
-import { calculateEmailHmac } from '../../auth/signInCodes';
+import { calculateEmailHmac } from '../../auth/emailAddresses';
 import { purgeFrozenAccounts } from '../deletion';
 
 // Every other table must get a row in createUserWithData.
