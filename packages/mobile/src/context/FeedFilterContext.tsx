@@ -1,7 +1,13 @@
 // The tab and filters that the feed and the map share.
 
 import type { Category, FeedTab } from '@hereabouts/shared';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 
@@ -30,19 +36,30 @@ const [FeedFilterContext, useFeedFilters] =
 export { useFeedFilters };
 
 export function FeedFilterProvider({ children }: { children: ReactNode }) {
-  const { user } = useSession();
+  const isSignedIn = useSession().user !== null;
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  if (filters.isFollowedOnly && !user)
-    setFilters({ ...filters, isFollowedOnly: false });
 
   const updateFilters = useCallback(
     (changes: Partial<FeedFilters>) =>
       setFilters(current => ({ ...current, ...changes })),
     []
   );
+
+  // Followed belongs to an account, so signing out turns it off.
+  useEffect(() => {
+    if (!isSignedIn) return undefined;
+    return () => updateFilters({ isFollowedOnly: false });
+  }, [isSignedIn, updateFilters]);
+
   const value = useMemo(
-    () => ({ filters, updateFilters }),
-    [filters, updateFilters]
+    () => ({
+      filters: {
+        ...filters,
+        isFollowedOnly: isSignedIn && filters.isFollowedOnly,
+      },
+      updateFilters,
+    }),
+    [filters, isSignedIn, updateFilters]
   );
 
   return <FeedFilterContext value={value}>{children}</FeedFilterContext>;

@@ -6,6 +6,8 @@ import { describeError } from '../helpers/errors/describeError';
 
 export interface ToastMessage {
   text: string;
+  /** A second line under `text`. */
+  detail?: string;
   isError: boolean;
 }
 
@@ -23,7 +25,7 @@ interface Confirmation extends ConfirmationOptions {
 
 interface FeedbackActions {
   showToast: (text: string) => void;
-  showWarning: (text: string) => void;
+  showWarning: (text: string, detail?: string) => void;
   showError: (error: unknown) => void;
   hideToast: () => void;
   askConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
@@ -48,7 +50,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const actions = useMemo<FeedbackActions>(
     () => ({
       showToast: text => setToast({ text, isError: false }),
-      showWarning: text => setToast({ text, isError: true }),
+      showWarning: (text, detail) => setToast({ text, detail, isError: true }),
       showError: error =>
         setToast({ text: describeError(error), isError: true }),
       hideToast: () => setToast(null),

@@ -1,6 +1,13 @@
 // The device's position, read only in the foreground and never stored.
 
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { calculateDistanceM, type Position } from '@hereabouts/shared';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { createRequiredContext } from './createRequiredContext';
 import { useIsForeground } from './useAppStatus';
 import {
@@ -18,13 +25,23 @@ interface LocationState {
   /** Both are null before the first read has ended. */
   fix: PositionFix | null;
   failure: LocationFailure | null;
-  /** The first fix since the app last came to the foreground. */
-  initialFix: PositionFix | null;
+  /**
+   * The last position without GPS jitter. It moves to the fix on a return to the
+   * foreground and after RECENTER_DISTANCE_M.
+   */
+  center: Position | null;
 }
+
+interface LocationValue extends LocationState {
+  /** Moves `center` to the latest fix. */
+  updateCenter: () => void;
+}
+
+const RECENTER_DISTANCE_M = 250;
 
 // Two contexts, so that a new fix does not re-render every card that can vote.
 const [LocationStateContext, useLocation] =
-  createRequiredContext<LocationState>('LocationStateContext');
+  createRequiredContext<LocationValue>('LocationStateContext');
 const [RequestLocationContext, useRequestLocation] = createRequiredContext<
   () => Promise<LocationResult>
 >('RequestLocationContext');
@@ -46,20 +63,33 @@ async function settleRead(read: Promise<PositionFix>): Promise<LocationResult> {
   }
 }
 
+function applyResult(
+  { center }: LocationState,
+  result: LocationResult,
+  recenterDistanceM = RECENTER_DISTANCE_M
+): LocationState {
+  if (!result.fix) return { ...result, center };
+  const { position } = result.fix;
+  const isNearCenter =
+    center && calculateDistanceM(center, position) < recenterDistanceM;
+  return { ...result, center: isNearCenter ? center : position };
+}
+
 export function LocationProvider({ children }: { children: ReactNode }) {
   const { location } = useDeviceServices();
   const { preferences, updatePreferences } = usePreferences();
   const [state, setState] = useState<LocationState>({
     fix: null,
     failure: null,
-    initialFix: null,
+    center: null,
   });
   const isActive = useIsForeground() && preferences.hasRequestedLocation;
   const isWatching =
     isActive && (state.fix !== null || isSignalFailure(state.failure));
 
   const storeResult = useCallback(
-    (result: LocationResult) => setState({ ...result, initialFix: result.fix }),
+    (result: LocationResult) =>
+      setState(current => applyResult(current, result, 0)),
     []
   );
 
@@ -70,12 +100,7 @@ export function LocationProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!isWatching) return undefined;
     return location.watchPosition(
-      fix =>
-        setState(({ initialFix }) => ({
-          fix,
-          failure: null,
-          initialFix: initialFix ?? fix,
-        })),
+      fix => setState(current => applyResult(current, { fix, failure: null })),
       ({ failure }) => {
         if (!isSignalFailure(failure)) storeResult({ fix: null, failure });
       }
@@ -87,18 +112,28 @@ export function LocationProvider({ children }: { children: ReactNode }) {
     setState(current =>
       current.fix && isSignalFailure(result.failure)
         ? current
-        : {
-            ...result,
-            initialFix: result.fix && (current.initialFix ?? result.fix),
-          }
+        : applyResult(current, result)
     );
     updatePreferences({ hasRequestedLocation: true });
     return result;
   }, [location, updatePreferences]);
 
+  const updateCenter = useCallback(
+    () =>
+      setState(current => ({
+        ...current,
+        center: current.fix?.position ?? current.center,
+      })),
+    []
+  );
+  const value = useMemo(
+    () => ({ ...state, updateCenter }),
+    [state, updateCenter]
+  );
+
   return (
     <RequestLocationContext value={requestLocation}>
-      <LocationStateContext value={state}>{children}</LocationStateContext>
+      <LocationStateContext value={value}>{children}</LocationStateContext>
     </RequestLocationContext>
   );
 }

@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createRequiredContext } from './createRequiredContext';
 import { useIsForeground, useIsOnline } from './useAppStatus';
+import { QUERY_KEYS } from '../services/api/queryKeys';
 import {
   createRealtimeClient,
   type RealtimeClient,
@@ -11,7 +12,10 @@ import {
 import { useDeviceServices } from './DeviceServicesContext';
 import { useSession } from './SessionContext';
 
-interface RealtimeValue extends Pick<RealtimeClient, 'socket' | 'joinRooms'> {
+interface RealtimeValue extends Pick<
+  RealtimeClient,
+  'socket' | 'setSubscription'
+> {
   isConnected: boolean;
 }
 
@@ -33,15 +37,22 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!isForeground || !isOnline) return undefined;
-    return client.open({
+    return client.openConnection({
       onConnectionChange: setIsConnected,
-      onReconnect: () => void queryClient.invalidateQueries(),
+      onMissedEvents: () =>
+        void queryClient.invalidateQueries({
+          queryKey: [QUERY_KEYS.notifications],
+        }),
       onUnauthenticated: expireSession,
     });
   }, [client, expireSession, isForeground, isOnline, queryClient]);
 
   const value = useMemo(
-    () => ({ socket: client.socket, joinRooms: client.joinRooms, isConnected }),
+    () => ({
+      socket: client.socket,
+      setSubscription: client.setSubscription,
+      isConnected,
+    }),
     [client, isConnected]
   );
 

@@ -4,7 +4,7 @@
 import type { Place, Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { createRequiredContext } from './createRequiredContext';
-import { useDeviceCenter } from './useDeviceCenter';
+import { useLocation } from './LocationContext';
 import { usePreferences } from './PreferencesContext';
 
 interface SearchAreaValue {
@@ -12,15 +12,17 @@ interface SearchAreaValue {
   center: Position | null;
   /** True when `center` does not follow the device. */
   isManual: boolean;
-  /** The name of the town chosen in place search, while it is the centre. */
+  /** The name of the town chosen in place search, while it is the center. */
   placeName: string | null;
   radiusKm: RadiusKm;
+  /** Changes with the chosen place or radius, but not as `center` follows the device. */
+  areaId: string;
   setRadiusKm: (radiusKm: RadiusKm) => void;
   centerOnPlace: (place: Place) => void;
   /** Lasts until the app restarts. */
   centerOnMapPosition: (position: Position) => void;
   centerOnDevice: () => void;
-  /** Moves a centre that follows the device to the latest fix. */
+  /** Moves a center that follows the device to the latest fix. */
   updateCenter: () => void;
 }
 
@@ -31,7 +33,7 @@ export { useSearchArea };
 export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const { preferences, updatePreferences } = usePreferences();
   const { manualPlace, radiusKm } = preferences;
-  const { center: deviceCenter, hasFix, updateCenter } = useDeviceCenter();
+  const { center: deviceCenter, fix, updateCenter } = useLocation();
   const [mapCenter, setMapCenter] = useState<Position | null>(null);
   const placeCenter = useMemo(
     () => manualPlace && { lat: manualPlace.lat, lng: manualPlace.lng },
@@ -39,7 +41,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
   );
   const manualCenter = mapCenter ?? placeCenter;
   const center = manualCenter ?? deviceCenter;
-  const isManual = manualCenter !== null || (center !== null && !hasFix);
+  const isManual = manualCenter !== null || (center !== null && !fix);
   const placeName = mapCenter ? null : (manualPlace?.name ?? null);
 
   const value = useMemo<SearchAreaValue>(
@@ -48,6 +50,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
       isManual,
       placeName,
       radiusKm,
+      areaId: JSON.stringify([isManual && center, radiusKm]),
       setRadiusKm: newRadiusKm => updatePreferences({ radiusKm: newRadiusKm }),
       centerOnPlace(place) {
         setMapCenter(null);

@@ -1,31 +1,39 @@
-// What a screen needs to stay current: rooms, events, and polling in their place
-// while the socket is down.
+// Hooks for socket-fed queries: rooms, events, and polling while the socket is down.
 
 import type { ServerEventName } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId } from 'react';
 import { useRealtime } from '../context/RealtimeContext';
 import type { SocketEventPayloads } from '../services/deviceServices';
 
 const POLLING_INTERVAL_MS = 10_000;
 
 /**
- * Listens to the rooms that a response names. `refetch` runs after a join, to
- * find what changed between that response and the join.
+ * Joins the rooms that a response names. An undefined `roomIds` keeps the current
+ * rooms. `refetch` runs after a join or a reconnection, to fetch missed changes.
  */
 export function useRooms(
   roomIds: string[] | undefined,
   refetch: () => void
 ): void {
-  const { joinRooms } = useRealtime();
-  const handleJoined = useEffectEvent(refetch);
-  // Neither an equal array nor a loading response leaves the rooms.
-  const [roomList, setRoomList] = useState('');
-  if (roomIds && roomIds.join(' ') !== roomList) setRoomList(roomIds.join(' '));
+  const { setSubscription } = useRealtime();
+  const subscriberId = useId();
+  const handleRefetch = useEffectEvent(refetch);
+  const roomList = roomIds?.join(' ');
+
+  useEffect(() => {
+    if (roomList === undefined) return;
+    setSubscription(
+      subscriberId,
+      roomList
+        ? { roomIds: roomList.split(' '), refetch: () => handleRefetch() }
+        : null
+    );
+  }, [roomList, setSubscription, subscriberId]);
 
   useEffect(
-    () => joinRooms(roomList.split(' ').filter(Boolean), () => handleJoined()),
-    [joinRooms, roomList]
+    () => () => setSubscription(subscriberId, null),
+    [setSubscription, subscriberId]
   );
 }
 

@@ -3,7 +3,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback, type ToastMessage } from '../../context/FeedbackContext';
@@ -22,7 +22,9 @@ export function Toast({ toast }: { toast: ToastMessage }) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
+    AccessibilityInfo.announceForAccessibility(
+      [toast.text, toast.detail].filter(Boolean).join('. ')
+    );
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [hideToast, toast]);
@@ -42,9 +44,16 @@ export function Toast({ toast }: { toast: ToastMessage }) {
           size={18}
           color="background"
         />
-        <AppText variant="label" color="background" style={styles.text}>
-          {toast.text}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="label" color="background">
+            {toast.text}
+          </AppText>
+          {toast.detail !== undefined && (
+            <AppText variant="secondary" color="background">
+              {toast.detail}
+            </AppText>
+          )}
+        </View>
       </Animated.View>
     </WindowOverlay>
   );

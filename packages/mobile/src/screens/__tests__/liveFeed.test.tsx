@@ -161,6 +161,7 @@ describe('the connection', () => {
     await triggerEvent(() => socketServer.stop());
 
     await triggerEvent(() => socketServer.restart());
+    await advanceTime(10_000);
 
     expect(countFeedRequests()).toBe(1);
   });

@@ -104,6 +104,7 @@ describe('reading a thread', () => {
     respondWithThread({ answers: [answer] });
 
     await triggerEvent(() => socketServer.restart());
+    await advanceTime(10_000);
 
     expect(screen.getAllByText(answer.text)).toHaveLength(1);
   });

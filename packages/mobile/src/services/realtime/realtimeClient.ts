@@ -1,44 +1,67 @@
-// Keeps one socket connected and in its rooms for as long as it is open.
+// Keeps one socket connected and in its rooms, and refetches the socket-fed
+// queries after a gap in which events were lost.
 
 import type { RealtimeSocket } from '../deviceServices';
 import { createRoomMembership, type RoomMembership } from './roomMembership';
 
 interface ConnectionListeners {
   onConnectionChange: (isConnected: boolean) => void;
-  /** Called with the rooms rejoined, after a gap in which events were lost. */
-  onReconnect: () => void;
+  /** Refetches what the user's own room feeds, which has no subscriber. */
+  onMissedEvents: () => void;
   onUnauthenticated: () => void;
 }
 
 export interface RealtimeClient {
   socket: RealtimeSocket;
-  joinRooms: RoomMembership['joinRooms'];
+  setSubscription: RoomMembership['setSubscription'];
   /** Returns the function that closes the connection. */
-  open: (listeners: ConnectionListeners) => () => void;
+  openConnection: (listeners: ConnectionListeners) => () => void;
 }
 
 // Socket.IO backs off by itself after a network failure, but gives up after a
 // refusal by the server.
 const REFUSAL_RETRY_INTERVAL_MS = 5_000;
+const MIN_REFETCH_DELAY_MS = 1_000;
+const REFETCH_JITTER_MS = 9_000;
 
 export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
   // A socket that is connected but not in its rooms would stop the polling.
   const rooms = createRoomMembership(socket, () => socket.disconnect());
   let hasMissedEvents = false;
 
-  function open(listeners: ConnectionListeners): () => void {
+  function openConnection(listeners: ConnectionListeners): () => void {
+    let hasConnectionFailed = false;
+    let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+    // A server restart drops every client at once, so each waits a random time.
+    function scheduleRefetch(): void {
+      const delayMs = hasConnectionFailed
+        ? MIN_REFETCH_DELAY_MS + Math.random() * REFETCH_JITTER_MS
+        : 0;
+      clearTimeout(refetchTimer);
+      refetchTimer = setTimeout(() => {
+        rooms.refetchSubscribers();
+        listeners.onMissedEvents();
+      }, delayMs);
+    }
+
     function handleConnect(): void {
       listeners.onConnectionChange(true);
       void rooms.rejoinRooms().then(hasRooms => {
-        if (hasMissedEvents || hasRooms) listeners.onReconnect();
+        if (socket.connected && (hasMissedEvents || hasRooms))
+          scheduleRefetch();
       });
     }
-    function handleDisconnect(): void {
+    function handleDisconnect(reason: string): void {
       hasMissedEvents = true;
+      hasConnectionFailed = reason !== 'io client disconnect';
       listeners.onConnectionChange(false);
+      // A query polls relative to its last fetch, so this also spreads the polls.
+      if (hasConnectionFailed) scheduleRefetch();
     }
     function handleConnectError(error: Error): void {
       hasMissedEvents = true;
+      hasConnectionFailed = true;
       if (error.message === 'unauthenticated') listeners.onUnauthenticated();
     }
 
@@ -52,6 +75,7 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
 
     return () => {
       clearInterval(retryTimer);
+      clearTimeout(refetchTimer);
       socket.disconnect();
       socket.off('connect', handleConnect);
       socket.off('disconnect', handleDisconnect);
@@ -59,5 +83,5 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
     };
   }
 
-  return { socket, joinRooms: rooms.joinRooms, open };
+  return { socket, setSubscription: rooms.setSubscription, openConnection };
 }

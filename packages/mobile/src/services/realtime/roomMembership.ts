@@ -1,25 +1,37 @@
-// Counts the screens that listen to each room, so that one screen's leaving
-// does not silence another.
+// Keeps the socket in the union of the rooms that its subscribers need.
 
 import type { RealtimeSocket } from '../deviceServices';
 
+interface RoomSubscription {
+  roomIds: string[];
+  /** Fetches what the subscriber missed while the socket was not in `roomIds`. */
+  refetch: () => void;
+}
+
 export interface RoomMembership {
-  /**
-   * Calls `onJoined` if any of the rooms was new to the socket. Returns the
-   * function that leaves them.
-   */
-  joinRooms: (roomIds: string[], onJoined: () => void) => () => void;
+  /** Replaces the subscription of `subscriberId`. Null ends it. */
+  setSubscription: (
+    subscriberId: string,
+    subscription: RoomSubscription | null
+  ) => void;
   /** Joins on a new connection. Resolves with whether there was any room. */
   rejoinRooms: () => Promise<boolean>;
+  refetchSubscribers: () => void;
 }
 
 export function createRoomMembership(
   socket: RealtimeSocket,
   onJoinFailure: () => void
 ): RoomMembership {
-  const listenerCounts = new Map<string, number>();
+  const subscriptions = new Map<string, RoomSubscription>();
 
-  async function sendJoin(roomId: string): Promise<void> {
+  function listRoomIds(): string[] {
+    return [
+      ...new Set([...subscriptions.values()].flatMap(({ roomIds }) => roomIds)),
+    ];
+  }
+
+  async function joinRoom(roomId: string): Promise<void> {
     const acknowledgement = await socket
       .emitWithAck('room:join', { room_id: roomId })
       .catch(() => null);
@@ -28,30 +40,33 @@ export function createRoomMembership(
   }
 
   function leaveRoom(roomId: string): void {
-    const listenerCount = (listenerCounts.get(roomId) ?? 1) - 1;
-    if (listenerCount > 0) {
-      listenerCounts.set(roomId, listenerCount);
-      return;
-    }
-    listenerCounts.delete(roomId);
     // A failed leave only costs events that nothing listens to.
-    if (socket.connected)
-      socket.emitWithAck('room:leave', { room_id: roomId }).catch(() => null);
+    socket.emitWithAck('room:leave', { room_id: roomId }).catch(() => null);
   }
 
   return {
-    joinRooms(roomIds, onJoined) {
-      const newRoomIds = roomIds.filter(roomId => !listenerCounts.has(roomId));
-      for (const roomId of roomIds)
-        listenerCounts.set(roomId, (listenerCounts.get(roomId) ?? 0) + 1);
-      if (newRoomIds.length > 0 && socket.connected)
-        void Promise.all(newRoomIds.map(sendJoin)).then(onJoined);
-      return () => roomIds.forEach(leaveRoom);
+    setSubscription(subscriberId, subscription) {
+      const previousRoomIds = listRoomIds();
+      if (subscription) subscriptions.set(subscriberId, subscription);
+      else subscriptions.delete(subscriberId);
+      if (!socket.connected) return;
+
+      // Leaves first, to stay within MAX_ROOMS_PER_SOCKET.
+      const roomIds = listRoomIds();
+      previousRoomIds.filter(id => !roomIds.includes(id)).forEach(leaveRoom);
+      const addedRoomIds = roomIds.filter(id => !previousRoomIds.includes(id));
+      if (addedRoomIds.length > 0)
+        void Promise.all(addedRoomIds.map(joinRoom)).then(() =>
+          subscriptions.get(subscriberId)?.refetch()
+        );
     },
     async rejoinRooms() {
-      const roomIds = [...listenerCounts.keys()];
-      await Promise.all(roomIds.map(sendJoin));
+      const roomIds = listRoomIds();
+      await Promise.all(roomIds.map(joinRoom));
       return roomIds.length > 0;
+    },
+    refetchSubscribers() {
+      subscriptions.forEach(subscription => subscription.refetch());
     },
   };
 }
