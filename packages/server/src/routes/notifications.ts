@@ -1,13 +1,15 @@
-// The signed-in user's notifications and device token.
+// An area's alert posts, and the signed-in user's notifications and device token.
 
 import {
+  areaQuerySchema,
   deviceTokenRequestSchema,
   markNotificationsReadRequestSchema,
   pageQuerySchema,
 } from '@hereabouts/shared';
 import { Router } from 'express';
-import { requireUser } from '../services/auth/permissions';
+import { getViewerId, requireUser } from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
+import { listAlertPosts } from '../services/notifications/listAlertPosts';
 import {
   listNotifications,
   markNotificationsRead,
@@ -16,6 +18,14 @@ import { registerDeviceToken } from '../services/notifications/registerDeviceTok
 
 export function createNotificationsRouter(dependencies: Dependencies): Router {
   const router = Router();
+
+  router.get('/alerts', async (request, response) => {
+    const area = areaQuerySchema.parse(request.query);
+
+    response.json(
+      await listAlertPosts(dependencies, getViewerId(request), area)
+    );
+  });
 
   router.get('/me/notifications', async (request, response) => {
     const user = requireUser(request);

@@ -4,14 +4,28 @@ import {
   areaQuerySchema,
   createAnswerRequestSchema,
   createQuestionRequestSchema,
+  pageQuerySchema,
+  positionQuerySchema,
   questionParamsSchema,
 } from '@hereabouts/shared';
 import { Router } from 'express';
-import { getViewerId, requireMember } from '../services/auth/permissions';
+import {
+  getViewerId,
+  requireMember,
+  requireUser,
+} from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
 import { createAnswer } from '../services/pulse/createAnswer';
-import { closeQuestion, createQuestion } from '../services/pulse/questions';
-import { getThread, listOpenQuestions } from '../services/pulse/readPulse';
+import {
+  closeQuestion,
+  createQuestion,
+  getQuestionPosition,
+} from '../services/pulse/questions';
+import {
+  getThread,
+  listOpenQuestions,
+  listOwnQuestions,
+} from '../services/pulse/readPulse';
 
 const answerBodySchema = createAnswerRequestSchema.omit({ question_id: true });
 
@@ -26,6 +40,19 @@ export function createQuestionsRouter(dependencies: Dependencies): Router {
     );
   });
 
+  router.get('/me/questions', async (request, response) => {
+    const user = requireUser(request);
+    const page = pageQuerySchema.parse(request.query);
+
+    response.json(await listOwnQuestions(dependencies, user.id, page));
+  });
+
+  router.get('/question-preview', (request, response) => {
+    const position = positionQuerySchema.parse(request.query);
+
+    response.json(getQuestionPosition(position));
+  });
+
   router.post('/questions', async (request, response) => {
     const author = requireMember(request);
     const question = createQuestionRequestSchema.parse(request.body);
@@ -37,9 +64,10 @@ export function createQuestionsRouter(dependencies: Dependencies): Router {
 
   router.get('/questions/:questionId', async (request, response) => {
     const { questionId } = questionParamsSchema.parse(request.params);
+    const page = pageQuerySchema.parse(request.query);
 
     response.json(
-      await getThread(dependencies, getViewerId(request), questionId)
+      await getThread(dependencies, getViewerId(request), questionId, page)
     );
   });
 

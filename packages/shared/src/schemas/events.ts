@@ -37,6 +37,7 @@ export interface ServerEventPayloads {
   /** A sighting or claim is redacted. */
   'update:created': PostUpdate;
   'update:removed': { update_id: string; post_id: string };
+  'question:created': PulseQuestion;
   'question:closed': { question_id: string; closes_at: string };
   'question:removed': { question_id: string };
   'city:cell': CityCell;

@@ -1,4 +1,4 @@
-// The feed and the map, which share their filters.
+// The searches for an area's posts: the feed, the map and area alerts.
 
 import { z } from 'zod';
 import type { TrustState } from '../rules/trust';
@@ -52,5 +52,28 @@ export interface MapPin {
 export interface MapResponse {
   pins: MapPin[];
   is_truncated: boolean;
+  room_ids: string[];
+}
+
+export const MAX_ALERT_POSTS = 100;
+
+export type AlertPost = Pick<
+  Post,
+  | 'id'
+  | 'author'
+  | 'category'
+  | 'title'
+  | 'state'
+  | 'display_lat'
+  | 'display_lng'
+  | 'starts_at'
+  | 'ends_at'
+  | 'created_at'
+>;
+
+/** GET /alerts */
+export interface AlertsResponse {
+  /** Safety posts, then posts of followed topics; each newest first. */
+  posts: AlertPost[];
   room_ids: string[];
 }

@@ -35,6 +35,8 @@ export interface PulseQuestion extends Position {
   text: string;
   radius_m: number;
   closes_at: string;
+  /** True if `closes_at` has passed on the server's clock. */
+  is_closed: boolean;
   answer_count: number;
   room_id: string;
   /** Set while the question is hidden, when only its author can read it. */
@@ -51,12 +53,21 @@ export interface PulseAnswer {
 }
 
 export interface PulseThread extends PulseQuestion {
-  /** Oldest first. */
+  /** The latest page of answers, oldest first. */
   answers: PulseAnswer[];
+  /** The cursor of the page of earlier answers. */
+  next_cursor: string | null;
 }
 
 export interface QuestionsResponse {
   questions: PulseQuestion[];
+  room_ids: string[];
+}
+
+/** GET /me/questions */
+export interface OwnQuestionsResponse {
+  questions: PulseQuestion[];
+  next_cursor: string | null;
 }
 
 export interface OwnAnswer extends PulseAnswer {

@@ -92,6 +92,7 @@ export const ROUTE_REQUESTS = {
   'GET /post-preview': () => ({
     query: { ...VIEWER_POSITION, category: 'food_truck', is_sensitive: true },
   }),
+  'GET /alerts': () => ({ query: AREA }),
   'GET /city': () => ({ query: VIEWER_POSITION }),
   'GET /places': () => ({ query: { q: 'chicago, il', ...VIEWER_POSITION } }),
   'GET /geocode': () => ({ query: VIEWER_POSITION }),
@@ -144,11 +145,13 @@ export const ROUTE_REQUESTS = {
   }),
 
   'GET /questions': () => ({ query: AREA }),
+  'GET /question-preview': () => ({ query: VIEWER_POSITION }),
   'POST /questions': () => ({
     body: { ...createMessage(), lifetime_hours: 1 },
   }),
   'GET /questions/:questionId': ({ question }) => ({
     params: { questionId: question.id },
+    query: { cursor: createCursor() },
   }),
   'POST /questions/:questionId/answers': ({ question }) => ({
     params: { questionId: question.id },
@@ -171,9 +174,12 @@ export const ROUTE_REQUESTS = {
   'PATCH /me': () => ({ body: { handle: 'maple', notify_pulse: false } }),
   'POST /me/deletion': () => ({ body: { confirmation: 'DELETE' } }),
   'GET /me/posts': () => ({ query: { cursor: createCursor() } }),
+  'GET /me/questions': () => ({ query: { cursor: createCursor() } }),
   'GET /me/answers': () => ({ query: { cursor: createCursor() } }),
   'GET /me/notifications': () => ({ query: { cursor: createCursor() } }),
-  'POST /me/notifications/read': () => ({}),
+  'POST /me/notifications/read': ({ post }) => ({
+    body: { target_type: 'post', target_id: post.id },
+  }),
   'PUT /me/device-token': () => ({
     body: { token: randomUUID(), platform: 'ios' },
   }),

@@ -37,6 +37,7 @@ const USER_ROUTES = [
   ['patch', '/me'],
   ['post', '/me/deletion'],
   ['get', '/me/posts'],
+  ['get', '/me/questions'],
   ['get', '/me/answers'],
   ['get', '/me/blocks'],
   ['put', '/me/blocks/:id'],

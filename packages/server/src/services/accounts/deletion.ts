@@ -30,12 +30,12 @@ async function publishContentRemoved(
 
   const questions = await database
     .selectFrom('questions')
-    .select('id')
+    .select(['id', 'lat', 'lng'])
     .where('author_id', '=', authorId)
     .where('closes_at', '>', now)
     .execute();
   for (const question of questions)
-    publishQuestionRemoved(dependencies, question.id);
+    publishQuestionRemoved(dependencies, question);
 
   const answers = await database
     .selectFrom('answers')

@@ -19,6 +19,7 @@ import { publishCityCell } from '../city/cityCells';
 import {
   publishAnswerCreated,
   publishAnswerRemoved,
+  publishQuestionCreated,
   publishQuestionRemoved,
 } from '../pulse/pulseEvents';
 import { lockPostOfUpdate } from '../updates/updateChanges';
@@ -109,10 +110,12 @@ async function publishQuestionVisibility(
 ): Promise<void> {
   const question = await dependencies.database
     .selectFrom('questions')
-    .select('hidden_by')
+    .select(['id', 'lat', 'lng', 'hidden_by'])
     .where('id', '=', questionId)
     .executeTakeFirst();
-  if (question?.hidden_by) publishQuestionRemoved(dependencies, questionId);
+
+  if (question?.hidden_by) publishQuestionRemoved(dependencies, question);
+  else await publishQuestionCreated(dependencies, questionId);
 }
 
 export async function publishVisibilityChange(

@@ -1,10 +1,15 @@
-// Tells the listeners of a question's room about it. Call these after the commit.
+// Publishes the events of questions and answers. Call these after the commit.
 
-import type { PulseQuestion } from '@hereabouts/shared';
+import type { Position, PulseQuestion } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
-import { getQuestionRoomId } from '../events/rooms';
-import { findAudience, isVisibleTo } from '../visibility';
-import { selectAnswers, toAnswer } from './pulseView';
+import { getQuestionRoomId, listAreaRoomIdsAt } from '../events/rooms';
+import { findAreaAudience, findAudience, isVisibleTo } from '../visibility';
+import {
+  selectAnswers,
+  selectQuestions,
+  toAnswer,
+  toQuestion,
+} from './pulseView';
 
 export async function publishAnswerCreated(
   { database, events }: Dependencies,
@@ -38,11 +43,34 @@ export function publishAnswerRemoved(
   );
 }
 
+export async function publishQuestionCreated(
+  { clock, database, events }: Dependencies,
+  questionId: string
+): Promise<void> {
+  const row = await selectQuestions(database, null)
+    .where('id', '=', questionId)
+    .where(isVisibleTo(null, 'questions'))
+    .executeTakeFirst();
+  const question = row && toQuestion(row, clock.getNow());
+  if (!question || question.is_closed) return;
+
+  const audience = await findAreaAudience(
+    database,
+    question,
+    question.author.id
+  );
+  events.publish(audience, 'question:created', question);
+}
+
+function listQuestionRoomIds(question: Position & { id: string }): string[] {
+  return [getQuestionRoomId(question.id), ...listAreaRoomIdsAt(question)];
+}
+
 export function publishQuestionClosed(
   { events }: Dependencies,
   question: PulseQuestion
 ): void {
-  events.publish({ roomId: question.room_id }, 'question:closed', {
+  events.publish({ roomId: listQuestionRoomIds(question) }, 'question:closed', {
     question_id: question.id,
     closes_at: question.closes_at,
   });
@@ -50,11 +78,13 @@ export function publishQuestionClosed(
 
 export function publishQuestionRemoved(
   { events }: Dependencies,
-  questionId: string
+  question: Position & { id: string }
 ): void {
   events.publish(
-    { roomId: getQuestionRoomId(questionId) },
+    { roomId: listQuestionRoomIds(question) },
     'question:removed',
-    { question_id: questionId }
+    {
+      question_id: question.id,
+    }
   );
 }

@@ -33,7 +33,8 @@ export function selectQuestions(database: Database, viewerId: string | null) {
 }
 
 export function toQuestion(
-  row: InferResult<ReturnType<typeof selectQuestions>>[number]
+  row: InferResult<ReturnType<typeof selectQuestions>>[number],
+  now: Date
 ): PulseQuestion {
   return {
     id: row.id,
@@ -43,6 +44,7 @@ export function toQuestion(
     lng: row.lng,
     radius_m: QUESTION_RADIUS_M,
     closes_at: row.closes_at.toISOString(),
+    is_closed: row.closes_at <= now,
     answer_count: row.answer_count,
     room_id: getQuestionRoomId(row.id),
     hidden_status: row.hidden_status ?? undefined,

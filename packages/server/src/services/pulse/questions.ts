@@ -5,6 +5,7 @@ import {
   MAX_OPEN_QUESTIONS,
   type Author,
   type CreateQuestionRequest,
+  type Position,
   type PulseQuestion,
 } from '@hereabouts/shared';
 import { lockActiveUser } from '../accounts/users';
@@ -17,19 +18,24 @@ import {
 } from '../places/cells';
 import type { Dependencies } from '../dependencies';
 import { flagAbusiveText } from '../moderation/autoFlags';
-import { publishQuestionClosed } from './pulseEvents';
+import { publishQuestionClosed, publishQuestionCreated } from './pulseEvents';
 import { selectQuestions, toQuestion } from './pulseView';
 import { getQuestion } from './readPulse';
 
-/** Does nothing when a question with this id already exists. */
+/** The cell center that a question asked at `position` stores in its place. */
+export function getQuestionPosition(position: Position): Position {
+  return getCellCenter(findCell(position, QUESTION_CELL_RESOLUTION));
+}
+
+/** Resolves with false when a question with this id already exists. */
 async function insertQuestion(
   { clock, database, rateLimiter }: Dependencies,
   author: Author,
   request: CreateQuestionRequest
-): Promise<void> {
+): Promise<boolean> {
   await rateLimiter.consume('question', author.id);
 
-  await database.transaction().execute(async transaction => {
+  return database.transaction().execute(async transaction => {
     await lockActiveUser(transaction, author.id);
     const now = clock.getNow();
     const insertedQuestion = await transaction
@@ -38,14 +44,14 @@ async function insertQuestion(
         id: request.id,
         author_id: author.id,
         text: request.text,
-        ...getCellCenter(findCell(request, QUESTION_CELL_RESOLUTION)),
+        ...getQuestionPosition(request),
         closes_at: new Date(now.getTime() + request.lifetime_hours * HOUR_MS),
         created_at: now,
       })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!insertedQuestion) return;
+    if (!insertedQuestion) return false;
 
     const openQuestions = await transaction
       .selectFrom('questions')
@@ -65,6 +71,7 @@ async function insertQuestion(
       { target_type: 'question', target_id: request.id },
       request.text
     );
+    return true;
   });
 }
 
@@ -82,13 +89,14 @@ export async function createQuestion(
 
   let question = await questionQuery.executeTakeFirst();
   if (!question) {
-    await insertQuestion(dependencies, author, request);
+    const isInserted = await insertQuestion(dependencies, author, request);
+    if (isInserted) await publishQuestionCreated(dependencies, request.id);
     question = await questionQuery.executeTakeFirst();
   }
 
   if (question?.author.id !== author.id)
     throw createIdConflictError(request.id);
-  return toQuestion(question);
+  return toQuestion(question, dependencies.clock.getNow());
 }
 
 /** Closing a closed question succeeds. */

@@ -1,8 +1,9 @@
-// Reads open questions, one thread, and a user's own answers.
+// Reads open questions, one thread, and a user's own questions and answers.
 
 import type {
   AreaQuery,
   OwnAnswersResponse,
+  OwnQuestionsResponse,
   PageQuery,
   PulseQuestion,
   PulseThread,
@@ -11,6 +12,7 @@ import type {
 import { isWithinRadius, measureDistanceM } from '../../db/geography';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { listAreaRoomIdsWithin } from '../events/rooms';
 import { selectHiddenStatus } from '../moderation/hiddenStatus';
 import { fetchNewestFirst } from '../pagination';
 import { isVisibleTo } from '../visibility';
@@ -29,20 +31,25 @@ export async function listOpenQuestions(
   viewerId: string | null,
   area: AreaQuery
 ): Promise<QuestionsResponse> {
+  const now = clock.getNow();
+  const radiusM = area.radius_km * 1_000;
   const rows = await selectQuestions(database, viewerId)
     .where(isVisibleTo(viewerId, 'questions'))
-    .where('closes_at', '>', clock.getNow())
-    .where(isWithinRadius('position', area, area.radius_km * 1_000))
+    .where('closes_at', '>', now)
+    .where(isWithinRadius('position', area, radiusM))
     .orderBy(measureDistanceM('position', area))
     .orderBy('created_at', 'desc')
     .limit(MAX_LISTED_QUESTION_COUNT)
     .execute();
-  return { questions: rows.map(toQuestion) };
+  return {
+    questions: rows.map(row => toQuestion(row, now)),
+    room_ids: listAreaRoomIdsWithin(area, radiusM),
+  };
 }
 
 /** The author also reads their hidden question. */
 export async function getQuestion(
-  { database }: Dependencies,
+  { clock, database }: Dependencies,
   viewerId: string | null,
   questionId: string
 ): Promise<PulseQuestion> {
@@ -52,25 +59,44 @@ export async function getQuestion(
     )
     .where('id', '=', questionId)
     .executeTakeFirstOrThrow(() => createNotFoundError('question', questionId));
-  return toQuestion(row);
+  return toQuestion(row, clock.getNow());
 }
 
 export async function getThread(
   dependencies: Dependencies,
   viewerId: string | null,
-  questionId: string
+  questionId: string,
+  { cursor }: PageQuery
 ): Promise<PulseThread> {
   const question = await getQuestion(dependencies, viewerId, questionId);
-  const rows = await selectAnswers(dependencies.database)
+  const query = selectAnswers(dependencies.database)
     .where('question_id', '=', questionId)
-    .where(isVisibleTo(viewerId, 'answers'))
-    .orderBy('created_at')
-    .orderBy('id')
-    .execute();
+    .where(isVisibleTo(viewerId, 'answers'));
+  const page = await fetchNewestFirst(query, 'answers', cursor);
+
   return {
     ...question,
-    answer_count: rows.length,
-    answers: rows.map(toAnswer),
+    answers: page.rows.map(toAnswer).reverse(),
+    next_cursor: page.nextCursor,
+  };
+}
+
+/** Includes closed and hidden questions. */
+export async function listOwnQuestions(
+  { clock, database }: Dependencies,
+  userId: string,
+  { cursor }: PageQuery
+): Promise<OwnQuestionsResponse> {
+  const query = selectQuestions(database, userId).where(
+    'author_id',
+    '=',
+    userId
+  );
+  const page = await fetchNewestFirst(query, 'questions', cursor);
+
+  return {
+    questions: page.rows.map(row => toQuestion(row, clock.getNow())),
+    next_cursor: page.nextCursor,
   };
 }
 
