@@ -9,6 +9,7 @@ import {
   type PostRow,
 } from '@hereabouts/server/services/posts/postChanges';
 import { derivePostLocation } from '@hereabouts/server/services/posts/postLocation';
+import { calculateTrustState } from '@hereabouts/shared';
 import { CITY_POSTS } from './content/cityPosts';
 import { NEIGHBORHOOD_POSTS } from './content/posts';
 import type { DemoPost } from './content/types';
@@ -17,6 +18,7 @@ import { createDemoId } from './demoIds';
 import { resolveSchedule } from './resolveSchedule';
 import { writePhotos } from './writePhotos';
 import { writeReports } from './writeReports';
+import { writeUpdates } from './writeUpdates';
 
 function upsertPost(
   database: Database,
@@ -25,6 +27,11 @@ function upsertPost(
 ): Promise<PostRow> {
   const { category, title, position } = post;
   const times = resolveSchedule(post.schedule, now);
+  // With any other state, recountPost would notify the author on each refresh.
+  const trustState = calculateTrustState({
+    confirm_count: post.confirmCount ?? 0,
+    dispute_count: post.disputeCount ?? 0,
+  });
   const row = {
     id: createDemoId(JSON.stringify([title, position])),
     author_id: createDemoId(post.author),
@@ -37,7 +44,7 @@ function upsertPost(
         : post.details,
     ...derivePostLocation({ ...position, category, is_sensitive: false }),
     ...times,
-    state: post.hiddenBy ? ('hidden' as const) : ('unverified' as const),
+    state: post.hiddenBy ? ('hidden' as const) : trustState,
     hidden_by: post.hiddenBy ?? null,
     close_reason: post.closeReason ?? null,
     updated_at: now,
@@ -90,6 +97,7 @@ export async function writePosts(
   for (const post of [...NEIGHBORHOOD_POSTS, ...CITY_POSTS]) {
     const row = await upsertPost(database, post, now);
     await writeVotes(database, row, post, now);
+    await writeUpdates(database, row, post.updates ?? [], now);
     await recountPost(database, row, now);
     await writePhotos(dependencies, row, post.illustrations ?? []);
     await writeReports(

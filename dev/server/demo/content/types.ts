@@ -5,6 +5,7 @@ import type {
   HiddenBy,
   Position,
   PostKind,
+  PrivateUpdateType,
   ReportReason,
 } from '@hereabouts/shared';
 import type { DemoHandle } from './users';
@@ -32,11 +33,19 @@ export type DemoPost = DemoContent &
     disputeCount?: number;
     illustrations?: string[];
     closeReason?: CloseReason;
+    /** Oldest first. */
+    updates?: DemoUpdate[];
   };
 
 export interface DemoAnswer extends DemoContent {
   text: string;
   ageMinutes: number;
+}
+
+export interface DemoUpdate extends DemoAnswer {
+  type?: PrivateUpdateType;
+  seenPosition?: Position;
+  contactText?: string;
 }
 
 export interface DemoQuestion extends DemoAnswer {

@@ -13,6 +13,7 @@ import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
 import { publishPostStarted } from '../services/posts/postEvents';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
+import { mailPetAuthor } from '../services/updates/mailPetAuthor';
 import { erasePrivateUpdates } from '../services/updates/updateChanges';
 
 // A failed run is not retried (max=1): the next run does its work.
@@ -37,6 +38,11 @@ export function createTaskList(dependencies: Dependencies): TaskList {
       notifyAsker(
         dependencies,
         (payload as JobPayloads['notify_asker']).answerId
+      ),
+    mail_pet_author: payload =>
+      mailPetAuthor(
+        dependencies,
+        (payload as JobPayloads['mail_pet_author']).updateId
       ),
     deliver_notification: payload =>
       deliverNotification(

@@ -15,7 +15,15 @@ export const deviceTokenRequestSchema = z.object({
 export type DeviceTokenRequest = z.infer<typeof deviceTokenRequestSchema>;
 export type DevicePlatform = DeviceTokenRequest['platform'];
 
-export type NotificationKind = 'follow' | 'pulse_answer' | 'safety_alert';
+export type NotificationKind =
+  | 'follow'
+  | 'pulse_answer'
+  | 'safety_alert'
+  | 'post_update'
+  | 'post_verified'
+  | 'post_disputed'
+  | 'post_closed'
+  | 'still_missing';
 
 /** What a tap on the notification opens. */
 export const notificationTargetSchema = z.object({

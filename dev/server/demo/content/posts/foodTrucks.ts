@@ -19,6 +19,19 @@ export const FOOD_TRUCK_POSTS: DemoPost[] = [
     schedule: { startedHoursAgo: 0.75, durationHours: 3 },
     confirmCount: 12,
     illustrations: [PIZZA, drawFoodTruck('#D9482F', '#33405E')],
+    updates: [
+      { author: 'hoyne_hannah', text: 'Long line', ageMinutes: 24 },
+      {
+        author: 'tamale_fan',
+        text: 'They lit the second oven, so the wait is down to five minutes.',
+        ageMinutes: 13,
+      },
+      {
+        author: 'the606runner',
+        text: 'Hot honey is gone. Plenty of margherita left.',
+        ageMinutes: 4,
+      },
+    ],
   },
   {
     category: 'food_truck',
@@ -34,6 +47,15 @@ export const FOOD_TRUCK_POSTS: DemoPost[] = [
     schedule: { startedHoursAgo: 1.5, durationHours: 4 },
     confirmCount: 8,
     illustrations: [TACOS, drawFoodTruck('#1F9E94', '#E5482F')],
+    updates: [
+      {
+        author: 'ez_cash_4u',
+        text: 'Skip the line! Send me $20 and I will hold your spot',
+        ageMinutes: 31,
+        reportReasons: ['spam', 'spam'],
+      },
+      { author: 'marisol_v', text: 'Almost sold out', ageMinutes: 9 },
+    ],
   },
   {
     category: 'food_truck',

@@ -23,6 +23,36 @@ export const LOST_PET_POSTS: DemoPost[] = [
       PARK + drawDog('#D9964E', '#8A5228'),
       STREET + drawDog('#D9964E', '#8A5228'),
     ],
+    updates: [
+      {
+        type: 'sighting',
+        author: 'the606runner',
+        text: 'Trotting west on the 606, past the Wood Street ramp.',
+        seenPosition: { lat: 41.9141, lng: -87.6729 },
+        ageMinutes: 130,
+      },
+      {
+        author: 'maple_walks',
+        text: 'Posters are up along North Avenue. Please check your yards.',
+        ageMinutes: 95,
+      },
+      {
+        type: 'sighting',
+        author: 'sam_and_scout',
+        text: 'Sniffing around the fence of the dog park at Churchill Field.',
+        seenPosition: { lat: 41.9146, lng: -87.6768 },
+        contactText: 'sam@example.org',
+        ageMinutes: 62,
+      },
+      {
+        type: 'sighting',
+        author: 'hoyne_hannah',
+        text: 'Under a porch on Hoyne. I left some cheese out.',
+        seenPosition: { lat: 41.9124, lng: -87.68 },
+        contactText: 'Hannah, 773-555-0155',
+        ageMinutes: 18,
+      },
+    ],
   },
   {
     category: 'lost_pet',
@@ -84,5 +114,14 @@ export const LOST_PET_POSTS: DemoPost[] = [
     position: { lat: 41.9262, lng: -87.7072 },
     schedule: { startedHoursAgo: 2, durationHours: 72 },
     illustrations: [PARK + drawDog('#4A4A57', '#2A2B35')],
+    updates: [
+      {
+        type: 'claim',
+        author: 'cortland_jo',
+        text: 'That is Domino! His left back paw is all white.',
+        contactText: 'Jo, 312-555-0177',
+        ageMinutes: 20,
+      },
+    ],
   },
 ];

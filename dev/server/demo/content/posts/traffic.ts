@@ -32,6 +32,8 @@ export const TRAFFIC_POSTS: DemoPost[] = [
     position: { lat: 41.9106, lng: -87.6677 },
     schedule: { startedHoursAgo: 0.25, durationHours: 1.5 },
     confirmCount: 6,
+    disputeCount: 2,
+    updates: [{ author: 'oakley_omar', text: 'Cleared', ageMinutes: 2 }],
   },
   {
     category: 'traffic',

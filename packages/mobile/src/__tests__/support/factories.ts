@@ -35,6 +35,7 @@ export function createUser(fields = {}) {
     notify_follows: true,
     notify_pulse: true,
     notify_safety: true,
+    notify_updates: true,
     suspended_until: null,
     created_at: getTimestamp(),
     ...fields,

@@ -2,7 +2,12 @@
 
 import type { NotificationKind, UserNotification } from '@hereabouts/shared';
 import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PawPrint from 'lucide-react-native/icons/paw-print';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +26,11 @@ const KIND_ICONS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
   follow: { icon: Star, tone: 'warning' },
   pulse_answer: { icon: MessagesSquare, tone: 'primary' },
   safety_alert: { icon: ShieldAlert, tone: 'disputed' },
+  post_update: { icon: MessageCircle, tone: 'primary' },
+  post_verified: { icon: BadgeCheck, tone: 'verified' },
+  post_disputed: { icon: CircleAlert, tone: 'disputed' },
+  post_closed: { icon: CircleCheck, tone: 'unverified' },
+  still_missing: { icon: PawPrint, tone: 'warning' },
 };
 
 export function NotificationCard({

@@ -1,4 +1,4 @@
-// The three notification switches, under the state of the system's permission.
+// The notification switches, under the state of the system's permission.
 
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -19,6 +19,12 @@ const SWITCHES = [
     name: 'notify_pulse',
     title: 'Pulse answers',
     subtitle: 'Answers to your questions',
+  },
+  {
+    name: 'notify_updates',
+    title: 'Updates on posts',
+    subtitle:
+      'News on posts you made or updated. Pet sightings and claims also come by e-mail',
   },
   {
     name: 'notify_safety',

@@ -52,7 +52,11 @@ describe('the notifications migration', () => {
       await migrateDatabase(url);
 
       const { notifications } = await withDatabase(url, database =>
-        listNotifications({ database }, ID, {})
+        listNotifications(
+          { database, clock: { getNow: () => new Date() } },
+          ID,
+          {}
+        )
       );
       expect(notifications).toMatchObject([
         {

@@ -106,7 +106,11 @@ export async function deliverNotification(
   if (!firstRow) return;
 
   // The rows differ only in user_id, so all recipients get the same payload.
-  const row = await selectVisibleNotifications(database, firstRow.user_id)
+  const row = await selectVisibleNotifications(
+    database,
+    firstRow.user_id,
+    clock.getNow()
+  )
     .where('notifications.id', '=', firstRow.id)
     .executeTakeFirst();
   if (!row) return;

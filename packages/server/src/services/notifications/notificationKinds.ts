@@ -1,9 +1,14 @@
 // The switch, priority, visibility and text of each kind of notification. A new
 // kind takes one entry here and one call of enqueueNotification.
 
-import type { NotificationKind, UserNotification } from '@hereabouts/shared';
+import {
+  REDACTED_UPDATE_TEXTS,
+  type NotificationKind,
+  type UserNotification,
+} from '@hereabouts/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
+import { isPostReadableBy } from '../posts/readPosts';
 import type { JobPriority } from '../queue/jobQueue';
 import { isVisibleTo } from '../visibility';
 import type { NotificationRow } from './notificationView';
@@ -13,22 +18,28 @@ interface KindDefinition {
   switchColumn: (keyof Row<'users'> & `notify_${string}`) | null;
   priority: JobPriority;
   /** A condition on the tables that selectNotifications joins. */
-  isVisibleTo: (recipientId: string) => RawBuilder<boolean>;
+  isVisibleTo: (recipientId: string, now: Date) => RawBuilder<boolean>;
   /** Runs on every read, so the text follows edits and changes of handle. */
   createText: (
     row: NotificationRow
   ) => Pick<UserNotification, 'title' | 'body'>;
 }
 
-function isPostVisibleTo(recipientId: string) {
-  return isVisibleTo(recipientId, 'posts');
+/** A kind that reports a change of a post's state, with the post's title as its body. */
+function createPostStateKind(title: string): KindDefinition {
+  return {
+    switchColumn: 'notify_updates',
+    priority: 'normal',
+    isVisibleTo: isPostReadableBy,
+    createText: row => ({ title, body: row.content_text }),
+  };
 }
 
 export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   follow: {
     switchColumn: 'notify_follows',
     priority: 'low',
-    isVisibleTo: isPostVisibleTo,
+    isVisibleTo: isPostReadableBy,
     createText: ({ details: { follow_type = 'person' }, ...row }) => ({
       title:
         follow_type === 'person'
@@ -40,12 +51,30 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   safety_alert: {
     switchColumn: 'notify_safety',
     priority: 'high',
-    isVisibleTo: isPostVisibleTo,
+    isVisibleTo: isPostReadableBy,
     createText: row => ({
       title: 'Safety alert in a place you follow',
       body: row.content_text,
     }),
   },
+  post_update: {
+    switchColumn: 'notify_updates',
+    priority: 'normal',
+    isVisibleTo: (recipientId, now) =>
+      sql`${isVisibleTo(recipientId, 'updates')} and ${isPostReadableBy(recipientId, now)}`,
+    // A sighting or claim is redacted, because a locked screen shows this text.
+    createText: ({ update_type, update_text, ...row }) =>
+      update_type === 'sighting' || update_type === 'claim'
+        ? { title: REDACTED_UPDATE_TEXTS[update_type], body: row.content_text }
+        : {
+            title: `@${row.author_handle} added an update to “${row.content_text}”`,
+            body: update_text ?? '',
+          },
+  },
+  post_verified: createPostStateKind('Your post is Verified'),
+  post_disputed: createPostStateKind('Your post is Disputed'),
+  post_closed: createPostStateKind('A post you updated was closed'),
+  still_missing: createPostStateKind('Still missing?'),
   pulse_answer: {
     switchColumn: 'notify_pulse',
     priority: 'normal',

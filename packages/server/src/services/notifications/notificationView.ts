@@ -11,6 +11,7 @@ function selectNotifications(database: Database) {
   return database
     .selectFrom('notifications')
     .leftJoin('posts', 'posts.id', 'notifications.post_id')
+    .leftJoin('updates', 'updates.id', 'notifications.update_id')
     .leftJoin('answers', 'answers.id', 'notifications.answer_id')
     .leftJoin('questions', join =>
       join.on(
@@ -21,12 +22,14 @@ function selectNotifications(database: Database) {
     .select([
       'posts.display_lat',
       'posts.display_lng',
+      'updates.type as update_type',
+      'updates.text as update_text',
       sql<string>`coalesce(answers.text, questions.text, posts.title, '')`.as(
         'content_text'
       ),
       sql<string>`(
         select handle from users
-        where users.id = coalesce(answers.author_id, questions.author_id, posts.author_id)
+        where users.id = coalesce(updates.author_id, answers.author_id, questions.author_id, posts.author_id)
       )`.as('author_handle'),
     ]);
 }
@@ -35,14 +38,18 @@ export type NotificationRow = InferResult<
   ReturnType<typeof selectNotifications>
 >[number];
 
-export function selectVisibleNotifications(database: Database, userId: string) {
+export function selectVisibleNotifications(
+  database: Database,
+  userId: string,
+  now: Date
+) {
   return selectNotifications(database)
     .where('notifications.user_id', '=', userId)
     .where(eb =>
       eb.or(
         Object.entries(NOTIFICATION_KINDS).map(
           ([kind, { isVisibleTo }]) =>
-            sql<boolean>`(notifications.kind = ${kind} and (${isVisibleTo(userId)}))`
+            sql<boolean>`(notifications.kind = ${kind} and (${isVisibleTo(userId, now)}))`
         )
       )
     );

@@ -15,11 +15,11 @@ import { selectVisibleNotifications, toNotification } from './notificationView';
 const DELETION_BATCH_SIZE = 10_000;
 
 export async function listNotifications(
-  { database }: Dependencies,
+  { clock, database }: Dependencies,
   userId: string,
   { cursor }: PageQuery
 ): Promise<NotificationsResponse> {
-  const query = selectVisibleNotifications(database, userId);
+  const query = selectVisibleNotifications(database, userId, clock.getNow());
   const [page, { unread_count }] = await Promise.all([
     fetchNewestFirst(query, 'notifications', cursor),
     query

@@ -1,4 +1,4 @@
-// The two ways in which a post ends: its author closes it, or its time runs out.
+// The two ways in which a post ends: its author closes it, or ends_at passes.
 
 import {
   CATEGORY_RULES,
@@ -10,6 +10,10 @@ import { sql } from 'kysely';
 import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { IS_LIVE } from '../feed/postSearch';
+import {
+  notifyOfClosing,
+  notifyOfStateChange,
+} from '../notifications/postNotifications';
 import { applyPostChanges, lockOwnPost } from './postChanges';
 import { publishPostEnded } from './postEvents';
 import { getPost } from './readPosts';
@@ -40,6 +44,7 @@ export async function closePost(
           'post_expired',
           `Post ${postId} is already closed as ${post.close_reason}`
         );
+      await notifyOfClosing(transaction, post);
       return applyPostChanges(
         transaction,
         post,
@@ -66,15 +71,22 @@ export async function expirePosts(dependencies: Dependencies): Promise<void> {
     .forNoKeyUpdate()
     .skipLocked();
   const posts = await dependencies.database
-    .updateTable('posts')
-    .set(eb => ({
-      state: 'expired',
-      revision: eb('revision', '+', 1),
-      updated_at: now,
-    }))
-    // With "in", PostgreSQL expects many rows and reads the whole table.
-    .where('id', '=', sql<string>`any(array${endedPostIds})`)
-    .returningAll()
-    .execute();
+    .transaction()
+    .execute(async transaction => {
+      const expiredPosts = await transaction
+        .updateTable('posts')
+        .set(eb => ({
+          state: 'expired',
+          revision: eb('revision', '+', 1),
+          updated_at: now,
+        }))
+        // With "in", PostgreSQL expects many rows and reads the whole table.
+        .where('id', '=', sql<string>`any(array${endedPostIds})`)
+        .returningAll()
+        .execute();
+      for (const post of expiredPosts)
+        await notifyOfStateChange(transaction, post);
+      return expiredPosts;
+    });
   for (const post of posts) await publishPostEnded(dependencies, post);
 }

@@ -12,6 +12,7 @@ import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { ApiError, createNotFoundError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
+import { notifyOfStateChange } from '../notifications/postNotifications';
 import { isVisibleTo } from '../visibility';
 
 export type PostRow = Row<'posts'>;
@@ -134,7 +135,7 @@ export async function applyPostChanges(
 ): Promise<PostRow> {
   const totals = await calculateTotals(transaction, lockedPost.id);
 
-  return transaction
+  const post = await transaction
     .updateTable('posts')
     .set({
       ...changes,
@@ -147,6 +148,9 @@ export async function applyPostChanges(
     .where('id', '=', lockedPost.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (post.state !== lockedPost.state)
+    await notifyOfStateChange(transaction, post);
+  return post;
 }
 
 export async function recountPost(

@@ -8,6 +8,7 @@ import type { Delivery } from '../notifications/delivery';
 export interface JobPayloads {
   notify_followers: { postId: string };
   notify_asker: { answerId: string };
+  mail_pet_author: { updateId: string };
   deliver_notification: Delivery;
   delete_expired_notifications: Record<string, never>;
   publish_post_started: { postId: string };

@@ -18,6 +18,8 @@ import {
   createValidationError,
 } from '../errors/ApiError';
 import { flagAbusiveText } from '../moderation/autoFlags';
+import { enqueueNotification } from '../notifications/delivery';
+import { createUpdateDelivery } from '../notifications/postNotifications';
 import { attachSightingPhoto } from '../photos/attachPhotos';
 import {
   assertPostNotEnded,
@@ -25,6 +27,7 @@ import {
   recountPost,
   type PostRow,
 } from '../posts/postChanges';
+import { enqueueJob } from '../queue/jobQueue';
 import { assertInVotingRange } from '../votes/votingRange';
 import { publishUpdateVisibility } from './updateEvents';
 import { selectUpdates, toCompleteUpdate } from './updateView';
@@ -116,6 +119,12 @@ async function insertUpdate(
       [update.text, update.contact_text].join('\n')
     );
     await recountPost(transaction, post, now);
+    await enqueueNotification(
+      transaction,
+      await createUpdateDelivery(transaction, post, update)
+    );
+    if (update.type !== 'text')
+      await enqueueJob(transaction, 'mail_pet_author', { updateId: update.id });
     return true;
   });
 }
