@@ -1,6 +1,17 @@
 // The contract between the app and the server. Everything here runs on Hermes.
 
 export * from './limits';
+export * from './links';
+export * from './presentation/deletionEffects';
+export * from './presentation/guidelines';
+export * from './presentation/icons';
+export * from './presentation/policy';
+export * from './presentation/postFacts';
+export * from './presentation/postKinds';
+export * from './presentation/postKinds/types';
+export * from './presentation/postStates';
+export * from './presentation/privacyPolicy';
+export * from './presentation/themes';
 export * from './rules/categories';
 export * from './rules/distance';
 export * from './rules/feedSearch';

@@ -1,9 +1,9 @@
 // All that a queue item's author wrote and attached, without truncation.
 
-import type { ModerationItem } from '@hereabouts/shared';
+import { listPostFacts, type ModerationItem } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { listPostFacts } from '../../helpers/post/describePost';
+import { formatDateTime } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { ApiImage } from '../common/ApiImage';
@@ -14,7 +14,9 @@ export function QueueItemContent({ item }: { item: ModerationItem }) {
   const { target_type, kind, title, text, photos } = item;
   const navigation = useNavigation();
   const clock = useClock();
-  const facts = kind ? listPostFacts(kind, clock) : [];
+  const facts = kind
+    ? listPostFacts(kind, date => formatDateTime(date, clock))
+    : [];
 
   return (
     <View style={styles.content}>

@@ -1,11 +1,13 @@
 // The top line of a post: its category and its trust badge.
 
-import type { Post } from '@hereabouts/shared';
+import {
+  describePostKind,
+  describePostState,
+  type Post,
+} from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { POST_KINDS } from '../../config/postKinds';
 import { POST_STATES } from '../../config/postStates';
 import { useTheme } from '../../context/ThemeContext';
-import { describePostState } from '../../helpers/post/describePost';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -26,7 +28,7 @@ export function PostHeading({ post }: { post: Post }) {
           { color: categoryColors[post.category].color },
         ]}
       >
-        {POST_KINDS[post.category].label}
+        {describePostKind(post)}
       </AppText>
       <Badge label={describePostState(post)} icon={icon} tone={tone} />
     </View>

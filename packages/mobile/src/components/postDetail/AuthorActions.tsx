@@ -1,6 +1,7 @@
 // Edit, Close and Delete, for a post's author.
 
 import {
+  CLOSE_REASON_LABELS,
   CATEGORY_RULES,
   isEditWindowOpen,
   type Post,
@@ -9,7 +10,6 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CLOSE_REASON_LABELS } from '../../config/postKinds';
 import { useClosePost, useDeletePost } from '../../hooks/post/useEndPost';
 import { useClock } from '../../hooks/useClock';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';

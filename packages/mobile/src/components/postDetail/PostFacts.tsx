@@ -1,8 +1,8 @@
 // The facts of a post's kind, as tiles.
 
-import type { Post } from '@hereabouts/shared';
+import { listPostFacts, type Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { listPostFacts } from '../../helpers/post/describePost';
+import { formatDateTime } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -10,7 +10,7 @@ import { Card } from '../common/Card';
 
 export function PostFacts({ post }: { post: Post }) {
   const clock = useClock();
-  const facts = listPostFacts(post, clock);
+  const facts = listPostFacts(post, date => formatDateTime(date, clock));
   if (facts.length === 0) return null;
 
   return (

@@ -1,9 +1,7 @@
 // Explains account deletion and takes the typed confirmation.
 
-import { DELETION_CONFIRMATION } from '@hereabouts/shared';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { DELETION_CONFIRMATION, DELETION_EFFECTS } from '@hereabouts/shared';
+import { ICONS } from '../../config/icons';
 import { useDeletionForm } from '../../hooks/profile/useAccountDeletion';
 import { Button } from '../common/Button';
 import { FeatureRow } from '../common/FeatureRow';
@@ -28,24 +26,9 @@ export function DeletionForm({ userId }: { userId: string }) {
       }
     >
       <FeatureSection title="What happens">
-        <FeatureRow
-          icon={EyeOff}
-          tone="warning"
-          title="Right away"
-          description="You’re signed out everywhere. Your posts, questions and answers disappear, and your votes stop counting."
-        />
-        <FeatureRow
-          icon={Trash}
-          tone="warning"
-          title="Within 24 hours"
-          description="Your account is erased, with your e-mail address, photos, follows and all you wrote."
-        />
-        <FeatureRow
-          icon={TriangleAlert}
-          tone="disputed"
-          title="This can’t be undone"
-          description="You can sign up again afterwards, but you’ll start from scratch."
-        />
+        {DELETION_EFFECTS.map(({ iconName, ...effect }) => (
+          <FeatureRow key={effect.title} icon={ICONS[iconName]} {...effect} />
+        ))}
       </FeatureSection>
       <TextField
         control={control}

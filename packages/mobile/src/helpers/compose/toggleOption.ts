@@ -1,7 +1,6 @@
 // The value of a choice field after a tap on one of its options.
 
-import type { DetailField } from '../../config/postKinds/types';
-import type { DetailValue } from '../post/describePost';
+import type { DetailField, DetailValue } from '@hereabouts/shared';
 
 /** Returns null for an empty selection. Several options keep their display order. */
 export function toggleOption(

@@ -1,6 +1,6 @@
 import { createPost, NOW } from '../../../__tests__/support/factories';
 import { createShareText } from '../createShareText';
-import { listPostFacts, summarizePost } from '../describePost';
+import { summarizePost } from '../describePost';
 import { describeMissingConfirmations } from '../describeTrust';
 
 const clock = { now: NOW, is24Hour: false };
@@ -51,30 +51,6 @@ describe('summarizePost', () => {
     ['other', {}, ''],
   ])('summarises %s %j', (category, details, expected) => {
     expect(summarizePost({ category, details })).toBe(expected);
-  });
-});
-
-describe('listPostFacts', () => {
-  it('leaves out empty values', () => {
-    const kind = {
-      category: 'deal',
-      details: { merchant_name: '', coupon_code: 'BEAN' },
-    };
-
-    expect(listPostFacts(kind, clock)).toEqual([
-      { label: 'Code', value: 'BEAN' },
-    ]);
-  });
-
-  it('shows a time in the phone’s time zone', () => {
-    const kind = {
-      category: 'lost_pet',
-      details: { last_seen_at: '2026-06-14T13:15:00Z' },
-    };
-
-    expect(listPostFacts(kind, clock)).toEqual([
-      { label: 'Last seen', value: 'Yesterday 8:15 AM' },
-    ]);
   });
 });
 

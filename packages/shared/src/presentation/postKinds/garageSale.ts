@@ -1,7 +1,6 @@
 // Garage sales: what is for sale, and how to pay.
 
-import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
-import Armchair from 'lucide-react-native/icons/armchair';
+import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const ITEM_TYPES = {
@@ -17,7 +16,7 @@ const PAYMENT_METHODS = { cash: 'Cash', card: 'Card', app: 'App' };
 export const GARAGE_SALE: PostKindDefinition<'garage_sale'> = {
   label: 'Garage sale',
   pluralLabel: 'garage sales',
-  icon: Armchair,
+  iconName: 'armchair',
   titleHint: 'Moving sale, all must go',
   durationPresetsMs: [3 * HOUR_MS, 6 * HOUR_MS, DAY_MS, 2 * DAY_MS],
   votePrompt: 'Is the sale on?',

@@ -1,7 +1,6 @@
 // Traffic: what happened on which road, and how bad it is.
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const INCIDENT_TYPES = {
@@ -20,7 +19,7 @@ const SEVERITIES = {
 export const TRAFFIC: PostKindDefinition<'traffic'> = {
   label: 'Traffic',
   pluralLabel: 'traffic reports',
-  icon: TrafficCone,
+  iconName: 'traffic-cone',
   titleHint: 'Right lane closed',
   durationPresetsMs: [30 * MINUTE_MS, HOUR_MS, 3 * HOUR_MS, DAY_MS],
   votePrompt: 'Is it still affecting traffic?',

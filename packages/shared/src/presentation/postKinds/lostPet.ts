@@ -1,7 +1,6 @@
 // Lost and found pets: the animal, and how to reach the person who posted.
 
-import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
-import PawPrint from 'lucide-react-native/icons/paw-print';
+import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const REPORT_TYPES = { lost: 'Lost', found: 'Found' };
@@ -10,7 +9,7 @@ const SPECIES = { dog: 'Dog', cat: 'Cat', bird: 'Bird', other: 'Other' };
 export const LOST_PET: PostKindDefinition<'lost_pet'> = {
   label: 'Lost pet',
   pluralLabel: 'lost pets',
-  icon: PawPrint,
+  iconName: 'paw-print',
   titleHint: 'Gray cat, red collar',
   durationPresetsMs: [3 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS],
   durationHint: 'A search usually takes days, so keep this up long enough.',

@@ -1,7 +1,6 @@
 // Safety alerts: the hazard, and whether the authorities know.
 
-import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const HAZARD_TYPES = {
@@ -16,7 +15,7 @@ const HAZARD_TYPES = {
 export const SAFETY: PostKindDefinition<'safety'> = {
   label: 'Safety',
   pluralLabel: 'safety alerts',
-  icon: ShieldAlert,
+  iconName: 'shield-alert',
   titleHint: 'Underpass is flooded',
   formNotice:
     'If anyone is in danger, call emergency services first. Describe what happened, not how someone looks.',

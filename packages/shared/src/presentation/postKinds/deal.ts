@@ -1,13 +1,12 @@
 // Deals: the shop, its offer and any code.
 
-import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
-import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 export const DEAL: PostKindDefinition<'deal'> = {
   label: 'Deal',
   pluralLabel: 'deals',
-  icon: BadgePercent,
+  iconName: 'badge-percent',
   titleHint: 'Two-for-one bagels',
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, DAY_MS, 7 * DAY_MS],
   votePrompt: 'Does the deal work?',

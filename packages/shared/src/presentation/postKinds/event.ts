@@ -1,13 +1,12 @@
 // Community events: the venue, the price and access.
 
-import { HOUR_MS } from '@hereabouts/shared';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 export const EVENT: PostKindDefinition<'event'> = {
   label: 'Event',
   pluralLabel: 'events',
-  icon: CalendarDays,
+  iconName: 'calendar-days',
   titleHint: 'Jazz in the park',
   durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 8 * HOUR_MS],
   votePrompt: 'Is the event happening?',

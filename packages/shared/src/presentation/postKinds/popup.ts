@@ -1,7 +1,6 @@
 // Pop-ups: who runs it, and what sort it is.
 
-import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
-import Store from 'lucide-react-native/icons/store';
+import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const POPUP_TYPES = {
@@ -15,7 +14,7 @@ const POPUP_TYPES = {
 export const POPUP: PostKindDefinition<'popup'> = {
   label: 'Pop-up',
   pluralLabel: 'pop-ups',
-  icon: Store,
+  iconName: 'store',
   titleHint: 'Ceramics in the old bank',
   durationPresetsMs: [3 * HOUR_MS, 6 * HOUR_MS, DAY_MS, 3 * DAY_MS],
   votePrompt: 'Is the pop-up there?',

@@ -1,7 +1,6 @@
 // Food trucks: who is selling what, and how long the line is.
 
-import { HOUR_MS } from '@hereabouts/shared';
-import Truck from 'lucide-react-native/icons/truck';
+import { HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';
 
 const QUEUE_LENGTHS = {
@@ -13,7 +12,7 @@ const QUEUE_LENGTHS = {
 export const FOOD_TRUCK: PostKindDefinition<'food_truck'> = {
   label: 'Food truck',
   pluralLabel: 'food trucks',
-  icon: Truck,
+  iconName: 'truck',
   titleHint: 'Tacos by the fountain',
   durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 6 * HOUR_MS],
   votePrompt: 'Is the truck there?',

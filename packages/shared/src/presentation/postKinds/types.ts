@@ -1,0 +1,72 @@
+// How one kind of post presents itself in the form, the card, the detail and the page.
+
+import type { Category, DetailsByCategory } from '../../schemas/postKinds';
+import type { IconName } from '../icons';
+
+interface TextField {
+  control: 'text';
+  label: string;
+  placeholder: string;
+  /** Shown under the field. */
+  hint?: string;
+  /** The keyboard must neither capitalize nor correct the value. */
+  isVerbatim?: boolean;
+}
+
+interface TimeField {
+  control: 'time';
+  label: string;
+}
+
+interface SwitchField {
+  control: 'switch';
+  label: string;
+}
+
+interface ChoiceField<Control, Value extends string> {
+  control: Control;
+  label: string;
+  /** Labels by stored value. */
+  options: Record<Value, string>;
+  /** Default post titles by stored value. The form shows such a field first. */
+  titles?: Record<Value, string>;
+}
+
+export type DetailField =
+  | TextField
+  | TimeField
+  | SwitchField
+  | ChoiceField<'choice', string>
+  | ChoiceField<'multi_choice', string>;
+
+type FieldFor<Value> = [Value] extends [boolean]
+  ? SwitchField
+  : [Value] extends [(infer Item extends string)[]]
+    ? ChoiceField<'multi_choice', Item>
+    : string extends Value
+      ? TextField | TimeField
+      : ChoiceField<'choice', Value & string>;
+
+export interface PostKindDefinition<Name extends Category> {
+  label: string;
+  pluralLabel: string;
+  iconName: IconName;
+  titleHint: string;
+  /** Advice at the top of the form. */
+  formNotice?: string;
+  durationPresetsMs: number[];
+  /** Advice under the duration presets. */
+  durationHint?: string;
+  /** What Confirm and Dispute mean for this kind. */
+  votePrompt: string;
+  /** One entry per key of the kind's `details`, in display order. */
+  fields: {
+    [Key in keyof DetailsByCategory[Name]]-?: FieldFor<
+      NonNullable<DetailsByCategory[Name][Key]>
+    >;
+  };
+  /** The parts of the card's summary line. Empty parts are dropped. */
+  listSummaryParts: (
+    details: DetailsByCategory[Name]
+  ) => (string | false | undefined)[];
+}

@@ -1,0 +1,90 @@
+// What is stored and who sees it. It must agree with docs/trust-and-privacy.md.
+
+import type { Policy } from './policy';
+
+export const PRIVACY_POLICY: Policy = {
+  title: 'Privacy',
+  iconName: 'lock',
+  heading: 'Nearby, not tracked',
+  summary: 'What Hereabouts keeps, and who can see it.',
+  sections: [
+    {
+      title: 'Your location',
+      tone: 'primary',
+      items: [
+        {
+          iconName: 'locate-fixed',
+          title: 'When you browse',
+          description:
+            'Your position finds what’s nearby and isn’t stored. It’s read only while the app is open.',
+        },
+        {
+          iconName: 'badge-check',
+          title: 'When you vote or answer',
+          description:
+            'We keep only your distance, rounded up to 100 m, and show it to no one. An answer tells others you were within 1 km.',
+        },
+        {
+          iconName: 'map-pin',
+          title: 'When you post',
+          description:
+            'We store the spot you pick, and everyone sees it. For safety alerts, lost pets and posts you mark sensitive, others see only an approximate area.',
+        },
+        {
+          iconName: 'messages-square',
+          title: 'When you ask',
+          description:
+            'Your question is placed within a few blocks. The exact spot isn’t stored.',
+        },
+      ],
+    },
+    {
+      title: 'Your account',
+      tone: 'verified',
+      items: [
+        {
+          iconName: 'at-sign',
+          title: 'What everyone sees',
+          description:
+            'Your handle, posts, photos, questions and answers. They stay stored after they end.',
+        },
+        {
+          iconName: 'eye-off',
+          title: 'What other users never see',
+          description:
+            'Your e-mail address, how you voted, and what you follow, block or report. We store these, along with your notifications and a random ID for this installation.',
+        },
+        {
+          iconName: 'camera',
+          title: 'Your photos',
+          description:
+            'Hidden data such as location is removed, and each photo is checked for explicit content. Faces found in safety and lost-pet photos are blurred.',
+        },
+      ],
+    },
+    {
+      title: 'Good to know',
+      tone: 'unverified',
+      items: [
+        {
+          iconName: 'map',
+          title: 'Maps come from Google',
+          description:
+            'Google learns which part of the map you look at, under its own privacy policy.',
+        },
+        {
+          iconName: 'smartphone',
+          title: 'On your phone',
+          description:
+            'Your drafts and your last feed are saved in the app. Signing out removes them.',
+        },
+        {
+          iconName: 'trash',
+          title: 'You can leave any time',
+          description:
+            '“Delete my data” in Settings hides your content at once and erases your account within 24 hours. Server backups can last longer.',
+        },
+      ],
+    },
+  ],
+};
