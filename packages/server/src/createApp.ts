@@ -4,7 +4,9 @@ import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { authenticateRequests } from './middleware/authenticateRequests';
+import { closeStalledRequests } from './middleware/closeStalledRequests';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
+import { limitConcurrentRequests } from './middleware/limitConcurrentRequests';
 import { logRequests } from './middleware/logRequests';
 import { createAuthRouter } from './routes/auth';
 import { createCityRouter } from './routes/city';
@@ -27,6 +29,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
 
   app.use(logRequests(dependencies));
+  app.use(closeStalledRequests(dependencies));
   app.use(helmet());
   app.use((_request, response, next) => {
     // An HTTP cache would store URLs, which hold the viewer's position.
@@ -34,6 +37,7 @@ export function createApp(dependencies: Dependencies): Express {
     next();
   });
   app.use(authenticateRequests(dependencies));
+  app.use(limitConcurrentRequests());
   app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
 
   app.use(createFeedRouter(dependencies));

@@ -3,7 +3,8 @@
 import type { Logger } from 'pino';
 import type { Config } from './config/config';
 import { createLogger } from './config/logger';
-import { createDatabase, createPool } from './db/database';
+import { createTimeoutPool } from './db/createTimeoutPool';
+import { createDatabase } from './db/database';
 import {
   createEventPublisher,
   createSocketServer,
@@ -23,8 +24,10 @@ export function createDatabaseDependencies(
   logger: Logger,
   clock: Clock
 ) {
-  const pool = createPool(config.databaseUrl, error =>
-    logger.warn({ err: error }, 'A database connection failed')
+  const pool = createTimeoutPool(
+    config.databaseUrl,
+    config.databaseTimeoutMs,
+    logger
   );
   const database = createDatabase(pool);
   const socketServer = createSocketServer(pool, logger);

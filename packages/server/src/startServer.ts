@@ -24,6 +24,8 @@ interface RunningServer {
 // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection
 // that the server is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// For receiving a whole request. The app abandons an upload after 90 s.
+const REQUEST_TIMEOUT_MS = 90_000;
 
 export async function startServer(
   dependencies: ServerDependencies
@@ -32,10 +34,14 @@ export async function startServer(
 
   const jobRunner = await startJobRunner(dependencies);
   const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+    },
     createApp(dependencies)
   );
-  socketServer.attach(httpServer);
+  httpServer.setTimeout(config.clientTimeoutMs);
+  socketServer.connectTimeout(config.clientTimeoutMs).attach(httpServer);
   acceptConnections(dependencies, socketServer);
   const connectionTracker = trackConnections(httpServer);
 

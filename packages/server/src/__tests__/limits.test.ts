@@ -83,6 +83,16 @@ describe('an hourly limit', () => {
     expect(checkPhoto).not.toHaveBeenCalled();
   });
 
+  it('returns the stored photo for a repeated id at the limit', async () => {
+    const owner = await createUser();
+    const { id } = (await sendPhoto(owner)).body;
+    await setUseCount('photo', 120);
+
+    const response = await sendPhoto(owner, { id });
+
+    expect(response.body).toMatchObject({ id, check_status: 'passed' });
+  });
+
   it('counts each user separately', async () => {
     await sendPost(await createUser());
     await setUseCount('post', 30);

@@ -1,6 +1,7 @@
 // The server's environment variables, parsed once.
 
 import { resolve } from 'node:path';
+import { HOUR_MS } from '@hereabouts/shared';
 import addressParser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { StartupError } from './StartupError';
@@ -31,6 +32,12 @@ function createIntegerSchema(min: number, max: number) {
     .max(max);
 }
 
+const timeoutSchema = createIntegerSchema(100, HOUR_MS);
+const positiveIntegerSchema = z.coerce
+  .number('must be a positive integer')
+  .int()
+  .min(1);
+
 const databaseSchema = z.object({
   DATABASE_URL: createUrlSchema('postgres', 'postgresql'),
 });
@@ -44,11 +51,11 @@ const configSchema = databaseSchema
     PORT: createIntegerSchema(0, 65_535).default(3_000),
     LISTEN_HOST: z.string().optional(),
     TRUSTED_PROXY_COUNT: createIntegerSchema(0, 100).default(0),
-    READ_LIMIT_PER_MINUTE: z.coerce
-      .number('must be a positive integer')
-      .int()
-      .min(1)
-      .default(3_000),
+    READ_LIMIT_PER_MINUTE: positiveIntegerSchema.default(3_000),
+    SOCKET_LIMIT_PER_ADDRESS: positiveIntegerSchema.default(1_000),
+    CLIENT_TIMEOUT_MS: timeoutSchema.default(20_000),
+    // Below the app's request timeout of 10 s, so that the app gets the error.
+    DATABASE_TIMEOUT_MS: timeoutSchema.default(8_000),
     CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
     LOG_LEVEL: z
       .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
@@ -64,6 +71,9 @@ const configSchema = databaseSchema
     listenHost: variables.LISTEN_HOST,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     readLimitPerMinute: variables.READ_LIMIT_PER_MINUTE,
+    socketLimitPerAddress: variables.SOCKET_LIMIT_PER_ADDRESS,
+    clientTimeoutMs: variables.CLIENT_TIMEOUT_MS,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
     contactEmail:
       variables.CONTACT_EMAIL ?? extractAddress(variables.MAIL_FROM),
     logLevel: variables.LOG_LEVEL,

@@ -12,12 +12,12 @@ export type Database = Kysely<Tables>;
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+/** Sets no query timeout. The server uses createTimeoutPool. */
 export function createPool(
   databaseUrl: string,
-  onConnectionError: (error: Error) => void
+  onConnectionError: (error: Error) => void,
+  options: pg.PoolConfig = {}
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -25,13 +25,9 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // A new connection must load PostGIS and plan the prepared statements again.
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
-    // Detects a LISTEN connection that the network dropped silently.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    // Releases the row locks of a process whose host froze or vanished.
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // PostGIS's cost estimates start the JIT compiler for millisecond queries.
     options: '-c jit=off',
+    ...options,
   });
   // A dropped connection emits 'error', which ends the process if unhandled.
   pool.on('error', onConnectionError);
@@ -64,7 +60,7 @@ async function assertReachable(
   }
 }
 
-/** Connects for the duration of one command. */
+/** Connects for the duration of one command, without query timeouts. */
 export async function withDatabase<Result>(
   databaseUrl: string,
   runCommand: (database: Database) => Promise<Result>

@@ -12,6 +12,10 @@ import { notifyFollowers } from '../services/notifications/notifyFollowers';
 import { deleteUnattachedPhotos } from '../services/photos/deletePhotos';
 import { expirePosts } from '../services/posts/endPosts';
 import { publishPostStarted } from '../services/posts/postEvents';
+import {
+  runMaintenanceJob,
+  type MaintenanceJob,
+} from '../services/queue/runMaintenanceJob';
 import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 import { mailPetAuthor } from '../services/updates/mailPetAuthor';
 import { erasePrivateUpdates } from '../services/updates/updateChanges';
@@ -28,6 +32,9 @@ export const CRONTAB = `
 `;
 
 export function createTaskList(dependencies: Dependencies): TaskList {
+  const toMaintenanceTask = (job: MaintenanceJob) => () =>
+    runMaintenanceJob(dependencies, job);
+
   return {
     notify_followers: payload =>
       notifyFollowers(
@@ -49,18 +56,17 @@ export function createTaskList(dependencies: Dependencies): TaskList {
         dependencies,
         payload as JobPayloads['deliver_notification']
       ),
-    delete_expired_notifications: () =>
-      deleteExpiredNotifications(dependencies),
+    delete_expired_notifications: toMaintenanceTask(deleteExpiredNotifications),
     publish_post_started: payload =>
       publishPostStarted(
         dependencies,
         (payload as JobPayloads['publish_post_started']).postId
       ),
-    expire_posts: () => expirePosts(dependencies),
+    expire_posts: toMaintenanceTask(expirePosts),
     unlock_abandoned_jobs: () => unlockAbandonedJobs(dependencies),
-    erase_private_updates: () => erasePrivateUpdates(dependencies),
-    delete_unattached_photos: () => deleteUnattachedPhotos(dependencies),
-    purge_frozen_accounts: () => purgeFrozenAccounts(dependencies),
-    delete_expired_sign_in_codes: () => deleteExpiredSignInCodes(dependencies),
+    erase_private_updates: toMaintenanceTask(erasePrivateUpdates),
+    delete_unattached_photos: toMaintenanceTask(deleteUnattachedPhotos),
+    purge_frozen_accounts: toMaintenanceTask(purgeFrozenAccounts),
+    delete_expired_sign_in_codes: toMaintenanceTask(deleteExpiredSignInCodes),
   };
 }

@@ -9,7 +9,9 @@ import type { Dependencies } from '../services/dependencies';
 import { getSessionRoomId, getUserRoomId } from '../services/events/rooms';
 import { toApiError, toErrorResponse } from '../services/errors/toApiError';
 import { getClientKey } from '../services/limits/clientKey';
+import { createConcurrencyLimit } from '../services/limits/concurrencyLimit';
 import { CLIENT_EVENT_HANDLERS } from './clientEventHandlers';
+import { limitSendBuffer } from './limitSendBuffer';
 
 type Acknowledge = (acknowledgement: Acknowledgement<unknown>) => void;
 
@@ -18,8 +20,23 @@ interface SocketData {
   clientKey: string;
 }
 
-async function authenticateHandshake(
+function createSocketLimits({ config }: Dependencies) {
+  return {
+    userSockets: createConcurrencyLimit(32, 'sockets per user'),
+    addressSockets: createConcurrencyLimit(
+      config.socketLimitPerAddress,
+      'sockets per IP address'
+    ),
+    // Enough to leave and join the maximum number of rooms at once.
+    events: createConcurrencyLimit(256, 'socket events per client'),
+  };
+}
+
+type SocketLimits = ReturnType<typeof createSocketLimits>;
+
+async function admitSocket(
   dependencies: Dependencies,
+  limits: SocketLimits,
   socket: Socket
 ): Promise<void> {
   const ip = proxyAddress(
@@ -31,9 +48,13 @@ async function authenticateHandshake(
     socket.handshake.headers.authorization,
     ip
   );
-  socket.data = {
-    clientKey: getClientKey({ session, ip }),
-  } satisfies SocketData;
+  // The client disconnected during authentication.
+  if (socket.conn.readyState === 'closed') return;
+
+  const clientKey = getClientKey({ session, ip });
+  const limit = session ? limits.userSockets : limits.addressSockets;
+  socket.conn.once('close', limit.acquireSlot(clientKey));
+  socket.data = { clientKey } satisfies SocketData;
   if (session)
     await socket.join([
       getUserRoomId(session.user.id),
@@ -47,6 +68,7 @@ function isClientEventName(name: string): name is ClientEventName {
 
 async function handleEvent(
   dependencies: Dependencies,
+  limits: SocketLimits,
   socket: Socket,
   eventName: string,
   payload: unknown
@@ -55,10 +77,13 @@ async function handleEvent(
     const { clientKey } = socket.data as SocketData;
     await dependencies.rateLimiter.consume('request', clientKey);
     if (!isClientEventName(eventName))
-      throw new ApiError('not_found', `No handler for the event ${eventName}`);
+      throw new ApiError('not_found', 'No handler for this event name');
 
     const handler = CLIENT_EVENT_HANDLERS[eventName];
-    return { data: await handler(dependencies, socket, payload) };
+    const data = await limits.events.runInSlot<unknown>(clientKey, () =>
+      handler(dependencies, socket, payload)
+    );
+    return { data };
   } catch (error) {
     return toErrorResponse(toApiError(error, dependencies.logger));
   }
@@ -68,8 +93,14 @@ export function acceptConnections(
   dependencies: Dependencies,
   socketServer: Server
 ): void {
+  const limits = createSocketLimits(dependencies);
+
+  socketServer.engine.on('connection', (connection: Socket['conn']) =>
+    limitSendBuffer(connection, dependencies.logger)
+  );
+
   socketServer.use((socket, next) => {
-    authenticateHandshake(dependencies, socket).then(
+    admitSocket(dependencies, limits, socket).then(
       () => next(),
       (error: unknown) => {
         const apiError = toApiError(error, dependencies.logger);
@@ -87,7 +118,7 @@ export function acceptConnections(
       const acknowledge = args.find(
         (arg): arg is Acknowledge => typeof arg === 'function'
       );
-      void handleEvent(dependencies, socket, eventName, args[0]).then(
+      void handleEvent(dependencies, limits, socket, eventName, args[0]).then(
         acknowledge
       );
     });

@@ -6,14 +6,17 @@ import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import type { EventPublisher } from '../services/events/eventPublisher';
 import { getUserRoomId } from '../services/events/rooms';
-import { createRelayAdapter } from './createRelayAdapter';
+import { RelayAdapter } from './RelayAdapter';
 
 export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
   const socketServer = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    adapter: createRelayAdapter(pool, logger, reconnectClients),
+    // Socket.IO calls this with `new`, so it cannot be an arrow function.
+    adapter: function (namespace) {
+      return new RelayAdapter(namespace, pool, logger, reconnectClients);
+    },
   });
 
   // The events and sign-outs that other processes sent while this one was not

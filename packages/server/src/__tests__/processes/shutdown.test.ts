@@ -6,19 +6,10 @@ import {
   createPost,
   followPlace,
   sendPost,
+  startProxiedServer,
 } from '../support/deployment';
-import { openTcpConnection } from '../support/loopback';
+import { openRawWebSocket, openTcpConnection } from '../support/loopback';
 import { connectSocket } from '../support/testSocket';
-
-const WEBSOCKET_HANDSHAKE = [
-  'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1',
-  'Host: localhost',
-  'Connection: Upgrade',
-  'Upgrade: websocket',
-  'Sec-WebSocket-Version: 13',
-  'Sec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==',
-  '\r\n',
-].join('\r\n');
 
 // A shutdown that waits on a connection reaches its timeout and exits with 1.
 describe('SIGTERM', () => {
@@ -74,17 +65,13 @@ describe('SIGTERM', () => {
     const agent = new Agent({ keepAlive: true });
     await server.requestAs().get('/health').agent(agent).expect(200);
     await openTcpConnection(server.port);
-    const webSocket = await openTcpConnection(server.port);
-    webSocket.write(WEBSOCKET_HANDSHAKE);
-    await once(webSocket, 'data');
+    await openRawWebSocket(server.port);
 
     expect(await server.sendSignal('SIGTERM')).toBe(0);
   });
 
   it('exits cleanly during a database outage', async () => {
-    const { database, startServer } = await createDeployment();
-    const proxy = await database.startProxy();
-    const server = await startServer({ DATABASE_URL: proxy.url });
+    const { proxy, server } = await startProxiedServer();
     proxy.startOutage();
     await server.requestAs().get('/health').expect(503);
 

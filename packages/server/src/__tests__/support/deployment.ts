@@ -49,11 +49,19 @@ export async function createDeployment() {
     LISTEN_HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: 'debug',
+    // A lock that a test holds must not time out on a slow machine.
+    DATABASE_TIMEOUT_MS: '600000',
   };
   const startServer = (overrides = {}) =>
     startServerProcess({ ...environment, ...overrides });
 
   return { database, smtp, photoDirectory, environment, startServer };
+}
+
+export async function startServerWithUser(variables = {}) {
+  const { database, startServer } = await createDeployment();
+  const server = await startServer(variables);
+  return { database, server, user: await database.createUser() };
 }
 
 /** Starts a deployment with one server that reaches the database via `proxy`. */

@@ -2,8 +2,17 @@
 
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
+
+const WEBSOCKET_HANDSHAKE = [
+  'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1',
+  'Host: localhost',
+  'Connection: Upgrade',
+  'Upgrade: websocket',
+  'Sec-WebSocket-Version: 13',
+  'Sec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==',
+  '\r\n',
+].join('\r\n');
 
 /** Resolves with the port. */
 export async function startTcpServer(onConnection = () => undefined) {
@@ -20,32 +29,74 @@ export async function openTcpConnection(port) {
   return socket.on('error', () => socket.destroy());
 }
 
+/** Resolves with the TCP socket of an upgraded connection. */
+export async function openRawWebSocket(port) {
+  const socket = await openTcpConnection(port);
+  socket.write(WEBSOCKET_HANDSHAKE);
+  await once(socket, 'data');
+  return socket;
+}
+
 /** The local port of an open connection is taken, but nothing listens on it. */
 export async function reserveClosedPort() {
   const socket = await openTcpConnection(await startTcpServer());
   return socket.localPort;
 }
 
-/** Forwards to `host` and `port`, and resets every connection in an outage. */
+/** Neither end receives the other's data or its disconnection any more. */
+function stallConnection({ client, upstream }) {
+  client.unpipe();
+  upstream.unpipe();
+}
+
+/** Forwards to `host` and `port`, and can reset or stall its connections. */
 export async function startTcpProxy(host, port) {
-  const clients = new Set();
+  const connections = [];
   let isAvailable = true;
+  let stallingText = null;
+
+  function closeConnections() {
+    for (const { client, upstream } of connections) {
+      client.destroy();
+      upstream.destroy();
+    }
+  }
+  onTestFinished(closeConnections);
 
   const proxyPort = await startTcpServer(client => {
     if (!isAvailable) return void client.resetAndDestroy();
-    clients.add(client);
     const upstream = connect({ host, port, noDelay: true });
-    pipeline(client, upstream, client, () => clients.delete(client));
+    const connection = { client, upstream, sentText: '' };
+    connections.push(connection);
+    client.pipe(upstream).pipe(client);
+    client.on('error', () => upstream.destroy());
+    upstream.on('error', () => client.destroy());
+    client.on('data', bytes => {
+      connection.sentText += bytes;
+      if (stallingText === null || !bytes.includes(stallingText)) return;
+      stallingText = null;
+      stallConnection(connection);
+    });
   });
 
   return {
     port: proxyPort,
     startOutage() {
       isAvailable = false;
-      for (const client of clients) client.destroy();
+      closeConnections();
     },
     endOutage() {
       isAvailable = true;
+    },
+    /** Stalls each open connection whose client has sent `text`. */
+    stallConnections(text = '') {
+      connections
+        .filter(({ sentText }) => sentText.includes(text))
+        .forEach(stallConnection);
+    },
+    /** Stalls the next connection whose client sends `text`. */
+    stallNextSender(text) {
+      stallingText = text;
     },
   };
 }

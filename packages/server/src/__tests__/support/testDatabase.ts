@@ -49,6 +49,14 @@ export async function createTestDatabase(templateUrl = undefined) {
   const countRows = async source =>
     (await runQuery(`select from ${source}`)).length;
 
+  async function holdLocks(statement) {
+    const client = new pg.Client(options);
+    onTestFinished(() => client.end());
+    await client.connect();
+    await client.query(`begin; ${statement}`);
+    return () => client.query('rollback');
+  }
+
   return {
     url,
     name,
@@ -58,18 +66,16 @@ export async function createTestDatabase(templateUrl = undefined) {
     createUser: () => insertUser(createDatabase(pool)),
 
     /** Stalls writes to `table`. Resolves with a function that resumes them. */
-    async lockTable(table) {
-      const client = new pg.Client(options);
-      onTestFinished(() => client.end());
-      await client.connect();
-      await client.query(`begin; lock table ${table} in share mode`);
-      return () => client.query('rollback');
-    },
+    lockTable: (table, mode = 'share') =>
+      holdLocks(`lock table ${table} in ${mode} mode`),
+
+    /** As lockTable, for the existing rows only. */
+    lockRows: table => holdLocks(`select from ${table} for update`),
 
     waitForStalledWrite: () =>
       expect
         .poll(() =>
-          countRows(`${SERVER_CONNECTIONS} and wait_event = 'relation'`)
+          countRows(`${SERVER_CONNECTIONS} and wait_event_type = 'Lock'`)
         )
         .toBeGreaterThan(0),
 

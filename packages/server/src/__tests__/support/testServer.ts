@@ -34,6 +34,8 @@ const config = parseConfig({
   PHOTO_DIRECTORY: photoStorage.directory,
   PORT: '0',
   READ_LIMIT_PER_MINUTE: '1000000',
+  // Tests also use this pool for bulk inserts, such as the gazetteer's.
+  DATABASE_TIMEOUT_MS: '600000',
 });
 const logger = createLogger('debug', { write: line => logLines.push(line) });
 

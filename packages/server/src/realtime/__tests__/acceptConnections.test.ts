@@ -55,6 +55,14 @@ describe('a malformed event', () => {
     }
   );
 
+  it('gets an error that does not quote an unknown name', async () => {
+    const { socket } = await connectSocket(baseUrl);
+
+    const { error } = await socket.emitWithAck('x'.repeat(30_000));
+
+    expect(error.message).toBe('No handler for this event name');
+  });
+
   it('leaves the socket usable when it asks for no acknowledgement', async () => {
     const { socket } = await connectSocket(baseUrl);
 
@@ -77,7 +85,7 @@ describe('a malformed event', () => {
   });
 });
 
-describe('an unauthorised event', () => {
+describe('an unauthorized event', () => {
   it.each([
     ['unauthenticated', () => null],
     ['handle_required', () => createUser({ handle: null })],

@@ -1,12 +1,13 @@
-// Tells a failure of the database, the network or the disk from a defect.
+// Distinguishes a failure of the database, the network or the disk from a defect.
 
 import pg from 'pg';
 
-// Connection exception, transaction rollback, insufficient resources, operator
-// intervention, system error, and a database that a failover made read-only.
-const TRANSIENT_SQLSTATE = /^(08|40|53|57|58|25006)/;
+// Connection exception, transaction rollback, insufficient resources, lock
+// timeout, operator intervention or statement timeout, system error, and a
+// database that a failover made read-only.
+const TRANSIENT_SQLSTATE = /^(08|40|53|55P03|57|58|25006)/;
 
-// pg and its pool give these errors no code.
+// pg, its pool and closeWhenStalled give these errors no code.
 const CONNECTION_FAILURE_MESSAGE =
   /^(Connection terminated|timeout exceeded|timeout expired|Client .* is not queryable)/;
 

@@ -45,6 +45,8 @@ export type Counter = [limitName: LimitName, key: string];
 export interface RateLimiter {
   /** Counts one use by `key`. Rejects with `rate_limited` past the limit. */
   consume(limitName: LimitName, key: string): Promise<void>;
+  /** Rejects as `consume` would, without counting a use. */
+  assertAvailable(limitName: LimitName, key: string): Promise<void>;
   /** Counts one use on every counter, or on none if one is past its limit. */
   consumeAll(counters: Counter[]): Promise<void>;
   /** Subtracts one use from every counter. */
@@ -57,17 +59,32 @@ export function createRateLimiter(
 ): RateLimiter {
   const limiters = createLimiters(pool, readLimitPerMinute);
 
+  function createLimitError(
+    limitName: LimitName,
+    usage: RateLimiterRes
+  ): ApiError {
+    const { points, duration } = limiters[limitName];
+    return new ApiError(
+      'rate_limited',
+      `The ${limitName} limit is ${points} per ${duration} s`,
+      { retryAfterSeconds: Math.ceil(usage.msBeforeNext / 1_000) }
+    );
+  }
+
+  async function assertAvailable(
+    limitName: LimitName,
+    key: string
+  ): Promise<void> {
+    const usage = await limiters[limitName].get(key);
+    if (usage?.remainingPoints === 0) throw createLimitError(limitName, usage);
+  }
+
   async function consume(limitName: LimitName, key: string): Promise<void> {
-    const limiter = limiters[limitName];
     try {
-      await limiter.consume(key);
+      await limiters[limitName].consume(key);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      throw new ApiError(
-        'rate_limited',
-        `The ${limitName} limit is ${limiter.points} per ${limiter.duration} s`,
-        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1_000) }
-      );
+      throw createLimitError(limitName, rejection);
     }
   }
 
@@ -89,5 +106,5 @@ export function createRateLimiter(
     }
   }
 
-  return { consume, consumeAll, refundAll };
+  return { assertAvailable, consume, consumeAll, refundAll };
 }

@@ -7,6 +7,7 @@ import {
   type PhotoUploadFields,
   type PhotoUploadResponse,
 } from '@hereabouts/shared';
+import type { Database } from '../../db/database';
 import type { Row } from '../../db/tables';
 import { ApiError, createIdConflictError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
@@ -23,18 +24,35 @@ function rejectIfExplicit(result: PhotoCheckResult): PhotoCheckResult {
     : result;
 }
 
+function findCheckedPhoto(
+  database: Database,
+  id: string
+): Promise<Row<'photos'> | undefined> {
+  return database
+    .selectFrom('photos')
+    .selectAll()
+    .where('id', '=', id)
+    .where('check_status', '!=', 'pending')
+    .executeTakeFirst();
+}
+
+/** Rejects, before the file is read, an upload that exceeds the hourly limit. */
+export async function admitUpload(
+  { database, rateLimiter }: Dependencies,
+  owner: Author,
+  id: string | undefined
+): Promise<void> {
+  const isRepeat = id !== undefined && (await findCheckedPhoto(database, id));
+  if (!isRepeat) await rateLimiter.assertAvailable('photo', owner.id);
+}
+
 /** The row comes before the files, so that no crash leaves an untracked file. */
 async function findOrInsertPhoto(
   { clock, database, rateLimiter }: Dependencies,
   ownerId: string,
   id: string
 ): Promise<Row<'photos'>> {
-  const checkedPhoto = await database
-    .selectFrom('photos')
-    .selectAll()
-    .where('id', '=', id)
-    .where('check_status', '!=', 'pending')
-    .executeTakeFirst();
+  const checkedPhoto = await findCheckedPhoto(database, id);
   if (checkedPhoto) return checkedPhoto;
 
   await rateLimiter.consume('photo', ownerId);
