@@ -1,6 +1,7 @@
 // Writes the reports on one demo post, question or answer.
 
 import type { Database } from '@hereabouts/server/db/database';
+import { toReportColumns } from '@hereabouts/server/services/moderation/reports';
 import type { ContentTarget } from '@hereabouts/shared';
 import type { DemoContent } from './content/types';
 import { listOtherNeighbors } from './content/users';
@@ -19,7 +20,7 @@ export async function writeReports(
     .insertInto('reports')
     .values(
       reportReasons.map((reason, index) => ({
-        ...target,
+        ...toReportColumns(target),
         reporter_id: createDemoId(getCyclicItem(reporters, index)),
         reason,
         status: hiddenBy === 'moderator' ? 'actioned' : 'open',

@@ -9,4 +9,6 @@ export const FLAG_REASON_LABELS: Record<FlagReason, string> = {
   private_info: 'Private information',
   explicit_photo: 'Photo may be explicit',
   abusive_language: 'Words may be abusive',
+  duplicate_posts: 'Posted several times',
+  coordinated_votes: 'Confirmed by the same new accounts',
 };

@@ -15,6 +15,7 @@ import * as notifications from './migrations/008_notifications';
 import * as updates from './migrations/009_updates';
 import * as borders from './migrations/010_borders';
 import * as signIn from './migrations/011_sign_in';
+import * as bans from './migrations/012_bans';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '009_updates': updates,
   '010_borders': borders,
   '011_sign_in': signIn,
+  '012_bans': bans,
 };
 
 export function createMigrator(database: Database): Migrator {

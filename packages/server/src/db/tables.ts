@@ -34,9 +34,11 @@ export interface Tables {
     notify_updates: Generated<boolean>;
     last_pet_mail_at: Date | null;
     suspended_until: Date | null;
+    banned_at: Date | null;
     deletion_requested_at: Date | null;
     created_at: Date;
   };
+  retained_suspensions: { email_hmac: string; suspended_until: Date };
   sign_in_codes: {
     id: Generated<string>;
     email_hmac: string;
@@ -154,8 +156,15 @@ export interface Tables {
   reports: {
     id: Generated<string>;
     target_type: ContentType;
-    target_id: string;
+    /** The one of the next four columns that is set; null once the target is deleted. */
+    target_id: GeneratedAlways<string | null>;
+    post_id: string | null;
+    question_id: string | null;
+    answer_id: string | null;
+    update_id: string | null;
+    author_id: string;
     reporter_id: string | null;
+    is_repeatable: Generated<boolean>;
     reason: FlagReason;
     status: Generated<'open' | 'actioned' | 'dismissed'>;
   };
@@ -163,9 +172,11 @@ export interface Tables {
     id: Generated<string>;
     moderator_id: string | null;
     author_id: string;
-    target_type: ContentType;
+    target_type: ContentType | 'account';
     target_id: string;
     action: ModerationAction;
+    expected_version: number | null;
+    sequence_number: GeneratedAlways<number>;
     created_at: Date;
   };
   follows: {

@@ -5,13 +5,12 @@ import {
   createAnswerRequestSchema,
   MAX_ROOMS_PER_SOCKET,
   roomRequestSchema,
-  type Author,
   type ClientEventName,
   type ClientEvents,
 } from '@hereabouts/shared';
 import type { Socket } from 'socket.io';
 import { ApiError } from '../services/errors/ApiError';
-import { requireMember } from '../services/auth/permissions';
+import { requireAuthor, requireMember } from '../services/auth/permissions';
 import { resolveSession } from '../services/auth/sessions';
 import type { Dependencies } from '../services/dependencies';
 import { createAnswer } from '../services/pulse/createAnswer';
@@ -23,17 +22,10 @@ type ClientEventHandler<Data> = (
   payload: unknown
 ) => Promise<Data>;
 
-/** Reads the session anew, so that a suspension applies to open sockets. */
-async function requireSocketMember(
-  dependencies: Dependencies,
-  socket: Socket
-): Promise<Author> {
-  return requireMember({
-    session: await resolveSession(
-      dependencies,
-      socket.handshake.headers.authorization
-    ),
-  });
+/** Resolves the session for each event, so that a suspension or ban applies to open sockets. */
+async function resolveCaller(dependencies: Dependencies, socket: Socket) {
+  const { authorization } = socket.handshake.headers;
+  return { session: await resolveSession(dependencies, authorization) };
 }
 
 function countPublicRooms(socket: Socket): number {
@@ -69,14 +61,14 @@ export const CLIENT_EVENT_HANDLERS: {
   },
 
   async 'answer:new'(dependencies, socket, payload) {
-    const author = await requireSocketMember(dependencies, socket);
+    const author = requireMember(await resolveCaller(dependencies, socket));
     const answer = createAnswerRequestSchema.parse(payload);
 
     return createAnswer(dependencies, author, answer);
   },
 
   async 'question:close'(dependencies, socket, payload) {
-    const author = await requireSocketMember(dependencies, socket);
+    const author = requireAuthor(await resolveCaller(dependencies, socket));
     const { question_id } = closeQuestionRequestSchema.parse(payload);
 
     return closeQuestion(dependencies, author, question_id);

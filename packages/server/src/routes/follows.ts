@@ -2,7 +2,11 @@
 
 import { followParamsSchema, followTargetSchema } from '@hereabouts/shared';
 import { Router } from 'express';
-import { requireMember, requireUser } from '../services/auth/permissions';
+import {
+  requireAuthor,
+  requireMember,
+  requireUser,
+} from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
 import {
   createFollow,
@@ -29,7 +33,7 @@ export function createFollowsRouter(dependencies: Dependencies): Router {
   });
 
   router.delete('/follows/:followId', async (request, response) => {
-    const member = requireMember(request);
+    const member = requireAuthor(request);
     const { followId } = followParamsSchema.parse(request.params);
 
     await deleteFollow(dependencies, member.id, followId);

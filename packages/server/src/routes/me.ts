@@ -14,7 +14,7 @@ import {
 } from '../services/accounts/blocks';
 import { freezeAccount } from '../services/accounts/deletion';
 import { updateUser } from '../services/accounts/users';
-import { requireUser } from '../services/auth/permissions';
+import { requireSession, requireUser } from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
 import { listOwnPosts } from '../services/posts/readPosts';
 import { listOwnAnswers } from '../services/pulse/readPulse';
@@ -34,7 +34,7 @@ export function createMeRouter(dependencies: Dependencies): Router {
   });
 
   router.post('/me/deletion', async (request, response) => {
-    const user = requireUser(request);
+    const { user } = requireSession(request);
     deletionRequestSchema.parse(request.body);
 
     await freezeAccount(dependencies, user.id);

@@ -11,6 +11,7 @@ import {
 import { Router } from 'express';
 import {
   getViewerId,
+  requireAuthor,
   requireMember,
   requireUser,
 } from '../services/auth/permissions';
@@ -83,7 +84,7 @@ export function createQuestionsRouter(dependencies: Dependencies): Router {
   });
 
   router.post('/questions/:questionId/close', async (request, response) => {
-    const author = requireMember(request);
+    const author = requireAuthor(request);
     const { questionId } = questionParamsSchema.parse(request.params);
 
     response.json(await closeQuestion(dependencies, author, questionId));

@@ -7,7 +7,11 @@ import {
   updateParamsSchema,
 } from '@hereabouts/shared';
 import { Router } from 'express';
-import { getViewerId, requireMember } from '../services/auth/permissions';
+import {
+  getViewerId,
+  requireAuthor,
+  requireMember,
+} from '../services/auth/permissions';
 import type { Dependencies } from '../services/dependencies';
 import { createUpdate } from '../services/updates/createUpdate';
 import { listUpdates } from '../services/updates/listUpdates';
@@ -36,7 +40,7 @@ export function createUpdatesRouter(dependencies: Dependencies): Router {
   });
 
   router.delete('/updates/:updateId', async (request, response) => {
-    const writer = requireMember(request);
+    const writer = requireAuthor(request);
     const { updateId } = updateParamsSchema.parse(request.params);
 
     await deleteUpdate(dependencies, writer, updateId);

@@ -1,5 +1,5 @@
 // The one rule for what a viewer may see: content that is not hidden, whose
-// author is neither frozen nor blocked by the viewer.
+// author is not frozen, banned, or blocked by the viewer.
 
 import type { Position } from '@hereabouts/shared';
 import { sql } from 'kysely';
@@ -9,10 +9,28 @@ import { listAreaRoomIdsAt } from './events/rooms';
 
 type ContentTable = 'posts' | 'questions' | 'answers' | 'updates';
 
+/** True for a user who is neither frozen nor banned. */
+export function isUserActive(userIdColumn: string) {
+  return sql<boolean>`${sql.ref(userIdColumn)} not in (select id from users where deletion_requested_at is not null or banned_at is not null)`;
+}
+
+/** Not even a moderator sees the content of a user who awaits deletion. */
+export function isUserFrozen(userIdColumn: string) {
+  return sql<boolean>`(
+    select deletion_requested_at is not null from users where id = ${sql.ref(userIdColumn)}
+  )`;
+}
+
+export function isModerator(userId: string | null) {
+  return sql<boolean>`exists (
+    select from users where id = ${userId} and role = 'moderator' and banned_at is null
+  )`;
+}
+
 /** `viewerId` is null for a signed-out viewer. */
 export function isUserVisibleTo(viewerId: string | null, userIdColumn: string) {
   const userId = sql.ref(userIdColumn);
-  const isActive = sql<boolean>`${userId} not in (select id from users where deletion_requested_at is not null)`;
+  const isActive = isUserActive(userIdColumn);
   if (viewerId === null) return isActive;
 
   return sql<boolean>`(

@@ -12,7 +12,7 @@ export interface VoteCounts {
 
 const DISPUTE_WEIGHT = 1.5;
 // The score never exceeds confirm_count, so this also requires 3 confirmations.
-const MIN_VERIFIED_SCORE = 3;
+export const MIN_VERIFIED_SCORE = 3;
 const MAX_DISPUTED_SCORE = -2;
 
 export function calculateTrustScore(counts: VoteCounts): number {

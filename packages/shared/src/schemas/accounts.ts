@@ -104,6 +104,7 @@ export interface User {
   notify_safety: boolean;
   notify_updates: boolean;
   suspended_until: string | null;
+  is_banned: boolean;
   created_at: string;
 }
 

@@ -9,6 +9,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   disposable_email: 403,
   account_frozen: 403,
   account_suspended: 403,
+  account_banned: 403,
   edit_window_closed: 403,
   vote_distance_exceeded: 403,
   self_vote_forbidden: 403,
@@ -17,6 +18,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_found: 404,
   id_conflict: 409,
   handle_taken: 409,
+  version_conflict: 409,
   post_expired: 409,
   question_closed: 409,
   open_question_limit_exceeded: 409,
@@ -27,6 +29,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   photo_not_passed: 422,
   photo_requires_face_blur: 422,
   rate_limited: 429,
+  report_limit_exceeded: 429,
   internal_error: 500,
   service_unavailable: 503,
 } as const;

@@ -1,6 +1,7 @@
 // The WebSocket events in both directions.
 
 import { z } from 'zod';
+import type { User } from './accounts';
 import type { CityCell } from './city';
 import type { ErrorResponse } from './errors';
 import type { UserNotification } from './notifications';
@@ -41,6 +42,8 @@ export interface ServerEventPayloads {
   'question:closed': { question_id: string; closes_at: string };
   'question:removed': { question_id: string };
   'city:cell': CityCell;
+  /** Sent to the user's own room after a suspension, a ban or a reinstatement. */
+  'user:updated': User;
   'notification:created': UserNotification;
 }
 export type ServerEventName = keyof ServerEventPayloads;

@@ -23,11 +23,12 @@ export type NotificationKind =
   | 'post_verified'
   | 'post_disputed'
   | 'post_closed'
-  | 'still_missing';
+  | 'still_missing'
+  | 'content_hidden';
 
 /** What a tap on the notification opens. */
 export const notificationTargetSchema = z.object({
-  target_type: z.enum(['post', 'question']),
+  target_type: z.enum(['post', 'question', 'moderation_queue']),
   target_id: idSchema,
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

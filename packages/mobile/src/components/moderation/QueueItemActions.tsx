@@ -1,6 +1,6 @@
 // The decisions that apply to a queue item, and the suspension of its author.
 
-import type { ModerationAction, ModerationItem } from '@hereabouts/shared';
+import type { ContentAction, ModerationItem } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -35,7 +35,7 @@ export function QueueItemActions({ item, status }: QueueItemActionsProps) {
   const isOnline = useIsOnline();
   const isOwnContent = useSession().user?.id === item.author.id;
 
-  function renderButton(action: ModerationAction) {
+  function renderButton(action: ContentAction) {
     return (
       <Button
         key={action}

@@ -2,6 +2,7 @@
 
 import type { NotificationKind, UserNotification } from '@hereabouts/shared';
 import type { LucideIcon } from 'lucide-react-native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -25,6 +26,7 @@ import { Touchable } from '../common/Touchable';
 const KIND_ICONS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
   follow: { icon: Star, tone: 'warning' },
   pulse_answer: { icon: MessagesSquare, tone: 'primary' },
+  content_hidden: { icon: EyeOff, tone: 'warning' },
   safety_alert: { icon: ShieldAlert, tone: 'disputed' },
   post_update: { icon: MessageCircle, tone: 'primary' },
   post_verified: { icon: BadgeCheck, tone: 'verified' },

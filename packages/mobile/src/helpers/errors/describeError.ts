@@ -3,6 +3,7 @@
 import {
   EDIT_WINDOW_MS,
   MAX_BLOCKS,
+  MAX_FIRST_DAY_REPORT_TARGETS,
   MAX_FOLLOWS,
   MAX_OPEN_QUESTIONS,
 } from '@hereabouts/shared';
@@ -23,6 +24,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
     'This account is being deleted. You can sign up again in a day.',
   account_suspended:
     'A moderator has suspended your account. You can still read.',
+  account_banned: 'A moderator has banned your account. You can still read.',
   edit_window_closed: `Posts can only be edited in their first ${formatDuration(EDIT_WINDOW_MS)}.`,
   vote_distance_exceeded: 'Too far to verify',
   self_vote_forbidden: 'You can’t vote on your own post.',
@@ -31,6 +33,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   not_found: 'This is no longer available.',
   id_conflict: 'That couldn’t be saved. Start a new one.',
   handle_taken: 'That handle is taken. Try another.',
+  version_conflict: 'This changed while you were looking. Check it again.',
   post_expired: 'This post has ended.',
   question_closed: 'This question has closed.',
   open_question_limit_exceeded: `You already have ${MAX_OPEN_QUESTIONS} open questions. Close one to ask another.`,
@@ -42,6 +45,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   photo_requires_face_blur:
     'A photo still needs its faces blurred. Add it again.',
   rate_limited: 'You’re doing that too often. Try again later.',
+  report_limit_exceeded: `New accounts can report up to ${MAX_FIRST_DAY_REPORT_TARGETS} things on their first day.`,
   internal_error: 'Something went wrong. Try again.',
   service_unavailable:
     'Hereabouts can’t do that right now. Try again in a moment.',

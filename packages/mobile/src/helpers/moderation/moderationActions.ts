@@ -2,13 +2,13 @@
 
 import {
   SUSPENSION_DAYS,
-  type ModerationAction,
+  type ContentAction,
   type ModerationItem,
   type ModerationQueueQuery,
 } from '@hereabouts/shared';
 
 export type QueueStatus = ModerationQueueQuery['status'];
-type ReviewAction = Exclude<ModerationAction, 'suspend_author'>;
+type ReviewAction = Exclude<ContentAction, 'suspend_author'>;
 
 interface ActionText {
   label: string;
@@ -29,7 +29,7 @@ export function listReviewActions(
 }
 
 export function describeAction(
-  action: ModerationAction,
+  action: ContentAction,
   { target_type, author, hidden_by }: ModerationItem
 ): ActionText {
   switch (action) {

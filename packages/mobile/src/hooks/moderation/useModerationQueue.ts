@@ -1,6 +1,6 @@
 // The moderation queue and a moderator's actions on its items.
 
-import type { ModerationAction, ModerationItem } from '@hereabouts/shared';
+import type { ContentAction, ModerationItem } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
@@ -19,7 +19,7 @@ import { usePagedQuery } from '../usePagedQuery';
 
 interface ItemAction {
   item: ModerationItem;
-  action: ModerationAction;
+  action: ContentAction;
 }
 
 export function useModerationQueue(status: QueueStatus) {
@@ -61,7 +61,7 @@ export function useModerationAction(queueItem: ModerationItem) {
     },
   });
 
-  async function confirmAndApply(action: ModerationAction) {
+  async function confirmAndApply(action: ContentAction) {
     const { label, question, consequence } = describeAction(action, queueItem);
     const isConfirmed = await askConfirmation({
       title: question,

@@ -161,7 +161,7 @@ export async function createAnswer(
   return response.body;
 }
 
-/** Applies `action` to a post, a question or an answer as a new moderator. */
+/** Applies `action` to content or an account as a new moderator. */
 export async function moderateContent(action, targetType, target) {
   const moderator = await createUser({ role: 'moderator' });
   await sendModerationAction(moderator, action, targetType, target).expect(204);
@@ -264,10 +264,16 @@ export async function createReports(targetType, target, count) {
   return reporters;
 }
 
-export function sendModerationAction(moderator, action, targetType, target) {
+export function sendModerationAction(
+  moderator,
+  action,
+  targetType,
+  target,
+  fields = {}
+) {
   return requestAs(moderator)
     .post('/moderation/actions')
-    .send({ target_type: targetType, target_id: target.id, action });
+    .send({ target_type: targetType, target_id: target.id, action, ...fields });
 }
 
 export async function listQueueItems(status = 'open') {

@@ -91,6 +91,7 @@ beforeEach(async () => {
     delete from photos;
     delete from users;
     delete from sign_in_codes;
+    delete from retained_suspensions;
     delete from rate_limits;
   `);
   await rm(photoStorage.directory, { recursive: true, force: true });

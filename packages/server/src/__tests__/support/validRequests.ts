@@ -200,6 +200,13 @@ export const ROUTE_REQUESTS = {
   'GET /moderation/queue': () => ({
     query: { status: 'open', cursor: createCursor() },
   }),
+  'GET /moderation/accounts/:userId': ({ neighbor }) => ({
+    params: { userId: neighbor.id },
+  }),
+  'GET /moderation/accounts/:userId/content': ({ neighbor }) => ({
+    params: { userId: neighbor.id },
+    query: { cursor: createCursor() },
+  }),
   'POST /moderation/actions': ({ post }) => ({
     body: { target_type: 'post', target_id: post.id, action: 'hide' },
   }),

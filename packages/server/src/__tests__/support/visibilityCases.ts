@@ -20,6 +20,10 @@ export const REMOVAL_CASES = [
     'by a frozen author',
     ({ author }) => sendAccountDeletion(author).expect(202),
   ],
+  [
+    'by a banned author',
+    ({ author }) => moderateContent('ban', 'account', author),
+  ],
 ];
 
 /** Posts only. */

@@ -103,6 +103,12 @@ describe('a hidden post', () => {
     });
   });
 
+  it('is readable by a moderator', async () => {
+    const moderator = await createUser({ role: 'moderator' });
+
+    expect((await fetchPost(moderator, post)).body.state).toBe('hidden');
+  });
+
   it.each([
     [
       'an edit',
@@ -145,5 +151,37 @@ describe('a hidden post', () => {
     expect(await listener.waitForEvent('post:created')).toMatchObject({
       id: post.id,
     });
+  });
+});
+
+describe("a moderator's own content and account", () => {
+  it.each(['hide', 'restore', 'dismiss', 'suspend_author'])(
+    'refuses %s with forbidden',
+    async action => {
+      const moderator = await createUser({ role: 'moderator' });
+      const post = await createPost({ author: moderator });
+
+      const response = await sendModerationAction(
+        moderator,
+        action,
+        'post',
+        post
+      );
+
+      expect(response.body.error.code).toBe('forbidden');
+    }
+  );
+
+  it('refuses ban with forbidden', async () => {
+    const moderator = await createUser({ role: 'moderator' });
+
+    const response = await sendModerationAction(
+      moderator,
+      'ban',
+      'account',
+      moderator
+    );
+
+    expect(response.body.error.code).toBe('forbidden');
   });
 });

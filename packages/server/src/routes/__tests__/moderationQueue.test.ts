@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@hereabouts/shared';
+import { MINUTE_MS } from '@hereabouts/shared';
 import { describe, expect, it } from 'vitest';
 import {
   createAnswer,
@@ -7,18 +7,16 @@ import {
   createQuestion,
   createReports,
   createUser,
+  createVotes,
+  fetchPost,
+  listNotifications,
   listQueueItems,
   moderateContent,
   sendAccountDeletion,
   sendReport,
 } from '../../__tests__/support/factories';
-import {
-  advanceClock,
-  dependencies,
-  requestAs,
-} from '../../__tests__/support/testServer';
+import { advanceClock, requestAs } from '../../__tests__/support/testServer';
 import { insertPosts } from '../../__tests__/support/insertPosts';
-import { purgeFrozenAccounts } from '../../services/accounts/deletion';
 
 describe('a queue item', () => {
   it('shows a post with its details and its reasons, most frequent first', async () => {
@@ -43,7 +41,16 @@ describe('a queue item', () => {
           { reason: 'spam', report_count: 2 },
           { reason: 'false', report_count: 1 },
         ],
+        reporters: Array(3).fill({
+          id: expect.any(String),
+          handle: expect.any(String),
+          is_banned: false,
+          created_at: '2026-06-15T17:00:00.000Z',
+        }),
         hidden_by: 'reports',
+        post_id: post.id,
+        trust: { state: 'unverified', confirm_count: 0, dispute_count: 0 },
+        version: expect.any(Number),
         created_at: '2026-06-15T17:00:00.000Z',
       },
     ]);
@@ -98,16 +105,43 @@ describe('the queue', () => {
     expect(await listQueueItems()).toEqual([]);
   });
 
-  it('keeps a post hidden by reports after its reporters are purged', async () => {
+  it('omits a post, which is visible again, once its reporters are frozen', async () => {
     const post = await createPost();
+
     for (const reporter of await createReports('post', post, 3))
       await sendAccountDeletion(reporter);
-    advanceClock(HOUR_MS);
 
-    await purgeFrozenAccounts(dependencies);
+    expect(await listQueueItems()).toEqual([]);
+    expect((await fetchPost(null, post)).status).toBe(200);
+  });
 
-    expect(await listQueueItems()).toMatchObject([
-      { target_id: post.id, reasons: [] },
+  it("omits the moderator's own content", async () => {
+    const moderator = await createUser({ role: 'moderator' });
+    await createReports('post', await createPost({ author: moderator }), 1);
+
+    expect(
+      (await requestAs(moderator).get('/moderation/queue')).body.items
+    ).toEqual([]);
+  });
+
+  it('lists a hidden verified safety alert before newer items', async () => {
+    for (const [title, category, confirmCount, reportCount] of [
+      ['Hidden verified alert', 'safety', 3, 3],
+      ['Visible verified alert', 'safety', 3, 1],
+      ['Hidden unverified alert', 'safety', 0, 3],
+      ['Hidden verified deal', 'deal', 3, 3],
+    ]) {
+      const post = await createPost({ title, category });
+      await createVotes(post, 'confirm', confirmCount);
+      await createReports('post', post, reportCount);
+      advanceClock(MINUTE_MS);
+    }
+
+    expect((await listQueueItems()).map(item => item.title)).toEqual([
+      'Hidden verified alert',
+      'Hidden verified deal',
+      'Hidden unverified alert',
+      'Visible verified alert',
     ]);
   });
 
@@ -130,5 +164,41 @@ describe('the queue', () => {
       next_cursor: null,
     });
     expect(firstPage.items).not.toContainEqual(secondPage.items[0]);
+  });
+});
+
+describe('the content_hidden notification', () => {
+  it('reaches a moderator once when reports hide a post', async () => {
+    const moderator = await createUser({ role: 'moderator' });
+
+    await createReports('post', await createPost(), 4);
+
+    expect(await listNotifications(moderator)).toMatchObject([
+      {
+        kind: 'content_hidden',
+        target_type: 'moderation_queue',
+        body: 'Tacos on Damen',
+      },
+    ]);
+  });
+
+  it('is not sent for 2 reports', async () => {
+    const moderator = await createUser({ role: 'moderator' });
+
+    await createReports('post', await createPost(), 2);
+
+    expect(await listNotifications(moderator)).toEqual([]);
+  });
+
+  it('is not sent to a moderator who is the author', async () => {
+    const moderator = await createUser({ role: 'moderator' });
+
+    await createReports(
+      'question',
+      await createQuestion({ author: moderator }),
+      3
+    );
+
+    expect(await listNotifications(moderator)).toEqual([]);
   });
 });

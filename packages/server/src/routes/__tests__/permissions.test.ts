@@ -9,25 +9,30 @@ import {
 } from '../../__tests__/support/testServer';
 import { setUserRole } from '../../services/accounts/users';
 
+const AUTHOR_ROUTES = [
+  ['delete', '/posts/:id'],
+  ['post', '/posts/:id/close'],
+  ['delete', '/updates/:id'],
+  ['post', '/questions/:id/close'],
+  ['delete', '/follows/:id'],
+];
+
 const MEMBER_ROUTES = [
   ['post', '/posts'],
   ['patch', '/posts/:id'],
-  ['delete', '/posts/:id'],
-  ['post', '/posts/:id/close'],
   ['put', '/posts/:id/vote'],
   ['post', '/posts/:id/updates'],
-  ['delete', '/updates/:id'],
   ['post', '/photos'],
   ['post', '/questions'],
   ['post', '/questions/:id/answers'],
-  ['post', '/questions/:id/close'],
   ['post', '/follows'],
-  ['delete', '/follows/:id'],
   ['post', '/reports'],
 ];
 
 const MODERATOR_ROUTES = [
   ['get', '/moderation/queue'],
+  ['get', '/moderation/accounts/:id'],
+  ['get', '/moderation/accounts/:id/content'],
   ['post', '/moderation/actions'],
 ];
 
@@ -48,6 +53,13 @@ const USER_ROUTES = [
   ['get', '/follows'],
 ];
 
+const ALL_ROUTES = [
+  ...USER_ROUTES,
+  ...AUTHOR_ROUTES,
+  ...MEMBER_ROUTES,
+  ...MODERATOR_ROUTES,
+];
+
 async function fetchErrorCode(user, method, path) {
   const response = await requestAs(user)[method](
     path.replace(':id', randomUUID())
@@ -56,20 +68,20 @@ async function fetchErrorCode(user, method, path) {
 }
 
 describe('a signed-out caller', () => {
-  it.each([...USER_ROUTES, ...MEMBER_ROUTES, ...MODERATOR_ROUTES])(
-    'cannot %s %s',
-    async (method, path) => {
-      expect(await fetchErrorCode(null, method, path)).toBe('unauthenticated');
-    }
-  );
+  it.each(ALL_ROUTES)('cannot %s %s', async (method, path) => {
+    expect(await fetchErrorCode(null, method, path)).toBe('unauthenticated');
+  });
 });
 
 describe('a user without a handle', () => {
-  it.each(MEMBER_ROUTES)('cannot %s %s', async (method, path) => {
-    const user = await createUser({ handle: null });
+  it.each([...AUTHOR_ROUTES, ...MEMBER_ROUTES])(
+    'cannot %s %s',
+    async (method, path) => {
+      const user = await createUser({ handle: null });
 
-    expect(await fetchErrorCode(user, method, path)).toBe('handle_required');
-  });
+      expect(await fetchErrorCode(user, method, path)).toBe('handle_required');
+    }
+  );
 });
 
 describe('a suspended user', () => {
@@ -86,6 +98,38 @@ describe('a suspended user', () => {
       );
     }
   );
+
+  it.each(AUTHOR_ROUTES)('is not refused %s %s', async (method, path) => {
+    const user = await createUser({ suspended_until: getTimestamp(DAY_MS) });
+
+    expect(await fetchErrorCode(user, method, path)).not.toBe(
+      'account_suspended'
+    );
+  });
+});
+
+describe('a banned user', () => {
+  const allowedRoutes = USER_ROUTES.filter(
+    ([method, path]) =>
+      method === 'get' || path.startsWith('/auth/') || path === '/me/deletion'
+  );
+  const createBannedUser = () =>
+    createUser({ role: 'moderator', banned_at: getTimestamp() });
+
+  it.each(ALL_ROUTES.filter(route => !allowedRoutes.includes(route)))(
+    'cannot %s %s',
+    async (method, path) => {
+      expect(await fetchErrorCode(await createBannedUser(), method, path)).toBe(
+        'account_banned'
+      );
+    }
+  );
+
+  it.each(allowedRoutes)('is not refused %s %s', async (method, path) => {
+    expect(
+      await fetchErrorCode(await createBannedUser(), method, path)
+    ).not.toBe('account_banned');
+  });
 });
 
 describe('a member', () => {

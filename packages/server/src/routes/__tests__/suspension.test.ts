@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@hereabouts/shared';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
+  CITY_CENTER,
   createPost,
   createQuestion,
   createReports,
@@ -11,6 +13,8 @@ import {
   sendAccountDeletion,
   sendBlock,
   sendPost,
+  sendPostClose,
+  sendPostDeletion,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
@@ -69,11 +73,37 @@ describe('a suspension', () => {
     const { socket } = await connectSocket(baseUrl, { user: author });
     await suspendAuthor();
 
-    const { error } = await socket.emitWithAck('question:close', {
+    const { error } = await socket.emitWithAck('answer:new', {
+      id: randomUUID(),
       question_id: question.id,
+      text: 'Yes',
+      ...CITY_CENTER,
     });
 
     expect(error.code).toBe('account_suspended');
+  });
+
+  it('allows question:close on a socket', async () => {
+    const question = await createQuestion({ author });
+    const { socket } = await connectSocket(baseUrl, { user: author });
+    await suspendAuthor();
+
+    const { data } = await socket.emitWithAck('question:close', {
+      question_id: question.id,
+    });
+
+    expect(data.closes_at).toBe('2026-06-15T17:00:00.000Z');
+  });
+
+  it('allows the first handle', async () => {
+    const user = await createUser({
+      handle: null,
+      suspended_until: '2026-07-01T00:00:00Z',
+    });
+
+    expect(
+      (await requestAs(user).patch('/me').send({ handle: 'maple' })).status
+    ).toBe(200);
   });
 
   it('refuses a change of handle', async () => {
@@ -92,6 +122,8 @@ describe('a suspension', () => {
       'changing a switch',
       () => requestAs(author).patch('/me').send({ notify_pulse: false }),
     ],
+    ['closing a post', () => sendPostClose(author, post)],
+    ['deleting a post', () => sendPostDeletion(author, post)],
     ['blocking a user', async () => sendBlock(author, await createUser())],
     ['deleting the account', () => sendAccountDeletion(author)],
   ])('still allows %s', async (_name, sendRequest) => {

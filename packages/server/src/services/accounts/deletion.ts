@@ -1,60 +1,21 @@
 // Account deletion: an immediate freeze, then a purge of every row and file.
 
-import { HOUR_MS, isTrustState } from '@hereabouts/shared';
+import { HOUR_MS } from '@hereabouts/shared';
+import type { Row } from '../../db/tables';
 import { calculateEmailHmac } from '../auth/signInCodes';
 import type { Dependencies } from '../dependencies';
 import { deletePhotos } from '../photos/deletePhotos';
-import { incrementPostRevisions } from '../posts/incrementPostRevisions';
-import { publishPostRemoved, publishPostState } from '../posts/postEvents';
-import {
-  publishAnswerRemoved,
-  publishQuestionRemoved,
-} from '../pulse/pulseEvents';
 import { getUserRoomId } from '../events/rooms';
 import { runForEach } from '../queue/runForEach';
-import { publishUpdateRemoved } from '../updates/updateEvents';
-import { withdrawContributions } from '../posts/withdrawContributions';
+import { publishAccountContent } from './accountEvents';
+import { publishRecount, recountContributions } from './contributions';
+import {
+  deleteEndedSuspensions,
+  retainSuspension,
+} from './retainedSuspensions';
 
 // Long enough for the account's requests in flight to finish.
 const PURGE_DELAY_MS = HOUR_MS;
-
-async function publishContentRemoved(
-  dependencies: Dependencies,
-  authorId: string,
-  now: Date
-): Promise<void> {
-  const { database } = dependencies;
-
-  const posts = await incrementPostRevisions(database, authorId, now);
-  for (const post of posts) await publishPostRemoved(dependencies, post);
-
-  const questions = await database
-    .selectFrom('questions')
-    .select(['id', 'lat', 'lng'])
-    .where('author_id', '=', authorId)
-    .where('closes_at', '>', now)
-    .execute();
-  for (const question of questions)
-    publishQuestionRemoved(dependencies, question);
-
-  const answers = await database
-    .selectFrom('answers')
-    .innerJoin('questions', 'questions.id', 'answers.question_id')
-    .select(['answers.id', 'answers.question_id'])
-    .where('answers.author_id', '=', authorId)
-    .where('closes_at', '>', now)
-    .execute();
-  for (const answer of answers) publishAnswerRemoved(dependencies, answer);
-
-  const updates = await database
-    .selectFrom('updates')
-    .innerJoin('posts', 'posts.id', 'updates.post_id')
-    .select(['updates.id', 'updates.post_id', 'display_lat', 'display_lng'])
-    .where('updates.author_id', '=', authorId)
-    .where('ends_at', '>', now)
-    .execute();
-  for (const update of updates) publishUpdateRemoved(dependencies, update);
-}
 
 export async function freezeAccount(
   dependencies: Dependencies,
@@ -63,30 +24,32 @@ export async function freezeAccount(
   const { clock, database, events } = dependencies;
   const now = clock.getNow();
 
-  const recountedPosts = await database
-    .transaction()
-    .execute(async transaction => {
-      await transaction
-        .updateTable('users')
-        .set({ deletion_requested_at: now })
-        .where('id', '=', userId)
-        .execute();
-      await transaction
-        .deleteFrom('sessions')
-        .where('user_id', '=', userId)
-        .execute();
-      return withdrawContributions(transaction, userId, now);
-    });
+  const recount = await database.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('users')
+      .set({ deletion_requested_at: now })
+      .where('id', '=', userId)
+      .execute();
+    await transaction
+      .deleteFrom('sessions')
+      .where('user_id', '=', userId)
+      .execute();
+    const result = await recountContributions(transaction, userId, now);
+    await transaction
+      .deleteFrom('votes')
+      .where('user_id', '=', userId)
+      .execute();
+    return result;
+  });
 
   events.disconnectRoom(getUserRoomId(userId));
-  await publishContentRemoved(dependencies, userId, now);
-  for (const post of recountedPosts.filter(({ state }) => isTrustState(state)))
-    await publishPostState(dependencies, post.id);
+  await publishAccountContent(dependencies, userId);
+  await publishRecount(dependencies, recount);
 }
 
 async function purgeAccount(
   dependencies: Dependencies,
-  user: { id: string; email: string }
+  user: Row<'users'> & { deletion_requested_at: Date }
 ): Promise<void> {
   const { config, database } = dependencies;
   const emailHmac = calculateEmailHmac(config.authSecret, user.email);
@@ -107,6 +70,7 @@ async function purgeAccount(
       emailHmac,
     ])
     .execute();
+  await retainSuspension(dependencies, user);
   // Last, so that an interrupted purge runs again. All other rows cascade.
   await database.deleteFrom('users').where('id', '=', user.id).execute();
 }
@@ -117,13 +81,15 @@ export async function purgeFrozenAccounts(
   const { clock, database } = dependencies;
   const users = await database
     .selectFrom('users')
-    .select(['id', 'email'])
+    .selectAll()
     .where(
       'deletion_requested_at',
       '<=',
       new Date(clock.getNow().getTime() - PURGE_DELAY_MS)
     )
+    .$narrowType<{ deletion_requested_at: Date }>()
     .execute();
 
+  await deleteEndedSuspensions(dependencies);
   await runForEach(users, user => purgeAccount(dependencies, user));
 }

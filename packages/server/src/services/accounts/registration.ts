@@ -6,6 +6,7 @@ import type { Row } from '../../db/tables';
 import { toDeliveryAddress, toMailboxKey } from '../auth/emailAddresses';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors/ApiError';
+import { selectRetainedSuspension } from './retainedSuspensions';
 
 /**
  * Version 1.0 allowed one account per spelling of a Gmail address. Each of them
@@ -27,9 +28,10 @@ export function findUserByEmail(
 
 /** Concurrent calls for one mailbox return the same row. */
 export async function registerUser(
-  { clock, database }: Dependencies,
+  dependencies: Dependencies,
   email: string
 ): Promise<Row<'users'>> {
+  const { clock, database } = dependencies;
   const mailboxKey = toMailboxKey(email);
   if (isDisposableEmail(mailboxKey))
     throw new ApiError(
@@ -39,7 +41,11 @@ export async function registerUser(
 
   return database
     .insertInto('users')
-    .values({ email: mailboxKey, created_at: clock.getNow() })
+    .values({
+      email: mailboxKey,
+      suspended_until: selectRetainedSuspension(dependencies, email),
+      created_at: clock.getNow(),
+    })
     .onConflict(conflict =>
       conflict.column('email').doUpdateSet({ email: mailboxKey })
     )

@@ -30,10 +30,14 @@ export const USER_COLUMNS = [
   'users.notify_safety',
   'users.notify_updates',
   'users.suspended_until',
+  'users.banned_at',
   'users.created_at',
 ] as const;
 
-export function toUser(row: Pick<Row<'users'>, keyof User>, now: Date): User {
+export function toUser(
+  row: Pick<Row<'users'>, Exclude<keyof User, 'is_banned'> | 'banned_at'>,
+  now: Date
+): User {
   return {
     id: row.id,
     handle: row.handle,
@@ -46,6 +50,7 @@ export function toUser(row: Pick<Row<'users'>, keyof User>, now: Date): User {
       row.suspended_until && row.suspended_until > now
         ? row.suspended_until.toISOString()
         : null,
+    is_banned: row.banned_at !== null,
     created_at: row.created_at.toISOString(),
   };
 }
@@ -55,6 +60,18 @@ export function selectAuthor(userIdColumn: string) {
     select json_build_object('id', users.id, 'handle', users.handle)
     from users where users.id = ${sql.ref(userIdColumn)}
   )`.as('author');
+}
+
+export function lockUser(
+  transaction: Database,
+  userId: string
+): Promise<Row<'users'>> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
 }
 
 /** Serializes a user's writes with each other and with the account's freeze. */
@@ -109,7 +126,8 @@ export async function updateUser(
   if (Object.keys(changes).length === 0) return user;
   // A handle is public text, unlike the notification switches.
   if (changes.handle && changes.handle !== user.handle) {
-    assertNotSuspended(user);
+    // An account that starts suspended still needs its first handle.
+    if (user.handle !== null) assertNotSuspended(user);
     if (user.role !== 'moderator' && isStaffHandle(changes.handle))
       throw createValidationError({
         handle: 'That handle looks like it belongs to our staff. Try another.',

@@ -6,6 +6,8 @@ import type { Session } from './sessions';
 
 interface Caller {
   session: Session | null;
+  /** The HTTP method; absent for a socket event. */
+  method?: string;
 }
 
 export function getViewerId(caller: Caller): string | null {
@@ -18,8 +20,19 @@ export function requireSession(caller: Caller): Session {
   return caller.session;
 }
 
+function assertNotBanned({ is_banned }: User): void {
+  if (is_banned)
+    throw new ApiError(
+      'account_banned',
+      'The account is banned; GET /about has the contact address'
+    );
+}
+
+/** A banned user passes only to read. Sign-out and deletion use requireSession. */
 export function requireUser(caller: Caller): User {
-  return requireSession(caller).user;
+  const { user } = requireSession(caller);
+  if (caller.method !== 'GET') assertNotBanned(user);
+  return user;
 }
 
 export function assertNotSuspended({ suspended_until }: User): void {
@@ -30,13 +43,20 @@ export function assertNotSuspended({ suspended_until }: User): void {
     );
 }
 
-/** A user who may write: one with a handle, who is not suspended. */
-export function requireMember(caller: Caller): Author {
-  const user = requireUser(caller);
+/** A user who may close or delete what they created, also while suspended. */
+export function requireAuthor(caller: Caller): Author {
+  const { user } = requireSession(caller);
+  assertNotBanned(user);
   if (user.handle === null)
     throw new ApiError('handle_required', 'Set a handle with PATCH /me first');
-  assertNotSuspended(user);
   return { id: user.id, handle: user.handle };
+}
+
+/** A user who may write: one with a handle, who is neither banned nor suspended. */
+export function requireMember(caller: Caller): Author {
+  const author = requireAuthor(caller);
+  assertNotSuspended(requireSession(caller).user);
+  return author;
 }
 
 export function requireModerator(caller: Caller): Author {

@@ -24,6 +24,7 @@ import {
 } from '../pulse/pulseEvents';
 import { lockPostOfUpdate } from '../updates/updateChanges';
 import { publishUpdateVisibility } from '../updates/updateEvents';
+import { isVisibleTo } from '../visibility';
 
 const TABLE_BY_CONTENT_TYPE = {
   post: 'posts',
@@ -32,17 +33,23 @@ const TABLE_BY_CONTENT_TYPE = {
   update: 'updates',
 } as const;
 
+export interface LockedContent extends ContentTarget {
+  author_id: string;
+  hidden_by: HiddenBy | null;
+}
+
 export async function lockContent(
   transaction: Database,
   { target_type, target_id }: ContentTarget
-) {
+): Promise<LockedContent> {
   if (target_type === 'update') await lockPostOfUpdate(transaction, target_id);
-  return transaction
+  const row = await transaction
     .selectFrom(TABLE_BY_CONTENT_TYPE[target_type])
     .select(['author_id', 'hidden_by'])
     .where('id', '=', target_id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError(target_type, target_id));
+  return { target_type, target_id, ...row };
 }
 
 /** A null `hiddenBy` makes the content visible. */
@@ -79,11 +86,12 @@ async function publishPostVisibility(
   const post = await dependencies.database
     .selectFrom('posts')
     .selectAll()
+    .select(isVisibleTo(null, 'posts').as('is_visible'))
     .where('id', '=', postId)
     .executeTakeFirst();
   if (!post) return;
 
-  if (post.hidden_by) await publishPostRemoved(dependencies, post);
+  if (!post.is_visible) await publishPostRemoved(dependencies, post);
   else if (hasPostEnded(post, dependencies.clock.getNow())) {
     await publishPostState(dependencies, postId);
     await publishCityCell(dependencies, post);
@@ -96,11 +104,15 @@ async function publishAnswerVisibility(
 ): Promise<void> {
   const answer = await dependencies.database
     .selectFrom('answers')
-    .select(['id', 'question_id', 'hidden_by'])
+    .select([
+      'id',
+      'question_id',
+      isVisibleTo(null, 'answers').as('is_visible'),
+    ])
     .where('id', '=', answerId)
     .executeTakeFirst();
 
-  if (answer?.hidden_by) publishAnswerRemoved(dependencies, answer);
+  if (answer?.is_visible === false) publishAnswerRemoved(dependencies, answer);
   else await publishAnswerCreated(dependencies, answerId);
 }
 
@@ -110,11 +122,17 @@ async function publishQuestionVisibility(
 ): Promise<void> {
   const question = await dependencies.database
     .selectFrom('questions')
-    .select(['id', 'lat', 'lng', 'hidden_by'])
+    .select([
+      'id',
+      'lat',
+      'lng',
+      isVisibleTo(null, 'questions').as('is_visible'),
+    ])
     .where('id', '=', questionId)
     .executeTakeFirst();
 
-  if (question?.hidden_by) publishQuestionRemoved(dependencies, question);
+  if (question?.is_visible === false)
+    publishQuestionRemoved(dependencies, question);
   else await publishQuestionCreated(dependencies, questionId);
 }
 

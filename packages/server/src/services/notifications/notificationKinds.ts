@@ -10,7 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
 import { isPostReadableBy } from '../posts/readPosts';
 import type { JobPriority } from '../queue/jobQueue';
-import { isVisibleTo } from '../visibility';
+import { isModerator, isUserActive, isVisibleTo } from '../visibility';
 import type { NotificationRow } from './notificationView';
 
 interface KindDefinition {
@@ -83,6 +83,18 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     createText: row => ({
       title: `@${row.author_handle} answered your question`,
       body: row.content_text,
+    }),
+  },
+  content_hidden: {
+    switchColumn: null,
+    priority: 'high',
+    isVisibleTo: recipientId => sql`${isModerator(recipientId)} and exists (
+      select from contents
+      where contents.id = notifications.target_id and ${isUserActive('contents.author_id')}
+    )`,
+    createText: row => ({
+      title: 'Hidden by reports, waiting for review',
+      body: row.update_id ? 'An update on a post' : row.content_text,
     }),
   },
 };

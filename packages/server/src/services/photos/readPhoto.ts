@@ -3,7 +3,7 @@
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { isPostReadableBy } from '../posts/readPosts';
-import { isUserVisibleTo } from '../visibility';
+import { isUserFrozen } from '../visibility';
 import type { PhotoVariant } from './photoStorage';
 import { isSignatureValid, type UrlSignature } from './photoView';
 
@@ -28,7 +28,7 @@ export async function readPhoto(
     ])
     .where('id', '=', photoId)
     .where('check_status', '=', 'passed')
-    .where(isUserVisibleTo(null, 'photos.owner_id'))
+    .where(eb => eb.not(isUserFrozen('photos.owner_id')))
     .executeTakeFirst();
 
   if (

@@ -8,7 +8,7 @@ import {
 } from '@hereabouts/shared';
 import { createIdConflictError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { flagAbusivePost } from '../moderation/autoFlags';
+import { flagPostText } from '../moderation/autoFlags';
 import { enqueueNotifyFollowers } from '../notifications/notifyFollowers';
 import { attachPhotos } from '../photos/attachPhotos';
 import { assertValidTimeWindow } from './assertValidTimeWindow';
@@ -55,7 +55,7 @@ async function insertPost(
 
     if (startsAt > now) await schedulePostStart(transaction, post);
     await attachPhotos(transaction, post, request.photo_ids);
-    await flagAbusivePost(transaction, post);
+    await flagPostText(transaction, post);
     await enqueueNotifyFollowers(transaction, post);
     return post;
   });

@@ -12,7 +12,8 @@ import {
 } from '@hereabouts/shared';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { flagAbusivePost } from '../moderation/autoFlags';
+import { flagPostText } from '../moderation/autoFlags';
+import { allowRepeatedReports } from '../moderation/reports';
 import { assertValidTimeWindow } from './assertValidTimeWindow';
 import {
   applyPostChanges,
@@ -74,7 +75,8 @@ export async function editPost(
       );
       if (post.starts_at > now || editedPost.starts_at > now)
         await schedulePostStart(transaction, editedPost);
-      await flagAbusivePost(transaction, editedPost);
+      await flagPostText(transaction, editedPost);
+      await allowRepeatedReports(transaction, postId);
       return editedPost;
     });
 

@@ -61,7 +61,7 @@ export async function closePost(
 export async function expirePosts(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.getNow();
 
-  // Waiting for locks could deadlock with withdrawContributions, which also holds
+  // Waiting for locks could deadlock with recountContributions, which also holds
   // several. The next run expires a skipped post.
   const endedPostIds = dependencies.database
     .selectFrom('posts')

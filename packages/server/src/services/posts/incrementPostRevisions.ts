@@ -10,7 +10,7 @@ export async function incrementPostRevisions(
   authorId: string,
   now: Date
 ): Promise<PostRow[]> {
-  // Locking in id order prevents a deadlock with withdrawVotes.
+  // Locking in id order prevents a deadlock with recountContributions.
   const postIds = database
     .selectFrom('posts')
     .select('id')

@@ -13,7 +13,7 @@ import type { Row } from '../../db/tables';
 import { ApiError, createNotFoundError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
 import { notifyOfStateChange } from '../notifications/postNotifications';
-import { isVisibleTo } from '../visibility';
+import { isUserActive, isVisibleTo } from '../visibility';
 
 export type PostRow = Row<'posts'>;
 
@@ -91,7 +91,11 @@ function calculateTotals(transaction: Database, postId: string) {
 
   return transaction
     .with('counted_votes', query =>
-      query.selectFrom('votes').selectAll().where('post_id', '=', postId)
+      query
+        .selectFrom('votes')
+        .selectAll()
+        .where('post_id', '=', postId)
+        .where(isUserActive('votes.user_id'))
     )
     .with('counted_updates', query =>
       query

@@ -4,7 +4,6 @@ import {
   calculateDisplayDistanceM,
   getDisplayPosition,
   resolvePostState,
-  type FlagReason,
   type Position,
   type Post,
   type PostKind,
@@ -13,6 +12,7 @@ import {
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Dependencies } from '../dependencies';
+import { selectHiddenStatus } from '../moderation/hiddenStatus';
 import {
   selectPhotos,
   toPublicPhoto,
@@ -87,10 +87,7 @@ export function listPostColumns(viewerId: string | null) {
     ),
     selectPhotos('posts.id'),
     selectViewerVote(viewerId),
-    sql<FlagReason[] | null>`case when posts.hidden_by is not null then (
-      select json_agg(distinct reason) from reports
-      where post_id = posts.id and status <> 'dismissed'
-    ) end`.as('hidden_reasons'),
+    selectHiddenStatus('post'),
   ] as const;
 }
 
@@ -110,9 +107,7 @@ function getAuthorOnlyFields(
   return {
     lat: row.lat,
     lng: row.lng,
-    hidden_status: row.hidden_by
-      ? { hidden_by: row.hidden_by, reasons: row.hidden_reasons ?? [] }
-      : undefined,
+    hidden_status: row.hidden_status ?? undefined,
   };
 }
 

@@ -5,18 +5,16 @@ import { sql } from 'kysely';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
-import { isVisibleTo } from '../visibility';
+import { isModerator, isUserFrozen, isVisibleTo } from '../visibility';
 import { isPostArchived } from './postArchive';
 import { selectPosts, toPost, type Viewer } from './postView';
 
-/** An author reads all their posts. Of other users, only moderators read an archived one. */
+/** Authors and moderators also read hidden and archived posts, unless the author is frozen. */
 export function isPostReadableBy(viewerId: string | null, now: Date) {
   return sql<boolean>`(
     posts.author_id = ${viewerId}
-    or ${isVisibleTo(viewerId, 'posts')} and (
-      not ${isPostArchived(now)}
-      or exists (select from users where id = ${viewerId} and role = 'moderator')
-    )
+    or ${isVisibleTo(viewerId, 'posts')} and not ${isPostArchived(now)}
+    or ${isModerator(viewerId)} and not ${isUserFrozen('posts.author_id')}
   )`;
 }
 

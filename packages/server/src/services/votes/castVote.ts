@@ -14,6 +14,7 @@ import { sql } from 'kysely';
 import { lockActiveUser } from '../accounts/users';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { flagCoordinatedVotes } from '../moderation/autoFlags';
 import {
   assertPostNotEnded,
   lockVisiblePost,
@@ -86,6 +87,9 @@ export async function castVote(
       .returning('kind')
       .executeTakeFirst();
     if (!changedVote) return null;
+
+    if (kind === 'confirm')
+      await flagCoordinatedVotes(transaction, post, voter.id);
     return { before: post, after: await recountPost(transaction, post, now) };
   });
 
