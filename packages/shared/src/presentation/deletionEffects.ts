@@ -9,7 +9,7 @@ export const DELETION_EFFECTS: (PolicyItem & { tone: Tone })[] = [
     tone: 'warning',
     title: 'Right away',
     description:
-      'You’re signed out everywhere. Your posts, questions and answers disappear, and your votes stop counting.',
+      'You’re signed out everywhere. Your posts, updates, questions and answers disappear, and your votes stop counting.',
   },
   {
     iconName: 'trash',

@@ -1,18 +1,31 @@
 // The kind of a post as text: its label, and its `details` as labeled facts.
 
-import type { Category, PostKind } from '../schemas/postKinds';
+import type {
+  Category,
+  DetailsByCategory,
+  PostKind,
+} from '../schemas/postKinds';
 import { POST_KIND_DEFINITIONS } from './postKinds';
-import type { DetailField } from './postKinds/types';
+import type { DetailField, KindTexts } from './postKinds/types';
 
 export type DetailValue = string | string[] | boolean;
 
 interface PostFact {
   label: string;
   value: string;
+  isContact: boolean;
+}
+
+export function getKindTexts<Name extends Category>(kind: {
+  category: Name;
+  details: DetailsByCategory[Name];
+}): KindTexts {
+  const definition = POST_KIND_DEFINITIONS[kind.category];
+  return { ...definition, ...definition.getTextOverrides?.(kind.details) };
 }
 
 export function describePostKind(kind: PostKind): string {
-  return POST_KIND_DEFINITIONS[kind.category].label;
+  return getKindTexts(kind).label;
 }
 
 /** The [key, field] pairs of a category's `details`, in display order. */
@@ -51,6 +64,7 @@ export function listPostFacts(
       const value = details[key];
       return {
         label: field.label,
+        isContact: field.control === 'text' && field.isContact === true,
         value:
           value === undefined
             ? ''

@@ -25,6 +25,12 @@ export const PRIVACY_POLICY: Policy = {
             'We keep only your distance, rounded up to 100 m, and show it to no one. An answer tells others you were within 1 km.',
         },
         {
+          iconName: 'paw-print',
+          title: 'When you add an update or a sighting',
+          description:
+            'Your position isn’t stored, but an update on someone’s post tells others you were within 2 km. A pet sighting or claim goes only to the post’s author, and to moderators if it’s flagged. Its details are erased 30 days after the post ends.',
+        },
+        {
           iconName: 'map-pin',
           title: 'When you post',
           description:
@@ -46,7 +52,7 @@ export const PRIVACY_POLICY: Policy = {
           iconName: 'at-sign',
           title: 'What everyone sees',
           description:
-            'Your handle, posts, photos, questions and answers. They stay stored after they end.',
+            'Your handle, posts, photos, updates, questions and answers. They stay stored after they end. A post’s contact is hidden when it ends, and 30 days later only you and moderators can open it.',
         },
         {
           iconName: 'eye-off',

@@ -15,7 +15,7 @@ const sightingRequestSchema = positionSchema.extend({
   photo_id: idSchema.optional(),
 });
 
-const claimSchema = z.object({
+export const claimSchema = z.object({
   contact_text: createTextSchema({ ...DETAIL_TEXT_LENGTH, min: 1 }),
 });
 export type Claim = z.infer<typeof claimSchema>;

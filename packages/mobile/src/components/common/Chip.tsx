@@ -14,6 +14,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** A selected chip is inverted, so its icons need the `background` colour. */
   isSelected?: boolean;
+  isDisabled?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -24,6 +25,7 @@ export function Chip({
   role = 'button',
   accessibilityLabel = label,
   isSelected = false,
+  isDisabled = false,
   leading,
   trailing,
 }: ChipProps) {
@@ -37,6 +39,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}
     >

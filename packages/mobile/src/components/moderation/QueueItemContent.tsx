@@ -10,17 +10,35 @@ import { ApiImage } from '../common/ApiImage';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
+function listItemFacts(
+  { kind, sighting, claim }: ModerationItem,
+  formatTime: (date: Date) => string
+) {
+  if (kind) return listPostFacts(kind, formatTime);
+  return [
+    {
+      label: 'Seen',
+      value: sighting && formatTime(new Date(sighting.seen_at)),
+    },
+    {
+      label: 'Where',
+      value:
+        sighting && `${sighting.lat.toFixed(5)}, ${sighting.lng.toFixed(5)}`,
+    },
+    { label: 'Contact', value: (sighting ?? claim)?.contact_text },
+  ].filter(fact => fact.value);
+}
+
 export function QueueItemContent({ item }: { item: ModerationItem }) {
-  const { target_type, kind, title, text, photos } = item;
+  const { target_type, title, text, sighting } = item;
+  const photos = sighting?.photo ? [sighting.photo] : item.photos;
   const navigation = useNavigation();
   const clock = useClock();
-  const facts = kind
-    ? listPostFacts(kind, date => formatDateTime(date, clock))
-    : [];
+  const facts = listItemFacts(item, date => formatDateTime(date, clock));
 
   return (
     <View style={styles.content}>
-      {target_type === 'answer' ? (
+      {target_type === 'answer' || target_type === 'update' ? (
         <AppText variant="secondary" color="secondaryText">
           In reply to “{title}”
         </AppText>

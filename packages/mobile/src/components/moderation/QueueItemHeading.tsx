@@ -1,10 +1,9 @@
 // The top of a queue item: its kind, author and age, and whether it is visible.
 
-import type { ModerationItem } from '@hereabouts/shared';
+import { describePostKind, type ModerationItem } from '@hereabouts/shared';
 import Eye from 'lucide-react-native/icons/eye';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
-import { POST_KINDS } from '../../config/postKinds';
 import { POST_STATES } from '../../config/postStates';
 import { joinParts } from '../../helpers/format/formatText';
 import { formatAge } from '../../helpers/format/formatTime';
@@ -13,6 +12,18 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { IconTile } from '../common/IconTile';
 import { CategoryIcon } from '../post/CategoryIcon';
+
+function describeItem({
+  kind,
+  target_type,
+  sighting,
+  claim,
+}: ModerationItem): string {
+  if (kind) return describePostKind(kind);
+  if (sighting) return 'Private sighting';
+  if (claim) return 'Private claim';
+  return target_type === 'update' ? 'Update' : `Pulse ${target_type}`;
+}
 
 export function QueueItemHeading({ item }: { item: ModerationItem }) {
   const clock = useClock();
@@ -28,9 +39,7 @@ export function QueueItemHeading({ item }: { item: ModerationItem }) {
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <AppText variant="chip" style={styles.text}>
-            {category
-              ? POST_KINDS[category].label
-              : `Pulse ${item.target_type}`}
+            {describeItem(item)}
           </AppText>
           {item.hidden_by ? (
             <Badge {...POST_STATES.hidden} />

@@ -6,6 +6,7 @@ import { summarizePost } from '../../helpers/post/describePost';
 import { RADII, SPACING } from '../../theme/metrics';
 import { ApiImage } from '../common/ApiImage';
 import { AppText } from '../common/AppText';
+import { DisputeWarning } from './DisputeWarning';
 import { PostHeading } from './PostHeading';
 import { PostMeta } from './PostMeta';
 
@@ -40,6 +41,7 @@ export function PostSummary({ post }: { post: Post }) {
           />
         )}
       </View>
+      <DisputeWarning post={post} />
     </View>
   );
 }

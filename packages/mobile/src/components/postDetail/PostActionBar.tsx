@@ -1,8 +1,7 @@
 // The bar under a post's detail: the vote, or the author's own actions.
 
-import { isTrustState, type Post } from '@hereabouts/shared';
+import { getKindTexts, isTrustState, type Post } from '@hereabouts/shared';
 import { StyleSheet } from 'react-native';
-import { POST_KINDS } from '../../config/postKinds';
 import { useSession } from '../../context/SessionContext';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
@@ -24,7 +23,7 @@ export function PostActionBar({ post }: { post: Post }) {
     <BottomBar>
       <AppText variant="label" isCompact style={styles.prompt}>
         {isTrustState(post.state)
-          ? POST_KINDS[post.category].votePrompt
+          ? getKindTexts(post).votePrompt
           : 'Voting has ended'}
       </AppText>
       <VoteButtons post={post} />

@@ -7,6 +7,7 @@ import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { ContactLinks } from '../common/ContactLinks';
 
 export function PostFacts({ post }: { post: Post }) {
   const clock = useClock();
@@ -15,13 +16,13 @@ export function PostFacts({ post }: { post: Post }) {
 
   return (
     <View style={styles.grid}>
-      {facts.map(({ label, value }) => (
-        <Card key={label} accessible style={styles.tile}>
+      {facts.map(({ label, value, isContact }) => (
+        <Card key={label} accessible={!isContact} style={styles.tile}>
           <AppText variant="meta" color="secondaryText">
             {label}
           </AppText>
           <AppText variant="label" selectable>
-            {value}
+            {isContact ? <ContactLinks contactText={value} /> : value}
           </AppText>
         </Card>
       ))}

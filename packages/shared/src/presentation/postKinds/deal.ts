@@ -10,6 +10,7 @@ export const DEAL: PostKindDefinition<'deal'> = {
   titleHint: 'Two-for-one bagels',
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, DAY_MS, 7 * DAY_MS],
   votePrompt: 'Does the deal work?',
+  quickUpdates: ['Still works', 'Almost sold out', 'Sold out'],
   fields: {
     merchant_name: {
       control: 'text',

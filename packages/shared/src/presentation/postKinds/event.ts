@@ -10,6 +10,7 @@ export const EVENT: PostKindDefinition<'event'> = {
   titleHint: 'Jazz in the park',
   durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 8 * HOUR_MS],
   votePrompt: 'Is the event happening?',
+  quickUpdates: ['Just started', 'Crowded', 'Running late'],
   fields: {
     venue_name: { control: 'text', label: 'Venue', placeholder: 'Where to go' },
     admission_text: {

@@ -16,6 +16,7 @@ export const FOOD_TRUCK: PostKindDefinition<'food_truck'> = {
   titleHint: 'Tacos by the fountain',
   durationPresetsMs: [HOUR_MS, 2 * HOUR_MS, 3 * HOUR_MS, 6 * HOUR_MS],
   votePrompt: 'Is the truck there?',
+  quickUpdates: ['Long line', 'No line', 'Almost sold out'],
   fields: {
     vendor_name: {
       control: 'text',

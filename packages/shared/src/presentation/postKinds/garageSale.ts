@@ -20,6 +20,7 @@ export const GARAGE_SALE: PostKindDefinition<'garage_sale'> = {
   titleHint: 'Moving sale, all must go',
   durationPresetsMs: [3 * HOUR_MS, 6 * HOUR_MS, DAY_MS, 2 * DAY_MS],
   votePrompt: 'Is the sale on?',
+  quickUpdates: ['Lots left', 'Prices cut', 'Packing up'],
   fields: {
     item_types: {
       control: 'multi_choice',

@@ -13,7 +13,12 @@ export const LOST_PET: PostKindDefinition<'lost_pet'> = {
   titleHint: 'Gray cat, red collar',
   durationPresetsMs: [3 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS],
   durationHint: 'A search usually takes days, so keep this up long enough.',
-  votePrompt: 'Seen this pet nearby?',
+  votePrompt: 'Is this report genuine?',
+  quickUpdates: ['Out searching', 'Posters are up'],
+  getTextOverrides: ({ report_type }) =>
+    report_type === 'found'
+      ? { label: 'Found pet', quickUpdates: ['Safe and fed', 'Taken to a vet'] }
+      : {},
   fields: {
     report_type: {
       control: 'choice',
@@ -33,6 +38,7 @@ export const LOST_PET: PostKindDefinition<'lost_pet'> = {
       placeholder: 'Phone or e-mail',
       hint: 'This is public. Never pay a finder in advance.',
       isVerbatim: true,
+      isContact: true,
     },
   },
   listSummaryParts({ report_type, species = 'other', pet_name }) {

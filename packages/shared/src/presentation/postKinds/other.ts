@@ -10,6 +10,7 @@ export const OTHER: PostKindDefinition<'other'> = {
   titleHint: 'Free plants on the curb',
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, DAY_MS, 3 * DAY_MS],
   votePrompt: 'Is this right?',
+  quickUpdates: ['No change', 'Almost gone', 'Gone'],
   fields: {},
   listSummaryParts: () => [],
 };

@@ -18,6 +18,7 @@ export const POPUP: PostKindDefinition<'popup'> = {
   titleHint: 'Ceramics in the old bank',
   durationPresetsMs: [3 * HOUR_MS, 6 * HOUR_MS, DAY_MS, 3 * DAY_MS],
   votePrompt: 'Is the pop-up there?',
+  quickUpdates: ['Long line', 'No line', 'Packing up'],
   fields: {
     organizer_name: {
       control: 'text',

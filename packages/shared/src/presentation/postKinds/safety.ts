@@ -21,6 +21,7 @@ export const SAFETY: PostKindDefinition<'safety'> = {
     'If anyone is in danger, call emergency services first. Describe what happened, not how someone looks.',
   durationPresetsMs: [HOUR_MS, 3 * HOUR_MS, 12 * HOUR_MS, DAY_MS],
   votePrompt: 'Is the hazard still there?',
+  quickUpdates: ['Help is on site', 'Getting worse', 'All clear'],
   fields: {
     hazard_type: {
       control: 'choice',

@@ -23,6 +23,7 @@ export const TRAFFIC: PostKindDefinition<'traffic'> = {
   titleHint: 'Right lane closed',
   durationPresetsMs: [30 * MINUTE_MS, HOUR_MS, 3 * HOUR_MS, DAY_MS],
   votePrompt: 'Is it still affecting traffic?',
+  quickUpdates: ['Cleared', 'Moving again', 'Getting worse'],
   fields: {
     incident_type: {
       control: 'choice',

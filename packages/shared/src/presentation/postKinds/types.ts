@@ -11,6 +11,8 @@ interface TextField {
   hint?: string;
   /** The keyboard must neither capitalize nor correct the value. */
   isVerbatim?: boolean;
+  /** Phone numbers and e-mail addresses in the value are links. */
+  isContact?: boolean;
 }
 
 interface TimeField {
@@ -47,8 +49,15 @@ type FieldFor<Value> = [Value] extends [boolean]
       ? TextField | TimeField
       : ChoiceField<'choice', Value & string>;
 
-export interface PostKindDefinition<Name extends Category> {
+export interface KindTexts {
   label: string;
+  /** What Confirm and Dispute mean for this kind. */
+  votePrompt: string;
+  /** Updates that one tap sends. */
+  quickUpdates: string[];
+}
+
+export interface PostKindDefinition<Name extends Category> extends KindTexts {
   pluralLabel: string;
   iconName: IconName;
   titleHint: string;
@@ -57,8 +66,8 @@ export interface PostKindDefinition<Name extends Category> {
   durationPresetsMs: number[];
   /** Advice under the duration presets. */
   durationHint?: string;
-  /** What Confirm and Dispute mean for this kind. */
-  votePrompt: string;
+  /** The texts that differ for some `details`. */
+  getTextOverrides?: (details: DetailsByCategory[Name]) => Partial<KindTexts>;
   /** One entry per key of the kind's `details`, in display order. */
   fields: {
     [Key in keyof DetailsByCategory[Name]]-?: FieldFor<
