@@ -55,8 +55,6 @@ export interface MapResponse {
   room_ids: string[];
 }
 
-export const MAX_ALERT_POSTS = 100;
-
 export type AlertPost = Pick<
   Post,
   | 'id'
@@ -73,7 +71,9 @@ export type AlertPost = Pick<
 
 /** GET /alerts */
 export interface AlertsResponse {
-  /** Safety posts, then posts of followed topics; each newest first. */
+  /** Safety posts, then posts of followed topics; each nearest first. */
   posts: AlertPost[];
+  /** The categories that have more posts in the area than `posts` holds. */
+  truncated_categories: Category[];
   room_ids: string[];
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
+import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
 import { describe, expect, it } from 'vitest';
 import {
   CITY_CENTER,
@@ -46,17 +46,29 @@ describe('GET /alerts', () => {
     expect(await listTitles()).toEqual(['Wire down']);
   });
 
-  it('lists safety posts, then a followed topic newest first', async () => {
+  it('lists safety posts, then a followed topic nearest first', async () => {
     const follower = await createDealFollower();
-    await createPost({ category: 'safety', title: 'Wire down' });
-    await createPost({ category: 'deal', title: 'Older deal' });
-    advanceClock(MINUTE_MS);
-    await createPost({ category: 'deal', title: 'Newer deal' });
+    const position = offsetNorth(CITY_CENTER, 2_000);
+    await createPost({ category: 'deal', title: 'Far deal', position });
+    await createPost({ category: 'deal', title: 'Near deal' });
+    await createPost({ category: 'safety', title: 'Wire down', position });
 
     expect(await listTitles(follower)).toEqual([
       'Wire down',
-      'Newer deal',
-      'Older deal',
+      'Near deal',
+      'Far deal',
+    ]);
+  });
+
+  it('returns 30 of 31 safety posts and names the truncated category', async () => {
+    for (let count = 0; count < 31; count++)
+      await createPost({ category: 'safety' });
+
+    const { body } = await fetchAlerts();
+
+    expect([body.posts.length, body.truncated_categories]).toEqual([
+      30,
+      ['safety'],
     ]);
   });
 

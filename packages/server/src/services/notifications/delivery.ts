@@ -84,7 +84,10 @@ export function storeNotifications(
         .selectFrom('users')
         .select('users.id as user_id')
         .select(columns.map(column => sql.val(values[column]).as(column)))
-        .where(sql<boolean>`users.id = any(${recipientIds})`)
+        // Given the length of the array, the planner would scan all users.
+        .where(
+          sql<boolean>`users.id = any(array(select unnest(${recipientIds}::uuid[])))`
+        )
         .where(isEligibleRecipient(notification.kind, actorId))
     )
     .onConflict(conflict => conflict.doNothing())

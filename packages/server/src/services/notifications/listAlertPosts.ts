@@ -2,35 +2,37 @@
 // area alerts from them, so the server stores nothing about a user's area.
 
 import {
-  MAX_ALERT_POSTS,
+  MAX_POST_LEAD_TIME_MS,
   type AlertsResponse,
   type AreaQuery,
+  type Category,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import { isWithinRadius } from '../../db/geography';
+import { executePrepared } from '../../db/executePrepared';
+import { measureDistanceM } from '../../db/geography';
 import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsWithin } from '../events/rooms';
-import { IS_LIVE } from '../feed/postSearch';
+import { filterPosts } from '../feed/postSearch';
 import { formatTimestamp } from '../posts/postView';
-import { isVisibleTo } from '../visibility';
+
+const MAX_POSTS_PER_CATEGORY = 30;
 
 /** A topic's posts count from the time of the follow, so following raises no alert. */
 export async function listAlertPosts(
-  { clock, database }: Dependencies,
+  { clock, database, pool }: Dependencies,
   viewerId: string | null,
-  area: AreaQuery
+  query: AreaQuery
 ): Promise<AlertsResponse> {
-  const radiusM = area.radius_km * 1_000;
-  const topicFollows = await database
-    .selectFrom('follows')
-    .select(['topic', 'created_at'])
-    .where('user_id', '=', viewerId)
-    .where('topic', 'is not', null)
-    .execute();
-
-  const posts = await database
-    .selectFrom('posts')
+  const now = clock.getNow();
+  const area = { center: query, radiusM: query.radius_km * 1_000 };
+  const startsBefore = new Date(now.getTime() + MAX_POST_LEAD_TIME_MS + 1);
+  const nearestPosts = filterPosts(database.selectFrom('posts'), {
+    viewerId,
+    origin: query,
+    area,
+    window: { startsBefore, endsAfter: now },
+  })
     .select([
       'id',
       selectAuthor('posts.author_id'),
@@ -43,22 +45,41 @@ export async function listAlertPosts(
       formatTimestamp('ends_at').as('ends_at'),
       formatTimestamp('created_at').as('created_at'),
     ])
-    .where(IS_LIVE)
-    .where('ends_at', '>', clock.getNow())
-    .where(isVisibleTo(viewerId, 'posts'))
-    .where(isWithinRadius('display_position', area, radiusM))
-    .where(eb =>
-      eb.or([
-        eb('category', '=', 'safety'),
-        ...topicFollows.map(({ topic, created_at }) =>
-          eb('category', '=', topic).and('created_at', '>=', created_at)
-        ),
-      ])
-    )
-    .orderBy(sql`category = 'safety'`, 'desc')
-    .orderBy('posts.created_at', 'desc')
-    .limit(MAX_ALERT_POSTS)
-    .execute();
+    .orderBy(measureDistanceM('display_position', query))
+    .limit(sql.lit(MAX_POSTS_PER_CATEGORY + 1));
 
-  return { posts, room_ids: listAreaRoomIdsWithin(area, radiusM) };
+  const topicFollows = await database
+    .selectFrom('follows')
+    .select(['topic', 'created_at'])
+    .where('user_id', '=', viewerId)
+    .where('topic', '!=', 'safety')
+    .$narrowType<{ topic: Category }>()
+    .execute();
+  const topics = [
+    { topic: 'safety', created_at: new Date(0) } as const,
+    ...topicFollows,
+  ];
+
+  const response: AlertsResponse = {
+    posts: [],
+    truncated_categories: [],
+    room_ids: listAreaRoomIdsWithin(area.center, area.radiusM),
+  };
+  // One query per category, because the index scan filters by equality only.
+  for (const { topic, created_at } of topics) {
+    const posts = await executePrepared(
+      pool,
+      nearestPosts
+        .where('category', '=', topic)
+        .where(
+          'created_at',
+          '>=',
+          sql<Date>`(select ${created_at}::timestamptz)`
+        )
+    );
+    response.posts.push(...posts.slice(0, MAX_POSTS_PER_CATEGORY));
+    if (posts.length > MAX_POSTS_PER_CATEGORY)
+      response.truncated_categories.push(topic);
+  }
+  return response;
 }
