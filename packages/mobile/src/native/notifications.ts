@@ -1,6 +1,6 @@
 // Shows local notifications with notifee and reports presses on them.
 
-import type { NotificationTarget } from '@hereabouts/shared';
+import { notificationTargetSchema } from '@hereabouts/shared';
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -11,21 +11,27 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import type { NotificationService } from '../services/deviceServices';
+import type {
+  NotificationService,
+  PressTarget,
+} from '../services/deviceServices';
 
 const pressedNotificationSchema = z.object({
   id: z.string(),
   data: z.object({
-    target_type: z.enum(['post', 'question']),
+    target_type: notificationTargetSchema.shape.target_type.or(
+      z.literal('notification_list')
+    ),
     target_id: z.string(),
+    answer_id: z.string().optional(),
   }),
 });
 
-const listeners = new Set<(target: NotificationTarget) => void>();
+const listeners = new Set<(target: PressTarget) => void>();
 /** A launching press can arrive as an event and as the initial notification. */
 const pressedIds = new Set<string>();
 /** A press that arrived before the app subscribed. */
-let pendingTarget: NotificationTarget | null = null;
+let pendingTarget: PressTarget | null = null;
 
 function flushPendingTarget() {
   const target = pendingTarget;
@@ -74,7 +80,15 @@ export const notifications: NotificationService = {
   requestPermission: async () =>
     isAuthorized(await notifee.requestPermission()),
 
-  showNotification: async ({ id, title, body, target_type, target_id }) => {
+  showNotification: async ({
+    id,
+    title,
+    body,
+    target_type,
+    target_id,
+    answer_id,
+    isSilent = false,
+  }) => {
     const channelId = await notifee.createChannel({
       id: 'updates',
       name: 'Updates and alerts',
@@ -86,14 +100,16 @@ export const notifications: NotificationService = {
       id,
       title: escapeText(title),
       body: escapeText(body),
-      data: { target_type, target_id },
+      // notifee rejects a null value in `data`.
+      data: { target_type, target_id, ...(answer_id && { answer_id }) },
       android: {
         channelId,
+        onlyAlertOnce: isSilent,
         smallIcon: 'ic_notification',
         // Without it, a press does not open the app.
         pressAction: { id: 'default' },
       },
-      ios: { sound: 'default' },
+      ios: isSilent ? {} : { sound: 'default' },
     });
   },
 

@@ -154,11 +154,20 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
-export interface LocalNotification extends NotificationTarget {
+/** What a press on a notification opens. */
+export interface PressTarget {
+  target_type: NotificationTarget['target_type'] | 'notification_list';
+  target_id: string;
+  answer_id?: string | null;
+}
+
+export interface LocalNotification extends PressTarget {
   /** A second notification with the same id replaces the first. */
   id: string;
   title: string;
   body: string;
+  /** Replaces the notification with this id without a sound. */
+  isSilent?: boolean;
 }
 
 export interface NotificationService {
@@ -167,9 +176,7 @@ export interface NotificationService {
   showNotification: (notification: LocalNotification) => Promise<void>;
   clearNotifications: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscriber. */
-  subscribeToPresses: (
-    listener: (target: NotificationTarget) => void
-  ) => () => void;
+  subscribeToPresses: (listener: (target: PressTarget) => void) => () => void;
 }
 
 export interface TokenStorage {

@@ -103,6 +103,24 @@ describe('display', () => {
     });
   });
 
+  it.each([
+    [null, TARGET],
+    ['answer-id', { ...TARGET, answer_id: 'answer-id' }],
+  ])('passes answer_id %s as the data %j', async (answer_id, expected) => {
+    await notifications.showNotification({ ...NOTIFICATION, answer_id });
+
+    expect(notifee.displayNotification.mock.lastCall[0].data).toStrictEqual(
+      expected
+    );
+  });
+
+  it('requests no sound with isSilent', async () => {
+    await notifications.showNotification({ ...NOTIFICATION, isSilent: true });
+
+    const { android, ios } = notifee.displayNotification.mock.lastCall[0];
+    expect([android.onlyAlertOnce, ios.sound]).toEqual([true, undefined]);
+  });
+
   it('clears the displayed notifications', async () => {
     await notifications.clearNotifications();
 
