@@ -7,6 +7,8 @@ interface CategoryRules {
   /** The position is always approximate and faces in photos are blurred. */
   isAlwaysSensitive: boolean;
   hasDuplicateSuggestions: boolean;
+  /** Posts that differ in this key of `details` are not duplicates. */
+  subjectKey?: string;
   closeReasons: readonly CloseReason[];
 }
 
@@ -14,16 +16,19 @@ export const CATEGORY_RULES: Record<Category, CategoryRules> = {
   food_truck: {
     isAlwaysSensitive: false,
     hasDuplicateSuggestions: true,
+    subjectKey: 'vendor_name',
     closeReasons: ['departed', 'sold_out'],
   },
   traffic: {
     isAlwaysSensitive: false,
     hasDuplicateSuggestions: true,
+    subjectKey: 'incident_type',
     closeReasons: ['cleared'],
   },
   safety: {
     isAlwaysSensitive: true,
     hasDuplicateSuggestions: true,
+    subjectKey: 'hazard_type',
     closeReasons: ['resolved'],
   },
   lost_pet: {
@@ -39,16 +44,19 @@ export const CATEGORY_RULES: Record<Category, CategoryRules> = {
   popup: {
     isAlwaysSensitive: false,
     hasDuplicateSuggestions: true,
+    subjectKey: 'organizer_name',
     closeReasons: ['ended', 'cancelled'],
   },
   deal: {
     isAlwaysSensitive: false,
     hasDuplicateSuggestions: true,
+    subjectKey: 'merchant_name',
     closeReasons: ['ended', 'sold_out'],
   },
   event: {
     isAlwaysSensitive: false,
     hasDuplicateSuggestions: true,
+    subjectKey: 'venue_name',
     closeReasons: ['ended', 'cancelled'],
   },
   other: {

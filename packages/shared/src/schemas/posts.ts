@@ -1,7 +1,13 @@
 // Posts and votes.
 
 import { z } from 'zod';
-import { BODY_LENGTH, MAX_PHOTOS_PER_POST, TITLE_LENGTH } from '../limits';
+import {
+  BODY_LENGTH,
+  MAX_PHOTOS_PER_POST,
+  MAX_POST_DURATION_MS,
+  MINUTE_MS,
+  TITLE_LENGTH,
+} from '../limits';
 import type { PostState, VoteCounts } from '../rules/trust';
 import type { Author } from './accounts';
 import { createTextSchema, idSchema, timestampSchema } from './fields';
@@ -29,6 +35,12 @@ export const createPostRequestSchema = positionSchema
     is_sensitive: z.boolean().default(false),
     starts_at: timestampSchema.optional(),
     ends_at: timestampSchema.optional(),
+    /** Applies without `ends_at`, and does not depend on the client's clock. */
+    duration_minutes: z
+      .int()
+      .min(1)
+      .max(MAX_POST_DURATION_MS / MINUTE_MS)
+      .optional(),
     photo_ids: z
       .array(idSchema)
       .overwrite(ids => [...new Set(ids)])
@@ -65,6 +77,10 @@ export type VoteRequest = z.infer<typeof voteRequestSchema>;
 export const postPreviewQuerySchema = positionQuerySchema.extend({
   category: categorySchema,
   is_sensitive: z.stringbool().default(false),
+  starts_at: timestampSchema.optional(),
+  ends_at: timestampSchema.optional(),
+  /** The draft's value for the `subjectKey` of its category. */
+  subject: z.string().optional(),
 });
 export type PostPreviewQuery = z.infer<typeof postPreviewQuerySchema>;
 

@@ -100,3 +100,17 @@ describe('the time window of a new post', () => {
     expect(Object.keys(response.body.error.fields)).toEqual([field]);
   });
 });
+
+describe('duration_minutes', () => {
+  it('of 10,080 ends the post exactly 7 days after the server’s time', async () => {
+    const post = await createPost({ duration_minutes: 10_080 });
+
+    expect(post.ends_at).toBe(getTimestamp(7 * DAY_MS));
+  });
+
+  it.each([0, 1.5, 10_081])('of %d is rejected', async duration_minutes => {
+    const response = await sendPost(await createUser(), { duration_minutes });
+
+    expect(response.body.error.fields).toHaveProperty('duration_minutes');
+  });
+});

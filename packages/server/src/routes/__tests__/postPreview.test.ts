@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@hereabouts/shared';
+import { DAY_MS, HOUR_MS } from '@hereabouts/shared';
 import { describe, expect, it } from 'vitest';
 import {
   CITY_CENTER,
@@ -6,7 +6,11 @@ import {
   offsetNorth,
 } from '../../__tests__/support/factories';
 import { insertPosts } from '../../__tests__/support/insertPosts';
-import { advanceClock, requestAs } from '../../__tests__/support/testServer';
+import {
+  advanceClock,
+  getTimestamp,
+  requestAs,
+} from '../../__tests__/support/testServer';
 import { findCell, getCellCenter } from '../../services/places/cells';
 
 const CELL_CENTER = getCellCenter(findCell(CITY_CENTER, 8));
@@ -30,7 +34,7 @@ describe('display position', () => {
   });
 
   it.each([{ is_sensitive: true }, { category: 'safety' }])(
-    'is the cell centre for %j',
+    'is the cell center for %j',
     async query => {
       const response = await fetchPreview(query);
 
@@ -83,8 +87,39 @@ describe('similar posts', () => {
     expect(await listSimilarTitles()).toEqual([]);
   });
 
+  it('overlap the times of a scheduled draft', async () => {
+    await createPost({ title: 'Tonight' });
+    await createPost({
+      title: 'Next week',
+      starts_at: getTimestamp(6 * DAY_MS + HOUR_MS),
+    });
+
+    const titles = await listSimilarTitles({
+      starts_at: getTimestamp(6 * DAY_MS),
+      ends_at: getTimestamp(6 * DAY_MS + 3 * HOUR_MS),
+    });
+
+    expect(titles).toEqual(['Next week']);
+  });
+
+  it.each([
+    ['Ember Wagon', []],
+    ['taqueria el', ['Tacos']],
+    ['', ['Tacos']],
+  ])(
+    'of the truck "Taquería El Rey" are, for the subject %j, %j',
+    async (subject, expected) => {
+      await createPost({
+        title: 'Tacos',
+        details: { vendor_name: 'Taquería El Rey' },
+      });
+
+      expect(await listSimilarTitles({ subject })).toEqual(expected);
+    }
+  );
+
   it.each([0, 400])(
-    'include a sensitive post of the same cell once, %i m from its centre',
+    'include a sensitive post of the same cell once, %i m from its center',
     async distanceM => {
       await createPost({ title: 'Ice', category: 'safety' });
 
@@ -115,7 +150,7 @@ describe('similar posts', () => {
   });
 });
 
-it('refuses an unknown category', async () => {
+it('rejects an unknown category', async () => {
   const response = await fetchPreview({ category: 'tacos' });
 
   expect(response.body.error.fields).toHaveProperty('category');

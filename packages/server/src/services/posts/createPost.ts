@@ -2,6 +2,7 @@
 
 import {
   DEFAULT_POST_DURATION_MS,
+  MINUTE_MS,
   type Author,
   type CreatePostRequest,
   type Post,
@@ -26,9 +27,10 @@ async function insertPost(
 ): Promise<PostRow | undefined> {
   const now = clock.getNow();
   const startsAt = new Date(request.starts_at ?? now);
-  const endsAt = new Date(
-    request.ends_at ?? startsAt.getTime() + DEFAULT_POST_DURATION_MS
-  );
+  const durationMs = request.duration_minutes
+    ? request.duration_minutes * MINUTE_MS
+    : DEFAULT_POST_DURATION_MS;
+  const endsAt = new Date(request.ends_at ?? startsAt.getTime() + durationMs);
   assertValidTimeWindow(startsAt, endsAt, now);
   await rateLimiter.consume('post', author.id);
 
