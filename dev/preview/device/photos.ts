@@ -19,7 +19,12 @@ async function encodeJpeg(file: Blob): Promise<Blob> {
     Math.round(image.width * scale),
     Math.round(image.height * scale)
   );
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  // JPEG has no alpha channel, and transparent pixels would turn black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 

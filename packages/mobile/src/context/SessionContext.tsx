@@ -92,7 +92,7 @@ export function SessionProvider({
     await clearSession();
     // Signing out works offline too: the phone has discarded the token.
     deleteSession(session.token).catch(() => null);
-    await clearAccountData(deviceServices, session.user.id);
+    await clearAccountData(session.user.id);
     await deviceServices.notifications.clearNotifications();
   }, [clearSession, deviceServices, session]);
 

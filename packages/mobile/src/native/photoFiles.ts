@@ -6,6 +6,7 @@ import { MAX_PHOTO_EDGE_PX } from '@hereabouts/shared';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
+import { deletePickerFiles, getFileName } from './pickerFiles';
 
 const JPEG_QUALITY = 85;
 
@@ -21,13 +22,9 @@ function getPhotoUri(fileName: string): string {
     : `file://${getPhotoPath(fileName)}`;
 }
 
-function getFileName(uri: string): string {
-  return uri.slice(uri.lastIndexOf('/') + 1);
-}
-
-export async function importPhoto(pickedUri: string): Promise<string> {
+export async function importPhoto(sourceUri: string): Promise<string> {
   const resized = await ImageResizer.createResizedImage(
-    pickedUri,
+    sourceUri,
     MAX_PHOTO_EDGE_PX,
     MAX_PHOTO_EDGE_PX,
     'JPEG',
@@ -36,6 +33,8 @@ export async function importPhoto(pickedUri: string): Promise<string> {
     /* outputPath */ null,
     /* keepMeta */ false,
     { mode: 'contain', onlyScaleDown: true }
+  ).finally(() =>
+    deletePickerFiles(fileName => fileName === getFileName(sourceUri))
   );
   // Not `.jpg`: on iOS, React Native uploads those re-encoded at quality 100.
   const fileName = `${createUuid()}.jpeg`;

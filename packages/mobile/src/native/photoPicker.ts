@@ -8,6 +8,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 import type { PhotoPickResult, PhotoSource } from '../services/deviceServices';
+import { deletePickerFiles, getFileName } from './pickerFiles';
 
 async function takePhoto(): Promise<ImagePickerResponse> {
   // Without the permission, the library shows a black viewfinder on iOS.
@@ -45,5 +46,8 @@ export async function pickPhotos(
   const uris = (response.assets ?? [])
     .flatMap(asset => asset.uri ?? [])
     .slice(0, maxCount);
+  // On Android the picker writes a second copy that it does not report.
+  const pickedNames = uris.map(getFileName);
+  await deletePickerFiles(fileName => !pickedNames.includes(fileName));
   return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
 }

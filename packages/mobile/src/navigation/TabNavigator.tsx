@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { formatBadgeCount } from '../helpers/format/formatBadgeCount';
+import { useDraftRecovery } from '../hooks/compose/useDraft';
 import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
@@ -43,6 +44,7 @@ export function TabNavigator() {
   useNotificationEvents();
   useDeviceRegistration();
   useDeletionCleanup();
+  useDraftRecovery();
 
   return (
     <Tab.Navigator

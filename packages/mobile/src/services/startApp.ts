@@ -4,6 +4,7 @@ import type { SessionResponse } from '@hereabouts/shared';
 import { QueryClient } from '@tanstack/react-query';
 import { apiClient } from './api/apiClient';
 import type { DeviceServices } from './deviceServices';
+import { initializeDraftStore } from './drafts/draftStore';
 import { watchAppState, watchConnectivity } from './network';
 import { preferNewerPosts } from './stores/postCache';
 import {
@@ -34,11 +35,13 @@ function createQueryClient(): QueryClient {
 
 export async function startApp({
   apiBaseUrl,
+  photos,
   tokenStorage,
 }: DeviceServices): Promise<StartupState> {
   apiClient.defaults.baseURL = apiBaseUrl;
   watchConnectivity(apiBaseUrl);
   watchAppState();
+  initializeDraftStore(photos);
 
   const [preferences, session] = await Promise.all([
     storedPreferences.load(),

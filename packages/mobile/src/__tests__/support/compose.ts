@@ -2,7 +2,8 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { CITY_CENTER, createErrorBody, createPost } from './factories';
+import { CITY_CENTER } from './factories';
+import { mockPostApi } from './postApi';
 import {
   advanceTime,
   api,
@@ -13,30 +14,6 @@ import {
   typeText,
 } from './testApp';
 
-/** The posts that the mocked server has stored, by id. */
-export const storedPosts = new Map();
-
-/** Like the server, answers a repeated id with the stored post. */
-export function storePostRequest({ data }) {
-  const { id, category, title } = JSON.parse(data);
-  if (!storedPosts.has(id))
-    storedPosts.set(id, createPost({ id, category, title }));
-  return [201, storedPosts.get(id)];
-}
-
-export function passUpload({ data }) {
-  const id = data.get('id');
-  return [
-    201,
-    {
-      id,
-      check_status: 'passed',
-      reject_reason: null,
-      url: `/photos/${id}/image`,
-    },
-  ];
-}
-
 export function mockPreview(fields = {}) {
   api.onGet('/post-preview').reply(200, {
     display_position: CITY_CENTER,
@@ -46,19 +23,7 @@ export function mockPreview(fields = {}) {
 }
 
 export function mockComposeApi() {
-  const postUrl = /^\/posts\/[\w-]+$/;
-  storedPosts.clear();
-  mockPreview();
-  api.onPost('/photos').reply(passUpload);
-  api.onPost('/posts').reply(storePostRequest);
-  api.onGet(postUrl).reply(({ url }) => {
-    const post = storedPosts.get(url.split('/').at(-1));
-    return post ? [200, post] : [404, createErrorBody('not_found')];
-  });
-  api.onDelete(postUrl).reply(({ url }) => {
-    storedPosts.delete(url.split('/').at(-1));
-    return [204];
-  });
+  mockPostApi(api);
 }
 
 export async function openCompose() {
@@ -72,6 +37,11 @@ export async function startPost(categoryLabel = 'Deal', appOptions) {
   await openCompose();
   await pressControl(categoryLabel, 'radio');
   await typeText('Title', 'Half-price espresso');
+}
+
+export async function changeCategory(label) {
+  await pressControl(/Change$/);
+  await pressControl(label, 'radio');
 }
 
 export async function addPhoto() {

@@ -10,17 +10,17 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { PhotoPicker } from '../../hooks/compose/usePhotoPicker';
+import type { PhotoActions } from '../../hooks/compose/useDraftPhotos';
 import { Icon } from '../common/Icon';
 import { OptionSheet } from '../common/OptionSheet';
 import { Touchable } from '../common/Touchable';
 
 interface AddPhotoTileProps {
-  picker: PhotoPicker;
+  actions: PhotoActions;
   style: StyleProp<ViewStyle>;
 }
 
-export function AddPhotoTile({ picker, style }: AddPhotoTileProps) {
+export function AddPhotoTile({ actions, style }: AddPhotoTileProps) {
   const { colors } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -28,12 +28,12 @@ export function AddPhotoTile({ picker, style }: AddPhotoTileProps) {
     <>
       <Touchable
         aria-label="Add photo"
-        aria-busy={picker.isImporting}
-        disabled={picker.isImporting}
+        aria-busy={actions.isImporting}
+        disabled={actions.isImporting}
         onPress={() => setIsMenuOpen(true)}
         style={[style, styles.tile, { borderColor: colors.primary }]}
       >
-        {picker.isImporting ? (
+        {actions.isImporting ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
           <Icon icon={Camera} size={22} color="primary" />
@@ -46,12 +46,12 @@ export function AddPhotoTile({ picker, style }: AddPhotoTileProps) {
             {
               label: 'Take a photo',
               icon: Camera,
-              onPress: () => picker.addPhotos('camera'),
+              onPress: () => actions.pickPhotos('camera'),
             },
             {
               label: 'Choose from library',
               icon: Images,
-              onPress: () => picker.addPhotos('library'),
+              onPress: () => actions.pickPhotos('library'),
             },
           ]}
           onClose={() => setIsMenuOpen(false)}

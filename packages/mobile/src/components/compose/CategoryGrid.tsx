@@ -1,14 +1,17 @@
-// The choice of a post's category.
+// The choice of a post's category. The grid collapses to one row once it is made.
 
 import { CATEGORIES } from '@hereabouts/shared';
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
 import { useTheme } from '../../context/ThemeContext';
-import type { PostFormControl } from '../../hooks/compose/usePostForm';
+import { setCategory } from '../../helpers/compose/postForm';
+import type { PostForm } from '../../hooks/compose/usePostForm';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../common/FieldError';
+import { Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { Touchable } from '../common/Touchable';
 import { CategoryIcon } from '../post/CategoryIcon';
@@ -17,23 +20,44 @@ import { ErrorAnchor } from './ErrorAnchor';
 // In a narrower window, a label does not fit beside its icon.
 const MIN_INLINE_WINDOW_WIDTH = 385;
 
-export function CategoryGrid({ control }: { control: PostFormControl }) {
+export function CategoryGrid({ form }: { form: PostForm }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const { field, fieldState } = useController({ control, name: 'category' });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const selectedCategory = form.values.category;
+  const error = form.getError('category');
   const isStacked = width / fontScale < MIN_INLINE_WINDOW_WIDTH;
+
+  if (selectedCategory && !isExpanded)
+    return (
+      <RowGroup>
+        <Row
+          title={POST_KINDS[selectedCategory].label}
+          leading={<CategoryIcon category={selectedCategory} />}
+          trailing={
+            <AppText variant="label" color="primary" isCompact>
+              Change
+            </AppText>
+          }
+          onPress={() => setIsExpanded(true)}
+        />
+      </RowGroup>
+    );
 
   return (
     <Section title="What’s happening?">
       <View role="radiogroup" aria-label="Category" style={styles.grid}>
         {CATEGORIES.map(category => {
-          const isSelected = category === field.value;
+          const isSelected = category === selectedCategory;
           return (
             <Touchable
               key={category}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => field.onChange(category)}
+              onPress={() => {
+                form.setValues(setCategory(form.values, category));
+                setIsExpanded(false);
+              }}
               style={[
                 styles.tile,
                 isStacked && styles.stackedTile,
@@ -56,9 +80,9 @@ export function CategoryGrid({ control }: { control: PostFormControl }) {
           );
         })}
       </View>
-      {fieldState.error && (
+      {error !== undefined && (
         <ErrorAnchor>
-          <FieldError message={fieldState.error.message} />
+          <FieldError message={error} />
         </ErrorAnchor>
       )}
     </Section>

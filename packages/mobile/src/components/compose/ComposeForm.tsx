@@ -1,33 +1,36 @@
 // The header and the form of a new post.
 
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
-import {
-  isAlwaysSensitive,
-  isSensitiveDraft,
-} from '../../helpers/compose/postDraft';
+import { listUnreviewedPhotos } from '../../helpers/compose/postDraft';
 import { useCompose } from '../../hooks/compose/useCompose';
-import type { RestoredDraft } from '../../hooks/compose/useRestoredDraft';
+import { useDraftPhotos } from '../../hooks/compose/useDraftPhotos';
+import { usePostPreview } from '../../hooks/compose/usePostPreview';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
 import { CategoryGrid } from './CategoryGrid';
 import { DraftNotices } from './DraftNotices';
+import { EarlierPostNotice, EarlierPostSheet } from './EarlierPost';
 import { LocationSection } from './LocationSection';
+import { PhotoSheet } from './PhotoSheet';
 import { PhotosSection } from './PhotosSection';
+import { PinNotes } from './PinNotes';
 import { PostFields } from './PostFields';
 import { PostFormLayout } from './PostFormLayout';
 import { SimilarPostRow } from './SimilarPostRow';
-import { VisibilityNote } from './VisibilityNote';
 
-export function ComposeForm({ restored }: { restored: RestoredDraft }) {
-  const compose = useCompose(restored);
-  const { control, draft, saveStatus, preview, uploads, earlierPost } = compose;
-  const isUploading = uploads.some(upload => upload.status === 'uploading');
+export function ComposeForm() {
+  const compose = useCompose();
+  const { draft, saveStatus, form, position, publishResult } = compose;
+  const photoActions = useDraftPhotos();
+  const preview = usePostPreview(draft, position);
+  const isUploading = draft.photos.some(
+    photo => photo.upload.status === 'uploading'
+  );
+  const [photoToReview, nextPhotoToReview] = listUnreviewedPhotos(draft);
 
   return (
     <>
@@ -48,32 +51,24 @@ export function ComposeForm({ restored }: { restored: RestoredDraft }) {
         }
       />
       <PostFormLayout
-        control={control}
+        form={form}
         submitLabel="Post"
         submittingLabel={isUploading ? 'Waiting for photos…' : 'Posting…'}
-        submitNote={<VisibilityNote isSensitive={isSensitiveDraft(draft)} />}
-        isSubmitDisabled={compose.photoPicker.isImporting}
+        submitNote={
+          <PinNotes
+            draft={draft}
+            position={position}
+            onMove={pinPosition => compose.changeDraft({ pinPosition })}
+          />
+        }
+        isSubmitDisabled={photoActions.isImporting}
         onSubmit={compose.submitPost}
       >
-        {earlierPost && (
-          <Notice
-            icon={CircleCheck}
-            tone="verified"
-            message="This draft has already been posted."
-            action={{
-              label: 'View post',
-              onPress: () => compose.openPublishedPost(earlierPost),
-            }}
-          />
-        )}
-        <DraftNotices
-          restored={restored}
-          draft={draft}
-          onResetPin={() => compose.editDraft({ pinPosition: null })}
-        />
-        <CategoryGrid control={control} />
-        <PostFields control={control}>
-          {/* Under the title, which must not move away from a finger as they load. */}
+        <EarlierPostNotice />
+        <DraftNotices draft={draft} />
+        <CategoryGrid form={form} />
+        <PostFields form={form} title="Your post">
+          {/* Below the title, so that loading them does not move that input. */}
           {preview.similarPosts.length > 0 && (
             <Section title="Already posted nearby">
               <RowGroup>
@@ -88,16 +83,12 @@ export function ComposeForm({ restored }: { restored: RestoredDraft }) {
             </Section>
           )}
         </PostFields>
-        <PhotosSection
-          uploads={uploads}
-          picker={compose.photoPicker}
-          areFacesBlurred={isAlwaysSensitive(draft.values.category)}
-        />
+        <PhotosSection draft={draft} actions={photoActions} />
         <LocationSection
           draft={draft}
-          position={compose.position}
+          position={position}
           displayPosition={preview.displayPosition}
-          onChange={compose.editDraft}
+          onChange={compose.changeDraft}
         />
         {saveStatus !== 'empty' && (
           <Button
@@ -108,6 +99,26 @@ export function ComposeForm({ restored }: { restored: RestoredDraft }) {
           />
         )}
       </PostFormLayout>
+      {publishResult?.outcome === 'photo_unreviewed' &&
+        photoToReview?.upload.status === 'passed' && (
+          <PhotoSheet
+            photo={photoToReview}
+            isBlurred
+            actions={photoActions}
+            keepLabel={nextPhotoToReview ? 'Keep photo' : 'Keep photo and post'}
+            onKeep={nextPhotoToReview ? undefined : compose.submitPost}
+            onClose={compose.clearPublishResult}
+          />
+        )}
+      {publishResult?.outcome === 'conflict' && (
+        <EarlierPostSheet
+          post={publishResult.post}
+          draft={draft}
+          onEdit={compose.submitAsEdit}
+          onPostAsNew={compose.submitAsNew}
+          onClose={compose.clearPublishResult}
+        />
+      )}
     </>
   );
 }

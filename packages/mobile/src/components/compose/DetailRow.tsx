@@ -1,10 +1,11 @@
 // One of a kind's own fields, with the control that its definition names.
 
-import { DETAIL_TEXT_LENGTH, type Category } from '@hereabouts/shared';
-import { useController } from 'react-hook-form';
+import { DETAIL_TEXT_LENGTH } from '@hereabouts/shared';
 import type { DetailField } from '../../config/postKinds/types';
+import { getDetails, setDetail } from '../../helpers/compose/postForm';
 import { toggleOption } from '../../helpers/compose/toggleOption';
-import type { PostFormControl } from '../../hooks/compose/usePostForm';
+import type { DetailValue } from '../../helpers/post/describePost';
+import type { PostForm } from '../../hooks/compose/usePostForm';
 import { ChipGroup } from '../common/ChipGroup';
 import { SwitchRow } from '../common/SwitchRow';
 import { FieldRow } from './FieldRow';
@@ -12,18 +13,21 @@ import { PastTimeRow } from './PastTimeRow';
 import { TextRow } from './TextRow';
 
 interface DetailRowProps {
-  control: PostFormControl;
-  name: `details.${Category}.${string}`;
+  form: PostForm;
+  /** The field's key in `details`. */
+  name: string;
   definition: DetailField;
 }
 
-export function DetailRow({ control, name, definition }: DetailRowProps) {
-  const {
-    field: { value = null, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+export function DetailRow({ form, name, definition }: DetailRowProps) {
   const { label } = definition;
-  const error = fieldState.error?.message;
+  const path = `details.${name}`;
+  const value = getDetails(form.values)[name] ?? null;
+  const error = form.getError(path);
+
+  function onChange(changedValue: DetailValue | null) {
+    form.setValues(setDetail(form.values, name, changedValue));
+  }
 
   switch (definition.control) {
     case 'text':
@@ -37,7 +41,7 @@ export function DetailRow({ control, name, definition }: DetailRowProps) {
           value={String(value ?? '')}
           error={error}
           onChange={text => onChange(text || null)}
-          onBlur={onBlur}
+          onBlur={() => form.touchFields(path)}
         />
       );
     case 'time':

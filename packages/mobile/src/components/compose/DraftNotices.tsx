@@ -1,68 +1,52 @@
-// What the author must know before posting, although its field is further down:
-// times that were reset, and a pin that is not at the device's position.
+// Notices at the top of Compose about fields further down: times that were
+// reset, and a pin that may not be where the author expects.
 
-import {
-  calculateDistanceM,
-  MAX_POSITION_ACCURACY_M,
-} from '@hereabouts/shared';
+import { MAX_POSITION_ACCURACY_M } from '@hereabouts/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
 import { useLocation } from '../../context/LocationContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { formatDistance } from '../../helpers/format/formatText';
-import type { PostDraft } from '../../helpers/compose/postDraft';
-import type { RestoredDraft } from '../../hooks/compose/useRestoredDraft';
+import {
+  hasDraftContent,
+  hasExpiredTimes,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
 import { Notice } from '../common/Notice';
 
-interface DraftNoticesProps {
-  restored: RestoredDraft;
-  draft: PostDraft;
-  onResetPin: () => void;
-}
-
-export function DraftNotices({
-  restored,
-  draft: { pinPosition, values },
-  onResetPin,
-}: DraftNoticesProps) {
+export function DraftNotices({ draft }: { draft: PostDraft }) {
   const { fix } = useLocation();
   const { center, placeName } = useSearchArea();
-  const hasPickedTimes = Boolean(values.times.startsAt ?? values.times.endsAt);
-  const isPinRestored =
-    pinPosition !== null && pinPosition === restored.draft.pinPosition;
-  const distanceText =
-    fix && pinPosition
-      ? `, ${formatDistance(calculateDistanceM(fix.position, pinPosition))} from you`
-      : '';
+  const [hadExpiredTimes] = useState(() => hasExpiredTimes(draft, new Date()));
+  const [initialDraft] = useState(draft);
+  const isRestored = hasDraftContent(initialDraft);
+  const { startsAt, endsAt } = draft.values.times;
+
+  // The message stays after the pin moves, so that the map does not jump.
+  function describePinOrigin(): string | null {
+    if (isRestored && initialDraft.pinPosition) return null;
+    if (!fix)
+      return (
+        center &&
+        `Without your position, the pin starts at the center of ${placeName ?? 'your area'}. Check it on the map below.`
+      );
+    if (fix.accuracyM > MAX_POSITION_ACCURACY_M)
+      return 'Your position isn’t precise. Check the pin on the map below.';
+    return isRestored
+      ? 'The pin starts where you are now. Check it on the map below.'
+      : null;
+  }
+  const pinMessage = describePinOrigin();
 
   return (
     <>
-      {restored.hasResetTimes && !hasPickedTimes && (
+      {hadExpiredTimes && !startsAt && !endsAt && (
         <Notice
           icon={Clock}
           message="The times in your draft had passed, so it starts now."
         />
       )}
-      {isPinRestored && (
-        <Notice
-          icon={MapPin}
-          message={`The pin is still where you left it${distanceText}.`}
-          action={{ label: 'Reset', onPress: onResetPin }}
-        />
-      )}
-      {/* Stays after the pin moves, so that the map does not jump. */}
-      {!isPinRestored && !fix && center && (
-        <Notice
-          icon={MapPin}
-          message={`Without your position, the pin starts at the center of ${placeName ?? 'your area'}. Check it on the map below.`}
-        />
-      )}
-      {!isPinRestored && fix && fix.accuracyM > MAX_POSITION_ACCURACY_M && (
-        <Notice
-          icon={MapPin}
-          message="Your position isn’t precise. Check the pin on the map below."
-        />
-      )}
+      {pinMessage !== null && <Notice icon={MapPin} message={pinMessage} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { POST_KINDS } from '../../config/postKinds';
 import { formatCount } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
 import { useEditPost } from '../../hooks/compose/useEditPost';
@@ -40,7 +41,7 @@ function describeVoteReset(post: Post, now: Date): string {
 export function EditPostForm({ post }: { post: Post }) {
   const navigation = useNavigation();
   const { now } = useClock();
-  const { control, isDirty, saveChanges } = useEditPost(post);
+  const { form, isDirty, saveChanges } = useEditPost(post);
   const lockReason = findLockReason(post, now);
 
   // With unsaved changes the form stays, so that their text can be copied.
@@ -57,7 +58,7 @@ export function EditPostForm({ post }: { post: Post }) {
 
   return (
     <PostFormLayout
-      control={control}
+      form={form}
       submitLabel={lockReason ? 'Editing has closed' : 'Save changes'}
       submittingLabel="Saving…"
       isSubmitDisabled={lockReason !== null}
@@ -68,7 +69,7 @@ export function EditPostForm({ post }: { post: Post }) {
       ) : (
         <Notice icon={RotateCcw} message={describeVoteReset(post, now)} />
       )}
-      <PostFields control={control} />
+      <PostFields form={form} title={POST_KINDS[post.category].label} />
     </PostFormLayout>
   );
 }

@@ -4,6 +4,7 @@ import { SENSITIVE_AREA_RADIUS_M, type Position } from '@hereabouts/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
+import { useLocation } from '../../context/LocationContext';
 import {
   isAlwaysSensitive,
   isSensitiveDraft,
@@ -27,7 +28,7 @@ interface LocationSectionProps {
 }
 
 const EXACT_VIEW_RADIUS_M = 200;
-// The camera centres on the pin, which can lie at the edge of the area.
+// The camera centers on the pin, which can lie at the edge of the area.
 const SENSITIVE_VIEW_RADIUS_M = 2 * SENSITIVE_AREA_RADIUS_M;
 
 function describeVisibility({
@@ -47,6 +48,7 @@ export function LocationSection({
   displayPosition,
   onChange,
 }: LocationSectionProps) {
+  const { fix } = useLocation();
   const category = draft.values.category ?? 'other';
   const isSensitive = isSensitiveDraft(draft);
 
@@ -75,14 +77,14 @@ export function LocationSection({
                 />
               )}
             </PositionPicker>
-            {draft.pinPosition && (
+            {fix && (
               <View style={styles.resetButton}>
                 <RoundButton
                   icon={LocateFixed}
-                  accessibilityLabel="Reset pin"
+                  accessibilityLabel="Move pin to my position"
                   variant="floating"
                   color="primary"
-                  onPress={() => onChange({ pinPosition: null })}
+                  onPress={() => onChange({ pinPosition: fix.position })}
                 />
               </View>
             )}

@@ -1,43 +1,78 @@
-// A large view of a draft's photo, in which the author can check or remove it.
+// A large view of a draft's photo, in which the author keeps or removes it.
+// Keeping a blurred photo marks it as reviewed, so it must have loaded first.
 
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { PhotoUpload } from '../../hooks/compose/usePhotoUploads';
+import type { DraftPhoto } from '../../helpers/compose/postDraft';
+import type { PhotoActions } from '../../hooks/compose/useDraftPhotos';
 import { RADII, SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { UploadImage } from './UploadImage';
+import { DraftImage } from './DraftImage';
 
 interface PhotoSheetProps {
-  upload: PhotoUpload;
-  onRemove: () => void;
+  photo: DraftPhoto;
+  isBlurred: boolean;
+  actions: PhotoActions;
+  keepLabel: string;
+  onKeep?: () => void;
   onClose: () => void;
 }
 
-export function PhotoSheet({ upload, onRemove, onClose }: PhotoSheetProps) {
+const IMAGE_HEIGHT_RATIO = 0.42;
+
+export function PhotoSheet({
+  photo,
+  isBlurred,
+  actions,
+  keepLabel,
+  onKeep,
+  onClose,
+}: PhotoSheetProps) {
   const { colors } = useTheme();
+  const height = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
+  const [loadedUploadId, setLoadedUploadId] = useState<string | null>(null);
+  const isReviewable = isBlurred && photo.upload.status === 'passed';
 
   return (
     <Sheet
-      title={upload.status === 'passed' ? 'What others will see' : 'Your photo'}
+      title={isReviewable ? 'What others will see' : 'Your photo'}
+      message={
+        isReviewable
+          ? 'Check that every face is blurred, and nothing important.'
+          : undefined
+      }
       onClose={onClose}
     >
-      <UploadImage
-        upload={upload}
+      <DraftImage
+        photo={photo}
+        isBlurred={isBlurred}
+        onBlurredLoad={() => setLoadedUploadId(photo.uploadId)}
+        onBlurredError={actions.reportLoadError}
         resizeMode="contain"
-        style={[styles.image, { backgroundColor: colors.fill }]}
+        style={[styles.image, { height, backgroundColor: colors.fill }]}
       />
-      <Button label="Remove photo" variant="caution" onPress={onRemove} />
-      <Button label="Keep photo" variant="neutral" onPress={onClose} />
+      <Button
+        label={keepLabel}
+        isLoading={isReviewable && loadedUploadId !== photo.uploadId}
+        onPress={() => {
+          if (isReviewable) actions.markReviewed(photo);
+          onKeep?.();
+        }}
+      />
+      <Button
+        label="Remove photo"
+        variant="caution"
+        onPress={() => {
+          onClose();
+          actions.removePhoto(photo);
+        }}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  image: {
-    width: '100%',
-    aspectRatio: 1,
-    marginBottom: SPACING.sm,
-    borderRadius: RADII.card,
-  },
+  image: { width: '100%', marginBottom: SPACING.sm, borderRadius: RADII.card },
 });

@@ -1,6 +1,7 @@
 // A photo's thumbnail, with the progress or the failure of its upload.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -9,17 +10,18 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { PhotoUpload } from '../../hooks/compose/usePhotoUploads';
+import type { PhotoUpload } from '../../helpers/compose/postDraft';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { UploadImage } from './UploadImage';
 
 interface PhotoTileProps {
   label: string;
   upload: PhotoUpload;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
+  /** The image. */
+  children: ReactNode;
 }
 
 function describeUpload(upload: PhotoUpload): string | null {
@@ -32,13 +34,19 @@ function describeUpload(upload: PhotoUpload): string | null {
       return 'Not sent';
     case 'rejected':
       return 'Rejected';
-    case 'idle':
+    case 'pending':
     case 'passed':
       return null;
   }
 }
 
-export function PhotoTile({ label, upload, onPress, style }: PhotoTileProps) {
+export function PhotoTile({
+  label,
+  upload,
+  onPress,
+  style,
+  children,
+}: PhotoTileProps) {
   const { colors } = useTheme();
   const statusText = describeUpload(upload);
 
@@ -49,7 +57,7 @@ export function PhotoTile({ label, upload, onPress, style }: PhotoTileProps) {
       onPress={onPress}
       style={style}
     >
-      <UploadImage upload={upload} style={StyleSheet.absoluteFill} />
+      {children}
       {statusText !== null && (
         <View
           style={[

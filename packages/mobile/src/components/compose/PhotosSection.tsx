@@ -4,39 +4,45 @@ import { MAX_PHOTOS_PER_POST } from '@hereabouts/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PhotoPicker } from '../../hooks/compose/usePhotoPicker';
-import type { PhotoUpload } from '../../hooks/compose/usePhotoUploads';
+import {
+  isAlwaysSensitive,
+  type DraftPhoto,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
+import type { PhotoActions } from '../../hooks/compose/useDraftPhotos';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { AddPhotoTile } from './AddPhotoTile';
+import { DraftImage } from './DraftImage';
 import { ErrorAnchor } from './ErrorAnchor';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoTile } from './PhotoTile';
 
 interface PhotosSectionProps {
-  uploads: PhotoUpload[];
-  picker: PhotoPicker;
-  areFacesBlurred: boolean;
+  draft: PostDraft;
+  actions: PhotoActions;
 }
 
 export function PhotosSection({
-  uploads,
-  picker,
-  areFacesBlurred,
+  draft: { photos, values },
+  actions,
 }: PhotosSectionProps) {
   const [selectedUri, setSelectedUri] = useState<string | null>(null);
-  const selectedUpload = uploads.find(upload => upload.uri === selectedUri);
+  const selectedPhoto = photos.find(photo => photo.uri === selectedUri);
+  const isBlurred = isAlwaysSensitive(values.category);
+  const closeSheet = () => setSelectedUri(null);
 
-  function renderError(upload: PhotoUpload, index: number) {
+  function renderError(photo: DraftPhoto, index: number) {
+    const { upload } = photo;
     if (upload.status !== 'failed' && upload.status !== 'rejected') return null;
     const action =
       upload.status === 'failed'
-        ? { label: 'Retry', onPress: upload.retryUpload }
-        : { label: 'Remove', onPress: () => picker.removePhoto(upload.uri) };
+        ? { label: 'Retry', onPress: actions.retryUploads }
+        : { label: 'Remove', onPress: () => actions.removePhoto(photo) };
     return (
-      <ErrorAnchor key={upload.uri}>
+      <ErrorAnchor key={photo.uri}>
         <Notice
           icon={CircleAlert}
           tone="disputed"
@@ -51,33 +57,43 @@ export function PhotosSection({
     <Section
       title="Photos"
       footnote={
-        uploads.length > 0 ? 'Tap a photo to check or remove it.' : undefined
+        photos.length > 0 ? 'Tap a photo to check or remove it.' : undefined
       }
     >
       <View style={styles.tiles}>
-        {uploads.map((upload, index) => (
+        {photos.map((photo, index) => (
           <PhotoTile
-            key={upload.uri}
+            key={photo.uri}
             label={`Photo ${index + 1}`}
-            upload={upload}
-            onPress={() => setSelectedUri(upload.uri)}
+            upload={photo.upload}
+            onPress={() => setSelectedUri(photo.uri)}
             style={styles.tile}
-          />
+          >
+            <DraftImage
+              photo={photo}
+              isBlurred={isBlurred}
+              onBlurredError={actions.reportLoadError}
+              style={StyleSheet.absoluteFill}
+            />
+          </PhotoTile>
         ))}
-        {uploads.length < MAX_PHOTOS_PER_POST && (
-          <AddPhotoTile picker={picker} style={styles.tile} />
+        {photos.length < MAX_PHOTOS_PER_POST && (
+          <AddPhotoTile actions={actions} style={styles.tile} />
         )}
         <AppText variant="secondary" color="secondaryText" style={styles.note}>
           Hidden location data is removed from your photos
-          {areFacesBlurred ? ', and faces are blurred.' : '.'}
+          {isBlurred ? ', and faces are blurred.' : '.'}
         </AppText>
       </View>
-      {uploads.map(renderError)}
-      {selectedUpload && (
+      {photos.map(renderError)}
+      {selectedPhoto && (
         <PhotoSheet
-          upload={selectedUpload}
-          onRemove={() => picker.removePhoto(selectedUpload.uri)}
-          onClose={() => setSelectedUri(null)}
+          photo={selectedPhoto}
+          isBlurred={isBlurred}
+          actions={actions}
+          keepLabel="Keep photo"
+          onKeep={closeSheet}
+          onClose={closeSheet}
         />
       )}
     </Section>

@@ -3,10 +3,9 @@
 import { BODY_LENGTH, TITLE_LENGTH } from '@hereabouts/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { POST_KINDS } from '../../config/postKinds';
 import { listDetailFields } from '../../helpers/post/describePost';
-import type { PostFormControl } from '../../hooks/compose/usePostForm';
+import type { PostForm } from '../../hooks/compose/usePostForm';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
@@ -15,57 +14,69 @@ import { TextRow } from './TextRow';
 import { TimesRow } from './TimesRow';
 
 interface PostFieldsProps {
-  control: PostFormControl;
+  form: PostForm;
+  title: string;
   /** Shown between the required and the optional fields. */
   children?: ReactNode;
 }
 
-export function PostFields({ control, children }: PostFieldsProps) {
-  const category = useWatch({ control, name: 'category' });
-  const title = useController({ control, name: 'title' });
-  const body = useController({ control, name: 'body' });
+export function PostFields({ form, title, children }: PostFieldsProps) {
+  const { values } = form;
+  const { category } = values;
   const kind = category && POST_KINDS[category];
+
+  function getTextProps(name: 'title' | 'body') {
+    return {
+      value: values[name],
+      error: form.getError(name),
+      onChange: (text: string) => form.setValues({ ...values, [name]: text }),
+      onBlur: () => form.touchFields(name),
+    };
+  }
+
+  function renderDetailRows({ hasTitles }: { hasTitles: boolean }) {
+    return (
+      category &&
+      listDetailFields(category)
+        .filter(([, definition]) => 'titles' in definition === hasTitles)
+        .map(([name, definition]) => (
+          <DetailRow
+            key={`${category}.${name}`}
+            form={form}
+            name={name}
+            definition={definition}
+          />
+        ))
+    );
+  }
 
   return (
     <>
       {kind?.formNotice !== undefined && (
         <Notice icon={TriangleAlert} message={kind.formNotice} />
       )}
-      <Section title={kind?.label ?? 'Your post'}>
+      <Section title={title}>
         <RowGroup>
+          {renderDetailRows({ hasTitles: true })}
           <TextRow
             label="Title"
             placeholder={kind?.titleHint ?? 'Say it in a few words'}
             maxLength={TITLE_LENGTH.max}
-            value={title.field.value}
-            error={title.fieldState.error?.message}
-            onChange={title.field.onChange}
-            onBlur={title.field.onBlur}
+            {...getTextProps('title')}
           />
-          <TimesRow control={control} presetsMs={kind?.durationPresetsMs} />
+          <TimesRow form={form} />
         </RowGroup>
       </Section>
       {children}
       <Section title="Details (optional)">
         <RowGroup>
-          {category &&
-            listDetailFields(category).map(([key, definition]) => (
-              <DetailRow
-                key={`${category}.${key}`}
-                control={control}
-                name={`details.${category}.${key}`}
-                definition={definition}
-              />
-            ))}
+          {renderDetailRows({ hasTitles: false })}
           <TextRow
             label="Notes"
             placeholder="Anything else to know"
             allowsLineBreaks
             maxLength={BODY_LENGTH.max}
-            value={body.field.value}
-            error={body.fieldState.error?.message}
-            onChange={body.field.onChange}
-            onBlur={body.field.onBlur}
+            {...getTextProps('body')}
           />
         </RowGroup>
       </Section>

@@ -2,18 +2,17 @@
 // scrolls to the topmost error afterwards.
 
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { PostFormControl } from '../../hooks/compose/usePostForm';
+import type { PostForm } from '../../hooks/compose/usePostForm';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
 import { ErrorAnchorsContext } from './ErrorAnchor';
 
 interface PostFormLayoutProps {
-  control: PostFormControl;
+  form: PostForm;
   submitLabel: string;
   submittingLabel: string;
   /** Shown above the button, wherever the form is scrolled. */
@@ -23,11 +22,11 @@ interface PostFormLayoutProps {
   children: ReactNode;
 }
 
-// Room above an error message for its field.
+// Space above an error message for its field.
 const ERROR_SCROLL_MARGIN = 220;
 
 export function PostFormLayout({
-  control,
+  form: { isSubmitting, submitCount },
   submitLabel,
   submittingLabel,
   submitNote,
@@ -36,7 +35,6 @@ export function PostFormLayout({
   children,
 }: PostFormLayoutProps) {
   const isMotionReduced = useReducedMotion();
-  const { isSubmitting, submitCount } = useFormState({ control });
   const [errorAnchors] = useState(() => new Set<View>());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -61,7 +59,9 @@ export function PostFormLayout({
         scrollRef={scrollRef}
         actions={
           <>
-            {submitNote}
+            {submitNote && (
+              <View style={isSubmitting && styles.locked}>{submitNote}</View>
+            )}
             <Button
               label={isSubmitting ? submittingLabel : submitLabel}
               isLoading={isSubmitting}

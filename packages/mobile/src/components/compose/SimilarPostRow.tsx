@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { POST_STATES } from '../../config/postStates';
 import { useSession } from '../../context/SessionContext';
+import { summarizePost } from '../../helpers/post/describePost';
 import { usePredictedPost } from '../../hooks/post/useVote';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -21,6 +22,7 @@ interface SimilarPostRowProps {
 export function SimilarPostRow({ post, onConfirm }: SimilarPostRowProps) {
   const isOwnPost = useSession().user?.id === post.author.id;
   const isVotePending = usePredictedPost(post) !== post;
+  const summary = summarizePost(post);
 
   return (
     <View style={styles.row}>
@@ -30,6 +32,11 @@ export function SimilarPostRow({ post, onConfirm }: SimilarPostRowProps) {
         </AppText>
         <Badge {...POST_STATES[post.state]} />
       </View>
+      {summary !== '' && (
+        <AppText variant="secondary" color="secondaryText">
+          {summary}
+        </AppText>
+      )}
       <PostMeta post={post} />
       {isOwnPost || post.viewer_vote === 'confirm' ? (
         <IconLabel

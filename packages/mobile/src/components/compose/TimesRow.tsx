@@ -3,14 +3,13 @@
 import {
   MAX_POST_DURATION_MS,
   MAX_POST_LEAD_TIME_MS,
-  MINUTE_MS,
 } from '@hereabouts/shared';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { POST_KINDS } from '../../config/postKinds';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import {
   formatDateTime,
@@ -18,35 +17,30 @@ import {
   formatTimeRange,
 } from '../../helpers/format/formatTime';
 import {
+  describeFeedPlacement,
   resolvePostTimes,
   type PostTimes,
 } from '../../helpers/compose/postTimes';
-import type { PostFormControl } from '../../hooks/compose/usePostForm';
+import type { PostForm } from '../../hooks/compose/usePostForm';
 import { useClock } from '../../hooks/useClock';
 import { ChipGroup } from '../common/ChipGroup';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { FieldRow } from './FieldRow';
 import { ValueButton } from './ValueButton';
 
-interface TimesRowProps {
-  control: PostFormControl;
-  presetsMs?: number[];
-}
-
-export function TimesRow({ control, presetsMs }: TimesRowProps) {
+export function TimesRow({ form }: { form: PostForm }) {
   const { DateTimePicker } = useDeviceServices();
   const clock = useClock();
-  const { field, fieldState } = useController({ control, name: 'times' });
   const [dialog, setDialog] = useState<'menu' | 'start' | 'end' | null>(null);
-  const times = field.value;
+  const { category, times } = form.values;
+  const kind = category && POST_KINDS[category];
   const { startsAt, endsAt } = resolvePostTimes(times, clock.now);
   const endText = formatDateTime(endsAt, clock);
 
   function updateTimes(changes: Partial<PostTimes>) {
     setDialog(null);
-    field.onChange({ ...times, ...changes });
-    // Only a touched field is validated before the first submit.
-    field.onBlur();
+    form.setValues({ ...form.values, times: { ...times, ...changes } });
+    form.touchFields('starts_at', 'ends_at');
   }
 
   const menuOptions: SheetOption[] = [
@@ -73,19 +67,22 @@ export function TimesRow({ control, presetsMs }: TimesRowProps) {
   return (
     <FieldRow
       label="When"
-      error={fieldState.error?.message}
+      hint={
+        startsAt > clock.now
+          ? describeFeedPlacement(startsAt, clock.now)
+          : kind?.durationHint
+      }
+      error={form.getError('starts_at') ?? form.getError('ends_at')}
       footer={
-        presetsMs && (
+        kind && (
           <ChipGroup
             label="Duration"
-            options={presetsMs.map(durationMs => [
+            options={kind.durationPresetsMs.map(durationMs => [
               durationMs,
               formatDuration(durationMs),
             ])}
-            // A published post's duration is short by its request's latency.
             isSelected={durationMs =>
-              times.endsAt === null &&
-              Math.abs(times.durationMs - durationMs) < MINUTE_MS
+              endsAt.getTime() - startsAt.getTime() === durationMs
             }
             onPress={durationMs => updateTimes({ durationMs, endsAt: null })}
           />

@@ -1,8 +1,9 @@
-// A small map on which the user drags a pin, or taps to move it.
+// A small map on which the user moves a pin by dragging, tapping or buttons.
 
 import type { Position } from '@hereabouts/shared';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import {
   getRegionAround,
   toLatLng,
@@ -10,6 +11,7 @@ import {
 } from '../../helpers/map/mapRegion';
 import type { MapHandle } from '../../services/deviceServices';
 import { RADII } from '../../theme/metrics';
+import { PinControls } from './PinControls';
 import { ThemedMap } from './ThemedMap';
 import { ViewMarker } from './ViewMarker';
 
@@ -35,6 +37,7 @@ export function PositionPicker({
   height = 200,
   children,
 }: PositionPickerProps) {
+  const { colors } = useTheme();
   const mapRef = useRef<MapHandle>(null);
   const { lat, lng } = position;
 
@@ -45,26 +48,29 @@ export function PositionPicker({
   }, [lat, lng, visibleRadiusM]);
 
   return (
-    <View style={[styles.frame, { height }]}>
-      <ThemedMap
-        ref={mapRef}
-        testID="position-picker"
-        initialRegion={getRegionAround(position, visibleRadiusM)}
-        onPress={event => onChange(toPosition(event.nativeEvent.coordinate))}
-      >
-        {children}
-        <ViewMarker
-          key={pinKey}
-          draggable
-          accessibilityLabel="Pin"
-          coordinate={toLatLng(position)}
-          onDragEnd={event =>
-            onChange(toPosition(event.nativeEvent.coordinate))
-          }
+    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+      <View style={{ height }}>
+        <ThemedMap
+          ref={mapRef}
+          testID="position-picker"
+          initialRegion={getRegionAround(position, visibleRadiusM)}
+          onPress={event => onChange(toPosition(event.nativeEvent.coordinate))}
         >
-          {pin}
-        </ViewMarker>
-      </ThemedMap>
+          {children}
+          <ViewMarker
+            key={pinKey}
+            draggable
+            accessibilityLabel="Pin"
+            coordinate={toLatLng(position)}
+            onDragEnd={event =>
+              onChange(toPosition(event.nativeEvent.coordinate))
+            }
+          >
+            {pin}
+          </ViewMarker>
+        </ThemedMap>
+      </View>
+      <PinControls position={position} onChange={onChange} />
     </View>
   );
 }

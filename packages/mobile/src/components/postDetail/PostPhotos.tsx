@@ -2,7 +2,8 @@
 
 import type { Photo } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApiImage } from '../common/ApiImage';
 import { Touchable } from '../common/Touchable';
 import { PhotoPager } from './PhotoPager';
@@ -12,37 +13,49 @@ interface PostPhotosProps {
   height: number;
 }
 
+// A photo is shown whole if filling the frame would leave less of it visible.
+const MIN_VISIBLE_FRACTION = 0.85;
+const BACKDROP_BLUR_RADIUS = 12;
+
 export function PostPhotos({ photos, height }: PostPhotosProps) {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const frameRatio = useWindowDimensions().width / height;
+
+  function renderPhoto(photo: Photo, index: number) {
+    const relativeRatio = photo.width / photo.height / frameRatio;
+    const isWhole =
+      Math.min(relativeRatio, 1 / relativeRatio) < MIN_VISIBLE_FRACTION;
+
+    return (
+      <Touchable
+        aria-label={`View photo ${index + 1} full screen`}
+        onPress={() =>
+          navigation.navigate('PhotoViewer', { photos, initialIndex: index })
+        }
+        style={[styles.photo, isWhole && { paddingTop: insets.top }]}
+      >
+        {/* The thumbnail shows while the photo loads, and around a whole photo. */}
+        <ApiImage
+          path={photo.thumbnail_url}
+          blurRadius={isWhole ? BACKDROP_BLUR_RADIUS : 0}
+          style={StyleSheet.absoluteFill}
+        />
+        <ApiImage
+          testID="post-photo"
+          path={photo.url}
+          resizeMode={isWhole ? 'contain' : 'cover'}
+          style={styles.photo}
+        />
+      </Touchable>
+    );
+  }
 
   return (
-    <PhotoPager
-      photos={photos}
-      height={height}
-      renderPhoto={(photo, index) => (
-        <Touchable
-          aria-label={`View photo ${index + 1} full screen`}
-          onPress={() =>
-            navigation.navigate('PhotoViewer', {
-              photos,
-              initialIndex: index,
-            })
-          }
-          style={styles.photo}
-        >
-          {/* The thumbnail shows while the photo loads, and offline. */}
-          <ApiImage path={photo.thumbnail_url} style={styles.photo} />
-          <ApiImage
-            path={photo.url}
-            style={[StyleSheet.absoluteFill, styles.overlay]}
-          />
-        </Touchable>
-      )}
-    />
+    <PhotoPager photos={photos} height={height} renderPhoto={renderPhoto} />
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1 },
-  overlay: { backgroundColor: 'transparent' },
+  photo: { flex: 1, backgroundColor: 'transparent' },
 });

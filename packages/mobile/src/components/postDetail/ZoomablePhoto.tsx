@@ -1,7 +1,14 @@
 // A whole photo that a pinch or a double tap enlarges, and a drag then moves.
 
 import type { Photo } from '@hereabouts/shared';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -10,7 +17,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from '../../context/ThemeContext';
+import { SPACING } from '../../theme/metrics';
 import { ApiImage } from '../common/ApiImage';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 
 interface ZoomablePhotoProps {
   photo: Photo;
@@ -27,6 +39,10 @@ export function ZoomablePhoto({
   onZoomChange,
 }: ZoomablePhotoProps) {
   const { width, height } = useWindowDimensions();
+  const { colors } = useTheme();
+  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading'
+  );
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const fitScale = Math.min(width / photo.width, height / photo.height);
@@ -70,6 +86,19 @@ export function ZoomablePhoto({
     };
   });
 
+  if (loadStatus === 'failed')
+    return (
+      <View style={[styles.frame, styles.failure]}>
+        <Icon icon={ImageOff} size={32} color="white" />
+        <AppText color="white">This photo couldn’t be loaded.</AppText>
+        <Button
+          label="Retry"
+          size="small"
+          onPress={() => setLoadStatus('loading')}
+        />
+      </View>
+    );
+
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, doubleTap, drag)}>
       <View collapsable={false} style={styles.frame}>
@@ -78,9 +107,17 @@ export function ZoomablePhoto({
             path={photo.url}
             alt="Photo of the post"
             resizeMode="contain"
+            onLoad={() => setLoadStatus('loaded')}
+            onError={() => setLoadStatus('failed')}
             style={styles.photo}
           />
         </Animated.View>
+        {loadStatus === 'loading' && (
+          <ActivityIndicator
+            color={colors.white}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </GestureDetector>
   );
@@ -88,5 +125,11 @@ export function ZoomablePhoto({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  failure: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
   photo: { flex: 1, backgroundColor: 'transparent' },
 });

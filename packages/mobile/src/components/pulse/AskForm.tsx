@@ -7,6 +7,7 @@ import {
   type Position,
   type PulseQuestion,
 } from '@hereabouts/shared';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet } from 'react-native';
@@ -15,6 +16,7 @@ import { formatCount } from '../../helpers/format/formatText';
 import { useAskForm } from '../../hooks/pulse/useAskForm';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
@@ -41,17 +43,34 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
     setLifetimeHours,
     position,
     setPosition,
+    earlierQuestion,
+    openQuestion,
     submitForm,
   } = useAskForm(initialPosition, onAsked);
 
   return (
     <FormLayout
       actions={
-        <Button
-          label="Ask people nearby"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {earlierQuestion && (
+            <Notice
+              icon={CircleCheck}
+              tone="primary"
+              message="An earlier version of this question went through."
+              action={{
+                label: 'View it',
+                onPress: () => openQuestion(earlierQuestion),
+              }}
+            />
+          )}
+          <Button
+            label={
+              earlierQuestion ? 'Ask as a new question' : 'Ask people nearby'
+            }
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <TextField

@@ -3,9 +3,8 @@
 
 import {
   bodySchema,
-  CATEGORIES,
-  categorySchema,
   findTimeWindowError,
+  normalizeText,
   postKindSchema,
   titleSchema,
   type Category,
@@ -13,6 +12,7 @@ import {
   type UpdatePostRequest,
 } from '@hereabouts/shared';
 import { z } from 'zod';
+import { POST_KINDS } from '../../config/postKinds';
 import { listDetailFields, type DetailValue } from '../post/describePost';
 import {
   DEFAULT_POST_TIMES,
@@ -20,8 +20,8 @@ import {
   type PostTimes,
 } from './postTimes';
 
-/** An empty field is null, because react-hook-form does not store undefined. */
-type DetailValues = Record<string, DetailValue | null>;
+/** An empty field is null or absent. */
+type DetailValues = Partial<Record<string, DetailValue | null>>;
 
 export interface PostFormValues {
   category: Category | null;
@@ -32,58 +32,97 @@ export interface PostFormValues {
   times: PostTimes;
 }
 
-function createEmptyDetails(category: Category): DetailValues {
-  return Object.fromEntries(
-    listDetailFields(category).map(([key]) => [key, null])
-  );
+/** Messages by the API's field path, such as `details.pet_name`. */
+export type FieldErrors = Partial<Record<string, string>>;
+
+export const EMPTY_FORM_VALUES: PostFormValues = {
+  category: null,
+  title: '',
+  body: '',
+  details: {},
+  times: DEFAULT_POST_TIMES,
+};
+
+const contentSchema = z
+  .object({ title: titleSchema, body: bodySchema })
+  .and(postKindSchema);
+
+/** The details of the selected category. */
+export function getDetails({
+  category,
+  details,
+}: PostFormValues): DetailValues {
+  return (category && details[category]) ?? {};
 }
 
-/** The input of postKindSchema: the selected category's non-empty details. */
-function selectKind({ category, details }: PostFormValues) {
-  const entries = Object.entries((category && details[category]) ?? {});
+function toContentInput(values: PostFormValues) {
+  const entries = Object.entries(getDetails(values));
   return {
-    category,
+    ...values,
     details: Object.fromEntries(entries.filter(([, value]) => value !== null)),
   };
 }
 
-const timesSchema = z.custom<PostTimes>().superRefine((times, context) => {
-  const now = new Date();
-  const { startsAt, endsAt } = resolvePostTimes(times, now);
-  const error = findTimeWindowError(startsAt, endsAt, now);
-  if (error) context.addIssue({ code: 'custom', message: error.message });
-});
+export function findFormErrors(values: PostFormValues, now: Date): FieldErrors {
+  const errors: FieldErrors = {};
+  const { error } = contentSchema.safeParse(toContentInput(values));
+  for (const { path, message } of error?.issues ?? [])
+    errors[path.join('.')] ??= message;
+  if (!values.category) errors.category = 'Choose a category';
 
-export const postFormSchema: z.ZodType<PostFormValues, PostFormValues> = z
-  .object({
-    category: categorySchema.nullable().refine(Boolean, 'Choose a category'),
-    title: titleSchema,
-    body: bodySchema,
-    details: z.custom<PostFormValues['details']>(),
-    times: timesSchema,
-  })
-  .superRefine((values, context) => {
-    if (!values.category) return;
-    const { error } = postKindSchema.safeParse(selectKind(values));
-    for (const { message, path } of error?.issues ?? []) {
-      context.addIssue({
-        code: 'custom',
-        message,
-        path: ['details', values.category, ...path.slice(1)],
-      });
-    }
+  const { startsAt, endsAt } = resolvePostTimes(values.times, now);
+  const timeError = findTimeWindowError(startsAt, endsAt, now);
+  if (timeError) errors[timeError.field] = timeError.message;
+  return errors;
+}
+
+/** The title of the selected option of a field with `titles`, or ''. */
+function getDefaultTitle(values: PostFormValues): string {
+  if (!values.category) return '';
+  for (const [key, field] of listDetailFields(values.category))
+    if ('titles' in field)
+      return field.titles?.[String(getDetails(values)[key])] ?? '';
+  return '';
+}
+
+/** Applies `changes`, and the new default title unless the author typed one. */
+function applyWithDefaultTitle(
+  values: PostFormValues,
+  changes: Partial<PostFormValues>
+): PostFormValues {
+  const changedValues = { ...values, ...changes };
+  return ['', getDefaultTitle(values)].includes(normalizeText(values.title))
+    ? { ...changedValues, title: getDefaultTitle(changedValues) }
+    : changedValues;
+}
+
+/** Resets a duration that is not among the presets of `category`. */
+export function setCategory(
+  values: PostFormValues,
+  category: Category
+): PostFormValues {
+  const { durationPresetsMs } = POST_KINDS[category];
+  const { durationMs } = durationPresetsMs.includes(values.times.durationMs)
+    ? values.times
+    : DEFAULT_POST_TIMES;
+  return applyWithDefaultTitle(values, {
+    category,
+    times: { ...values.times, durationMs },
   });
+}
 
-export function createEmptyFormValues(): PostFormValues {
-  return {
-    category: null,
-    title: '',
-    body: '',
-    details: Object.fromEntries(
-      CATEGORIES.map(category => [category, createEmptyDetails(category)])
-    ),
-    times: DEFAULT_POST_TIMES,
-  };
+export function setDetail(
+  values: PostFormValues,
+  key: string,
+  value: DetailValue | null
+): PostFormValues {
+  if (!values.category) return values;
+  return applyWithDefaultTitle(values, {
+    details: {
+      ...values.details,
+      [values.category]: { ...getDetails(values), [key]: value },
+    },
+  });
 }
 
 export function toFormValues(post: Post): PostFormValues {
@@ -92,24 +131,18 @@ export function toFormValues(post: Post): PostFormValues {
     category,
     title,
     body,
-    details: {
-      [category]: { ...createEmptyDetails(category), ...post.details },
-    },
+    details: { [category]: post.details },
     times: {
+      ...DEFAULT_POST_TIMES,
       startsAt: post.starts_at,
-      endsAt: null,
-      durationMs: Date.parse(post.ends_at) - Date.parse(post.starts_at),
+      endsAt: post.ends_at,
     },
   };
 }
 
-/** `values` must be an output of postFormSchema. */
+/** Throws unless the category, title, body and details are valid. */
 export function toPostContent(values: PostFormValues) {
-  return {
-    title: values.title,
-    body: values.body,
-    ...postKindSchema.parse(selectKind(values)),
-  };
+  return contentSchema.parse(toContentInput(values));
 }
 
 export function toUpdateRequest(
@@ -127,12 +160,13 @@ export function toUpdateRequest(
   };
 }
 
-/** The form field that shows the error of a request's field `path`. */
-export function findFieldName(path: string, category: Category | null) {
-  const [name, key] = path.split('.');
-  if (name === 'title' || name === 'body') return name;
-  if (name === 'starts_at' || name === 'ends_at') return 'times';
-  if (name === 'details' && category && key)
-    return `details.${category}.${key}` as const;
-  return null;
+/** True if `post` has the normalized content and the times of `values`. */
+export function hasFormValues(post: Post, values: PostFormValues): boolean {
+  // Parsing orders the keys as the schema does.
+  const serializeValues = (formValues: PostFormValues) =>
+    JSON.stringify([
+      contentSchema.safeParse(toContentInput(formValues)).data ?? formValues,
+      resolvePostTimes(formValues.times, new Date(post.starts_at)),
+    ]);
+  return serializeValues(values) === serializeValues(toFormValues(post));
 }

@@ -2,13 +2,13 @@
 
 import {
   DEFAULT_POST_DURATION_MS,
-  MAX_POST_DURATION_MS,
   MINUTE_MS,
   type CreatePostRequest,
 } from '@hereabouts/shared';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 export interface PostTimes {
-  /** Null starts the post when it is submitted. */
+  /** Null starts the post when the server stores it. */
   startsAt: string | null;
   /** Null ends the post `durationMs` after its start. */
   endsAt: string | null;
@@ -21,8 +21,6 @@ export const DEFAULT_POST_TIMES: PostTimes = {
   durationMs: DEFAULT_POST_DURATION_MS,
 };
 
-const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
-
 export function resolvePostTimes(times: PostTimes, now: Date) {
   const startsAt = new Date(times.startsAt ?? now);
   const endsAt = new Date(
@@ -31,20 +29,31 @@ export function resolvePostTimes(times: PostTimes, now: Date) {
   return { startsAt, endsAt };
 }
 
-/** Omits each timestamp that the server can derive from its own clock. */
-export function toRequestTimes(
-  times: PostTimes,
-  now: Date
-): Pick<CreatePostRequest, 'starts_at' | 'ends_at'> {
-  const { endsAt } = resolvePostTimes(times, now);
-  if (times.startsAt !== null)
-    return { starts_at: times.startsAt, ends_at: endsAt.toISOString() };
-  if (times.endsAt === null && times.durationMs === DEFAULT_POST_DURATION_MS)
-    return {};
-
-  // A device clock ahead of the server's would exceed the maximum duration.
-  const maxEndsAtMs = now.getTime() + MAX_POST_DURATION_MS - MAX_CLOCK_SKEW_MS;
+/** Sends only picked timestamps, so that the device's clock has no effect. */
+export function toRequestTimes({
+  startsAt,
+  endsAt,
+  durationMs,
+}: PostTimes): Pick<
+  CreatePostRequest,
+  'starts_at' | 'ends_at' | 'duration_minutes'
+> {
+  const hasDuration = !endsAt && durationMs !== DEFAULT_POST_DURATION_MS;
   return {
-    ends_at: new Date(Math.min(endsAt.getTime(), maxEndsAtMs)).toISOString(),
+    starts_at: startsAt ?? undefined,
+    ends_at: endsAt ?? undefined,
+    duration_minutes: hasDuration ? durationMs / MINUTE_MS : undefined,
   };
+}
+
+/** Names the part of the feed that lists a post that starts after `now`. */
+export function describeFeedPlacement(startsAt: Date, now: Date): string {
+  switch (differenceInCalendarDays(startsAt, now)) {
+    case 0:
+      return 'Shows under Today, and under Now once it starts.';
+    case 1:
+      return 'Shows under Tomorrow, and under Now once it starts.';
+    default:
+      return 'Shows under “Later this week”, at the end of Tomorrow.';
+  }
 }

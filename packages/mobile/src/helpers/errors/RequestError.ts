@@ -40,3 +40,9 @@ export function hasErrorCode(
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'timeout', 'network_error');
 }
+
+/** A rejection handler that maps `not_found` to null. */
+export function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}

@@ -13,6 +13,12 @@ export function formatDistance(distanceM: number): string {
   return `${distanceKm < 100 ? distanceKm.toFixed(1) : Math.round(distanceKm).toLocaleString('en-US')} km`;
 }
 
+/** In meters below 1 km, to the nearest 10 m. */
+export function formatShortDistance(distanceM: number): string {
+  const roundedM = Math.round(distanceM / 10) * 10;
+  return roundedM < 1_000 ? `${roundedM} m` : formatDistance(distanceM);
+}
+
 /** Joins the non-empty parts with a middle dot. */
 export function joinParts(
   parts: (string | false | null | undefined)[]

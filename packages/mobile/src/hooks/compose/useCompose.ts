@@ -1,67 +1,110 @@
-// The state and actions of the Compose screen.
+// Connects the Compose screen to the draft store and to publishDraft.
 
-import { CancelledError } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { useMemberAction } from '../../context/MemberActionContext';
-import type { PostFormValues } from '../../helpers/compose/postForm';
-import { useComposeExits } from './useComposeExits';
-import { useDraftStore } from './useDraftStore';
-import { useEarlierPost } from './useEarlierPost';
-import { usePhotoPicker } from './usePhotoPicker';
-import { usePhotoUploads } from './usePhotoUploads';
+import type { Post } from '@hereabouts/shared';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { useFeedback } from '../../context/FeedbackContext';
+import {
+  hasDraftContent,
+  resetExpiredFields,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
+import { setDraftValues } from '../../services/drafts/draftPhotos';
+import {
+  deleteDraft,
+  draftStore,
+  getDraft,
+  updateDraft,
+} from '../../services/drafts/draftStore';
+import {
+  publishDraft,
+  publishDraftAsEdit,
+  publishDraftAsNew,
+  type PublishResult,
+} from '../../services/drafts/publishDraft';
+import { useVote } from '../post/useVote';
+import { useLeaveScreen } from '../useLeaveScreen';
+import { useComposeNavigation } from './useDraft';
 import { usePinPosition } from './usePinPosition';
 import { usePostForm } from './usePostForm';
-import { usePostPreview } from './usePostPreview';
-import { usePublishDraft } from './usePublishDraft';
-import type { RestoredDraft } from './useRestoredDraft';
 
-export function useCompose(restored: RestoredDraft) {
-  const { runAsMember } = useMemberAction();
-  const store = useDraftStore(restored);
-  const { draft, saveStatus, editDraft } = store;
-  const { form, showRequestError } = usePostForm(restored.draft.values);
-  const { control, formState, handleSubmit, subscribe } = form;
-  const { position, readPosition } = usePinPosition(draft.pinPosition);
-  const preview = usePostPreview(draft, position);
-  const photoPicker = usePhotoPicker(store);
-  const { uploads, finishUploads } = usePhotoUploads(draft);
-  const publishDraft = usePublishDraft(store, readPosition, finishUploads);
-  const earlierPost = useEarlierPost(store, formState.isSubmitting);
-  const exits = useComposeExits(store);
-
-  const saveValues = useEffectEvent((values: PostFormValues) =>
-    editDraft({ values })
+export function useCompose() {
+  const leaveScreen = useLeaveScreen();
+  const { askConfirmation, showToast, showWarning } = useFeedback();
+  const { replaceCompose, showPublishedPost } = useComposeNavigation();
+  const { draft, saveStatus } = useStore(draftStore);
+  const { position, initializePin } = usePinPosition();
+  const form = usePostForm(draft.values, setDraftValues);
+  const [publishResult, setPublishResult] = useState<PublishResult | null>(
+    null
   );
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveValues(values),
-      }),
-    [subscribe]
-  );
+  const controllerRef = useRef<AbortController>(null);
 
-  const submitForm = handleSubmit(async values => {
-    try {
-      const post = await publishDraft(values);
-      if (post) exits.openPublishedPost(post);
-    } catch (error) {
-      // Closing Compose aborts its uploads.
-      if (!(error instanceof CancelledError)) showRequestError(error);
-    }
+  useLayoutEffect(() => {
+    if (draftStore.getState().saveStatus !== 'empty')
+      void updateDraft(resetExpiredFields(getDraft(), new Date()));
+
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    return () => controller.abort();
+  }, []);
+
+  function submitDraft(publish: typeof publishDraft) {
+    setPublishResult(null);
+    form.submitForm(async () => {
+      await initializePin();
+      const signal = controllerRef.current?.signal;
+      // A sign-in to another account resumes this after unmounting the form.
+      if (!signal || signal.aborted) return;
+      if (!getDraft().pinPosition) {
+        showWarning('We couldn’t find your position. Check the place below.');
+        return;
+      }
+
+      const result = await publish(getDraft(), signal);
+      setPublishResult(result);
+      if (result.outcome === 'published')
+        showPublishedPost(result.post, 'Posted.');
+      if (result.outcome === 'photo_not_passed')
+        showWarning('Not posted yet, because a photo didn’t go through.');
+    });
+  }
+
+  const castVote = useVote(post => {
+    if (hasDraftContent(getDraft()))
+      showToast('Confirmed. Your draft is still saved.');
+    else void deleteDraft();
+    replaceCompose(post);
   });
 
+  async function discardDraft() {
+    const isConfirmed = await askConfirmation({
+      title: 'Discard this draft?',
+      message:
+        draft.status === 'unsent'
+          ? 'What you wrote and added here will be lost.'
+          : 'If your earlier try went through, that post stays. You can delete it from your profile.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep writing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    leaveScreen();
+    await deleteDraft();
+  }
+
   return {
-    control,
     draft,
     saveStatus,
-    editDraft,
+    form,
     position,
-    preview,
-    photoPicker,
-    uploads,
-    earlierPost,
-    ...exits,
-    submitPost: () => runAsMember(() => void submitForm()),
+    publishResult,
+    clearPublishResult: () => setPublishResult(null),
+    changeDraft: (changes: Partial<PostDraft>) => void updateDraft(changes),
+    submitPost: () => submitDraft(publishDraft),
+    submitAsNew: () => submitDraft(publishDraftAsNew),
+    submitAsEdit: () => submitDraft(publishDraftAsEdit),
+    confirmSimilarPost: (post: Post) => castVote(post, 'confirm'),
+    discardDraft: () => void discardDraft(),
   };
 }

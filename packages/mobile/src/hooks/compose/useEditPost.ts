@@ -1,52 +1,65 @@
-// Edits a published post, and asks before unsaved changes are dropped.
+// Edits a published post, and asks before unsaved changes are discarded.
 
 import type { Post } from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useMemberAction } from '../../context/MemberActionContext';
-import { toFormValues, toUpdateRequest } from '../../helpers/compose/postForm';
+import {
+  hasFormValues,
+  toFormValues,
+  toUpdateRequest,
+} from '../../helpers/compose/postForm';
+import { findPost, updatePost } from '../../services/api/posts';
 import {
   invalidatePostLists,
   storePost,
 } from '../../services/stores/postCache';
-import { updatePost } from '../../services/api/posts';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
 import { usePostForm } from './usePostForm';
 
 export function useEditPost(post: Post) {
   const queryClient = useQueryClient();
   const { showToast } = useFeedback();
-  const { runAsMember } = useMemberAction();
-  const { form, showRequestError } = usePostForm(toFormValues(post));
-  const { isDirty } = form.formState;
-  const [isSaved, setIsSaved] = useState(false);
+  const [values, setValues] = useState(() => toFormValues(post));
+  const [status, setStatus] = useState<'unsent' | 'sent' | 'saved'>('unsent');
+  const form = usePostForm(values, setValues);
+
+  function finishEdit(editedPost: Post) {
+    storePost(queryClient, editedPost);
+    invalidatePostLists(queryClient);
+    showToast('Changes saved.');
+    setStatus('saved');
+  }
+
+  const storedPost = useUnconfirmedWrite(
+    status === 'sent' && !form.isSubmitting ? post.id : null,
+    findPost,
+    foundPost => {
+      if (hasFormValues(foundPost, values)) finishEdit(foundPost);
+      else storePost(queryClient, foundPost);
+    }
+  );
+  const isOutcomeUnknown = status === 'sent' && storedPost === undefined;
+  const isDirty = isOutcomeUnknown || !hasFormValues(post, values);
 
   useDiscardGuard({
     isDirty,
-    isSaved,
-    message: 'The post stays as it is, with its votes.',
+    isSaved: status === 'saved',
+    message:
+      status === 'unsent'
+        ? 'The post stays as it is, with its votes.'
+        : 'If your last try went through, the post keeps those changes and its votes are reset.',
   });
 
-  const submitForm = form.handleSubmit(async values => {
-    const now = new Date();
-    const request = toUpdateRequest(values, now);
-    const storedContent = toUpdateRequest(toFormValues(post), now);
-    try {
-      if (JSON.stringify(request) !== JSON.stringify(storedContent)) {
-        storePost(queryClient, await updatePost(post.id, request));
-        invalidatePostLists(queryClient);
-        showToast('Changes saved.');
-      }
-      setIsSaved(true);
-    } catch (error) {
-      showRequestError(error);
+  async function sendChanges() {
+    if (!isDirty) {
+      setStatus('saved');
+      return;
     }
-  });
+    setStatus('sent');
+    finishEdit(await updatePost(post.id, toUpdateRequest(values, new Date())));
+  }
 
-  return {
-    control: form.control,
-    isDirty,
-    saveChanges: () => runAsMember(() => void submitForm()),
-  };
+  return { form, isDirty, saveChanges: () => form.submitForm(sendChanges) };
 }

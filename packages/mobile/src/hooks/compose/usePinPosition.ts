@@ -1,37 +1,44 @@
-// Where the post goes: the moved pin, else the device, else the manual area.
+// The draft's pin. It is set once, when the author starts writing, and only the
+// author moves it afterwards.
 
-import {
-  calculateDistanceM,
-  MAX_POSITION_AGE_MS,
-  type Position,
-} from '@hereabouts/shared';
-import { useState } from 'react';
+import { MAX_POSITION_AGE_MS, type Position } from '@hereabouts/shared';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 import { useLocation, useRequestLocation } from '../../context/LocationContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
+import {
+  draftStore,
+  getDraft,
+  updateDraft,
+} from '../../services/drafts/draftStore';
 
-// A smaller move is GPS jitter, which must not move the map or refetch the preview.
-const MIN_MOVE_DISTANCE_M = 25;
-
-export function usePinPosition(movedPosition: Position | null) {
+export function usePinPosition() {
   const { fix } = useLocation();
   const { center } = useSearchArea();
   const requestLocation = useRequestLocation();
-  const [devicePosition, setDevicePosition] = useState(fix?.position);
-  if (
-    fix &&
-    (!devicePosition ||
-      calculateDistanceM(devicePosition, fix.position) >= MIN_MOVE_DISTANCE_M)
-  )
-    setDevicePosition(fix.position);
-  const position = movedPosition ?? (fix && devicePosition) ?? center;
+  const { draft, saveStatus } = useStore(draftStore);
+  const defaultPosition = fix?.position ?? center;
+  const isPinMissing = saveStatus !== 'empty' && !draft.pinPosition;
 
-  /** Renews an old fix, which can date from before the app was suspended. */
-  async function readPosition(): Promise<Position | null> {
-    const isFixStale =
-      fix !== null && Date.now() - fix.timestampMs > MAX_POSITION_AGE_MS;
-    if (movedPosition || !isFixStale) return position;
+  /** Renews a stale fix, which can date from before the app was suspended. */
+  async function readDefaultPosition(): Promise<Position | null> {
+    if (!fix || Date.now() - fix.timestampMs <= MAX_POSITION_AGE_MS)
+      return defaultPosition;
     return (await requestLocation()).fix?.position ?? null;
   }
 
-  return { position, readPosition };
+  async function initializePin() {
+    if (getDraft().pinPosition) return;
+    const position = await readDefaultPosition();
+    const { postId, pinPosition } = getDraft();
+    if (position && !pinPosition && postId === draft.postId)
+      await updateDraft({ pinPosition: position });
+  }
+
+  const handlePinMissing = useEffectEvent(initializePin);
+  useEffect(() => {
+    if (isPinMissing && defaultPosition) void handlePinMissing();
+  }, [isPinMissing, defaultPosition]);
+
+  return { position: draft.pinPosition ?? defaultPosition, initializePin };
 }

@@ -1,39 +1,69 @@
-// The form state of Compose and Edit.
+// Validation and submit state for PostFormValues that the caller stores.
 
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type Control } from 'react-hook-form';
+import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useMemberAction } from '../../context/MemberActionContext';
 import {
-  findFieldName,
-  postFormSchema,
+  findFormErrors,
+  type FieldErrors,
   type PostFormValues,
 } from '../../helpers/compose/postForm';
 import { RequestError } from '../../helpers/errors/RequestError';
 
-export type PostFormControl = Control<PostFormValues>;
+export interface PostForm {
+  values: PostFormValues;
+  isSubmitting: boolean;
+  /** The number of submits that have ended, valid or not. */
+  submitCount: number;
+  setValues: (values: PostFormValues) => void;
+  /** Shows the errors of `paths` before the first submit. */
+  touchFields: (...paths: string[]) => void;
+  getError: (path: string) => string | undefined;
+  /** Calls `send` as a member if the values are valid, and shows its error. */
+  submitForm: (send: () => Promise<void>) => void;
+}
 
-export function usePostForm(defaultValues: PostFormValues) {
+export function usePostForm(
+  values: PostFormValues,
+  onChange: (values: PostFormValues) => void
+): PostForm {
   const { showError } = useFeedback();
-  const form = useForm({
-    resolver: zodResolver(postFormSchema),
-    defaultValues,
-    mode: 'onTouched',
-    // PostFormLayout scrolls instead, also to errors outside text inputs.
-    shouldFocusError: false,
-  });
+  const { runAsMember } = useMemberAction();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
+  const [touchedPaths, setTouchedPaths] = useState(new Set<string>());
+  const [serverErrors, setServerErrors] = useState<FieldErrors>({});
+  const errors = findFormErrors(values, new Date());
 
-  /** Shows field errors beside their fields, and any other error as a toast. */
-  function showRequestError(error: unknown) {
-    const fields = error instanceof RequestError ? error.fields : {};
-    let hasFieldError = false;
-    for (const [path, message] of Object.entries(fields)) {
-      const name = findFieldName(path, form.getValues('category'));
-      if (!name) continue;
-      form.setError(name, { type: 'server', message });
-      hasFieldError = true;
+  async function validateAndSend(send: () => Promise<void>) {
+    setIsSubmitting(true);
+    try {
+      if (Object.keys(findFormErrors(values, new Date())).length === 0)
+        await send();
+    } catch (error) {
+      setServerErrors(error instanceof RequestError ? error.fields : {});
+      showError(error);
     }
-    if (!hasFieldError) showError(error);
+    setIsSubmitting(false);
+    setSubmitCount(count => count + 1);
   }
 
-  return { form, showRequestError };
+  return {
+    values,
+    isSubmitting,
+    submitCount,
+    setValues(changedValues) {
+      // The keyboard that a submit closes can still commit an autocorrection.
+      if (isSubmitting) return;
+      setServerErrors({});
+      onChange(changedValues);
+    },
+    touchFields: (...paths) =>
+      setTouchedPaths(current => new Set([...current, ...paths])),
+    getError: path =>
+      submitCount > 0 || touchedPaths.has(path)
+        ? (errors[path] ?? serverErrors[path])
+        : undefined,
+    submitForm: send => runAsMember(() => void validateAndSend(send)),
+  };
 }

@@ -1,28 +1,64 @@
-// Where others would see the draft, and the live posts that it might duplicate.
+// Where others would see the draft, and the posts that it might duplicate.
 
-import type { Position } from '@hereabouts/shared';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  CATEGORY_RULES,
+  type Position,
+  type PostPreviewQuery,
+} from '@hereabouts/shared';
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQuery,
+} from '@tanstack/react-query';
 import {
   isSensitiveDraft,
   type PostDraft,
 } from '../../helpers/compose/postDraft';
+import { getDetails } from '../../helpers/compose/postForm';
+import { resolvePostTimes } from '../../helpers/compose/postTimes';
 import { fetchPostPreview } from '../../services/api/posts';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import { useDebouncedValue } from '../useDebouncedValue';
 
-export function usePostPreview(draft: PostDraft, position: Position | null) {
-  const { category } = draft.values;
-  const query = category &&
-    position && {
-      ...position,
-      category,
-      is_sensitive: isSensitiveDraft(draft),
-    };
-  const { data, isPlaceholderData } = useQuery({
+const SUBJECT_DEBOUNCE_MS = 400;
+
+function createPreviewOptions(query: PostPreviewQuery | null) {
+  return queryOptions({
     queryKey: [QUERY_KEYS.postPreview, query],
     queryFn: query ? () => fetchPostPreview(query) : skipToken,
     // Keeps the suggestions, so that the form does not jump while the pin moves.
     placeholderData: keepPreviousData,
   });
+}
+
+function getSubject({ values }: PostDraft): string {
+  const key = values.category && CATEGORY_RULES[values.category].subjectKey;
+  return key ? String(getDetails(values)[key] ?? '') : '';
+}
+
+/** Without a picked start, the server suggests the posts that are running. */
+function getPickedWindow({ values: { times } }: PostDraft) {
+  if (!times.startsAt) return {};
+  const { endsAt } = resolvePostTimes(times, new Date(times.startsAt));
+  return { starts_at: times.startsAt, ends_at: endsAt.toISOString() };
+}
+
+export function usePostPreview(draft: PostDraft, position: Position | null) {
+  const { category } = draft.values;
+  const subject = useDebouncedValue(getSubject(draft), SUBJECT_DEBOUNCE_MS);
+  const { data, isPlaceholderData } = useQuery(
+    createPreviewOptions(
+      category &&
+        position && {
+          ...position,
+          ...getPickedWindow(draft),
+          category,
+          subject,
+          is_sensitive: isSensitiveDraft(draft),
+        }
+    )
+  );
 
   return {
     displayPosition: isPlaceholderData ? undefined : data?.display_position,

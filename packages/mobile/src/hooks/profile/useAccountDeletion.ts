@@ -59,7 +59,7 @@ export function useDeletionCleanup(): void {
     if (!userId) return;
     // Replaces the toast that asks to sign in again.
     showToast(DELETION_MESSAGE);
-    await clearAccountData(deviceServices, userId);
+    await clearAccountData(userId);
     await deviceServices.notifications.clearNotifications();
     await storedDeletingUserId.save(null);
   });

@@ -16,12 +16,17 @@ const filePaths = new Set();
 beforeEach(() => {
   Platform.OS = 'android';
   Dirs.DocumentDir = '/files';
+  Dirs.CacheDir = '/cache';
   filePaths.clear();
   ImageResizer.createResizedImage.mockImplementation(async () => {
     filePaths.add('/cache/resized.JPEG');
     return { path: '/cache/resized.JPEG' };
   });
   FileSystem.exists = async path => filePaths.has(path);
+  FileSystem.ls = async directory =>
+    [...filePaths]
+      .filter(path => path.startsWith(`${directory}/`))
+      .map(path => path.slice(directory.length + 1));
   FileSystem.unlink = async path => {
     if (!filePaths.delete(path)) throw new Error(`${path} does not exist`);
   };
@@ -66,6 +71,42 @@ describe('importPhoto', () => {
     Platform.OS = 'ios';
 
     expect(await importPhoto(PICKED_URI)).toBe('~/Documents/photo-id.jpeg');
+  });
+});
+
+describe('the picker’s temporary copy', () => {
+  const ANDROID_COPY_PATH = '/cache/rn_image_picker_lib_temp_1.jpg';
+
+  it.each([
+    ['android', ANDROID_COPY_PATH],
+    ['ios', '/app/tmp/9B1DEB4D-3B7D-4BAD-9BDD-2B0D7B3DCB6D.jpg'],
+  ])('is deleted by importPhoto on %s', async (platform, path) => {
+    Platform.OS = platform;
+    Dirs.DocumentDir = '/app/Documents';
+    filePaths.add(path);
+
+    await importPhoto(`file://${path}`);
+
+    expect([...filePaths]).toEqual(['/app/Documents/photo-id.jpeg']);
+  });
+
+  it('is deleted when re-encoding fails', async () => {
+    filePaths.add(ANDROID_COPY_PATH);
+    ImageResizer.createResizedImage.mockRejectedValue(
+      new Error('Decoding failed')
+    );
+
+    await importPhoto(`file://${ANDROID_COPY_PATH}`).catch(() => null);
+
+    expect([...filePaths]).toEqual([]);
+  });
+
+  it('is not confused with a library file that the picker returns as it is', async () => {
+    filePaths.add('/sdcard/DCIM/dog.jpg');
+
+    await importPhoto('file:///sdcard/DCIM/dog.jpg');
+
+    expect(filePaths.has('/sdcard/DCIM/dog.jpg')).toBe(true);
   });
 });
 

@@ -1,8 +1,13 @@
 import { Platform } from 'react-native';
+import { FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { pickPhotos } from '../photoPicker';
 
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache', DocumentDir: '/app/Documents' },
+  FileSystem: { ls: jest.fn(async () => []), unlink: jest.fn() },
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -31,6 +36,24 @@ it('returns at most maxCount photos, even if the picker ignores the limit', asyn
     mediaType: 'photo',
     selectionLimit: 2,
   });
+});
+
+it('deletes the picker’s unreported copies and no other cached file', async () => {
+  Platform.OS = 'android';
+  FileSystem.ls.mockResolvedValueOnce([
+    'rn_image_picker_lib_temp_1.jpg',
+    'rn_image_picker_lib_temp_2.jpg',
+    'image_cache',
+  ]);
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/rn_image_picker_lib_temp_1.jpg' }],
+  });
+
+  await pickPhotos('library', 1);
+
+  expect(FileSystem.unlink.mock.calls).toEqual([
+    ['/cache/rn_image_picker_lib_temp_2.jpg'],
+  ]);
 });
 
 it.each([

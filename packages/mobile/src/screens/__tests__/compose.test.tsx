@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
 import {
+  changeCategory,
   confirmPicker,
   getLastPostRequest,
   mockComposeApi,
@@ -71,8 +72,42 @@ describe('posting', () => {
 
     expect(getLastPostRequest()).toMatchObject({
       starts_at: '2026-06-16T14:00:00.000Z',
-      ends_at: '2026-06-16T14:30:00.000Z',
+      duration_minutes: 30,
     });
+  });
+
+  it('names the feed tab of a post that starts tomorrow', async () => {
+    await startPost();
+
+    await pickTime(/^Change start/, '2026-06-16T14:00:00.000Z');
+
+    expect(screen.getByText(/^Shows under Tomorrow/)).toBeVisible();
+  });
+
+  it.each([
+    ['Traffic', 'Collision'],
+    ['Safety', 'Flooding'],
+  ])('takes three taps for %s, titled "%s"', async (category, option) => {
+    await renderApp();
+    await openCompose();
+
+    await pressControl(category, 'radio');
+    await pressControl(option, 'radio');
+    await pressControl('Post');
+
+    expect(getLastPostRequest().title).toBe(option);
+  });
+
+  it('collapses the category grid once a category is chosen', async () => {
+    await startPost('Deal');
+
+    expect(screen.queryByRole('radio', { name: 'Event' })).toBeNull();
+  });
+
+  it('shows the duration hint for Lost pet', async () => {
+    await startPost('Lost pet');
+
+    expect(screen.getByText(/A search usually takes days/)).toBeVisible();
   });
 });
 
@@ -108,8 +143,8 @@ describe('details', () => {
     await startPost();
     await typeText('Shop', 'Corner Roasters');
 
-    await pressControl('Event', 'radio');
-    await pressControl('Deal', 'radio');
+    await changeCategory('Event');
+    await changeCategory('Deal');
 
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Corner Roasters');
   });
@@ -117,7 +152,7 @@ describe('details', () => {
   it('ignores those of another category', async () => {
     await startPost();
     await typeText('Shop', 'x'.repeat(61));
-    await pressControl('Event', 'radio');
+    await changeCategory('Event');
 
     await pressControl('Post');
 
@@ -126,7 +161,7 @@ describe('details', () => {
 });
 
 describe('validation', () => {
-  it('names each missing field', async () => {
+  it('shows an error for the missing category and title', async () => {
     await renderApp();
     await openCompose();
 
@@ -136,7 +171,7 @@ describe('validation', () => {
     expect(screen.getByText('Use at least 3 characters')).toBeVisible();
   });
 
-  it('refuses a detail over its limit', async () => {
+  it('rejects a detail over its limit', async () => {
     await startPost();
     await typeText('Shop', '🌮'.repeat(61));
 

@@ -5,6 +5,8 @@ import {
   getLastPostRequest,
   mockComposeApi,
   mockPreview,
+  openCompose,
+  pickTime,
   readStoredDraftJson,
   startPost,
 } from '../../__tests__/support/compose';
@@ -16,6 +18,7 @@ import {
   createUser,
   offsetNorth,
 } from '../../__tests__/support/factories';
+import { storePostRequest } from '../../__tests__/support/postApi';
 import {
   advanceTime,
   api,
@@ -23,6 +26,9 @@ import {
   listRequests,
   moveDevice,
   pressControl,
+  renderApp,
+  restartApp,
+  typeText,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
@@ -41,7 +47,7 @@ describe('the position', () => {
   it('is the device’s again after a reset', async () => {
     await startPost();
     await dragPin({ lat: 41.91, lng: -87.68 });
-    await pressControl('Reset pin');
+    await pressControl('Move pin to my position');
 
     await pressControl('Post');
 
@@ -57,16 +63,83 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 41.85, lng: -87.65 });
   });
 
-  it('is read again when the last fix is stale', async () => {
-    await startPost();
+  it('is read again when the fix is stale at the first change', async () => {
+    await renderApp();
     await advanceTime(2 * MINUTE_MS);
     device.location.requestPosition.mockResolvedValue(
       createFix({ lat: 42, lng: -88 })
     );
+    await openCompose();
+
+    await pressControl('Deal', 'radio');
+
+    expect(JSON.parse(await readStoredDraftJson()).pinPosition).toEqual({
+      lat: 42,
+      lng: -88,
+    });
+  });
+
+  it('stays where the author wrote after a failed request, a 4.4 km trip and a restart', async () => {
+    api.onPost('/posts').networkError();
+    await startPost('Traffic');
+    await pressControl('Post');
+    api.onPost('/posts').reply(storePostRequest);
+    await moveDevice(offsetNorth(CITY_CENTER, 4_400));
+    await restartApp();
+    await openCompose();
+    api.resetHistory();
 
     await pressControl('Post');
 
+    expect(getLastPostRequest()).toMatchObject({ lat: 41.908, lng: -87.677 });
+  });
+
+  it('comes with its distance once the device is 4.4 km away', async () => {
+    await startPost();
+
+    await moveDevice(offsetNorth(CITY_CENTER, 4_400));
+
+    expect(screen.getByText('The pin is 4.4 km from you.')).toBeVisible();
+  });
+
+  it('moves to a distant device with "Move it here"', async () => {
+    await startPost();
+    await moveDevice({ lat: 42, lng: -88 });
+
+    await pressControl('Move it here');
+    await pressControl('Post');
+
     expect(getLastPostRequest()).toMatchObject({ lat: 42, lng: -88 });
+  });
+
+  it('moves to a distant manual area with "Move it there"', async () => {
+    await startPost('Deal', { preferences: { manualPlace: CHICAGO } });
+
+    await pressControl('Move it there');
+    await pressControl('Post');
+
+    expect(getLastPostRequest()).toMatchObject({ lat: 41.85, lng: -87.65 });
+  });
+
+  it('is set anew when a draft without content is reopened', async () => {
+    await startPost();
+    await typeText('Title', '');
+    await pressControl('Cancel');
+    await moveDevice({ lat: 42, lng: -88 });
+
+    await openCompose();
+
+    expect(screen.getByText('The pin is at your position.')).toBeVisible();
+  });
+
+  it('moves 50 m with a direction button', async () => {
+    await startPost();
+
+    await pressControl('Move pin east');
+
+    expect(
+      screen.getByText('The pin is 50 m east of your position.')
+    ).toBeVisible();
   });
 
   it('comes with a warning when the fix is imprecise', async () => {
@@ -127,6 +200,28 @@ describe('duplicate suggestions', () => {
   beforeEach(() => {
     mockPreview({ similar_posts: [post] });
     api.onPut(voteUrl).reply(200, { ...post, viewer_vote: 'confirm' });
+  });
+
+  it('are requested for the picked times', async () => {
+    await startPost();
+
+    await pickTime(/^Change start/, '2026-06-20T14:00:00.000Z');
+
+    expect(listRequests('get', '/post-preview').at(-1).params).toMatchObject({
+      starts_at: '2026-06-20T14:00:00.000Z',
+      ends_at: '2026-06-20T17:00:00.000Z',
+    });
+  });
+
+  it('are requested for the typed truck name', async () => {
+    await startPost('Food truck');
+
+    await typeText('Truck', 'El Rey');
+    await advanceTime(400);
+
+    expect(listRequests('get', '/post-preview').at(-1).params.subject).toBe(
+      'El Rey'
+    );
   });
 
   it('confirms the existing post instead of posting', async () => {

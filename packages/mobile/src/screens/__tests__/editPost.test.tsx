@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
+import { pickTime } from '../../__tests__/support/compose';
 import {
   createErrorBody,
   createFeed,
@@ -13,6 +14,7 @@ import {
   listRequests,
   pressControl,
   renderApp,
+  setOnline,
   typeText,
 } from '../../__tests__/support/testApp';
 
@@ -57,6 +59,16 @@ describe('editing a post', () => {
     });
   });
 
+  it('keeps ends_at when the start changes', async () => {
+    await pickTime(/^Change start/, '2026-06-15T18:00:00.000Z');
+
+    await pressControl('Save changes');
+
+    expect(listRequests('patch', postUrl)[0].body.ends_at).toBe(
+      '2026-06-15T19:00:00.000Z'
+    );
+  });
+
   it('returns to a detail that shows the change', async () => {
     await typeText('Title', 'Tacos on North');
 
@@ -87,6 +99,41 @@ describe('editing a post', () => {
   });
 });
 
+describe('after a lost response to a stored edit', () => {
+  beforeEach(async () => {
+    await setOnline(false);
+    api.onPatch(postUrl).reply(504);
+    api
+      .onGet(postUrl)
+      .reply(200, { ...post, title: 'Tacos on North', revision: 1 });
+    await typeText('Title', 'Tacos on North');
+    await pressControl('Save changes');
+  });
+
+  it('closes the form without a second PATCH when the network returns', async () => {
+    await setOnline(true);
+
+    expect(
+      screen.getByRole('heading', { name: 'Tacos on North' })
+    ).toBeVisible();
+    expect(listRequests('patch', postUrl)).toHaveLength(1);
+  });
+
+  it('warns in the discard dialog that the edit may be stored', async () => {
+    await pressControl('Cancel');
+
+    expect(screen.getByText(/If your last try went through/)).toBeOnTheScreen();
+  });
+
+  it('sends a return to the original title', async () => {
+    await typeText('Title', 'Tacos on Damen');
+
+    await pressControl('Save changes');
+
+    expect(listRequests('patch', postUrl)[1].body.title).toBe('Tacos on Damen');
+  });
+});
+
 describe('leaving', () => {
   it('asks nothing without changes', async () => {
     await pressControl('Cancel');
@@ -94,7 +141,7 @@ describe('leaving', () => {
     expect(screen.queryByText('Edit post')).toBeNull();
   });
 
-  it('keeps the changes when the question is declined', async () => {
+  it('keeps the changes when the confirmation dialog is cancelled', async () => {
     await typeText('Notes', 'Cash only');
 
     await pressControl('Cancel');
@@ -103,7 +150,7 @@ describe('leaving', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Cash only');
   });
 
-  it('closes the form when the question is confirmed', async () => {
+  it('closes the form when the confirmation dialog is accepted', async () => {
     await typeText('Notes', 'Cash only');
 
     await pressControl('Cancel');

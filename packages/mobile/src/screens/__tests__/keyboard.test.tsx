@@ -37,7 +37,7 @@ it.each([
   ['Handle', openProfile, ['Settings', /handle/i]],
   ['Type DELETE to confirm', openProfile, ['Settings', 'Delete my data']],
 ])(
-  'keeps the input "%s" above the keyboard',
+  'renders the input "%s" inside a keyboard-aware view',
   async (label, openScreen, buttonNames) => {
     await openScreen();
     for (const name of buttonNames) await pressControl(name);

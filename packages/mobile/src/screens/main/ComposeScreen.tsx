@@ -3,15 +3,15 @@
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ComposeForm } from '../../components/compose/ComposeForm';
-import { useRestoredDraft } from '../../hooks/compose/useRestoredDraft';
+import { useIsDraftLoaded } from '../../hooks/compose/useDraft';
 
 export function ComposeScreen() {
-  const restored = useRestoredDraft();
+  const isDraftLoaded = useIsDraftLoaded();
 
   return (
     <Screen>
-      {restored ? (
-        <ComposeForm restored={restored} />
+      {isDraftLoaded ? (
+        <ComposeForm />
       ) : (
         <ScreenHeader title="New post" isModal />
       )}

@@ -14,8 +14,8 @@ import { SPACING } from '../../theme/metrics';
 export function EditPostScreen({ route }: StackScreenProps<'EditPost'>) {
   const query = usePost(route.params.postId);
   // A 401 empties the query cache, which must not unmount the form.
-  const [post, setPost] = useState(query.data);
-  if (query.data && query.data !== post) setPost(query.data);
+  const [initialPost] = useState(query.data);
+  const post = query.data ?? initialPost;
 
   return (
     <Screen>

@@ -26,7 +26,6 @@ export async function uploadPhoto(
   formData.append('category', category);
   await photoService.appendPhotoPart(formData, uri);
 
-  onProgress(0);
   // postForm sets the multipart type. Android refuses FormData with any other.
   const response = await apiClient.postForm<PhotoUploadResponse>(
     '/photos',

@@ -9,7 +9,7 @@ import type {
   UpdatePostRequest,
   VoteRequest,
 } from '@hereabouts/shared';
-import { hasErrorCode } from '../../helpers/errors/RequestError';
+import { ignoreNotFound } from '../../helpers/errors/RequestError';
 import { apiClient } from './apiClient';
 
 export async function fetchPost(postId: string): Promise<Post> {
@@ -17,13 +17,8 @@ export async function fetchPost(postId: string): Promise<Post> {
   return response.data;
 }
 
-export async function findPost(postId: string): Promise<Post | null> {
-  try {
-    return await fetchPost(postId);
-  } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return null;
-    throw error;
-  }
+export function findPost(postId: string): Promise<Post | null> {
+  return fetchPost(postId).catch(ignoreNotFound);
 }
 
 export async function fetchPostPreview(

@@ -11,7 +11,10 @@ import type {
   PulseThread,
   QuestionsResponse,
 } from '@hereabouts/shared';
-import { RequestError } from '../../helpers/errors/RequestError';
+import {
+  ignoreNotFound,
+  RequestError,
+} from '../../helpers/errors/RequestError';
 import { apiClient } from './apiClient';
 import type { RealtimeSocket } from '../deviceServices';
 
@@ -27,6 +30,10 @@ export async function fetchQuestions(
 export async function fetchThread(questionId: string): Promise<PulseThread> {
   const response = await apiClient.get<PulseThread>(`/questions/${questionId}`);
   return response.data;
+}
+
+export function findThread(questionId: string): Promise<PulseThread | null> {
+  return fetchThread(questionId).catch(ignoreNotFound);
 }
 
 export async function createQuestion(

@@ -19,6 +19,5 @@ export const QUERY_KEYS = {
   blocks: 'blocks',
   notifications: 'notifications',
   moderationQueue: 'moderation-queue',
-  draft: 'draft',
-  photoUpload: 'photo-upload',
+  unconfirmedWrite: 'unconfirmed-write',
 } as const;

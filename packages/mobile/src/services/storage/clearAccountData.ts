@@ -1,13 +1,9 @@
 // Deletes an account's stored values and the photo files of its draft.
 
-import type { DeviceServices } from '../deviceServices';
-import { deleteStoredDraft } from './postDraft';
+import { deleteAccountDraft } from '../drafts/draftStore';
 import { clearAccountValues } from './storedValue';
 
-export async function clearAccountData(
-  { photos }: DeviceServices,
-  userId: string
-): Promise<void> {
-  await deleteStoredDraft(photos, userId);
+export async function clearAccountData(userId: string): Promise<void> {
+  await deleteAccountDraft(userId);
   await clearAccountValues(userId);
 }

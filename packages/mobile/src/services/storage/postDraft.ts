@@ -1,22 +1,59 @@
-// Keeps each account's post draft on the phone.
+// Reads and writes each account's post draft in AsyncStorage.
 
-import type { PostDraft } from '../../helpers/compose/postDraft';
-import type { PhotoService } from '../deviceServices';
-import { createAccountValue, type StoredValue } from './storedValue';
+import {
+  createDraftPhoto,
+  isAlwaysSensitive,
+  type DraftPhoto,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
+import { createAccountValue } from './storedValue';
 
-export function getStoredDraft(userId: string): StoredValue<PostDraft> {
-  return createAccountValue(userId, 'post-draft');
+/** Version 1.0 stored one upload id per face rule, and no upload state. */
+interface LegacyPhoto {
+  uri: string;
+  unblurredId: string;
+  blurredId: string;
 }
 
-/** Also deletes the files of the draft's photos. */
-export async function deleteStoredDraft(
-  photoService: PhotoService,
-  userId: string
+interface StoredDraft extends Omit<PostDraft, 'status' | 'photos'> {
+  status: string;
+  photos: (DraftPhoto | LegacyPhoto)[];
+}
+
+function getStoredDraft(userId: string) {
+  return createAccountValue<StoredDraft>(userId, 'post-draft');
+}
+
+function restorePhoto(
+  photo: DraftPhoto | LegacyPhoto,
+  isBlurred: boolean
+): DraftPhoto {
+  if (!('upload' in photo))
+    return {
+      ...createDraftPhoto(photo),
+      uploadId: isBlurred ? photo.blurredId : photo.unblurredId,
+    };
+  return photo.upload.status === 'uploading'
+    ? { ...photo, upload: { status: 'pending' } }
+    : photo;
+}
+
+/** No request survives a restart, so the result is never `sending` or `uploading`. */
+export async function readDraft(userId: string): Promise<PostDraft | null> {
+  const draft = await getStoredDraft(userId).load();
+  if (!draft) return null;
+  const isBlurred = isAlwaysSensitive(draft.values.category);
+  return {
+    ...draft,
+    status: draft.status === 'unsent' ? 'unsent' : 'unconfirmed',
+    photos: draft.photos.map(photo => restorePhoto(photo, isBlurred)),
+  };
+}
+
+/** Writing null removes the draft. */
+export function writeDraft(
+  userId: string,
+  draft: PostDraft | null
 ): Promise<void> {
-  const storedDraft = getStoredDraft(userId);
-  const draft = await storedDraft.load();
-  await storedDraft.save(null);
-  await Promise.allSettled(
-    (draft?.photos ?? []).map(photo => photoService.deletePhoto(photo.uri))
-  );
+  return getStoredDraft(userId).save(draft);
 }

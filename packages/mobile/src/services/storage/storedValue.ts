@@ -1,5 +1,5 @@
-// JSON values that survive a restart. A changed format needs a new key and a
-// migration from the old one.
+// JSON values that survive a restart. A changed format needs a migration from
+// the old one.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

@@ -1,0 +1,92 @@
+// Notes on the pin beside the Post button, because a post can be sent without
+// scrolling to the map: its distance if it is far, and how exactly others see it.
+
+import { calculateDistanceM, type Position } from '@hereabouts/shared';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet, View } from 'react-native';
+import { useLocation } from '../../context/LocationContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import {
+  isSensitiveDraft,
+  type PostDraft,
+} from '../../helpers/compose/postDraft';
+import { formatDistance } from '../../helpers/format/formatText';
+import { IconLabel } from '../common/IconLabel';
+import { Notice } from '../common/Notice';
+
+interface DistanceNoticeProps {
+  position: Position;
+  onMove: (position: Position) => void;
+}
+
+interface PinNotesProps {
+  draft: PostDraft;
+  position: Position | null;
+  onMove: (position: Position) => void;
+}
+
+const MAX_DEVICE_DISTANCE_M = 500;
+
+function DistanceNotice({ position, onMove }: DistanceNoticeProps) {
+  const { fix } = useLocation();
+  const { center, isManual, placeName, radiusKm } = useSearchArea();
+  const references = [
+    fix && {
+      position: fix.position,
+      maxDistanceM: Math.max(MAX_DEVICE_DISTANCE_M, fix.accuracyM),
+      name: 'you',
+      actionLabel: 'Move it here',
+    },
+    isManual &&
+      center && {
+        position: center,
+        maxDistanceM: radiusKm * 1_000,
+        name: placeName ?? 'your feed’s area',
+        actionLabel: 'Move it there',
+      },
+  ];
+
+  for (const reference of references) {
+    if (!reference) continue;
+    const distanceM = calculateDistanceM(position, reference.position);
+    if (distanceM > reference.maxDistanceM)
+      return (
+        <Notice
+          icon={MapPin}
+          message={`The pin is ${formatDistance(distanceM)} from ${reference.name}.`}
+          action={{
+            label: reference.actionLabel,
+            onPress: () => onMove(reference.position),
+          }}
+        />
+      );
+  }
+  return null;
+}
+
+export function PinNotes({ draft, position, onMove }: PinNotesProps) {
+  const isSensitive = isSensitiveDraft(draft);
+
+  return (
+    <View style={styles.notes}>
+      {position && <DistanceNotice position={position} onMove={onMove} />}
+      <View style={styles.visibility}>
+        <IconLabel
+          icon={isSensitive ? CircleDashed : MapPin}
+          label={
+            isSensitive
+              ? 'Others see an approximate area'
+              : 'Everyone will see the exact spot'
+          }
+          isCompact
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: 6, marginTop: -4 },
+  visibility: { alignItems: 'center' },
+});

@@ -1,0 +1,48 @@
+// Opens Compose with a copy of one of the user's posts.
+
+import type { Post } from '@hereabouts/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useFeedback } from '../../context/FeedbackContext';
+import {
+  createDraftFromPost,
+  hasDraftContent,
+} from '../../helpers/compose/postDraft';
+import { addPhotos } from '../../services/drafts/draftPhotos';
+import {
+  deleteDraft,
+  getDraft,
+  updateDraft,
+} from '../../services/drafts/draftStore';
+
+export function usePostAgain(post: Post): () => void {
+  const navigation = useNavigation();
+  const { apiBaseUrl } = useDeviceServices();
+  const { askConfirmation, showWarning } = useFeedback();
+
+  async function postAgain() {
+    const canReplaceDraft =
+      !hasDraftContent(getDraft()) ||
+      (await askConfirmation({
+        title: 'Replace your draft?',
+        message:
+          'You have a post that isn’t sent yet. What you wrote and added there will be lost.',
+        confirmLabel: 'Replace draft',
+        cancelLabel: 'Keep draft',
+        isDestructive: true,
+      }));
+    if (!canReplaceDraft) return;
+
+    await deleteDraft();
+    await updateDraft(createDraftFromPost(post));
+    navigation.navigate('Compose');
+
+    // The draft gets files of its own, so it survives the deletion of `post`.
+    const hasAddedAll = await addPhotos(
+      post.photos.map(photo => apiBaseUrl + photo.url)
+    );
+    if (!hasAddedAll) showWarning('A photo couldn’t be copied. Add it again.');
+  }
+
+  return () => void postAgain();
+}
