@@ -29,7 +29,7 @@ export const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.md;
 
 export function DetailToolbar({ post, isOverPhoto }: DetailToolbarProps) {
   const { colors } = useTheme();
-  const { shareText } = useDeviceServices();
+  const { apiBaseUrl, shareText } = useDeviceServices();
   const { showError } = useFeedback();
   const isOwnPost = useSession().user?.id === post.author.id;
   const isFocused = useIsFocused();
@@ -60,7 +60,7 @@ export function DetailToolbar({ post, isOverPhoto }: DetailToolbarProps) {
           icon={Share}
           accessibilityLabel="Share"
           onPress={() =>
-            void shareText(createShareText(post, clock)).catch(showError)
+            void shareText(createShareText(post, clock, apiBaseUrl)).catch(showError)
           }
         />
         {!isOwnPost && (

@@ -64,15 +64,22 @@ export function formatTimeRange(
   return `${start} to ${endDay}${formatTimeOfDay(endsAt, clock)}`;
 }
 
-/** With dates in place of "Today", for text that is read on another day. */
+/** "Sun, Jun 14, 8:15 AM", for text that is read on another day. */
+export function formatDatedTime(date: Date, clock: Clock): string {
+  return `${format(date, 'EEE, MMM d')}, ${formatTimeOfDay(date, clock)}`;
+}
+
+/** "Sun, Jun 14, 8:15 AM to 2:00 PM". */
 export function formatDatedTimeRange(
   startsAt: Date,
   endsAt: Date,
   clock: Clock
 ): string {
-  return [startsAt, endsAt]
-    .map(date => `${format(date, 'MMM d')}, ${formatTimeOfDay(date, clock)}`)
-    .join(' to ');
+  const formatEnd =
+    differenceInCalendarDays(endsAt, startsAt) === 0
+      ? formatTimeOfDay
+      : formatDatedTime;
+  return `${formatDatedTime(startsAt, clock)} to ${formatEnd(endsAt, clock)}`;
 }
 
 /** The short form on a card: "Until 2:00 PM", "40 min left" or a future range. */

@@ -1,30 +1,40 @@
-// A post as plain text for the share sheet.
+// A post as a message for the share sheet, which ends with the link to its page.
 
 import {
   describePostKind,
   describePostState,
+  getPostPath,
+  listDetailFields,
   listPostFacts,
   type Post,
 } from '@hereabouts/shared';
-import {
-  formatDatedTimeRange,
-  formatDateTime,
-  type Clock,
-} from '../format/formatTime';
+import { formatDatedTime, formatDatedTimeRange, type Clock } from '../format/formatTime';
+import { summarizePost } from './describePost';
 
-export function createShareText(post: Post, clock: Clock): string {
-  const mapUrl = `https://www.google.com/maps/search/?api=1&query=${post.display_lat.toFixed(5)},${post.display_lng.toFixed(5)}`;
+/** The facts that `summarizePost` omits: times, and values to copy verbatim. */
+function listRemainingFacts(post: Post, clock: Clock): string[] {
+  const labels = listDetailFields(post.category)
+    .filter(([, field]) => field.control === 'time' || 'isVerbatim' in field)
+    .map(([, field]) => field.label);
 
-  return [
-    `${describePostKind(post)}: ${post.title}`,
-    post.body,
-    ...listPostFacts(post, date => formatDateTime(date, clock)).map(
-      fact => `${fact.label}: ${fact.value}`
-    ),
-    `When: ${formatDatedTimeRange(new Date(post.starts_at), new Date(post.ends_at), clock)}`,
-    `${post.is_sensitive ? 'Approximate area' : 'Where'}: ${mapUrl}`,
-    `${describePostState(post)} on Hereabouts (${post.confirm_count} confirmed, ${post.dispute_count} disputed)`,
-  ]
-    .filter(Boolean)
-    .join('\n');
+  return listPostFacts(post, date => formatDatedTime(date, clock))
+    .filter(({ label }) => labels.includes(label))
+    .map(({ label, value }) => `${label}: ${value}`);
+}
+
+export function createShareText(post: Post, clock: Clock, baseUrl: string): string {
+  const paragraphs = [
+    [`${describePostKind(post)}: ${post.title}`, post.body],
+    [
+      summarizePost(post),
+      ...listRemainingFacts(post, clock),
+      formatDatedTimeRange(new Date(post.starts_at), new Date(post.ends_at), clock),
+    ],
+    [
+      `Marked “${describePostState(post)}” on Hereabouts. See the place and the latest news:`,
+      baseUrl + getPostPath(post.id),
+    ],
+  ];
+
+  return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
 }

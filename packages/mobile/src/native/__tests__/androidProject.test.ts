@@ -63,3 +63,10 @@ it('refers to packages where npm installed them', () => {
   expect(packagePaths).toContain('@react-native/gradle-plugin');
   expect(missingPaths).toEqual([]);
 });
+
+it('opens /p/ links of the configured host, and hereabouts:// links', () => {
+  expect(findAll(manifest, /<data (.*) \/>/g)).toEqual([
+    'android:scheme="https" android:host="${linkHost}" android:pathPrefix="/p/"',
+    'android:scheme="hereabouts"',
+  ]);
+});

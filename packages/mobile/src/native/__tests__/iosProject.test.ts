@@ -52,3 +52,15 @@ it('declares no tracking in the privacy manifest', () => {
 
   expect(privacy.NSPrivacyTracking).toBe(false);
 });
+
+it('registers the hereabouts URL scheme', () => {
+  expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['hereabouts']);
+});
+
+it('takes the associated domain from the build', () => {
+  expect(
+    plist.parse(readProjectFile('Hereabouts/Hereabouts.entitlements'))
+  ).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:$(HEREABOUTS_LINK_HOST)'],
+  });
+});

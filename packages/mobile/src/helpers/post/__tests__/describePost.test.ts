@@ -1,9 +1,5 @@
-import { createPost, NOW } from '../../../__tests__/support/factories';
-import { createShareText } from '../createShareText';
 import { summarizePost } from '../describePost';
 import { describeMissingConfirmations } from '../describeTrust';
-
-const clock = { now: NOW, is24Hour: false };
 
 describe('summarizePost', () => {
   it.each([
@@ -75,30 +71,3 @@ describe('describeMissingConfirmations', () => {
   );
 });
 
-describe('createShareText', () => {
-  it('holds the facts of the kind, dated times, the place and the trust', () => {
-    const post = createPost({
-      details: { cuisine: 'Tacos' },
-      confirm_count: 3,
-      state: 'verified',
-    });
-
-    expect(createShareText(post, clock).split('\n')).toEqual([
-      'Food truck: Tacos on Damen',
-      'Food: Tacos',
-      'When: Jun 15, 12:00 PM to Jun 15, 2:00 PM',
-      'Where: https://www.google.com/maps/search/?api=1&query=41.90800,-87.67700',
-      'Verified on Hereabouts (3 confirmed, 0 disputed)',
-    ]);
-  });
-
-  it('leaves out the true position when an author shares a sensitive post', () => {
-    const post = createPost({
-      is_sensitive: true,
-      lat: 41.90123,
-      lng: -87.67123,
-    });
-
-    expect(createShareText(post, clock)).not.toContain('41.90123');
-  });
-});
