@@ -2,6 +2,7 @@
 
 import type { TaskList } from 'graphile-worker';
 import { purgeFrozenAccounts } from '../services/accounts/deletion';
+import { deleteExpiredSessions } from '../services/auth/sessions';
 import { deleteExpiredSignInCodes } from '../services/auth/signInCodes';
 import type { Dependencies } from '../services/dependencies';
 import type { JobPayloads } from '../services/queue/jobQueue';
@@ -28,6 +29,7 @@ export const CRONTAB = `
   10 * * * * delete_unattached_photos ?max=1
   20 * * * * purge_frozen_accounts ?max=1
   30 * * * * delete_expired_sign_in_codes ?max=1
+  35 4 * * * delete_expired_sessions ?max=1
   40 * * * * delete_expired_notifications ?max=1
 `;
 
@@ -68,5 +70,6 @@ export function createTaskList(dependencies: Dependencies): TaskList {
     delete_unattached_photos: toMaintenanceTask(deleteUnattachedPhotos),
     purge_frozen_accounts: toMaintenanceTask(purgeFrozenAccounts),
     delete_expired_sign_in_codes: toMaintenanceTask(deleteExpiredSignInCodes),
+    delete_expired_sessions: toMaintenanceTask(deleteExpiredSessions),
   };
 }

@@ -33,6 +33,11 @@ const emailSchema = z
   .max(MAX_EMAIL_LENGTH, 'That e-mail address is too long')
   .pipe(z.email({ pattern: EMAIL_PATTERN, error: INVALID_EMAIL_MESSAGE }));
 
+/** Codes go to the result, because `name+tag@` may have another owner than `name@`. */
+export function removeEmailTag(email: string): string {
+  return email.replace(/^([^@][^+@]*)\+[^@]*/, '$1');
+}
+
 export const codeRequestSchema = z.object({ email: emailSchema });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 

@@ -1,6 +1,6 @@
 // The second step of sign-in: the code from the e-mail.
 
-import { SIGN_IN_CODE_LENGTH } from '@hereabouts/shared';
+import { removeEmailTag, SIGN_IN_CODE_LENGTH } from '@hereabouts/shared';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { StyleSheet, View } from 'react-native';
 import { useCodeForm } from '../../hooks/auth/useSignInForms';
@@ -27,7 +27,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
       <StepIntro
         icon={MailCheck}
         title="Check your e-mail"
-        message={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}.`}
+        message={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${removeEmailTag(email)}.`}
       />
       <TextField
         control={control}

@@ -13,7 +13,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
-  const { control, isSubmitting, submitForm } = useEmailForm(
+  const { control, mayHaveCode, skipRequest, isSubmitting, submitForm } = useEmailForm(
     initialEmail,
     onCodeSent
   );
@@ -47,6 +47,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
+      {mayHaveCode && (
+        <Button label="I already have a code" variant="text" size="small" onPress={skipRequest} />
+      )}
     </FormLayout>
   );
 }

@@ -13,14 +13,23 @@ import { z } from 'zod';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { describeError } from '../../helpers/errors/describeError';
-import { isConnectionError } from '../../helpers/errors/RequestError';
+import { hasErrorCode, isConnectionError, RequestError } from '../../helpers/errors/RequestError';
 import {
   createSession,
   requestSignInCode,
   updateUser,
 } from '../../services/api/auth';
 
+// After these errors, a late mail or an earlier one can hold a valid code.
+const CODE_POSSIBLE_ERRORS = ['timeout', 'service_unavailable', 'rate_limited'] as const;
+
 const handleFormSchema = z.object({ handle: handleSchema });
+
+/** The server's message for `fieldName` if `error` has one, otherwise that of its code. */
+function describeFieldError(error: unknown, fieldName: string): string {
+  const fields = error instanceof RequestError ? error.fields : {};
+  return fields[fieldName] ?? describeError(error);
+}
 
 export function useEmailForm(
   initialEmail: string,
@@ -36,12 +45,17 @@ export function useEmailForm(
       await requestSignInCode(request);
       onCodeSent(request.email);
     } catch (error) {
-      setError('email', { message: describeError(error) });
+      setError('email', {
+        type: hasErrorCode(error, ...CODE_POSSIBLE_ERRORS) ? 'code_possible' : 'server',
+        message: describeFieldError(error, 'email'),
+      });
     }
   });
 
   return {
     control,
+    mayHaveCode: formState.errors.email?.type === 'code_possible',
+    skipRequest: () => void handleSubmit(({ email }) => onCodeSent(email))(),
     isSubmitting: formState.isSubmitting,
     submitForm: () => void submitForm(),
   };
@@ -98,7 +112,7 @@ export function useHandleForm(onSaved?: () => void) {
       setUser(await updateUser(changes));
       onSaved?.();
     } catch (error) {
-      setError('handle', { message: describeError(error) });
+      setError('handle', { message: describeFieldError(error, 'handle') });
     }
   });
 

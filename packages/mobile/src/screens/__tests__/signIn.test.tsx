@@ -86,6 +86,15 @@ describe('the e-mail step', () => {
     expect(listRequests('post', '/auth/codes')).toHaveLength(2);
   });
 
+  it('opens the code step through “I already have a code” after a 503', async () => {
+    api.onPost('/auth/codes').reply(503, createErrorBody('service_unavailable'));
+    await submitEmail();
+
+    await pressControl('I already have a code');
+
+    expect(screen.getByLabelText('Code')).toBeOnTheScreen();
+  });
+
   it('keeps the address after a failure', async () => {
     api.onPost('/auth/codes').networkError();
 
@@ -102,6 +111,12 @@ describe('the code step', () => {
     await submitCode('123 456');
 
     expect(listRequests('post', '/auth/sessions')[0].body.code).toBe('123456');
+  });
+
+  it('names the recipient without its +tag', async () => {
+    await submitEmail('resident+app@example.org');
+
+    expect(screen.getByText(/code to resident@example.org/)).toBeOnTheScreen();
   });
 
   it('names a wrong code', async () => {
@@ -172,6 +187,15 @@ describe('the handle step', () => {
     expect(
       screen.getByText('That handle is taken. Try another.')
     ).toBeOnTheScreen();
+  });
+
+  it('shows the server’s message for the handle field', async () => {
+    const fields = { handle: 'That handle is reserved.' };
+    api.onPatch('/me').reply(400, { error: { code: 'validation_failed', fields } });
+
+    await submitHandle();
+
+    expect(screen.getByText('That handle is reserved.')).toBeOnTheScreen();
   });
 
   it('resumes the vote once the handle is saved', async () => {

@@ -33,6 +33,7 @@ const config = parseConfig({
   AUTH_SECRET: 'secret-of-the-test-server',
   PHOTO_DIRECTORY: photoStorage.directory,
   PORT: '0',
+  TRUSTED_PROXY_COUNT: '1',
   READ_LIMIT_PER_MINUTE: '1000000',
   // Tests also use this pool for bulk inserts, such as the gazetteer's.
   DATABASE_TIMEOUT_MS: '600000',

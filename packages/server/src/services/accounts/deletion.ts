@@ -2,7 +2,7 @@
 
 import { HOUR_MS } from '@hereabouts/shared';
 import type { Row } from '../../db/tables';
-import { calculateEmailHmac } from '../auth/signInCodes';
+import { calculateEmailHmac } from '../auth/emailAddresses';
 import type { Dependencies } from '../dependencies';
 import { deletePhotos } from '../photos/deletePhotos';
 import { getUserRoomId } from '../events/rooms';

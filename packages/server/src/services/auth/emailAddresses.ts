@@ -2,18 +2,18 @@
 // the request schema has trimmed and lowercased.
 
 import { domainToASCII } from 'node:url';
-import { INVALID_EMAIL_MESSAGE } from '@hereabouts/shared';
+import { INVALID_EMAIL_MESSAGE, removeEmailTag } from '@hereabouts/shared';
 import { createValidationError } from '../errors/ApiError';
 import { calculateHmac } from './hashes';
 
-/** Drops a `+tag`, which may have another owner, and encodes the domain as ASCII. */
+/** Drops a `+tag` and encodes the domain as ASCII. */
 export function toDeliveryAddress(email: string): string {
-  const [localPart = '', domain = ''] = email.split('@');
+  const [localPart = '', domain = ''] = removeEmailTag(email).split('@');
   const asciiDomain = domainToASCII(domain);
   if (!asciiDomain)
     throw createValidationError({ email: INVALID_EMAIL_MESSAGE });
 
-  return `${localPart.replace(/(?<=.)\+.*/, '')}@${asciiDomain}`;
+  return `${localPart}@${asciiDomain}`;
 }
 
 /** Equal for all addresses of one mailbox, as is the `users.mailbox_key` column. */

@@ -230,4 +230,3 @@ export async function deleteExpiredSignInCodes({
     .where('expires_at', '<=', clock.getNow())
     .execute();
 }
-export { calculateEmailHmac };
