@@ -74,7 +74,8 @@ export function createViteConfig(
       [`${API_PATH}/`]: createPrefixProxy(API_PATH, apiPort),
       [`${CONTROL_PATH}/`]: createPrefixProxy(CONTROL_PATH, controlPort),
       // The root-relative URLs in the page of a shared post.
-      '^/(photos/|posts/|privacy|guidelines|delete-account)': getLoopbackUrl(apiPort),
+      '^/(photos/|posts/|privacy|guidelines|delete-account)':
+        getLoopbackUrl(apiPort),
       '/socket.io/': {
         target: getLoopbackUrl(apiPort),
         ws: true,

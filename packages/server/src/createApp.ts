@@ -8,13 +8,16 @@ import { closeStalledRequests } from './middleware/closeStalledRequests';
 import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors';
 import { limitConcurrentRequests } from './middleware/limitConcurrentRequests';
 import { logRequests } from './middleware/logRequests';
+import { createAssociationFilesRouter } from './routes/associationFiles';
 import { createAuthRouter } from './routes/auth';
 import { createCityRouter } from './routes/city';
+import { createDeletionPagesRouter } from './routes/deletionPages';
 import { createFeedRouter } from './routes/feed';
 import { createFollowsRouter } from './routes/follows';
 import { createMeRouter } from './routes/me';
 import { createModerationRouter } from './routes/moderation';
 import { createNotificationsRouter } from './routes/notifications';
+import { createPagesRouter } from './routes/pages';
 import { createPhotosRouter } from './routes/photos';
 import { createPlacesRouter } from './routes/places';
 import { createPostsRouter } from './routes/posts';
@@ -53,6 +56,9 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createFollowsRouter(dependencies));
   app.use(createModerationRouter(dependencies));
   app.use(createStatusRouter(dependencies));
+  app.use(createPagesRouter(dependencies));
+  app.use(createDeletionPagesRouter(dependencies));
+  app.use(createAssociationFilesRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleErrors(dependencies));

@@ -38,6 +38,27 @@ const positiveIntegerSchema = z.coerce
   .int()
   .min(1);
 
+const originSchema = z
+  .string()
+  .regex(
+    /^https?:\/\/[^\s/?#@]+\/?$/,
+    'must be an http:// or https:// URL without a path'
+  )
+  .transform(url => url.replace(/\/$/, ''));
+
+const fingerprintsSchema = z
+  .string()
+  .transform(list =>
+    list
+      .trim()
+      .toUpperCase()
+      .split(/\s*,\s*/)
+  )
+  .refine(
+    list => list.every(item => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(item)),
+    'must be comma-separated SHA-256 fingerprints of 32 colon-separated bytes'
+  );
+
 const databaseSchema = z.object({
   DATABASE_URL: createUrlSchema('postgres', 'postgresql'),
 });
@@ -57,6 +78,12 @@ const configSchema = databaseSchema
     // Below the app's request timeout of 10 s, so that the app gets the error.
     DATABASE_TIMEOUT_MS: timeoutSchema.default(8_000),
     CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+    PUBLIC_URL: originSchema.optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters or digits')
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: fingerprintsSchema.optional(),
     LOG_LEVEL: z
       .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
       .default('info'),
@@ -76,6 +103,9 @@ const configSchema = databaseSchema
     databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
     contactEmail:
       variables.CONTACT_EMAIL ?? extractAddress(variables.MAIL_FROM),
+    publicUrl: variables.PUBLIC_URL,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS,
     logLevel: variables.LOG_LEVEL,
   }));
 

@@ -1,10 +1,12 @@
-// Turns every error into the API's error body.
+// Turns every error into the API's error body, or into an error page.
 
 import {
   HTTP_STATUS_BY_ERROR_CODE,
   MAX_MESSAGE_BYTES,
 } from '@hereabouts/shared';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
+import { FAILURE_PAGE, NOT_FOUND_PAGE } from '../pages/errorPages';
+import { sendPage } from '../pages/layout';
 import { ApiError } from '../services/errors/ApiError';
 import type { Dependencies } from '../services/dependencies';
 import { toApiError, toErrorResponse } from '../services/errors/toApiError';
@@ -32,18 +34,42 @@ export const rejectUnknownRoute: RequestHandler = request => {
   );
 };
 
-export function handleErrors({ logger }: Dependencies): ErrorRequestHandler {
+/** Sets the status and headers for `error`, and returns it as an ApiError. */
+export function setErrorStatus(
+  { logger }: Dependencies,
+  response: Response,
+  error: unknown
+): ApiError {
+  const apiError = toApiError(translateExpressError(error), logger);
+  if (apiError.retryAfterSeconds !== undefined)
+    response.set('Retry-After', String(apiError.retryAfterSeconds));
+  response.status(HTTP_STATUS_BY_ERROR_CODE[apiError.code]);
+  return apiError;
+}
+
+export function handleErrors(dependencies: Dependencies): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) next(error);
+    else
+      response.json(
+        toErrorResponse(setErrorStatus(dependencies, response, error))
+      );
+  };
+}
+
+export function handlePageErrors(
+  dependencies: Dependencies
+): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) {
       next(error);
       return;
     }
 
-    const apiError = toApiError(translateExpressError(error), logger);
-    if (apiError.retryAfterSeconds !== undefined)
-      response.set('Retry-After', String(apiError.retryAfterSeconds));
-    response
-      .status(HTTP_STATUS_BY_ERROR_CODE[apiError.code])
-      .json(toErrorResponse(apiError));
+    const { code } = setErrorStatus(dependencies, response, error);
+    // A truncated link fails validation.
+    if (code === 'not_found' || code === 'validation_failed')
+      sendPage(response.status(404), NOT_FOUND_PAGE);
+    else sendPage(response, FAILURE_PAGE);
   };
 }

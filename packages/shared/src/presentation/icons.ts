@@ -33,3 +33,9 @@ export type IconName =
   | 'trash'
   | 'triangle-alert'
   | 'truck';
+
+/** The SVG paths of the Hereabouts mark, in a view box of 100 by 100. */
+export const LOGO_PATHS = {
+  pin: 'M50 14 L78 28 L78 60 L50 88 L22 60 L22 28 Z',
+  check: 'M37 46 L46 55 L63 38',
+};

@@ -45,3 +45,10 @@ export function describePostEnding({ close_reason }: Post): string {
     ? `Closed by the author: ${CLOSE_REASON_LABELS[close_reason]}`
     : 'This post has ended.';
 }
+
+export function describeVoteCounts({
+  confirm_count,
+  dispute_count,
+}: Post): string {
+  return `${confirm_count} confirmed, ${dispute_count} disputed`;
+}

@@ -39,8 +39,14 @@ type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 /** The colors that have a tint. */
-export type Tone =
-  'primary' | 'verified' | 'unverified' | 'disputed' | 'warning';
+export const TONES = [
+  'primary',
+  'verified',
+  'unverified',
+  'disputed',
+  'warning',
+] as const;
+export type Tone = (typeof TONES)[number];
 
 export interface Theme {
   isDark: boolean;

@@ -13,10 +13,8 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
-  const { control, mayHaveCode, skipRequest, isSubmitting, submitForm } = useEmailForm(
-    initialEmail,
-    onCodeSent
-  );
+  const { control, mayHaveCode, skipRequest, isSubmitting, submitForm } =
+    useEmailForm(initialEmail, onCodeSent);
 
   return (
     <FormLayout
@@ -48,7 +46,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         onSubmitEditing={submitForm}
       />
       {mayHaveCode && (
-        <Button label="I already have a code" variant="text" size="small" onPress={skipRequest} />
+        <Button
+          label="I already have a code"
+          variant="text"
+          size="small"
+          onPress={skipRequest}
+        />
       )}
     </FormLayout>
   );

@@ -1,5 +1,6 @@
 // The Hereabouts mark: a hexagonal pin with a check.
 
+import { LOGO_PATHS } from '@hereabouts/shared';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -9,12 +10,9 @@ export function Logo({ size }: { size: number }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={24} fill={colors.brand} />
+      <Path d={LOGO_PATHS.pin} fill={colors.white} />
       <Path
-        d="M50 14 L78 28 L78 60 L50 88 L22 60 L22 28 Z"
-        fill={colors.white}
-      />
-      <Path
-        d="M37 46 L46 55 L63 38"
+        d={LOGO_PATHS.check}
         fill="none"
         stroke={colors.brand}
         strokeWidth={7}

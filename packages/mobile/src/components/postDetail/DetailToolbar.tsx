@@ -60,7 +60,9 @@ export function DetailToolbar({ post, isOverPhoto }: DetailToolbarProps) {
           icon={Share}
           accessibilityLabel="Share"
           onPress={() =>
-            void shareText(createShareText(post, clock, apiBaseUrl)).catch(showError)
+            void shareText(createShareText(post, clock, apiBaseUrl)).catch(
+              showError
+            )
           }
         />
         {!isOwnPost && (

@@ -8,7 +8,11 @@ import {
   listPostFacts,
   type Post,
 } from '@hereabouts/shared';
-import { formatDatedTime, formatDatedTimeRange, type Clock } from '../format/formatTime';
+import {
+  formatDatedTime,
+  formatDatedTimeRange,
+  type Clock,
+} from '../format/formatTime';
 import { summarizePost } from './describePost';
 
 /** The facts that `summarizePost` omits: times, and values to copy verbatim. */
@@ -22,13 +26,21 @@ function listRemainingFacts(post: Post, clock: Clock): string[] {
     .map(({ label, value }) => `${label}: ${value}`);
 }
 
-export function createShareText(post: Post, clock: Clock, baseUrl: string): string {
+export function createShareText(
+  post: Post,
+  clock: Clock,
+  baseUrl: string
+): string {
   const paragraphs = [
     [`${describePostKind(post)}: ${post.title}`, post.body],
     [
       summarizePost(post),
       ...listRemainingFacts(post, clock),
-      formatDatedTimeRange(new Date(post.starts_at), new Date(post.ends_at), clock),
+      formatDatedTimeRange(
+        new Date(post.starts_at),
+        new Date(post.ends_at),
+        clock
+      ),
     ],
     [
       `Marked “${describePostState(post)}” on Hereabouts. See the place and the latest news:`,

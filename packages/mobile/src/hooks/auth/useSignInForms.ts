@@ -13,7 +13,11 @@ import { z } from 'zod';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { describeError } from '../../helpers/errors/describeError';
-import { hasErrorCode, isConnectionError, RequestError } from '../../helpers/errors/RequestError';
+import {
+  hasErrorCode,
+  isConnectionError,
+  RequestError,
+} from '../../helpers/errors/RequestError';
 import {
   createSession,
   requestSignInCode,
@@ -21,7 +25,11 @@ import {
 } from '../../services/api/auth';
 
 // After these errors, a late mail or an earlier one can hold a valid code.
-const CODE_POSSIBLE_ERRORS = ['timeout', 'service_unavailable', 'rate_limited'] as const;
+const CODE_POSSIBLE_ERRORS = [
+  'timeout',
+  'service_unavailable',
+  'rate_limited',
+] as const;
 
 const handleFormSchema = z.object({ handle: handleSchema });
 
@@ -46,7 +54,9 @@ export function useEmailForm(
       onCodeSent(request.email);
     } catch (error) {
       setError('email', {
-        type: hasErrorCode(error, ...CODE_POSSIBLE_ERRORS) ? 'code_possible' : 'server',
+        type: hasErrorCode(error, ...CODE_POSSIBLE_ERRORS)
+          ? 'code_possible'
+          : 'server',
         message: describeFieldError(error, 'email'),
       });
     }

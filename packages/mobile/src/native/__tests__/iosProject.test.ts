@@ -61,6 +61,8 @@ it('takes the associated domain from the build', () => {
   expect(
     plist.parse(readProjectFile('Hereabouts/Hereabouts.entitlements'))
   ).toEqual({
-    'com.apple.developer.associated-domains': ['applinks:$(HEREABOUTS_LINK_HOST)'],
+    'com.apple.developer.associated-domains': [
+      'applinks:$(HEREABOUTS_LINK_HOST)',
+    ],
   });
 });

@@ -87,7 +87,9 @@ describe('the e-mail step', () => {
   });
 
   it('opens the code step through “I already have a code” after a 503', async () => {
-    api.onPost('/auth/codes').reply(503, createErrorBody('service_unavailable'));
+    api
+      .onPost('/auth/codes')
+      .reply(503, createErrorBody('service_unavailable'));
     await submitEmail();
 
     await pressControl('I already have a code');
@@ -191,7 +193,9 @@ describe('the handle step', () => {
 
   it('shows the server’s message for the handle field', async () => {
     const fields = { handle: 'That handle is reserved.' };
-    api.onPatch('/me').reply(400, { error: { code: 'validation_failed', fields } });
+    api
+      .onPatch('/me')
+      .reply(400, { error: { code: 'validation_failed', fields } });
 
     await submitHandle();
 

@@ -79,6 +79,15 @@ const createMessage = () => ({
 export const ROUTE_REQUESTS = {
   'GET /health': () => ({}),
   'GET /about': () => ({}),
+  'GET /p/:postId': ({ post }) => ({ params: { postId: post.id } }),
+  'GET /posts/:postId/map': ({ post }) => ({ params: { postId: post.id } }),
+  'GET /privacy': () => ({}),
+  'GET /guidelines': () => ({}),
+  'GET /delete-account': () => ({}),
+  'POST /delete-account': ({ user }) => ({ body: { email: user.email } }),
+  'POST /delete-account/confirm': ({ user, code }) => ({
+    body: { email: user.email, code, confirmation: 'DELETE' },
+  }),
   'GET /feed': () => ({
     query: {
       ...SEARCH,

@@ -21,6 +21,21 @@ describe('parseConfig', () => {
     });
   });
 
+  it('normalizes PUBLIC_URL and ANDROID_CERT_FINGERPRINTS', () => {
+    const fingerprint = Array(32).fill('AB').join(':');
+
+    const config = parseConfig({
+      ...REQUIRED_VARIABLES,
+      PUBLIC_URL: 'https://example.org/',
+      ANDROID_CERT_FINGERPRINTS: `${fingerprint}, ${fingerprint.toLowerCase()}`,
+    });
+
+    expect(config).toMatchObject({
+      publicUrl: 'https://example.org',
+      androidCertFingerprints: [fingerprint, fingerprint],
+    });
+  });
+
   it.each([
     ['AUTH_SECRET', 'short', 'must have at least 16 characters'],
     ['SMTP_URL', 'mail.example.org', 'must start with smtp:// or smtps://'],
@@ -33,6 +48,21 @@ describe('parseConfig', () => {
     ['PORT', '70000', 'must be an integer from 0 to 65535'],
     ['TRUSTED_PROXY_COUNT', 'true', 'must be an integer from 0 to 100'],
     ['READ_LIMIT_PER_MINUTE', '0', 'must be a positive integer'],
+    [
+      'PUBLIC_URL',
+      'https://example.org/app',
+      'must be an http:// or https:// URL without a path',
+    ],
+    [
+      'APPLE_TEAM_ID',
+      'ABCDE12345.app.hereabouts',
+      'must be 10 capital letters or digits',
+    ],
+    [
+      'ANDROID_CERT_FINGERPRINTS',
+      'AB:CD',
+      'must be comma-separated SHA-256 fingerprints of 32 colon-separated bytes',
+    ],
     ['LOG_LEVEL', 'all', 'must be one of debug, info, warn, error, silent'],
   ])('refuses %s=%s without quoting it', (name, value, problem) => {
     expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(

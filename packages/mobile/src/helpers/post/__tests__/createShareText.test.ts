@@ -28,7 +28,11 @@ it('holds the text, summary, dated times and state, and ends with the link', () 
 });
 
 it.each([
-  ['lost_pet', { last_seen_at: '2026-06-14T13:15:00Z' }, 'Last seen: Sun, Jun 14, 8:15 AM'],
+  [
+    'lost_pet',
+    { last_seen_at: '2026-06-14T13:15:00Z' },
+    'Last seen: Sun, Jun 14, 8:15 AM',
+  ],
   ['lost_pet', { contact_text: '555-0142' }, 'Contact: 555-0142'],
   ['deal', { coupon_code: 'BEAN' }, 'Code: BEAN'],
 ])('writes the %s details %j as %j', (category, details, expectedLine) => {
@@ -42,7 +46,11 @@ it('dates ends_at when it is on another day', () => {
 });
 
 it('omits the true position when an author shares a sensitive post', () => {
-  const lines = listLines({ is_sensitive: true, lat: 41.90123, lng: -87.67123 });
+  const lines = listLines({
+    is_sensitive: true,
+    lat: 41.90123,
+    lng: -87.67123,
+  });
 
   expect(lines.join()).not.toContain('41.90123');
 });
