@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { parseConfig } from './config/config';
 import { runEntryPoint } from './config/StartupError';
 import { createDependencies } from './createDependencies';
+import { assertTablesExist } from './db/assertTablesExist';
 import { assertDatabaseMigrated } from './db/migrate';
 import { isTransientFault } from './services/errors/isTransientFault';
 import { startServer } from './startServer';
@@ -14,6 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 await runEntryPoint(async () => {
   const config = parseConfig(process.env);
   await assertDatabaseMigrated(config.databaseUrl);
+  await assertTablesExist(config.databaseUrl);
   const dependencies = createDependencies(config);
 
   // graphile-worker does not await the query that stores a job's outcome, so an

@@ -33,6 +33,19 @@ describe('starting the server', () => {
     );
   });
 
+  it('names a table that a partial restore left out', async () => {
+    const { database, environment } = await createDeployment();
+    await database.runQuery('alter table posts rename to other');
+
+    const result = await runCommand('main.js', environment);
+
+    expect(result).toMatchObject(
+      toFailure(
+        `The database at ${database.address} lacks tables (posts): restore a backup as docs/operations.md describes.`
+      )
+    );
+  });
+
   it('names a port that is in use', async () => {
     const { environment } = await createDeployment();
     const port = await startTcpServer();

@@ -1,27 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createDeployment } from '../support/deployment';
+import { createDeployment, sendPhoto } from '../support/deployment';
 import { getPreloadOption } from '../support/serverProcess';
 
 const EMAIL = 'resident@example.org';
-const JPEG = await sharp({
-  create: { width: 64, height: 64, channels: 3, background: 'teal' },
-})
-  .jpeg()
-  .toBuffer();
 
 function requestCode(server) {
   return server.requestAs().post('/auth/codes').send({ email: EMAIL });
-}
-
-function sendPhoto(server, owner, id) {
-  return server
-    .requestAs(owner)
-    .post('/photos')
-    .field({ id, category: 'deal' })
-    .attach('photo', JPEG, 'photo.jpg');
 }
 
 describe('an SMTP outage', () => {
@@ -77,10 +63,10 @@ describe('a photo upload', { timeout: 180_000 }, () => {
     // Root ignores permissions, so a file replaces the directory.
     await rm(photoDirectory, { recursive: true });
     await writeFile(photoDirectory, '');
-    const failure = await sendPhoto(server, owner, id);
+    const failure = await sendPhoto(server, owner, { id });
     await rm(photoDirectory);
     await mkdir(photoDirectory);
-    const retry = await sendPhoto(server, owner, id).expect(201);
+    const retry = await sendPhoto(server, owner, { id }).expect(201);
 
     expect(failure.body.error.code).toBe('service_unavailable');
     await server.requestAs().get(retry.body.url).expect(200);
@@ -95,8 +81,8 @@ describe('a photo upload', { timeout: 180_000 }, () => {
     const owner = await database.createUser();
     const id = randomUUID();
 
-    const failure = await sendPhoto(server, owner, id);
-    const retry = await sendPhoto(server, owner, id);
+    const failure = await sendPhoto(server, owner, { id });
+    const retry = await sendPhoto(server, owner, { id });
 
     expect(failure.body.error.code).toBe('service_unavailable');
     expect(retry.body.check_status).toBe('passed');

@@ -7,6 +7,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import sharp from 'sharp';
 import { SMTPServer } from 'smtp-server';
 import { inject, onTestFinished } from 'vitest';
 import { startTcpProxy } from './loopback';
@@ -14,6 +15,17 @@ import { startServerProcess } from './serverProcess';
 import { createTestDatabase } from './testDatabase';
 
 export const POSITION = { lat: 41.908, lng: -87.677 };
+const JPEG = await sharp({
+  create: { width: 64, height: 64, channels: 3, background: 'teal' },
+})
+  .jpeg()
+  .toBuffer();
+
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(join(tmpdir(), 'hereabouts-test-'));
+  onTestFinished(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
 
 async function startSmtpServer() {
   const mails = [];
@@ -37,8 +49,7 @@ async function startSmtpServer() {
 export async function createDeployment() {
   const database = await createTestDatabase(inject('templateUrl'));
   const smtp = await startSmtpServer();
-  const photoDirectory = await mkdtemp(join(tmpdir(), 'hereabouts-photos-'));
-  onTestFinished(() => rm(photoDirectory, { recursive: true, force: true }));
+  const photoDirectory = await createTemporaryDirectory();
 
   const environment = {
     DATABASE_URL: database.url,
@@ -85,6 +96,14 @@ export function sendPost(server, author, fields = {}) {
 
 export async function createPost(server, author, fields = {}) {
   return (await sendPost(server, author, fields).expect(201)).body;
+}
+
+export function sendPhoto(server, owner, fields = {}) {
+  return server
+    .requestAs(owner)
+    .post('/photos')
+    .field({ category: 'deal', ...fields })
+    .attach('photo', JPEG, 'photo.jpg');
 }
 
 export function sendVote(server, voter, post, kind = 'confirm') {

@@ -2,17 +2,19 @@
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import supertest from 'supertest';
 import { expect, onTestFinished } from 'vitest';
 
-const DIST_URL = new URL('../../../dist/', import.meta.url);
+const DIST_DIRECTORY = fileURLToPath(new URL('../../../dist', import.meta.url));
 const START_TIMEOUT_MS = 45_000;
 
+/** `fileName` is absolute, or relative to dist/. */
 function spawnEntryPoint(fileName, environment, args = []) {
   const child = spawn(
     process.execPath,
-    [fileURLToPath(new URL(fileName, DIST_URL)), ...args],
+    [resolve(DIST_DIRECTORY, fileName), ...args],
     { env: environment }
   );
   const output = { stdout: '', stderr: '' };
@@ -40,8 +42,8 @@ export function getPreloadOption(fileName) {
   return `--import=${new URL(`preload/${fileName}`, import.meta.url).href}`;
 }
 
-export async function startServerProcess(environment) {
-  const { output, sendSignal } = spawnEntryPoint('main.js', environment);
+export async function startServerProcess(environment, fileName = 'main.js') {
+  const { output, sendSignal } = spawnEntryPoint(fileName, environment);
   await expect
     .poll(() => output.stderr + output.stdout, { timeout: START_TIMEOUT_MS })
     .toContain('Server listening');

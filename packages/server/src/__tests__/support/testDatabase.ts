@@ -82,6 +82,18 @@ export async function createTestDatabase(templateUrl = undefined) {
     terminateConnections: () =>
       runQuery(`select pg_terminate_backend(pid) from ${SERVER_CONNECTIONS}`),
 
+    /** Resolves with the URL for a new owner, which is no superuser. */
+    async createOwnerRole() {
+      await runQuery(`
+        create role ${name} login password '${name}';
+        alter database ${name} owner to ${name}
+      `);
+      onTestFinished(() =>
+        runQuery(`reassign owned by ${name} to current_user; drop role ${name}`)
+      );
+      return Object.assign(new URL(url), { username: name, password: name }).href;
+    },
+
     async startProxy() {
       const proxy = await startTcpProxy(host, port);
       const proxyUrl = new URL(url);
