@@ -117,7 +117,18 @@ export default defineConfig(
     files: ['packages/mobile/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
-    rules: { 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name!="AppText"] > JSXAttribute[name.name="adjustsFontSizeToFit"]',
+          message:
+            'Use AppText, which removes the lineHeight with which iOS shrinks text to 4 pt.',
+        },
+      ],
+    },
   },
   {
     files: ['**/*.{js,cjs,mjs}', '**/*.config.ts', ...TEST_FILES],

@@ -22,6 +22,8 @@
 
 input,
 textarea {
+  /* A browser gives these an intrinsic width, which the phone does not. */
+  min-width: 0;
   outline: none;
 }
 

@@ -27,11 +27,35 @@ import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>(['PlaceSearch', 'SignIn', 'Guidelines', 'Compose', 'EditPost', 'Ask', 'FollowPlace', 'EditHandle', 'PhotoViewer']);
+
+/**
+ * True for a modal and for any route above one. iOS cannot push onto a modal,
+ * and its default there is a page sheet, which has different safe-area insets.
+ */
+function isPresentedModally(
+  routes: { key: string; name: keyof StackRoutes }[],
+  routeKey: string
+): boolean {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  return routes
+    .slice(0, routeIndex + 1)
+    .some(({ name }) => MODAL_ROUTE_NAMES.has(name));
+}
+
 export function StackNavigator() {
   const { hasPassedLocationGate } = usePreferences().preferences;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={({ navigation, route }) => ({
+        headerShown: false,
+        ...(isPresentedModally(navigation.getState().routes, route.key) && {
+          presentation: 'fullScreenModal',
+          animation: 'slide_from_bottom',
+        }),
+      })}
+    >
       {hasPassedLocationGate ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (
@@ -47,12 +71,6 @@ export function StackNavigator() {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
-      <Stack.Group
-        screenOptions={{
-          presentation: 'fullScreenModal',
-          animation: 'slide_from_bottom',
-        }}
-      >
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
@@ -66,7 +84,6 @@ export function StackNavigator() {
           component={PhotoViewerScreen}
           options={{ animation: 'fade' }}
         />
-      </Stack.Group>
     </Stack.Navigator>
   );
 }

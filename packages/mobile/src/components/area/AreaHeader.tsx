@@ -40,7 +40,6 @@ export function AreaHeader({ title }: { title?: string }) {
           variant="screenTitle"
           isCompact
           adjustsFontSizeToFit
-          minimumFontScale={0.7}
         >
           {title ?? areaName ?? 'Hereabouts'}
         </AppText>

@@ -1,6 +1,6 @@
-// Text in one of the theme's sizes and colours.
+// Text in one of the theme's sizes and colors.
 
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { ColorName } from '../../theme/colors';
 import {
@@ -10,7 +10,8 @@ import {
   type TextVariant,
 } from '../../theme/metrics';
 
-interface AppTextProps extends TextProps {
+// React Native's renderer ignores minimumFontScale: its minimum is always 4 pt.
+interface AppTextProps extends Omit<TextProps, 'minimumFontScale'> {
   variant?: TextVariant;
   color?: ColorName;
   /** For bars and chips: one line, and limited growth with large system text. */
@@ -25,6 +26,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const textStyle = [TYPOGRAPHY[variant], { color: colors[color] }, style];
 
   return (
     <Text
@@ -35,7 +37,13 @@ export function AppText({
           : MAX_CONTENT_FONT_SCALE
       }
       numberOfLines={isCompact ? 1 : undefined}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
+      // If layout rounds the height below a fixed lineHeight, no font size fits
+      // and iOS uses the minimum (React Native issue 52642).
+      style={
+        textProps.adjustsFontSizeToFit
+          ? { ...StyleSheet.flatten(textStyle), lineHeight: undefined }
+          : textStyle
+      }
       {...textProps}
     />
   );

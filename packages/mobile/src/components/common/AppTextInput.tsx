@@ -1,4 +1,4 @@
-// A bare text input in the theme's type and colours.
+// A bare text input in the theme's type and colors.
 
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
@@ -30,7 +30,6 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
 
 const styles = StyleSheet.create({
   input: {
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     fontSize: TYPOGRAPHY.body.fontSize,

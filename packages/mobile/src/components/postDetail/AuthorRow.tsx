@@ -22,7 +22,6 @@ export function AuthorRow({ post }: { post: Post }) {
           variant="label"
           isCompact
           adjustsFontSizeToFit
-          minimumFontScale={0.8}
         >
           @{post.author.handle}
         </AppText>

@@ -45,9 +45,16 @@ it('delivers the keyboard insets that react-native-keyboard-controller needs', (
   );
 });
 
+it("declares notifee's local Maven repository", () => {
+  expect(readProjectFile('build.gradle')).toContain(
+    '$rootDir/../../../node_modules/@notifee/react-native/android/libs'
+  );
+});
+
 it('refers to packages where npm installed them', () => {
-  const scripts =
-    readProjectFile('settings.gradle') + readProjectFile('app/build.gradle');
+  const scripts = ['settings.gradle', 'build.gradle', 'app/build.gradle']
+    .map(readProjectFile)
+    .join('');
   const packagePaths = findAll(
     scripts,
     /(?:node_modules|\$nodeModules)\/([^"%]+)/g

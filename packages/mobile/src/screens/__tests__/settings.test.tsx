@@ -120,8 +120,18 @@ describe('the notification permission', () => {
 });
 
 describe('the theme', () => {
-  it('can be chosen signed out, and survives a restart', async () => {
+  it('changes to dark when a signed-out user chooses Dark', async () => {
     await openSettings({ user: null });
+
+    await pressControl('Dark', 'tab');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: DARK_THEME.colors.text,
+    });
+  });
+
+  it('is still dark after a restart', async () => {
+    await openSettings();
     await pressControl('Dark', 'tab');
 
     await restartApp();
