@@ -27,7 +27,17 @@ import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>(['PlaceSearch', 'SignIn', 'Guidelines', 'Compose', 'EditPost', 'Ask', 'FollowPlace', 'EditHandle', 'PhotoViewer']);
+const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>([
+  'PlaceSearch',
+  'SignIn',
+  'Guidelines',
+  'Compose',
+  'EditPost',
+  'Ask',
+  'FollowPlace',
+  'EditHandle',
+  'PhotoViewer',
+]);
 
 /**
  * True for a modal and for any route above one. iOS cannot push onto a modal,
@@ -71,19 +81,19 @@ export function StackNavigator() {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
-        <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
-        <Stack.Screen name="Compose" component={ComposeScreen} />
-        <Stack.Screen name="EditPost" component={EditPostScreen} />
-        <Stack.Screen name="Ask" component={AskScreen} />
-        <Stack.Screen name="FollowPlace" component={FollowPlaceScreen} />
-        <Stack.Screen name="EditHandle" component={EditHandleScreen} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{ animation: 'fade' }}
-        />
+      <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
+      <Stack.Screen name="Compose" component={ComposeScreen} />
+      <Stack.Screen name="EditPost" component={EditPostScreen} />
+      <Stack.Screen name="Ask" component={AskScreen} />
+      <Stack.Screen name="FollowPlace" component={FollowPlaceScreen} />
+      <Stack.Screen name="EditHandle" component={EditHandleScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade' }}
+      />
     </Stack.Navigator>
   );
 }

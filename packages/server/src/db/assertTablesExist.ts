@@ -21,6 +21,7 @@ const REQUIRED_TABLES: Record<keyof Tables, true> = {
   questions: true,
   rate_limits: true,
   reports: true,
+  retained_suspensions: true,
   sessions: true,
   sign_in_codes: true,
   updates: true,

@@ -36,11 +36,7 @@ export function AreaHeader({ title }: { title?: string }) {
             <IconLabel icon={LocateFixed} label="Near you" isCompact />
           )}
         </View>
-        <AppText
-          variant="screenTitle"
-          isCompact
-          adjustsFontSizeToFit
-        >
+        <AppText variant="screenTitle" isCompact adjustsFontSizeToFit>
           {title ?? areaName ?? 'Hereabouts'}
         </AppText>
       </Touchable>

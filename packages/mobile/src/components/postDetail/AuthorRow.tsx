@@ -18,11 +18,7 @@ export function AuthorRow({ post }: { post: Post }) {
     <View style={styles.row}>
       <Avatar handle={post.author.handle} size={40} />
       <View style={styles.text}>
-        <AppText
-          variant="label"
-          isCompact
-          adjustsFontSizeToFit
-        >
+        <AppText variant="label" isCompact adjustsFontSizeToFit>
           @{post.author.handle}
         </AppText>
         <AppText

@@ -91,7 +91,8 @@ export async function createTestDatabase(templateUrl = undefined) {
       onTestFinished(() =>
         runQuery(`reassign owned by ${name} to current_user; drop role ${name}`)
       );
-      return Object.assign(new URL(url), { username: name, password: name }).href;
+      return Object.assign(new URL(url), { username: name, password: name })
+        .href;
     },
 
     async startProxy() {
