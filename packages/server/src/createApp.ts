@@ -1,6 +1,7 @@
 // The Express app: middleware in order, then one router per resource.
 
 import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { authenticateRequests } from './middleware/authenticateRequests';
@@ -34,6 +35,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(logRequests(dependencies));
   app.use(closeStalledRequests(dependencies));
   app.use(helmet());
+  app.use(compression());
   app.use((_request, response, next) => {
     // An HTTP cache would store URLs, which hold the viewer's position.
     response.set('Cache-Control', 'no-store');
