@@ -1,6 +1,6 @@
 // The signed-in user's follows.
 
-import { followParamsSchema, followTargetSchema } from '@hereabouts/shared';
+import { followParamsSchema, followRequestSchema } from '@hereabouts/shared';
 import { Router } from 'express';
 import {
   requireAuthor,
@@ -25,7 +25,7 @@ export function createFollowsRouter(dependencies: Dependencies): Router {
 
   router.post('/follows', async (request, response) => {
     const member = requireMember(request);
-    const target = followTargetSchema.parse(request.body);
+    const target = followRequestSchema.parse(request.body);
 
     response
       .status(201)

@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import { PLACE_NAME_LENGTH } from '../limits';
+import { handleSchema } from './accounts';
 import { createTextSchema, idSchema } from './fields';
 import { latitudeSchema, longitudeSchema } from './position';
 import { categorySchema } from './postKinds';
@@ -33,6 +34,20 @@ export const followTargetSchema = z.discriminatedUnion('target_type', [
   personTargetSchema,
 ]);
 export type FollowTarget = z.infer<typeof followTargetSchema>;
+
+/** POST /follows also takes a person's handle in place of `person_id`. */
+export const followRequestSchema = z.discriminatedUnion('target_type', [
+  topicTargetSchema,
+  placeTargetSchema,
+  personTargetSchema
+    .extend({ person_handle: handleSchema })
+    .partial({ person_id: true, person_handle: true })
+    .refine(request => request.person_id ?? request.person_handle, {
+      path: ['person_id'],
+      message: 'Expected person_id or person_handle',
+    }),
+]);
+export type FollowRequest = z.infer<typeof followRequestSchema>;
 
 export const followParamsSchema = z.object({ followId: idSchema });
 

@@ -134,3 +134,56 @@ describe('unfollowing', () => {
     expect(await listFollows()).toEqual([follow]);
   });
 });
+
+describe('following by person_handle', () => {
+  function sendHandleFollow(person_handle) {
+    return requestAs(user)
+      .post('/follows')
+      .send({ target_type: 'person', person_handle });
+  }
+
+  it.each(['Taco_Truck', 'taco_truck', ' @TACO_TRUCK '])(
+    'follows Taco_Truck for %j',
+    async handle => {
+      const person = await createUser({ handle: 'Taco_Truck' });
+
+      const response = await sendHandleFollow(handle).expect(201);
+
+      expect(response.body).toMatchObject({
+        person_id: person.id,
+        person_handle: 'Taco_Truck',
+      });
+    }
+  );
+
+  it('returns 404 for a prefix of a handle', async () => {
+    await createUser({ handle: 'Taco_Truck' });
+
+    expect((await sendHandleFollow('Taco')).status).toBe(404);
+  });
+
+  it('returns the same error for a frozen account as for an unknown handle', async () => {
+    const unknownResponse = await sendHandleFollow('Taco_Truck').expect(404);
+    await sendAccountDeletion(await createUser({ handle: 'Taco_Truck' }));
+
+    const response = await sendHandleFollow('Taco_Truck');
+
+    expect(response.body).toEqual(unknownResponse.body);
+  });
+
+  it('rejects the user’s own handle', async () => {
+    const response = await sendHandleFollow(user.handle);
+
+    expect(response.body.error.fields).toEqual({
+      person_handle: 'You can’t follow yourself',
+    });
+  });
+
+  it('rejects a request without person_id and person_handle', async () => {
+    const response = await sendHandleFollow(undefined);
+
+    expect(response.body.error.fields).toEqual({
+      person_id: 'Expected person_id or person_handle',
+    });
+  });
+});

@@ -4,10 +4,12 @@ import {
   followTargetSchema,
   MAX_FOLLOWS,
   type Follow,
+  type FollowRequest,
   type FollowTarget,
 } from '@hereabouts/shared';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { assertAuthorVisible, lockActiveUser } from '../accounts/users';
+import { lockActiveUser } from '../accounts/users';
 import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { isUserVisibleTo } from '../visibility';
@@ -53,19 +55,47 @@ export async function listFollows(
   return rows.map(toFollow);
 }
 
+function createPersonNotFoundError(): ApiError {
+  return new ApiError('not_found', 'No user has this person_id or person_handle');
+}
+
+/** A user whom `userId` may not see gives the same error as an unknown one. */
+async function resolveTarget(
+  database: Database,
+  userId: string,
+  request: FollowRequest
+): Promise<FollowTarget> {
+  if (request.target_type !== 'person') return request;
+
+  const { person_id, person_handle } = request;
+  const person = await database
+    .selectFrom('users')
+    .select('id')
+    .where(eb =>
+      person_id
+        ? eb('id', '=', person_id)
+        : eb(sql`lower(handle)`, '=', person_handle?.toLowerCase())
+    )
+    .where('handle', 'is not', null)
+    .where(isUserVisibleTo(userId, 'users.id'))
+    .executeTakeFirstOrThrow(createPersonNotFoundError);
+  if (person.id === userId) {
+    throw createValidationError({
+      [person_id ? 'person_id' : 'person_handle']: 'You can’t follow yourself',
+    });
+  }
+  return { target_type: 'person', person_id: person.id };
+}
+
 /** Following a target again returns the stored follow. */
 export async function createFollow(
   { clock, database }: Dependencies,
   userId: string,
-  target: FollowTarget
+  request: FollowRequest
 ): Promise<Follow> {
   return database.transaction().execute(async transaction => {
     await lockActiveUser(transaction, userId);
-    if (target.target_type === 'person') {
-      if (target.person_id === userId)
-        throw createValidationError({ person_id: 'You can’t follow yourself' });
-      await assertAuthorVisible(transaction, userId, target.person_id);
-    }
+    const target = await resolveTarget(transaction, userId, request);
 
     const followQuery = selectFollows(transaction, userId).where(eb =>
       eb.and(target)
@@ -84,9 +114,9 @@ export async function createFollow(
       .insertInto('follows')
       .values({ ...target, user_id: userId, created_at: clock.getNow() })
       .execute();
-    // followQuery has no row if person_id requested deletion since the check above.
+    // followQuery has no row if person_id requested deletion since resolveTarget.
     const row = await followQuery.executeTakeFirstOrThrow(
-      () => new ApiError('not_found', 'The user in person_id does not exist')
+createPersonNotFoundError
     );
     return toFollow(row);
   });
