@@ -9,7 +9,7 @@ import {
   type PostRow,
 } from '@hereabouts/server/services/posts/postChanges';
 import { derivePostLocation } from '@hereabouts/server/services/posts/postLocation';
-import { calculateTrustState } from '@hereabouts/shared';
+import { calculateTrustState, createPostSearchText } from '@hereabouts/shared';
 import { CITY_POSTS } from './content/cityPosts';
 import { NEIGHBORHOOD_POSTS } from './content/posts';
 import type { DemoPost } from './content/types';
@@ -42,6 +42,7 @@ function upsertPost(
       category === 'lost_pet'
         ? { ...post.details, last_seen_at: times.starts_at.toISOString() }
         : post.details,
+    search_text: createPostSearchText(post),
     ...derivePostLocation({ ...position, category, is_sensitive: false }),
     ...times,
     state: post.hiddenBy ? ('hidden' as const) : trustState,

@@ -18,6 +18,7 @@ export * from './rules/feedSearch';
 export * from './rules/postTimes';
 export * from './rules/tabWindow';
 export * from './rules/text';
+export * from './rules/textSearch';
 export * from './rules/trust';
 export * from './schemas/accounts';
 export * from './schemas/city';

@@ -14,6 +14,7 @@ export const ANSWER_LENGTH: LengthRange = { min: 1, max: 280 };
 export const UPDATE_LENGTH: LengthRange = { min: 1, max: 280 };
 export const HANDLE_LENGTH: LengthRange = { min: 3, max: 20 };
 export const PLACE_NAME_LENGTH: LengthRange = { min: 1, max: 60 };
+export const POST_QUERY_LENGTH: LengthRange = { min: 0, max: 100 };
 export const PLACE_QUERY_LENGTH: LengthRange = { min: 1, max: 100 };
 
 export const MINUTE_MS = 60_000;

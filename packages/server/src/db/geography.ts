@@ -2,7 +2,14 @@
 // that filters and orders agree.
 
 import type { Position } from '@hereabouts/shared';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+
+export interface Circle {
+  center: Position;
+  radiusM: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
 
 // A subquery, so that a prepared statement builds the point once, not per row.
 function toGeography({ lat, lng }: Position) {
@@ -21,11 +28,27 @@ function toUnitVector(lat: unknown, lng: unknown) {
 /**
  * The chord from a post to `position`, in Earth radii. It gives the same order
  * as measureDistanceM, whose index scan reads every row once the nearest is
- * thousands of kilometres away.
+ * thousands of kilometers away.
  */
 export function measureChordToPost({ lat, lng }: Position) {
   const postVector = toUnitVector(sql`display_lat`, sql`display_lng`);
   return sql<number>`(${postVector} <<->> (select ${toUnitVector(lat, lng)}))`;
+}
+
+/**
+ * A circle in the orthographic projection about `origin`, in meters. Within 30 km
+ * of `origin`, its && operator agrees with st_dwithin to 0.1 m and is far faster.
+ */
+export function projectCircle(
+  origin: Position,
+  columnPrefix: 'display' | 'place',
+  radiusM: Expression<unknown>
+) {
+  const lat = sql`radians(${sql.ref(`${columnPrefix}_lat`)})`;
+  const lng = sql`radians(${sql.ref(`${columnPrefix}_lng`)} - ${origin.lng})`;
+  const x = sql`cos(${lat}) * sin(${lng})`;
+  const y = sql`cosd(${origin.lat}) * sin(${lat}) - sind(${origin.lat}) * cos(${lat}) * cos(${lng})`;
+  return sql`circle(point(${x}, ${y}) * point(${sql.lit(EARTH_RADIUS_M)}, 0), ${radiusM})`;
 }
 
 export function isWithinRadius(

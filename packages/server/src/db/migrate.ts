@@ -16,6 +16,7 @@ import * as updates from './migrations/009_updates';
 import * as borders from './migrations/010_borders';
 import * as signIn from './migrations/011_sign_in';
 import * as bans from './migrations/012_bans';
+import * as search from './migrations/013_search';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '010_borders': borders,
   '011_sign_in': signIn,
   '012_bans': bans,
+  '013_search': search,
 };
 
 export function createMigrator(database: Database): Migrator {

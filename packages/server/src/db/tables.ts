@@ -68,6 +68,8 @@ export interface Tables {
     display_lat: number;
     display_lng: number;
     h3_cell: string;
+    /** From createPostSearchText. It can be null for an expired post. */
+    search_text: string | null;
     is_sensitive: boolean;
     starts_at: Date;
     ends_at: Date;

@@ -8,6 +8,7 @@ import type { Position } from '../schemas/position';
 import type { Post } from '../schemas/posts';
 import { calculateDistanceM, getDisplayPosition } from './distance';
 import { isInTabWindow, type TabWindow } from './tabWindow';
+import { matchesText } from './textSearch';
 import { isTrustState, TRUST_STATES } from './trust';
 
 export const NEAREST_POST_COUNT = 20;
@@ -53,7 +54,8 @@ function matchesWorldwide(post: PostOrPin, search: FeedSearch): boolean {
   return (
     isTrustState(post.state) &&
     (!search.category || post.category === search.category) &&
-    isInTabWindow(post, search.window)
+    isInTabWindow(post, search.window) &&
+    (!search.q || ('title' in post && matchesText(post, search.q)))
   );
 }
 
@@ -63,7 +65,10 @@ function isInSearchArea(post: PostOrPin, search: FeedSearch): boolean {
     : measureDistanceM(search, post) <= search.radius_km * 1_000;
 }
 
-/** `follows` are the viewer's, and apply only with `search.followed`. */
+/**
+ * `follows` are the viewer's, and apply only with `search.followed`. A pin has no
+ * text, so it never matches `search.q`.
+ */
 export function matchesSearch(
   post: PostOrPin,
   search: FeedSearch,
@@ -141,6 +146,7 @@ export function mayHaveNearestPosts(
   return (
     !search.followed &&
     !search.h3_cell &&
+    !search.q &&
     listedPosts.length < SPARSE_AREA_POST_COUNT
   );
 }

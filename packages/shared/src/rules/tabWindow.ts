@@ -1,13 +1,15 @@
 // Converts a feed tab to bounds on a post's starts_at and ends_at.
 
-import type { FeedTab } from '../schemas/feed';
+import type { SearchTab } from '../schemas/feed';
 import type { Post } from '../schemas/posts';
 
-/** Both bounds are exclusive. */
 export interface TabWindow {
+  startsAtOrAfter?: Date;
   startsBefore: Date;
   endsAfter: Date;
 }
+
+const MAX_TIME = new Date('9999-12-31T00:00:00Z');
 
 function getStartOfLocalDay(now: Date, dayOffset: number): Date {
   return new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset);
@@ -18,7 +20,7 @@ function getStartOfLocalDay(now: Date, dayOffset: number): Date {
  * The server passes a `getStartOfDay` for the request's `time_zone`.
  */
 export function getTabWindow(
-  tab: FeedTab,
+  tab: SearchTab,
   now: Date,
   getStartOfDay = getStartOfLocalDay
 ): TabWindow {
@@ -33,15 +35,25 @@ export function getTabWindow(
         startsBefore: getStartOfDay(now, 2),
         endsAfter: getStartOfDay(now, 1),
       };
+    case 'later':
+      return {
+        startsAtOrAfter: getStartOfDay(now, 2),
+        startsBefore: MAX_TIME,
+        endsAfter: now,
+      };
+    case 'all':
+      return { startsBefore: MAX_TIME, endsAfter: now };
   }
 }
 
 export function isInTabWindow(
   post: Pick<Post, 'starts_at' | 'ends_at'>,
-  { startsBefore, endsAfter }: TabWindow
+  { startsAtOrAfter, startsBefore, endsAfter }: TabWindow
 ): boolean {
+  const startsAt = new Date(post.starts_at);
   return (
-    new Date(post.starts_at) < startsBefore &&
+    (!startsAtOrAfter || startsAt >= startsAtOrAfter) &&
+    startsAt < startsBefore &&
     new Date(post.ends_at) > endsAfter
   );
 }

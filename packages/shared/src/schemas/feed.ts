@@ -1,8 +1,9 @@
 // The searches for an area's posts: the feed, the map and area alerts.
 
 import { z } from 'zod';
+import { POST_QUERY_LENGTH } from '../limits';
 import type { TrustState } from '../rules/trust';
-import { cursorSchema } from './fields';
+import { createTextSchema, cursorSchema } from './fields';
 import { areaQuerySchema } from './position';
 import { categorySchema, type Category } from './postKinds';
 import type { Post } from './posts';
@@ -10,11 +11,16 @@ import type { Post } from './posts';
 export const FEED_TABS = ['now', 'today', 'tomorrow'] as const;
 export type FeedTab = (typeof FEED_TABS)[number];
 
+/** `later` starts after tomorrow. `all` is every running or upcoming post. */
+const searchTabSchema = z.enum([...FEED_TABS, 'later', 'all']);
+export type SearchTab = z.infer<typeof searchTabSchema>;
+
 // The server also checks that time_zone and h3_cell exist.
 export const mapQuerySchema = areaQuerySchema.extend({
-  tab: z.enum(FEED_TABS),
+  tab: searchTabSchema,
   time_zone: z.string().min(1).max(64),
   category: categorySchema.optional(),
+  q: createTextSchema(POST_QUERY_LENGTH).optional(),
   followed: z.stringbool().optional(),
   h3_cell: z
     .string()

@@ -44,7 +44,7 @@ export const followRequestSchema = z.discriminatedUnion('target_type', [
     .partial({ person_id: true, person_handle: true })
     .refine(request => request.person_id ?? request.person_handle, {
       path: ['person_id'],
-      message: 'Expected person_id or person_handle',
+      error: 'Expected person_id or person_handle',
     }),
 ]);
 export type FollowRequest = z.infer<typeof followRequestSchema>;

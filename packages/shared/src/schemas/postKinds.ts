@@ -108,6 +108,15 @@ export const CATEGORIES: Category[] = postKindSchema.options.map(
 );
 export const categorySchema = z.enum(CATEGORIES);
 
+/** The fields of `details` that hold free text, in any category. */
+export const TEXT_DETAIL_NAMES = new Set(
+  postKindSchema.options.flatMap(kind =>
+    Object.entries<z.ZodOptional>(kind.shape.details.unwrap().shape)
+      .filter(([, schema]) => schema.unwrap() === detailTextSchema)
+      .map(([name]) => name)
+  )
+);
+
 export const closeReasonSchema = z.enum([
   'departed',
   'sold_out',

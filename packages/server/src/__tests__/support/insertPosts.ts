@@ -2,7 +2,7 @@
 // create quickly.
 
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '@hereabouts/shared';
+import { createPostSearchText, HOUR_MS } from '@hereabouts/shared';
 import { derivePostLocation } from '../../services/posts/postLocation';
 import { CITY_CENTER, createUser } from './factories';
 import { dependencies, getTimestamp } from './testServer';
@@ -11,11 +11,17 @@ import { dependencies, getTimestamp } from './testServer';
 export async function insertPosts(entries) {
   const author = await createUser();
   const rows = entries.map(
-    ({ position = CITY_CENTER, category = 'food_truck', ...columns }) => ({
+    ({
+      position = CITY_CENTER,
+      category = 'food_truck',
+      title = 'Tacos on Damen',
+      ...columns
+    }) => ({
       id: randomUUID(),
       author_id: author.id,
       category,
-      title: 'Tacos on Damen',
+      title,
+      search_text: createPostSearchText({ title, ...columns }),
       ...derivePostLocation({ ...position, category, is_sensitive: false }),
       starts_at: getTimestamp(),
       ends_at: getTimestamp(HOUR_MS),

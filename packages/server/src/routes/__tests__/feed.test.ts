@@ -124,13 +124,19 @@ describe('response', () => {
   it.each([
     ['gzip', 'gzip'],
     ['identity', undefined],
-  ])('has for Accept-Encoding %s the Content-Encoding %s', async (acceptedEncoding, expectedEncoding) => {
-    await Promise.all([createPost(), createPost()]);
+  ])(
+    'has for Accept-Encoding %s the Content-Encoding %s',
+    async (acceptedEncoding, expectedEncoding) => {
+      await Promise.all([createPost(), createPost()]);
 
-    const response = await fetchFeed().set('Accept-Encoding', acceptedEncoding);
+      const response = await fetchFeed().set(
+        'Accept-Encoding',
+        acceptedEncoding
+      );
 
-    expect(response.headers['content-encoding']).toBe(expectedEncoding);
-  });
+      expect(response.headers['content-encoding']).toBe(expectedEncoding);
+    }
+  );
 
   it.each([3, 10])(
     'returns room_ids that carry each post on the edge of %i km once',

@@ -62,6 +62,25 @@ describe('tabs at noon in Chicago', () => {
   });
 });
 
+describe('tab=later and tab=all', () => {
+  it.each([
+    ['later', ['Wednesday']],
+    ['all', ['Monday', 'Tuesday night', 'Wednesday']],
+  ])('lists for tab=%s on Monday %j', async (tab, expectedTitles) => {
+    await createPost({ title: 'Monday' });
+    await createPost({
+      title: 'Tuesday night',
+      starts_at: '2026-06-16T23:59:00-05:00',
+    });
+    await createPost({
+      title: 'Wednesday',
+      starts_at: '2026-06-17T00:00:00-05:00',
+    });
+
+    expect(await listFeedTitles({ tab })).toEqual(expectedTitles);
+  });
+});
+
 describe('time zones', () => {
   it.each([
     ['America/Chicago', ['today']],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   calculateDistanceM,
   getDisplayPosition,
+  getVoteRangeM,
   offsetPosition,
   SENSITIVE_AREA_RADIUS_M,
 } from '@hereabouts/shared';
@@ -99,6 +100,22 @@ describe('a sensitive post', () => {
     );
   });
 });
+
+it.each([0, 30, 90, 200])(
+  'accepts a vote from getVoteRangeM at a bearing of %i from the display position',
+  async bearing => {
+    const post = await createPost({ category: 'lost_pet' });
+    const position = offsetPosition(
+      getDisplayPosition(post),
+      getVoteRangeM(post),
+      bearing
+    );
+
+    const response = await sendVote(await createUser(), post, { position });
+
+    expect(response.body.confirm_count).toBe(1);
+  }
+);
 
 /** Users at `positions`, each of whom follows the place there. */
 async function createViewers(positions) {

@@ -1,6 +1,10 @@
 // Resolves a feed tab in the time zone of a request.
 
-import { getTabWindow, type FeedTab, type TabWindow } from '@hereabouts/shared';
+import {
+  getTabWindow,
+  type SearchTab,
+  type TabWindow,
+} from '@hereabouts/shared';
 import { DateTime, IANAZone } from 'luxon';
 import { createValidationError } from '../errors/ApiError';
 
@@ -19,7 +23,7 @@ function parseTimeZone(timeZone: string): IANAZone {
 }
 
 export function getZonedTabWindow(
-  tab: FeedTab,
+  tab: SearchTab,
   timeZone: string,
   now: Date
 ): TabWindow {

@@ -1,6 +1,7 @@
 // The filters that the feed and the map share. They read display positions only.
 
 import {
+  listSearchTerms,
   SENSITIVE_AREA_RADIUS_M,
   type Category,
   type MapQuery,
@@ -9,16 +10,14 @@ import {
 } from '@hereabouts/shared';
 import { getResolution, isValidCell } from 'h3-js';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { isWithinRadius } from '../../db/geography';
+import { isWithinRadius, type Circle } from '../../db/geography';
 import type { Tables } from '../../db/tables';
 import { ApiError, createValidationError } from '../errors/ApiError';
 import { getCellCenter, POST_CELL_RESOLUTION } from '../places/cells';
 import { isVisibleTo } from '../visibility';
 import { getZonedTabWindow } from './getZonedTabWindow';
 
-interface SearchArea {
-  center: Position;
-  radiusM: number;
+interface SearchArea extends Circle {
   /** Narrows the circle to one H3 cell inside it. */
   cell?: string;
 }
@@ -31,10 +30,15 @@ export interface PostSearch {
   /** Without an area, the search covers the world. */
   area?: SearchArea;
   category?: Category;
+  /** Substrings of search_text. An empty list matches no post. */
+  terms?: string[];
   isFollowedOnly?: boolean;
 }
 
 export type PostSource = SelectQueryBuilder<Tables, 'posts', object>;
+
+// Each further count of terms would be another prepared statement.
+const MAX_INDEXED_TERM_COUNT = 4;
 
 /** Literals, because a partial index cannot serve parameters. */
 export const IS_LIVE = sql<boolean>`posts.state in ('verified', 'unverified', 'disputed')`;
@@ -72,6 +76,7 @@ export function createPostSearch(
       ? getCellArea(query.h3_cell)
       : { center: origin, radiusM: query.radius_km * 1_000 },
     category: query.category,
+    terms: query.q ? listSearchTerms(query.q) : undefined,
     isFollowedOnly: query.followed,
   };
 }
@@ -82,10 +87,22 @@ function toOpaqueTime(time: Date) {
   return sql<Date>`(select ${time}::timestamptz)`;
 }
 
+/** A term holds no % or _. */
+function containsTerms(terms: string[]) {
+  if (terms.length === 0) return sql.lit(false);
+
+  const patterns = terms.map(term => `%${term}%`);
+  // The index cannot serve `like all`. The subquery gives all terms the same plan.
+  const indexConditions = patterns
+    .slice(0, MAX_INDEXED_TERM_COUNT)
+    .map(pattern => sql`search_text like (select ${pattern})`);
+  return sql<boolean>`${sql.join(indexConditions, sql` and `)} and search_text like all(${patterns})`;
+}
+
 /** Applies every filter but `isFollowedOnly`. */
 export function filterPosts(
   source: PostSource,
-  { viewerId, window, area, category }: PostSearch
+  { viewerId, window, area, category, terms }: PostSearch
 ) {
   let query = source
     .where(IS_LIVE)
@@ -93,11 +110,18 @@ export function filterPosts(
     .where('ends_at', '>', toOpaqueTime(window.endsAfter))
     .where(isVisibleTo(viewerId, 'posts'));
 
+  if (window.startsAtOrAfter)
+    query = query.where(
+      'starts_at',
+      '>=',
+      toOpaqueTime(window.startsAtOrAfter)
+    );
   if (area)
     query = query.where(
       isWithinRadius('display_position', area.center, area.radiusM)
     );
   if (area?.cell) query = query.where('h3_cell', '=', area.cell);
   if (category) query = query.where('category', '=', category);
+  if (terms) query = query.where(containsTerms(terms));
   return query;
 }

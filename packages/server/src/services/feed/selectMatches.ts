@@ -1,12 +1,8 @@
 // The query behind the feed and the map. It reads a spatial index nearest first
 // and stops at the limit, so its cost does not grow with the posts in the area.
 
-import {
-  idSchema,
-  SENSITIVE_AREA_RADIUS_M,
-  timestampSchema,
-  TRUST_STATES,
-} from '@hereabouts/shared';
+import assert from 'node:assert/strict';
+import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';
 import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
@@ -14,7 +10,7 @@ import { measureChordToPost, measureDistanceM } from '../../db/geography';
 import type { Row, Tables } from '../../db/tables';
 import {
   PERSON_MATCHES_POST,
-  PLACE_MATCHES_POST,
+  matchesAnyPlace,
   TOPIC_MATCHES_POST,
 } from '../follows/followMatch';
 import {
@@ -112,41 +108,33 @@ function selectByTrust(
 
 /**
  * Starts from the follows, because they may match few of the area's posts: one
- * scan per topic, one for all people and one per place. `distinct on` drops the
- * copies of a post that several follows match.
+ * scan per topic, one for all people and one for all places. `distinct on` drops
+ * the copies of a post that several scans return.
  */
 function selectFollowed(
   database: Database,
   search: PostSearch,
   options: MatchOptions
 ) {
+  const { viewerId, area } = search;
+  assert(area, 'isFollowedOnly requires an area');
+
   const nearest = selectNearest(database.selectFrom('posts'), search, options);
   // "offset 0" makes PostgreSQL search by author first, and not by area.
   const postsOfPeople = database.selectFrom(
     sql<Tables['posts']>`(
       select posts.* from follows join posts on ${PERSON_MATCHES_POST} and ${IS_LIVE}
-      where user_id = ${search.viewerId} offset 0
+      where user_id = ${viewerId} offset 0
     )`.as('posts')
   );
 
-  // `<= all` skips a place whose nearest edge lies beyond a full page of other
-  // matches. Short of a full page its subquery is empty, and it is always true.
   return sql`
-    with other_matches as (
+    select distinct on (distance, starts_at, id) * from (
       select nearest.* from follows, lateral ${nearest.where(TOPIC_MATCHES_POST)} as nearest
-      where user_id = ${search.viewerId} and topic is not null
-      union all
-      ${selectNearest(postsOfPeople, search, options)}
-    ), place_matches as (
-      select nearest.* from follows, lateral ${nearest.where(PLACE_MATCHES_POST)} as nearest
-      where user_id = ${search.viewerId} and place_name is not null
-        and ${measureDistanceM('place_position', search.origin)} - place_radius_m - ${sql.lit(SENSITIVE_AREA_RADIUS_M)} <= all (
-          select distinct distance from other_matches
-          order by distance offset ${sql.lit(options.limit - 1)} limit 1
-        )
-    )
-    select distinct on (distance, starts_at, id) *
-    from (table other_matches union all table place_matches) as matches
+      where user_id = ${viewerId} and topic is not null
+      union all ${selectNearest(postsOfPeople, search, options)}
+      union all ${nearest.where(matchesAnyPlace(viewerId, area))}
+    ) as matches
     order by distance, starts_at, id
   `;
 }

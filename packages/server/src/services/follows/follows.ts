@@ -56,7 +56,10 @@ export async function listFollows(
 }
 
 function createPersonNotFoundError(): ApiError {
-  return new ApiError('not_found', 'No user has this person_id or person_handle');
+  return new ApiError(
+    'not_found',
+    'No user has this person_id or person_handle'
+  );
 }
 
 /** A user whom `userId` may not see gives the same error as an unknown one. */
@@ -116,7 +119,7 @@ export async function createFollow(
       .execute();
     // followQuery has no row if person_id requested deletion since resolveTarget.
     const row = await followQuery.executeTakeFirstOrThrow(
-createPersonNotFoundError
+      createPersonNotFoundError
     );
     return toFollow(row);
   });

@@ -1,6 +1,7 @@
 // Publishes a post. Repeating a request with the same id returns the stored post.
 
 import {
+  createPostSearchText,
   DEFAULT_POST_DURATION_MS,
   MINUTE_MS,
   type Author,
@@ -44,6 +45,7 @@ async function insertPost(
         title: request.title,
         body: request.body,
         details: request.details,
+        search_text: createPostSearchText(request),
         ...derivePostLocation(request),
         starts_at: startsAt,
         ends_at: endsAt,

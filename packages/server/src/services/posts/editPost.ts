@@ -2,6 +2,7 @@
 
 import { isDeepStrictEqual } from 'node:util';
 import {
+  createPostSearchText,
   EDIT_WINDOW_MS,
   isEditWindowOpen,
   MINUTE_MS,
@@ -26,7 +27,7 @@ import { getPost } from './readPosts';
 import { schedulePostStart } from './schedulePostStart';
 
 function mergeContent(post: PostRow, request: UpdatePostRequest) {
-  return {
+  const content = {
     title: request.title ?? post.title,
     body: request.body ?? post.body,
     details: postKindSchema.parse({
@@ -36,6 +37,7 @@ function mergeContent(post: PostRow, request: UpdatePostRequest) {
     starts_at: new Date(request.starts_at ?? post.starts_at),
     ends_at: new Date(request.ends_at ?? post.ends_at),
   };
+  return { ...content, search_text: createPostSearchText(content) };
 }
 
 export async function editPost(

@@ -23,6 +23,7 @@ type PostChanges = Partial<
     | 'title'
     | 'body'
     | 'details'
+    | 'search_text'
     | 'starts_at'
     | 'ends_at'
     | 'close_reason'

@@ -1,0 +1,164 @@
+import { HOUR_MS } from '@hereabouts/shared';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  createPost,
+  createUser,
+  createVotes,
+  fetchFeed,
+  fetchPost,
+  moderateContent,
+  sendPostClose,
+  sendPostEdit,
+} from '../../__tests__/support/factories';
+import {
+  baseUrl,
+  dependencies,
+  getTimestamp,
+  setClock,
+} from '../../__tests__/support/testServer';
+import { connectSocket } from '../../__tests__/support/testSocket';
+import { publishPostStarted } from '../../services/posts/postEvents';
+
+let author;
+let listener;
+
+beforeEach(async () => {
+  author = await createUser();
+  const { body } = await fetchFeed();
+  listener = await connectSocket(baseUrl, { roomIds: body.room_ids });
+});
+
+async function fetchSignedOutView(post) {
+  return (await fetchPost(null, post).expect(200)).body;
+}
+
+describe('post:state', () => {
+  it('holds only the trust fields after a vote that keeps the state', async () => {
+    const post = await createPost();
+
+    await createVotes(post, 'confirm', 1);
+
+    expect(await listener.waitForEvent('post:state')).toEqual({
+      post_id: post.id,
+      state: 'unverified',
+      confirm_count: 1,
+      dispute_count: 0,
+      trust_score: 1,
+      last_confirmed_at: '2026-06-15T17:00:00.000Z',
+      last_disputed_at: null,
+      recent_dispute_count: 0,
+      update_count: 0,
+      last_update_at: null,
+      revision: 1,
+    });
+  });
+
+  it('holds the whole signed-out post, once, after the vote that verifies it', async () => {
+    const post = await createPost();
+
+    await createVotes(post, 'confirm', 3);
+
+    await expect
+      .poll(() => listener.listPayloads('post:state').slice(2))
+      .toEqual([{ post_id: post.id, ...(await fetchSignedOutView(post)) }]);
+  });
+
+  it('holds close_reason after the author closes the post', async () => {
+    const post = await createPost({ author });
+
+    await sendPostClose(author, post, 'sold_out');
+
+    expect(await listener.waitForEvent('post:state')).toMatchObject({
+      state: 'expired',
+      close_reason: 'sold_out',
+    });
+  });
+});
+
+describe('a restore', () => {
+  it('publishes post:created with a revision above that of post:removed', async () => {
+    const post = await createPost();
+    await moderateContent('hide', 'post', post);
+
+    await moderateContent('restore', 'post', post);
+
+    await expect
+      .poll(() => listener.listPayloads('post:created'))
+      .toMatchObject([{ revision: 0 }, { revision: 2 }]);
+  });
+
+  it('publishes a closed post whole in post:state', async () => {
+    const post = await createPost({ author });
+    await sendPostClose(author, post);
+    await moderateContent('hide', 'post', post);
+
+    await moderateContent('restore', 'post', post);
+
+    await expect
+      .poll(() => listener.listPayloads('post:state').at(-1))
+      .toMatchObject({ id: post.id, state: 'expired', revision: 3 });
+  });
+});
+
+describe('post:started', () => {
+  // The job queue compares run_at with PostgreSQL's clock.
+  beforeEach(() => setClock(Date.now()));
+
+  async function listJobRunTimes(post) {
+    const { rows } = await dependencies.pool.query(
+      'select run_at from graphile_worker.jobs where key = $1',
+      [`publish_post_started:${post.id}`]
+    );
+    return rows.map(row => row.run_at.toISOString());
+  }
+
+  it('holds the whole signed-out post', async () => {
+    const post = await createPost({ starts_at: getTimestamp(100) });
+
+    expect(await listener.waitForEvent('post:started')).toEqual(
+      await fetchSignedOutView(post)
+    );
+  });
+
+  it('is scheduled for starts_at', async () => {
+    const post = await createPost({ starts_at: getTimestamp(HOUR_MS) });
+
+    expect(await listJobRunTimes(post)).toEqual([getTimestamp(HOUR_MS)]);
+  });
+
+  it('is rescheduled when an edit changes starts_at', async () => {
+    const editor = await createUser();
+    const post = await createPost({
+      author: editor,
+      starts_at: getTimestamp(HOUR_MS),
+    });
+
+    await sendPostEdit(editor, post, { starts_at: getTimestamp(2 * HOUR_MS) });
+
+    expect(await listJobRunTimes(post)).toEqual([getTimestamp(2 * HOUR_MS)]);
+  });
+
+  it('is published when an edit moves starts_at to the current time', async () => {
+    const editor = await createUser();
+    const post = await createPost({
+      author: editor,
+      starts_at: getTimestamp(HOUR_MS),
+    });
+
+    await sendPostEdit(editor, post, { starts_at: getTimestamp() });
+
+    expect((await listener.waitForEvent('post:started')).id).toBe(post.id);
+  });
+
+  it('is not published for a post that was closed before starts_at', async () => {
+    const closingAuthor = await createUser();
+    const closedPost = await createPost({ author: closingAuthor });
+    const livePost = await createPost();
+    await sendPostClose(closingAuthor, closedPost);
+
+    await publishPostStarted(dependencies, closedPost.id);
+    await publishPostStarted(dependencies, livePost.id);
+
+    expect((await listener.waitForEvent('post:started')).id).toBe(livePost.id);
+  });
+});
