@@ -2,7 +2,7 @@ import { updateDevice } from './support/device';
 import { expect, offsetNorth, test } from './support/fixtures';
 import { getButton, getCard, getText, openTab } from './support/locators';
 
-test('with location denied, the feed centres on a searched town as a manual area', async ({
+test('with location denied, the feed centers on a searched town as a manual area', async ({
   api,
   openApp,
 }) => {
@@ -20,7 +20,7 @@ test('with location denied, the feed centres on a searched town as a manual area
     .click();
 
   await expect(getText(page, 'Manual area')).toBeVisible();
-  await expect(getCard(page, post)).toContainText('0.0 km');
+  await expect(getCard(page, post)).toContainText('0.0 km from Munich');
 });
 
 test('the gate offers a manual choice when the position takes over 10 s', async ({
@@ -33,7 +33,13 @@ test('the gate offers a manual choice when the position takes over 10 s', async 
   await expect(getText(page, 'We couldn’t find your position')).toBeVisible();
 });
 
-test('an empty area names its radius and leads to Compose', async ({
+test('an empty area names its radius', async ({ api, openApp }) => {
+  const page = await openApp({ user: await api.createUser() });
+
+  await expect(getText(page, 'Nothing posted within 3 km yet')).toBeVisible();
+});
+
+test('the Post button of an empty area opens Compose', async ({
   api,
   openApp,
 }) => {
@@ -45,7 +51,7 @@ test('an empty area names its radius and leads to Compose', async ({
   await expect(getText(page, 'New post')).toBeVisible();
 });
 
-test('a neighbour’s new post waits behind a pill', async ({
+test('a neighbor’s new post shows after a tap on the pill', async ({
   api,
   area,
   openApp,
@@ -98,18 +104,26 @@ test('Followed shows the followed topic inside the radius, by distance', async (
   ]);
 });
 
-test('offline, a restart shows cached cards with the banner and no voting', async ({
-  api,
-  openApp,
-}) => {
-  const post = await api.createPost(await api.createUser());
-  const page = await openApp({ user: await api.createUser() });
-  await getCard(page, post).waitFor();
+test.describe('after a restart offline', () => {
+  let page;
+  let post;
 
-  await updateDevice(page, { isOffline: true });
-  await page.reload();
+  test.beforeEach(async ({ api, openApp }) => {
+    post = await api.createPost(await api.createUser());
+    page = await openApp({ user: await api.createUser() });
+    await getCard(page, post).waitFor();
+    await updateDevice(page, { isOffline: true });
+    await getText(page, 'Offline, showing last update').waitFor();
+    await page.reload();
+  });
 
-  await expect(getText(page, 'Offline, showing last update')).toBeVisible();
-  await expect(getButton(getCard(page, post), 'Confirm, 0')).toBeDisabled();
-  await expect(getButton(getCard(page, post), 'Dispute, 0')).toBeDisabled();
+  test('the saved card shows under the banner', async () => {
+    await expect(getText(page, 'Offline, showing last update')).toBeVisible();
+    await expect(getCard(page, post)).toBeVisible();
+  });
+
+  test('the vote buttons are disabled', async () => {
+    await expect(getButton(getCard(page, post), 'Confirm, 0')).toBeDisabled();
+    await expect(getButton(getCard(page, post), 'Dispute, 0')).toBeDisabled();
+  });
 });

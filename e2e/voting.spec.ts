@@ -1,7 +1,7 @@
 import { expect, offsetNorth, test } from './support/fixtures';
-import { getButton, getCard, getText } from './support/locators';
+import { getButton, getCard, getText, openTab } from './support/locators';
 
-/** Resolves with the server's answer, since the screen changes before it. */
+/** Resolves with the body of the vote's response. */
 async function pressVoteButton(page, name) {
   const response = page.waitForResponse('**/vote');
   await getButton(page, name).click();
@@ -26,21 +26,31 @@ test('a confirmation from 1 km away counts and leaves the post unverified', asyn
   await expect(getText(getCard(page, post), 'Unverified')).toBeVisible();
 });
 
-test('the third confirmation turns the card Verified on another phone', async ({
+test('a new post turns Verified live on card and pin after three logins confirm it', async ({
   api,
   openApp,
 }) => {
-  const post = await api.createPost(await api.createUser());
-  await api.createVotes(post, 'confirm', 2);
-  const watcherPage = await openApp();
-  await getText(watcherPage, 'Unverified').waitFor();
+  test.slow();
+  const authorPage = await openApp({ user: await api.createUser() });
+  const mapPage = await openApp();
+  await openTab(mapPage, 'Map');
+  await getText(authorPage, 'Nothing posted within 3 km yet').waitFor();
+  await getButton(authorPage, 'Post').click();
+  await authorPage.getByRole('radio', { name: 'Food truck' }).click();
+  await authorPage
+    .getByRole('textbox', { name: 'Title' })
+    .fill('Tacos by the park');
+  await getButton(authorPage, 'Post').click();
+  await getButton(authorPage, 'Back').click();
+  await getButton(mapPage, 'Food truck, Unverified').waitFor();
 
-  await pressVoteButton(
-    await openApp({ user: await api.createUser() }),
-    'Confirm, 2'
-  );
+  for (const confirmCount of [0, 1, 2]) {
+    const voterPage = await openApp({ user: await api.createUser() });
+    await pressVoteButton(voterPage, `Confirm, ${confirmCount}`);
+  }
 
-  await expect(getText(watcherPage, 'Verified')).toBeVisible();
+  await expect(getText(authorPage, 'Verified')).toBeVisible();
+  await expect(getButton(mapPage, 'Food truck, Verified')).toBeVisible();
 });
 
 test('the fourth dispute turns a post with 3 confirmations Disputed', async ({

@@ -14,6 +14,8 @@ interface SearchAreaValue {
   isManual: boolean;
   /** The name of the town chosen in place search, while it is the center. */
   placeName: string | null;
+  /** What distances are measured from, in the user's words. Null if it is the user. */
+  centerName: string | null;
   radiusKm: RadiusKm;
   /** Changes with the chosen place or radius, but not as `center` follows the device. */
   areaId: string;
@@ -43,12 +45,15 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const center = manualCenter ?? deviceCenter;
   const isManual = manualCenter !== null || (center !== null && !fix);
   const placeName = mapCenter ? null : (manualPlace?.name ?? null);
+  const unnamedCenter = mapCenter ? 'map center' : 'last position';
+  const centerName = isManual ? (placeName ?? unnamedCenter) : null;
 
   const value = useMemo<SearchAreaValue>(
     () => ({
       center,
       isManual,
       placeName,
+      centerName,
       radiusKm,
       areaId: JSON.stringify([isManual && center, radiusKm]),
       setRadiusKm: newRadiusKm => updatePreferences({ radiusKm: newRadiusKm }),
@@ -64,7 +69,15 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
       },
       updateCenter,
     }),
-    [center, isManual, placeName, radiusKm, updateCenter, updatePreferences]
+    [
+      center,
+      centerName,
+      isManual,
+      placeName,
+      radiusKm,
+      updateCenter,
+      updatePreferences,
+    ]
   );
 
   return <SearchAreaContext value={value}>{children}</SearchAreaContext>;

@@ -16,6 +16,7 @@ import { deleteSession, fetchUser } from '../services/api/auth';
 import { clearAccountData } from '../services/storage/clearAccountData';
 import { QUERY_KEYS } from '../services/api/queryKeys';
 import { activateSession, storedUser } from '../services/storage/storedSession';
+import { applySignIn } from '../services/stores/viewerChanges';
 import { useDeviceServices } from './DeviceServicesContext';
 import { useFeedback } from './FeedbackContext';
 
@@ -74,7 +75,7 @@ export function SessionProvider({
     async (newSession: SessionResponse) => {
       await activateSession(deviceServices.tokenStorage, newSession);
       setSession(newSession);
-      void queryClient.invalidateQueries();
+      void applySignIn(queryClient);
     },
     [deviceServices, queryClient]
   );

@@ -18,9 +18,9 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }
 
-/** When the app last returned to the foreground; 0 until it has. */
+/** When the app last returned to the foreground, or else when the component mounted. */
 export function useForegroundTimeMs(): number {
-  const [timeMs, setTimeMs] = useState(0);
+  const [timeMs, setTimeMs] = useState(Date.now);
 
   useEffect(
     () =>

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useId } from 'react';
 import { useRealtime } from '../context/RealtimeContext';
 import type { SocketEventPayloads } from '../services/deviceServices';
 
-const POLLING_INTERVAL_MS = 10_000;
+export const POLLING_INTERVAL_MS = 10_000;
 
 /**
  * Joins the rooms that a response names. An undefined `roomIds` keeps the current
@@ -22,19 +22,20 @@ export function useRooms(
   const roomList = roomIds?.join(' ');
 
   useEffect(() => {
-    if (roomList === undefined) return;
-    setSubscription(
-      subscriberId,
-      roomList
-        ? { roomIds: roomList.split(' '), refetch: () => handleRefetch() }
-        : null
-    );
-  }, [roomList, setSubscription, subscriberId]);
+    setSubscription(subscriberId, {
+      roomIds: [],
+      refetch: () => handleRefetch(),
+    });
+    return () => setSubscription(subscriberId, null);
+  }, [setSubscription, subscriberId]);
 
-  useEffect(
-    () => () => setSubscription(subscriberId, null),
-    [setSubscription, subscriberId]
-  );
+  useEffect(() => {
+    if (roomList === undefined) return;
+    setSubscription(subscriberId, {
+      roomIds: roomList.split(' ').filter(Boolean),
+      refetch: () => handleRefetch(),
+    });
+  }, [roomList, setSubscription, subscriberId]);
 }
 
 /** `handler` receives the events of every room that any screen has joined. */

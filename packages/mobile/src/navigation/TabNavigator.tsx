@@ -15,7 +15,7 @@ import { useDraftRecovery } from '../hooks/compose/useDraft';
 import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
-import { usePostEvents } from '../hooks/post/usePostEvents';
+import { usePostSync } from '../hooks/post/usePostSync';
 import { useDeletionCleanup } from '../hooks/profile/useAccountDeletion';
 import { CityScreen } from '../screens/main/CityScreen';
 import { FeedScreen } from '../screens/main/FeedScreen';
@@ -40,7 +40,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
-  usePostEvents();
+  usePostSync();
   useNotificationEvents();
   useDeviceRegistration();
   useDeletionCleanup();

@@ -6,12 +6,12 @@ import { apiClient } from './api/apiClient';
 import type { DeviceServices } from './deviceServices';
 import { initializeDraftStore } from './drafts/draftStore';
 import { watchAppState, watchConnectivity } from './network';
-import { preferNewerPosts } from './stores/postCache';
 import {
   DEFAULT_PREFERENCES,
   storedPreferences,
   type Preferences,
 } from './storage/preferences';
+import { restorePosts } from './storage/savedPosts';
 import { restoreSession } from './storage/storedSession';
 
 export interface StartupState {
@@ -21,7 +21,7 @@ export interface StartupState {
 }
 
 function createQueryClient(): QueryClient {
-  const queryClient = new QueryClient({
+  return new QueryClient({
     defaultOptions: {
       // apiClient already retries.
       queries: { retry: false },
@@ -29,8 +29,6 @@ function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  preferNewerPosts(queryClient);
-  return queryClient;
 }
 
 export async function startApp({
@@ -47,6 +45,7 @@ export async function startApp({
     storedPreferences.load(),
     restoreSession(tokenStorage),
   ]);
+  await restorePosts(session?.user.id ?? null);
   return {
     queryClient: createQueryClient(),
     preferences: { ...DEFAULT_PREFERENCES, ...preferences },

@@ -50,7 +50,7 @@ export function matchesFollow(post: PostOrPin, follow: FollowTarget): boolean {
 }
 
 /** Applies every filter except the area and `followed`. */
-function matchesWorldwide(post: PostOrPin, search: FeedSearch): boolean {
+export function matchesWorldwide(post: PostOrPin, search: FeedSearch): boolean {
   return (
     isTrustState(post.state) &&
     (!search.category || post.category === search.category) &&

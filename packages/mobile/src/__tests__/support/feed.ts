@@ -1,7 +1,7 @@
 // Steps that render and scroll the feed.
 
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFeed, createPost } from './factories';
+import { CITY_CENTER, createFeed, createPost, offsetNorth } from './factories';
 import { advanceTime, api, listRequests, renderApp } from './testApp';
 
 export async function renderFeed(feed) {
@@ -22,7 +22,10 @@ export async function scrollFeed(offset) {
 
 export function createPosts(count) {
   return Array.from({ length: count }, (_, index) =>
-    createPost({ title: `Post ${index}` })
+    createPost({
+      title: `Post ${index}`,
+      position: offsetNorth(CITY_CENTER, 10 * (index + 1)),
+    })
   );
 }
 

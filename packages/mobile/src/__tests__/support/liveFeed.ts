@@ -1,4 +1,4 @@
-// Three posts, and the steps that serve them and read them off the feed.
+// Three posts, and helpers that serve posts, publish events and list the card titles.
 
 import { screen } from '@testing-library/react-native';
 import { AREA_ROOM_ID, createFeed, createPost } from './factories';
@@ -23,8 +23,16 @@ export function publishEvent(name, payload) {
   return triggerEvent(() => socketServer.publish(AREA_ROOM_ID, name, payload));
 }
 
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
+/** In screen order, which differs from the order of FlashList's recycled rows. */
 export function listTitles() {
-  return screen.queryAllByText(/^\w+ post$/).map(title => title.props.children);
+  return screen
+    .queryAllByText(/^(\w+ post|Nearest to .*)$/)
+    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
+    .map(title => title.children.join(''));
 }
 
 export function countFeedRequests() {

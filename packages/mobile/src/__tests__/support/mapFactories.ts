@@ -4,12 +4,23 @@ import { offsetPosition, TRUST_STATES } from '@hereabouts/shared';
 import { AREA_ROOM_ID, CITY_CENTER, createPost } from './factories';
 
 const GOLDEN_ANGLE_DEGREES = 137.508;
-/** The distance between the centres of neighbouring resolution-8 cells. */
+/** The distance between the centers of neighboring resolution-8 cells. */
 const CELL_SPACING_M = 920;
 
 function convertToPin(post) {
-  const { id, category, state, display_lat, display_lng, is_sensitive } = post;
-  return { id, category, state, display_lat, display_lng, is_sensitive };
+  return {
+    id: post.id,
+    author_id: post.author_id ?? post.author.id,
+    category: post.category,
+    state: post.state,
+    display_lat: post.display_lat,
+    display_lng: post.display_lng,
+    is_sensitive: post.is_sensitive,
+    h3_cell: post.h3_cell,
+    starts_at: post.starts_at,
+    ends_at: post.ends_at,
+    revision: post.revision,
+  };
 }
 
 export function createPin(fields = {}) {
@@ -34,7 +45,7 @@ function getSpiralPosition(index, count, radiusM) {
   );
 }
 
-/** 2,000 pins around CITY_CENTER. The sensitive ones share cell centres. */
+/** 2,000 pins around CITY_CENTER. The sensitive ones share cell centers. */
 export function createDensePins({ radiusM, sensitivePercent }) {
   const cellCount = Math.ceil(4 * (radiusM / CELL_SPACING_M) ** 2);
   return Array.from({ length: 2_000 }, (_, index) => {

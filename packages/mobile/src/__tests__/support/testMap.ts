@@ -2,17 +2,9 @@
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toLatLng } from '../../helpers/map/mapRegion';
-import { AREA_ROOM_ID, createFeed } from './factories';
+import { createFeed } from './factories';
 import { createMapResponse } from './mapFactories';
-import {
-  advanceTime,
-  api,
-  device,
-  pressControl,
-  renderApp,
-  socketServer,
-  triggerEvent,
-} from './testApp';
+import { advanceTime, api, device, pressControl, renderApp } from './testApp';
 
 const CAMERA_DELAY_MS = 100;
 
@@ -58,8 +50,4 @@ export async function pressMarker(label) {
 
 export function getCameraRegion() {
   return device.map.animateToRegion.mock.lastCall[0];
-}
-
-export function publishEvent(name, payload) {
-  return triggerEvent(() => socketServer.publish(AREA_ROOM_ID, name, payload));
 }

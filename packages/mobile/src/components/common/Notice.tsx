@@ -18,6 +18,8 @@ import { Touchable } from './Touchable';
 interface NoticeProps {
   icon: LucideIcon;
   message: string;
+  /** A second line under `message`. */
+  detail?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
@@ -29,6 +31,7 @@ const MIN_MESSAGE_WIDTH = 110;
 export function Notice({
   icon,
   message,
+  detail,
   tone = 'warning',
   action,
   style,
@@ -43,13 +46,18 @@ export function Notice({
     >
       <Icon icon={icon} size={17} color={tone} />
       <View style={styles.content}>
-        <AppText
-          variant="meta"
-          color={tone}
+        <View
           style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >
-          {message}
-        </AppText>
+          <AppText variant="meta" color={tone}>
+            {message}
+          </AppText>
+          {detail !== undefined && (
+            <AppText variant="meta" color={tone} style={styles.detail}>
+              {detail}
+            </AppText>
+          )}
+        </View>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
             <AppText
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  detail: { fontWeight: '400' },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

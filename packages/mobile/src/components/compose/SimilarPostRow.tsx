@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { POST_STATES } from '../../config/postStates';
 import { useSession } from '../../context/SessionContext';
 import { summarizePost } from '../../helpers/post/describePost';
-import { usePredictedPost } from '../../hooks/post/useVote';
+import { usePendingVote } from '../../hooks/post/useVote';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -21,7 +21,7 @@ interface SimilarPostRowProps {
 
 export function SimilarPostRow({ post, onConfirm }: SimilarPostRowProps) {
   const isOwnPost = useSession().user?.id === post.author.id;
-  const isVotePending = usePredictedPost(post) !== post;
+  const isVotePending = usePendingVote(post.id) !== null;
   const summary = summarizePost(post);
 
   return (

@@ -1,11 +1,11 @@
 // The feed's cards, then the nearest posts, under the pill for new posts.
 
-import type { Post } from '@hereabouts/shared';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
 import type { Feed } from '../../hooks/feed/useFeed';
 import { SHADOWS } from '../../theme/colors';
@@ -17,40 +17,48 @@ import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
 import { PostCard } from '../post/PostCard';
 import { FeedStatus } from './FeedStatus';
 
-/** A string is a section heading. */
-type FeedItem = Post | string;
+/** The one item of the list that is not a post id. */
+const NEAREST_HEADING = 'nearest-heading';
 
-function renderItem({ item }: { item: FeedItem }) {
-  if (typeof item !== 'string') return <PostCard post={item} />;
+function NearestHeading() {
+  const { centerName } = useSearchArea();
   return (
     <AppText role="heading" variant="heading" style={styles.heading}>
-      {item}
+      Nearest to {centerName ?? 'you'}
     </AppText>
   );
 }
 
-const getItemKey = (item: FeedItem) =>
-  typeof item === 'string' ? item : item.id;
-const getItemType = (item: FeedItem) => typeof item;
+function renderItem({ item }: { item: string }) {
+  return item === NEAREST_HEADING ? (
+    <NearestHeading />
+  ) : (
+    <PostCard postId={item} />
+  );
+}
+
+const getItemKey = (item: string) => item;
+const getItemType = (item: string) =>
+  item === NEAREST_HEADING ? 'heading' : 'card';
 
 export function FeedList({ feed }: { feed: Feed }) {
-  const { posts, nearestPosts, newPosts } = feed;
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const { postIds, nearestPostIds, newPostIds } = feed;
+  const listRef = useRef<FlashListRef<string>>(null);
   const scrollTargetIdRef = useRef<string>(undefined);
   useScrollToTop(listRef);
 
   // A new post is unverified, so it is rarely the first card.
   useEffect(() => {
-    const index = posts.findIndex(
-      post => post.id === scrollTargetIdRef.current
+    const index = postIds.findIndex(
+      postId => postId === scrollTargetIdRef.current
     );
     if (index < 0) return;
     scrollTargetIdRef.current = undefined;
     void listRef.current?.scrollToIndex({ index, animated: true });
-  }, [posts]);
+  }, [postIds]);
 
   function showNewPosts() {
-    scrollTargetIdRef.current = newPosts[0]?.id;
+    scrollTargetIdRef.current = newPostIds[0];
     feed.showNewPosts();
   }
 
@@ -60,9 +68,9 @@ export function FeedList({ feed }: { feed: Feed }) {
         ref={listRef}
         testID="feed-list"
         data={
-          nearestPosts.length > 0
-            ? [...posts, 'Nearest to you', ...nearestPosts]
-            : posts
+          nearestPostIds.length > 0
+            ? [...postIds, NEAREST_HEADING, ...nearestPostIds]
+            : postIds
         }
         renderItem={renderItem}
         keyExtractor={getItemKey}
@@ -73,9 +81,9 @@ export function FeedList({ feed }: { feed: Feed }) {
         paging={feed.query}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
-      {newPosts.length > 0 && (
+      {newPostIds.length > 0 && (
         <Button
-          label={formatCount(newPosts.length, 'new post')}
+          label={formatCount(newPostIds.length, 'new post')}
           icon={Sparkles}
           size="small"
           onPress={showNewPosts}

@@ -1,4 +1,4 @@
-// What stands above the feed's cards, or in their place.
+// The feed list's header: the location notice and the loading, error and empty states.
 
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import { StyleSheet, View } from 'react-native';
@@ -18,9 +18,10 @@ export function FeedStatus({ feed }: { feed: Feed }) {
   const { center } = useSearchArea();
   const { failure } = useLocation();
   const { filters, updateFilters } = useFeedFilters();
-  const hasPosts = feed.posts.length > 0;
+  const hasPosts = feed.postIds.length > 0;
 
   function renderEmptyList() {
+    if (!feed.query.data && feed.nearestPostIds.length > 0) return null;
     if (!feed.query.data)
       return <QueryFallback query={feed.query} skeleton={<PostSkeleton />} />;
     if (!filters.cell) return <EmptyFeed />;

@@ -1,9 +1,9 @@
-// The shaded circle of a cell with sensitive posts. Memoised by content.
+// The shaded circle of a cell with sensitive posts. Memoized by content.
 
 import { SENSITIVE_AREA_RADIUS_M } from '@hereabouts/shared';
 import { memo } from 'react';
 import {
-  areGroupsEqual,
+  arePinsEqual,
   getGroupState,
   type PinGroup,
 } from '../../helpers/map/pinGroups';
@@ -19,5 +19,5 @@ export const AreaCircle = memo(
       />
     );
   },
-  (previous, next) => areGroupsEqual(previous.area, next.area)
+  (previous, next) => arePinsEqual(previous.area.pins, next.area.pins)
 );

@@ -1,11 +1,11 @@
-// The marker of a pin, an area or a cluster. Memoised by content, so that a change
+// The marker of a pin, an area or a cluster. Memoized by content, so that a change
 // to one post renders one marker.
 
 import { memo } from 'react';
 import { describeGroup } from '../../helpers/map/describePins';
 import { toLatLng } from '../../helpers/map/mapRegion';
 import {
-  areGroupsEqual,
+  arePinsEqual,
   getPrimaryPin,
   type PinGroup,
 } from '../../helpers/map/pinGroups';
@@ -75,5 +75,5 @@ export const GroupMarker = memo(
     previous.isSelected === next.isSelected &&
     previous.isCompact === next.isCompact &&
     previous.onPress === next.onPress &&
-    areGroupsEqual(previous.group, next.group)
+    arePinsEqual(previous.group.pins, next.group.pins)
 );

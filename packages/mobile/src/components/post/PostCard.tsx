@@ -1,14 +1,13 @@
-// A post in a list. Memoised, so that a change to one post renders one card.
+// A post in a list. It reads the store itself, so an event renders one card.
 
-import type { Post } from '@hereabouts/shared';
 import { memo } from 'react';
 import { Card } from '../common/Card';
 import { PostCardContent } from './PostCardContent';
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }) {
+export const PostCard = memo(function PostCard({ postId }: { postId: string }) {
   return (
     <Card>
-      <PostCardContent post={post} />
+      <PostCardContent postId={postId} />
     </Card>
   );
 });

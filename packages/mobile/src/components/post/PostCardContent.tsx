@@ -1,16 +1,16 @@
 // A post's summary, which opens its detail, over its vote buttons.
 
-import type { Post } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { usePredictedPost } from '../../hooks/post/useVote';
+import { useStoredPost } from '../../hooks/post/usePost';
 import { Touchable } from '../common/Touchable';
 import { PostSummary } from './PostSummary';
 import { VoteButtons } from './VoteButtons';
 
-export function PostCardContent({ post: storedPost }: { post: Post }) {
+export function PostCardContent({ postId }: { postId: string }) {
   const navigation = useNavigation();
-  const post = usePredictedPost(storedPost);
+  const post = useStoredPost(postId);
+  if (!post) return null;
 
   return (
     <View testID={`post-card-${post.id}`} style={styles.container}>

@@ -14,10 +14,12 @@ import { IconLabel } from '../common/IconLabel';
 
 export function PostMeta({ post }: { post: Post }) {
   const clock = useClock();
-  const { center } = useSearchArea();
+  const { center, centerName } = useSearchArea();
   const distance = joinParts([
     post.is_sensitive && 'Approx. area',
-    center && formatDistance(calculateDisplayDistanceM(center, post)),
+    center &&
+      formatDistance(calculateDisplayDistanceM(center, post)) +
+        (centerName ? ` from ${centerName}` : ''),
   ]);
   const time = post.close_reason
     ? `Posted ${formatAge(post.created_at, clock)}`

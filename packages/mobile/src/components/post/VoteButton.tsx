@@ -3,7 +3,7 @@
 import type { VoteKind } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -14,6 +14,8 @@ interface VoteButtonProps {
   kind: VoteKind;
   count: number;
   isChosen: boolean;
+  /** The vote is not stored yet. */
+  isPending: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
@@ -37,6 +39,7 @@ export function VoteButton({
   kind,
   count,
   isChosen,
+  isPending,
   isDisabled,
   onPress,
 }: VoteButtonProps) {
@@ -50,7 +53,8 @@ export function VoteButton({
     <Touchable
       aria-label={`${label}, ${count}`}
       aria-selected={isChosen}
-      disabled={isDisabled}
+      aria-busy={isPending}
+      disabled={isDisabled || isPending}
       onPress={onPress}
       style={[
         styles.button,
@@ -59,7 +63,11 @@ export function VoteButton({
           : { borderColor: colors.border },
       ]}
     >
-      <Icon icon={icon} size={16} color={color} strokeWidth={2.6} />
+      {isPending ? (
+        <ActivityIndicator color={colors.text} />
+      ) : (
+        <Icon icon={icon} size={16} color={color} strokeWidth={2.6} />
+      )}
       <AppText
         variant="label"
         color={color}

@@ -1,12 +1,11 @@
 // The vote buttons of a post, or only its counts where the viewer cannot vote.
 
-import { isTrustState, type Post, type VoteKind } from '@hereabouts/shared';
+import { isTrustState, type Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
-import { useVote } from '../../hooks/post/useVote';
+import { usePendingVote, useVote } from '../../hooks/post/useVote';
 import { useIsOnline } from '../../context/useAppStatus';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -16,16 +15,10 @@ const VOTE_KINDS = ['confirm', 'dispute'] as const;
 
 export function VoteButtons({ post }: { post: Post }) {
   const { colors } = useTheme();
-  const { showToast } = useFeedback();
   const isOwnPost = useSession().user?.id === post.author.id;
   const isOnline = useIsOnline();
   const castVote = useVote();
-
-  function handlePress(kind: VoteKind) {
-    if (post.viewer_vote === kind)
-      showToast('Your vote is counted. Tap the other button to change it.');
-    else castVote(post, kind);
-  }
+  const pendingVote = usePendingVote(post.id);
 
   if (isOwnPost || !isTrustState(post.state)) {
     return (
@@ -49,8 +42,10 @@ export function VoteButtons({ post }: { post: Post }) {
           kind={kind}
           count={post[`${kind}_count`]}
           isChosen={post.viewer_vote === kind}
+          isPending={pendingVote === kind}
           isDisabled={!isOnline}
-          onPress={() => handlePress(kind)}
+          // The chosen kind is sent too: another phone may have changed the vote.
+          onPress={() => castVote(post, kind)}
         />
       ))}
     </View>

@@ -9,7 +9,6 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePredictedPost } from '../../hooks/post/useVote';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -33,12 +32,11 @@ const PHOTO_HEIGHT_RATIO = 0.34;
 
 export function PostDetail({ post: storedPost, notice }: PostDetailProps) {
   const { now } = useClock();
-  const predictedPost = usePredictedPost(storedPost);
   const post = {
-    ...predictedPost,
+    ...storedPost,
     state: resolvePostState(
-      predictedPost.state,
-      new Date(predictedPost.ends_at),
+      storedPost.state,
+      new Date(storedPost.ends_at),
       now
     ),
   };

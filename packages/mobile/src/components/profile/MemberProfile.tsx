@@ -37,7 +37,7 @@ function renderItem({ item }: { item: OwnItem }) {
   return 'question_id' in item ? (
     <OwnAnswerCard answer={item} />
   ) : (
-    <PostCard post={item} />
+    <PostCard postId={item.id} />
   );
 }
 

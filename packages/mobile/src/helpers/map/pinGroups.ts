@@ -22,7 +22,7 @@ export interface TrustCount {
   count: number;
 }
 
-const SAME_SPOT_RADIUS_M = 15;
+const COLOCATION_RADIUS_M = 15;
 /** The default is 0. */
 const CATEGORY_PRIORITIES: Partial<Record<Category, number>> = {
   safety: 2,
@@ -61,11 +61,11 @@ export function mergeGroups(groups: PinGroup[]): PinGroup | null {
 }
 
 /** True when zooming in would not usefully separate the group's posts. */
-export function isSingleSpot({ position, pins }: PinGroup): boolean {
+export function arePinsColocated({ position, pins }: PinGroup): boolean {
   return pins.every(
     pin =>
       calculateDistanceM(position, getDisplayPosition(pin)) <=
-      SAME_SPOT_RADIUS_M
+      COLOCATION_RADIUS_M
   );
 }
 
@@ -97,18 +97,18 @@ export function getPrimaryPin({ pins }: PinGroup): MapPin {
   );
 }
 
-/** A mixed group is neutral, so that no post takes on another's trust colour. */
+/** A mixed group is neutral, so that no post takes on another's trust color. */
 export function getGroupState({ pins }: PinGroup): TrustState {
   const { state } = pins[0];
   return pins.every(pin => pin.state === state) ? state : 'unverified';
 }
 
-/** A post's position and category never change, so they need no comparison. */
-export function areGroupsEqual(first: PinGroup, second: PinGroup): boolean {
+/** Compares what a marker draws. A post's position and category never change. */
+export function arePinsEqual(first: MapPin[], second: MapPin[]): boolean {
   return (
-    first.pins.length === second.pins.length &&
-    first.pins.every(({ id, state }, index) => {
-      const otherPin = second.pins[index];
+    first.length === second.length &&
+    first.every(({ id, state }, index) => {
+      const otherPin = second[index];
       return id === otherPin?.id && state === otherPin.state;
     })
   );

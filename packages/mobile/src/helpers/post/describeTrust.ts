@@ -1,11 +1,15 @@
 // A post's trust in plain words.
 
 import {
+  calculateDisplayDistanceM,
   calculateTrustState,
   countMissingConfirmations,
+  getVoteRangeM,
+  type Position,
+  type Post,
   type VoteCounts,
 } from '@hereabouts/shared';
-import { formatCount } from '../format/formatText';
+import { formatCount, formatDistance } from '../format/formatText';
 
 export function describeConfirmations({ confirm_count }: VoteCounts): string {
   return confirm_count === 0
@@ -26,4 +30,13 @@ export function describeMissingConfirmations(
   return calculateTrustState(counts) === 'disputed'
     ? `People nearby say this isn’t right. It needs ${requirement}.`
     : requirement;
+}
+
+/** How far `position` is from `post`, rounded as on its card, and how close to get. */
+export function describeVoteRange(post: Post, position: Position): string {
+  const distance = formatDistance(calculateDisplayDistanceM(position, post));
+  const range = formatDistance(getVoteRangeM(post));
+  if (post.is_sensitive)
+    return `You’re about ${distance} from the middle of this area. Get within ${range}.`;
+  return `You’re ${distance === range ? 'just over ' : ''}${distance} away. Get within ${range}.`;
 }

@@ -2,9 +2,15 @@
 
 import { normalizeText } from '@hereabouts/shared';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
+import { useSession } from '../../context/SessionContext';
 import { reverseGeocode, searchPlaces } from '../../services/api/places';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import {
+  getSavedPlace,
+  loadSavedPlace,
+} from '../../services/storage/savedPlace';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -23,11 +29,22 @@ export function usePlaceSearch(text: string) {
 /** Null while unknown, and far from any town. */
 export function useAreaName(): string | null {
   const { center, placeName } = useSearchArea();
+  const userId = useSession().user?.id ?? null;
   const { data: place } = useQuery({
     queryKey: [QUERY_KEYS.geocode, center],
     queryFn: center && !placeName ? () => reverseGeocode(center) : skipToken,
     placeholderData: keepPreviousData,
     staleTime: 'static',
   });
-  return placeName ?? place?.name ?? null;
+  const { data: savedPlace } = useQuery({
+    queryKey: [QUERY_KEYS.savedPlace, userId, center],
+    queryFn: () => loadSavedPlace(userId, center),
+    networkMode: 'always',
+    enabled: place === undefined,
+  });
+  useEffect(() => {
+    if (place) void getSavedPlace(userId).save(place);
+  }, [place, userId]);
+
+  return placeName ?? (place ?? savedPlace)?.name ?? null;
 }

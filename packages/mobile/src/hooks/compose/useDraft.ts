@@ -3,7 +3,6 @@
 
 import type { Post } from '@hereabouts/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -17,10 +16,7 @@ import {
   getDraft,
   loadDraft,
 } from '../../services/drafts/draftStore';
-import {
-  invalidatePostLists,
-  storePost,
-} from '../../services/stores/postCache';
+import { storePost } from '../../services/stores/postStore';
 import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
 
 /** Stays true after a 401, until another account signs in. */
@@ -42,7 +38,6 @@ export function useEarlierPost(onFound?: (post: Post) => void): Post | null {
 /** `replaceCompose` does nothing unless Compose is the top screen. */
 export function useComposeNavigation() {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const { showToast } = useFeedback();
   const { updateCenter } = useSearchArea();
 
@@ -55,8 +50,7 @@ export function useComposeNavigation() {
   }
 
   function showPublishedPost(post: Post, toastText: string) {
-    storePost(queryClient, post);
-    invalidatePostLists(queryClient);
+    storePost(post);
     updateCenter();
     showToast(toastText);
     replaceCompose(post);

@@ -1,7 +1,6 @@
 // Edits a published post, and asks before unsaved changes are discarded.
 
 import type { Post } from '@hereabouts/shared';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import {
@@ -10,24 +9,19 @@ import {
   toUpdateRequest,
 } from '../../helpers/compose/postForm';
 import { findPost, updatePost } from '../../services/api/posts';
-import {
-  invalidatePostLists,
-  storePost,
-} from '../../services/stores/postCache';
+import { storePost } from '../../services/stores/postStore';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
 import { usePostForm } from './usePostForm';
 
 export function useEditPost(post: Post) {
-  const queryClient = useQueryClient();
   const { showToast } = useFeedback();
   const [values, setValues] = useState(() => toFormValues(post));
   const [status, setStatus] = useState<'unsent' | 'sent' | 'saved'>('unsent');
   const form = usePostForm(values, setValues);
 
   function finishEdit(editedPost: Post) {
-    storePost(queryClient, editedPost);
-    invalidatePostLists(queryClient);
+    storePost(editedPost);
     showToast('Changes saved.');
     setStatus('saved');
   }
@@ -37,7 +31,7 @@ export function useEditPost(post: Post) {
     findPost,
     foundPost => {
       if (hasFormValues(foundPost, values)) finishEdit(foundPost);
-      else storePost(queryClient, foundPost);
+      else storePost(foundPost);
     }
   );
   const isOutcomeUnknown = status === 'sent' && storedPost === undefined;

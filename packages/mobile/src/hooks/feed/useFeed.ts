@@ -1,74 +1,129 @@
-// What the feed screen shows: live posts in a stable order, or the saved ones.
+// The cards of a search in a stable order, for the Feed tab and the map's list.
 
-import { isTrustState, resolvePostState, type Post } from '@hereabouts/shared';
-import { useIsFocused } from '@react-navigation/native';
-import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useFeedFilters } from '../../context/FeedFilterContext';
+import { MINUTE_MS } from '@hereabouts/shared';
+import {
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { useSession } from '../../context/SessionContext';
-import { useForegroundTimeMs } from '../../context/useAppStatus';
-import { useClock } from '../useClock';
+import {
+  useForegroundTimeMs,
+  useIsForeground,
+} from '../../context/useAppStatus';
+import {
+  applyCardOrder,
+  EMPTY_CARD_ORDER,
+  findRequiredAction,
+  listLoadedCards,
+  reduceCardOrder,
+  type CardList,
+} from '../../helpers/post/cardOrder';
+import {
+  selectCards,
+  selectNearestPostIds,
+  selectSavedAtMs,
+} from '../../services/stores/postLists';
+import { getFeedQueryOptions } from '../../services/stores/postQueries';
+import { usePostSelector } from '../post/usePostSelector';
+import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { usePullToRefresh } from '../usePullToRefresh';
-import { useAreaQuery } from './useAreaQuery';
-import { useFeedPages } from './useFeedPages';
-import { useOfflineFeed } from './useOfflineFeed';
-import { useStableOrder } from './useStableOrder';
+import { useQueuedFetch } from '../useQueuedFetch';
+import { usePostSearch } from './usePostSearch';
 
-function filterLivePosts(posts: Post[], now: Date): Post[] {
-  return posts.filter(post =>
-    isTrustState(resolvePostState(post.state, new Date(post.ends_at), now))
-  );
-}
-
-export function useFeed() {
-  const { now } = useClock();
-  const { user } = useSession();
-  const { updateCenter } = useSearchArea();
-  const { cell } = useFeedFilters().filters;
-  const areaQuery = useAreaQuery();
-  const query = areaQuery && { ...areaQuery, h3_cell: cell ?? undefined };
-  const { feed, searchId } = useFeedPages(query);
-  const pages = feed.data?.pages ?? [];
-
-  const { isRefreshing, startRefresh } = usePullToRefresh(() => {
-    updateCenter();
-    return query ? feed.refetch() : Promise.resolve();
-  });
-
-  // The order is renewed by the first response after the user arrives, and
-  // by their own refresh; never in the middle of reading.
-  const isFocused = useIsFocused();
-  const foregroundTimeMs = useForegroundTimeMs();
-  const isCurrent =
-    feed.dataUpdatedAt >= foregroundTimeMs && feed.isFetchedAfterMount;
-  const order = useStableOrder(
-    pages.map(page => page.posts),
-    hashKey([query, isCurrent, isRefreshing, isFocused]),
-    feed.hasNextPage
-  );
-  if (order.waitingPosts.some(post => post.author.id === user?.id))
-    order.showWaitingPosts();
-
-  // Saved posts open the app. Later they stand in only when fetching fails,
-  // because they may be from another area.
-  const savedPosts = useOfflineFeed(pages[0]);
-  const [hasLoadedOnce, setHasLoadedOnce] = useState(false);
-  if (feed.data && !hasLoadedOnce) setHasLoadedOnce(true);
-  const isShowingSavedPosts =
-    !feed.data &&
-    (!hasLoadedOnce || feed.isPaused || feed.errorUpdateCount > 0);
+function useCardOrder(list: CardList) {
+  const [order, dispatch] = useReducer(reduceCardOrder, EMPTY_CARD_ORDER);
+  const action = findRequiredAction(order, list);
+  useEffect(() => {
+    if (action) dispatch(action);
+  }, [action]);
 
   return {
-    query: feed,
-    searchId,
-    posts: filterLivePosts(
-      isShowingSavedPosts ? savedPosts : order.shownPosts,
-      now
+    // Applies `action` ahead of its dispatch, so that no frame has the old order.
+    ...applyCardOrder(action ? reduceCardOrder(order, action) : order, list),
+    sortCards: () => dispatch({ type: 'sort', list }),
+  };
+}
+
+/** The nearest posts are worldwide, so no room announces a new one. */
+function useNearestRefetch(isNeeded: boolean, refetch: () => void): void {
+  const isForeground = useIsForeground();
+  const isEnabled = useIsFocused() && isForeground && isNeeded;
+  const handleInterval = useEffectEvent(refetch);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const timer = setInterval(() => handleInterval(), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [isEnabled]);
+}
+
+export function useFeed(cell: string | null = null) {
+  const { updateCenter } = useSearchArea();
+  const { search, searchId, follows } = usePostSearch(cell);
+  const query = useInfiniteQuery({
+    ...getFeedQueryOptions(search, searchId),
+    refetchInterval: usePollingInterval(),
+  });
+  const firstPage = query.data?.pages[0];
+  const queueRefetch = useQueuedFetch(
+    query.fetchStatus,
+    () => void query.refetch()
+  );
+  useRooms(firstPage?.roomIds, queueRefetch);
+  const { isRefreshing, startRefresh } = usePullToRefresh(() => {
+    updateCenter();
+    return search.center ? query.refetch() : Promise.resolve();
+  });
+
+  const { cards, nearestPostIds } = usePostSelector((state, now) => ({
+    cards: selectCards(state, search, follows, now),
+    // Only a response proves that the area is sparse. Saved posts need no proof.
+    nearestPostIds: selectNearestPostIds(state, search, now).filter(
+      postId =>
+        firstPage?.hasNearestPosts ??
+        state.entries.get(postId)?.status === 'saved'
     ),
-    nearestPosts: filterLivePosts(pages[0]?.nearest_posts ?? [], now),
-    newPosts: order.waitingPosts,
-    showNewPosts: order.showWaitingPosts,
+  }));
+  useNearestRefetch(
+    firstPage !== undefined &&
+      !search.followed &&
+      !cell &&
+      (firstPage.hasNearestPosts || cards.length === 0),
+    queueRefetch
+  );
+
+  // Cards are sorted when the user arrives or refreshes, and by the first response
+  // after that. A screen opened over the tab does not count as leaving it.
+  const routeKey = useRoute().key;
+  const isTabSelected = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === routeKey
+  );
+  const hasResponse = query.dataUpdatedAt >= useForegroundTimeMs();
+  const list = {
+    sortId: hashKey([searchId, isTabSelected, hasResponse, isRefreshing]),
+    cards,
+    endKey: query.data?.pages.at(-1)?.end?.sortKey ?? null,
+  };
+  const { postIds, pendingCards, sortCards } = useCardOrder(list);
+  const savedAtMs = usePostSelector(state =>
+    selectSavedAtMs(state, [
+      ...listLoadedCards(list).map(card => card.id),
+      ...nearestPostIds,
+    ])
+  );
+
+  return {
+    query,
+    searchId,
+    postIds,
+    nearestPostIds,
+    newPostIds:
+      hasResponse && !isRefreshing ? pendingCards.map(card => card.id) : [],
+    showNewPosts: sortCards,
+    savedAtMs,
     isRefreshing,
     startRefresh,
   };

@@ -4,20 +4,18 @@ import type { Follow } from '@hereabouts/shared';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
+import { createFollow, deleteFollow } from '../../services/api/follows';
 import {
-  createFollow,
-  deleteFollow,
-  fetchFollows,
-} from '../../services/api/follows';
-import { invalidatePostLists } from '../../services/stores/postCache';
+  followsQueryOptions,
+  invalidatePostLists,
+} from '../../services/stores/postQueries';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useFollows() {
   const { user } = useSession();
   return useQuery({
-    queryKey: [QUERY_KEYS.follows],
-    queryFn: fetchFollows,
+    ...followsQueryOptions,
     enabled: user !== null,
   });
 }

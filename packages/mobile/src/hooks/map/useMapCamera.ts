@@ -14,7 +14,6 @@ import {
 import { normalizeRegion, toPosition } from '../../helpers/map/mapRegion';
 import type { PinGroup } from '../../helpers/map/pinGroups';
 import type { MapHandle } from '../../services/deviceServices';
-import { useAreaChange } from './useAreaChange';
 
 interface CameraOptions {
   /** The target at first and after resetCamera. */
@@ -95,7 +94,6 @@ export function useMapCamera({
       hasPannedAway: false,
     }));
   }
-  useAreaChange(resetCamera);
 
   const centerOnGroup = useCallback(
     (group: PinGroup) =>

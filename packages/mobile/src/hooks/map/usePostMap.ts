@@ -1,7 +1,17 @@
 // What the Map tab shows and does: it ties pins, selection, sheet and camera together.
 
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import type { EdgePadding } from 'react-native-maps';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
@@ -9,27 +19,25 @@ import {
   getSearchRegion,
 } from '../../helpers/map/cameraRegions';
 import { toPosition } from '../../helpers/map/mapRegion';
-import { isSingleSpot, type PinGroup } from '../../helpers/map/pinGroups';
+import { arePinsColocated, type PinGroup } from '../../helpers/map/pinGroups';
+import type { TabScreenProps } from '../../navigation/types';
 import { useLocateUser } from '../area/useLocateUser';
 import { useBackButton } from '../useBackButton';
 import { useMapCamera } from './useMapCamera';
-import { useMapQuery } from './useMapQuery';
+import { useMapPins } from './useMapPins';
 import { useMapSelection } from './useMapSelection';
-import { usePostIdParam } from './usePostIdParam';
-import { usePredictedPins } from './usePredictedPins';
+
+type MapScreenProps = TabScreenProps<'Map'>;
 
 export function usePostMap(mapPadding: EdgePadding) {
-  const { center, radiusKm, centerOnMapPosition } = useSearchArea();
-  const [isSheetExpanded, setIsSheetExpanded] = useState(false);
+  const navigation = useNavigation<MapScreenProps['navigation']>();
+  const linkedPostId = useRoute<MapScreenProps['route']>().params?.postId;
+  const { center, radiusKm, areaId, centerOnMapPosition } = useSearchArea();
   const [hasTriedLocating, setHasTriedLocating] = useState(false);
 
-  const query = useMapQuery();
-  const selection = useMapSelection(query.data?.pins);
-  const { linkedPin, selectedIds, selectGroup, clearSelection } = selection;
-  const pins = usePredictedPins(selection.pins);
-
-  const hasNoList = selectedIds.size === 1 || query.data?.pins.length === 0;
-  if (isSheetExpanded && hasNoList) setIsSheetExpanded(false);
+  const { searchId, ...area } = useMapPins();
+  const { pins, linkedPin, selectedIds, isSheetExpanded, dispatch } =
+    useMapSelection(area.areaPins, searchId);
 
   const defaultRegion = useMemo(
     () =>
@@ -43,24 +51,25 @@ export function usePostMap(mapPadding: EdgePadding) {
   });
   const { locateUser, isLocating } = useLocateUser(resetCamera);
 
-  // Stable, so that the memoised markers do not re-render.
+  // Stable, so that the memoized markers do not render again.
   const openGroup = useCallback(
     (group: PinGroup) => {
-      setIsSheetExpanded(false);
-      if (isSingleSpot(group)) {
-        selectGroup(group);
+      if (arePinsColocated(group)) {
+        dispatch({
+          type: 'selectPosts',
+          postIds: group.pins.map(pin => pin.id),
+        });
         centerOnGroup(group);
       } else {
-        clearSelection();
+        dispatch({ type: 'clear' });
         zoomToGroup(group);
       }
     },
-    [centerOnGroup, clearSelection, selectGroup, zoomToGroup]
+    [centerOnGroup, dispatch, zoomToGroup]
   );
 
   function showSummary() {
-    setIsSheetExpanded(false);
-    clearSelection();
+    dispatch({ type: 'clear' });
   }
 
   function returnToUser() {
@@ -69,11 +78,16 @@ export function usePostMap(mapPadding: EdgePadding) {
     locateUser();
   }
 
-  usePostIdParam(postId => {
-    setIsSheetExpanded(false);
-    selection.selectLinkedPost(postId);
-    resetCamera();
-  });
+  const handleNewTarget = useEffectEvent(resetCamera);
+  useEffect(() => handleNewTarget(), [areaId]);
+
+  useEffect(() => {
+    if (!linkedPostId) return;
+    dispatch({ type: 'selectLinkedPost', postId: linkedPostId });
+    handleNewTarget();
+    // Consumed, so that the same post can be opened again.
+    navigation.setParams({ postId: undefined });
+  }, [dispatch, linkedPostId, navigation]);
 
   const isFocused = useIsFocused();
   useBackButton(
@@ -83,13 +97,14 @@ export function usePostMap(mapPadding: EdgePadding) {
 
   return {
     ...camera,
-    query,
+    ...area,
     pins,
     selectedIds,
     isSheetExpanded,
     isLocating,
     hasTriedLocating,
-    setIsSheetExpanded,
+    setIsSheetExpanded: (isExpanded: boolean) =>
+      dispatch({ type: 'moveSheet', isExpanded }),
     openGroup,
     showSummary,
     returnToUser,

@@ -4,6 +4,7 @@ import type { Author } from '@hereabouts/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { blockUser } from '../../services/api/blocks';
+import { applyBlock } from '../../services/stores/viewerChanges';
 
 /** The returned function asks before it blocks. */
 export function useBlockAuthor(onBlocked?: () => void) {
@@ -15,7 +16,7 @@ export function useBlockAuthor(onBlocked?: () => void) {
     onSuccess(_result, author) {
       showToast(`Blocked @${author.handle}.`);
       onBlocked?.();
-      void queryClient.invalidateQueries();
+      void applyBlock(queryClient, author.id);
     },
     onError: showError,
   });

@@ -1,16 +1,20 @@
 // Shows server notifications and nearby safety posts as system notifications,
 // and opens the target of a pressed one. Mounted once, for all screens.
 
-import type { NotificationKind } from '@hereabouts/shared';
+import {
+  calculateDistanceM,
+  getDisplayPosition,
+  type NotificationKind,
+} from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
 import { createAlertedPosts } from '../../services/storage/alertedPosts';
 import type { LocalNotification } from '../../services/deviceServices';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
-import { mayMatchQuery, useAreaQuery } from '../feed/useAreaQuery';
 import { useSocketEvent } from '../useLiveUpdates';
 import { useNotificationTarget } from './useNotificationTarget';
 
@@ -19,7 +23,7 @@ export function useNotificationEvents(): void {
   const { showWarning } = useFeedback();
   const { user } = useSession();
   const queryClient = useQueryClient();
-  const areaQuery = useAreaQuery();
+  const { center, radiusKm } = useSearchArea();
   const { isTargetOpen, openTarget } = useNotificationTarget();
   const userId = user?.id ?? null;
   const alertedPosts = useMemo(() => createAlertedPosts(userId), [userId]);
@@ -47,7 +51,9 @@ export function useNotificationEvents(): void {
   // The server does not know the feed's area, so it cannot send this alert.
   useSocketEvent('post:created', post => {
     const isNearbySafetyPost =
-      areaQuery && mayMatchQuery(post, { ...areaQuery, category: 'safety' });
+      post.category === 'safety' &&
+      center &&
+      calculateDistanceM(center, getDisplayPosition(post)) <= radiusKm * 1_000;
     if (isNearbySafetyPost && user?.notify_safety && post.author.id !== user.id)
       void raiseAlert('safety_alert', {
         id: post.id,

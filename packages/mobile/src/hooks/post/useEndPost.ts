@@ -1,24 +1,22 @@
-// The author's two ways to take a post down: closing and deleting.
+// The mutations that close and delete the author's own post.
 
 import type { CloseReason } from '@hereabouts/shared';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { removePost, storePost } from '../../services/stores/postCache';
+import { markPostsMissing, storePost } from '../../services/stores/postStore';
 import { closePost, deletePost } from '../../services/api/posts';
 
 export function useClosePost(postId: string) {
-  const queryClient = useQueryClient();
   const { showError } = useFeedback();
 
   return useMutation({
     mutationFn: (closeReason: CloseReason) => closePost(postId, closeReason),
-    onSuccess: post => storePost(queryClient, post),
+    onSuccess: storePost,
     onError: showError,
   });
 }
 
 export function useDeletePost(postId: string, onDeleted: () => void) {
-  const queryClient = useQueryClient();
   const { askConfirmation, showError, showToast } = useFeedback();
 
   const mutation = useMutation({
@@ -26,7 +24,7 @@ export function useDeletePost(postId: string, onDeleted: () => void) {
     onSuccess() {
       showToast('Post deleted.');
       onDeleted();
-      removePost(queryClient, postId);
+      markPostsMissing([{ id: postId }], 'not_found');
     },
     onError: showError,
   });

@@ -1,20 +1,54 @@
-// One post, kept current by socket events or by polling.
+// One post from the store, with or without a request of its own.
 
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { findListedPost } from '../../services/stores/postCache';
-import { fetchPost } from '../../services/api/posts';
-import { QUERY_KEYS } from '../../services/api/queryKeys';
+import { MINUTE_MS, type Post } from '@hereabouts/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { RequestError } from '../../helpers/errors/RequestError';
+import { selectSavedAtMs } from '../../services/stores/postLists';
+import { getPostQueryOptions } from '../../services/stores/postQueries';
+import {
+  isPostRemoved,
+  isWholePost,
+  postStore,
+  selectPost,
+} from '../../services/stores/postStore';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
+import { usePostSelector } from './usePostSelector';
 
+const NOT_FOUND_ERROR = new RequestError({
+  code: 'not_found',
+  message: 'The post is deleted or not visible to the viewer',
+});
+
+export function useStoredPost(postId: string): Post | undefined {
+  return useStore(postStore, state => selectPost(state, postId));
+}
+
+/** Loads the post and joins its room. */
 export function usePost(postId: string) {
-  const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: [QUERY_KEYS.post, postId],
-    queryFn: () => fetchPost(postId),
-    initialData: () => findListedPost(queryClient, postId),
-    refetchInterval: usePollingInterval(),
+  const post = useStoredPost(postId);
+  const { isRemoved, roomIds, savedAtMs } = usePostSelector(state => {
+    const fields = state.entries.get(postId)?.fields;
+    return {
+      isRemoved: isPostRemoved(state, postId),
+      // A removed post keeps its room, which announces a restore.
+      roomIds: fields && isWholePost(fields) ? [fields.room_id] : undefined,
+      savedAtMs: selectSavedAtMs(state, [postId]),
+    };
   });
-  useRooms(query.data && [query.data.room_id], () => void query.refetch());
+  const query = useQuery({
+    ...getPostQueryOptions(postId),
+    refetchInterval: usePollingInterval() || (!roomIds && MINUTE_MS),
+  });
+  useRooms(roomIds, () => void query.refetch());
 
-  return query;
+  const isNotFound = !post && (isRemoved || query.data === false);
+  const error = isNotFound ? NOT_FOUND_ERROR : query.error;
+  return {
+    data: post,
+    error,
+    isError: error !== null,
+    refetch: query.refetch,
+    savedAtMs,
+  };
 }

@@ -1,75 +1,73 @@
-// Voting. A pending vote is kept beside the cached post, not in it, so that a
-// refusal needs no rollback and a live event cannot count the vote twice.
+// Voting. A pending vote is the state of its mutation, and only the server's
+// response changes the post.
 
-import type { Post, VoteKind } from '@hereabouts/shared';
+import type { Position, Post, VoteKind } from '@hereabouts/shared';
 import {
   useMutation,
   useMutationState,
-  useQueryClient,
   type Mutation,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { applyVote } from '../../helpers/post/applyVote';
+import { describeError } from '../../helpers/errors/describeError';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
-import { removePost, storePost } from '../../services/stores/postCache';
+import { describeVoteRange } from '../../helpers/post/describeTrust';
 import { sendVote } from '../../services/api/posts';
+import { reloadPost } from '../../services/stores/postQueries';
+import { storePost } from '../../services/stores/postStore';
 import { usePrecisePosition } from '../area/usePrecisePosition';
 
-interface PendingVote {
+interface Vote {
+  post: Post;
   kind: VoteKind;
-  predictedPost: Post;
 }
 
 const VOTE_MUTATION_KEY = ['vote'];
 
-/** By id, the expected result of the viewer's latest pending vote on each post. */
-export function usePredictedPosts(): ReadonlyMap<string, Post> {
-  const posts = useMutationState({
+/** The kind of the viewer's latest vote on `postId` that has no response yet. */
+export function usePendingVote(postId: string): VoteKind | null {
+  // Filtered afterwards: useMutationState ignores a change of its options, and a
+  // recycled card changes `postId`.
+  const votes = useMutationState({
     filters: { mutationKey: VOTE_MUTATION_KEY, status: 'pending' },
-    select: ({ state }: Mutation<Post | null, Error, PendingVote>) =>
-      state.variables?.predictedPost,
+    select: ({ state }: Mutation<unknown, Error, Vote>) => state.variables,
   });
-  return useMemo(
-    () => new Map(posts.flatMap(post => (post ? [[post.id, post]] : []))),
-    [posts]
-  );
-}
-
-/** `post` as it will be once the viewer's pending vote, if any, is stored. */
-export function usePredictedPost(post: Post): Post {
-  return usePredictedPosts().get(post.id) ?? post;
+  return votes.filter(vote => vote?.post.id === postId).at(-1)?.kind ?? null;
 }
 
 export function useVote(onVoted?: (post: Post) => void) {
-  const queryClient = useQueryClient();
-  const { showError } = useFeedback();
+  const { showError, showToast, showWarning } = useFeedback();
   const { runAsMember } = useMemberAction();
   const readPosition = usePrecisePosition();
+
+  async function castVote({ post, kind }: Vote, position: Position) {
+    try {
+      const storedPost = await sendVote(post.id, { kind, ...position });
+      storePost(storedPost);
+      if (post.viewer_vote === kind)
+        showToast('Your vote is counted. Tap the other button to change it.');
+      onVoted?.(storedPost);
+    } catch (error) {
+      if (hasErrorCode(error, 'vote_distance_exceeded')) {
+        showWarning(describeError(error), describeVoteRange(post, position));
+      } else {
+        showError(error);
+        // The post may have ended, or the vote is stored and its response lost.
+        reloadPost(post.id);
+      }
+    }
+  }
 
   const { mutate } = useMutation({
     mutationKey: VOTE_MUTATION_KEY,
     // One at a time, so that the last tap is also the last vote stored.
     scope: { id: 'vote' },
-    async mutationFn({ kind, predictedPost }: PendingVote) {
+    async mutationFn(vote: Vote) {
       const position = await readPosition();
-      return position && sendVote(predictedPost.id, { kind, ...position });
-    },
-    onSuccess(post) {
-      if (!post) return;
-      storePost(queryClient, post);
-      onVoted?.(post);
-    },
-    onError(error, { predictedPost }) {
-      showError(error);
-      if (hasErrorCode(error, 'not_found', 'post_expired'))
-        removePost(queryClient, predictedPost.id);
+      if (position) await castVote(vote, position);
     },
   });
 
   return (post: Post, kind: VoteKind) =>
-    runAsMember(() =>
-      mutate({ kind, predictedPost: applyVote(post, kind, new Date()) })
-    );
+    runAsMember(() => mutate({ post, kind }));
 }

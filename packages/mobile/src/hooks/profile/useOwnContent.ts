@@ -1,7 +1,10 @@
 // The user's own posts and answers, newest first.
 
-import { fetchOwnAnswers, fetchOwnPosts } from '../../services/api/profile';
+import { fetchOwnAnswers } from '../../services/api/profile';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import { loadOwnPostsPage } from '../../services/stores/postQueries';
+import { selectPost } from '../../services/stores/postStore';
+import { usePostSelector } from '../post/usePostSelector';
 import { usePagedQuery } from '../usePagedQuery';
 
 export type OwnContentType = 'posts' | 'answers';
@@ -9,9 +12,14 @@ export type OwnContentType = 'posts' | 'answers';
 export function useOwnContent(userId: string, contentType: OwnContentType) {
   const posts = usePagedQuery({
     queryKey: [QUERY_KEYS.ownPosts, userId],
-    fetchPage: fetchOwnPosts,
+    fetchPage: loadOwnPostsPage,
     enabled: contentType === 'posts',
   });
+  const storedPosts = usePostSelector(state =>
+    posts.data?.pages
+      .flatMap(page => page.postIds)
+      .flatMap(postId => selectPost(state, postId) ?? [])
+  );
   const answers = usePagedQuery({
     queryKey: [QUERY_KEYS.ownAnswers, userId],
     fetchPage: fetchOwnAnswers,
@@ -19,7 +27,7 @@ export function useOwnContent(userId: string, contentType: OwnContentType) {
   });
 
   return contentType === 'posts'
-    ? { query: posts, items: posts.data?.pages.flatMap(page => page.posts) }
+    ? { query: posts, items: storedPosts }
     : {
         query: answers,
         items: answers.data?.pages.flatMap(page => page.answers),

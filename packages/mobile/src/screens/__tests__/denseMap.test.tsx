@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CITY_CENTER, offsetNorth } from '../../__tests__/support/factories';
+import { publishEvent } from '../../__tests__/support/liveFeed';
 import {
   createDensePins,
   createMapResponse,
@@ -10,11 +11,7 @@ import {
   device,
   moveDevice,
 } from '../../__tests__/support/testApp';
-import {
-  openMap,
-  publishEvent,
-  reportRegion,
-} from '../../__tests__/support/testMap';
+import { openMap, reportRegion } from '../../__tests__/support/testMap';
 
 describe('with 2,000 posts', () => {
   let Marker;
@@ -61,6 +58,7 @@ describe('with 2,000 posts', () => {
 
     await publishEvent('post:state', {
       post_id: pins[10].id,
+      revision: 1,
       state: 'disputed',
     });
 
@@ -72,6 +70,7 @@ describe('with 2,000 posts', () => {
 
     await publishEvent('post:state', {
       post_id: pins[10].id,
+      revision: 1,
       state: pins[10].state,
     });
 

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
 import {
+  CHICAGO,
   CITY_CENTER,
   createErrorBody,
   createFeed,
@@ -32,6 +33,19 @@ describe('a card', () => {
     expect(screen.getByText('0.6 km')).toBeOnTheScreen();
   });
 
+  it('names the chosen town as the origin of its distance', async () => {
+    api.onGet('/feed').reply(
+      200,
+      createFeed({
+        posts: [createPost({ position: offsetNorth(CHICAGO, 620) })],
+      })
+    );
+
+    await renderApp({ preferences: { manualPlace: CHICAGO } });
+
+    expect(screen.getByText('0.6 km from Chicago')).toBeOnTheScreen();
+  });
+
   it('rounds the distance of a sensitive post up to 0.5 km', async () => {
     await renderFeed({
       posts: [
@@ -45,7 +59,7 @@ describe('a card', () => {
     expect(screen.getByText('Approx. area · 1.0 km')).toBeOnTheScreen();
   });
 
-  it('follows the phone’s 24-hour setting', async () => {
+  it('formats times by the phone’s 24-hour setting', async () => {
     device.uses24HourClock.mockReturnValue(true);
 
     await renderFeed({ posts: [createPost()] });
@@ -87,7 +101,7 @@ describe('a card', () => {
     await scrollFeed(2_100);
 
     expect(screen.getByText('Post 28')).toBeOnTheScreen();
-    expect(screen.queryByText('Confirmed')).toBeNull();
+    expect(screen.queryByRole('button', { busy: true })).toBeNull();
   });
 });
 
@@ -103,7 +117,7 @@ describe('the request', () => {
     });
   });
 
-  it('follows the chosen tab', async () => {
+  it('sends the chosen tab', async () => {
     await renderApp();
 
     await pressControl('Tomorrow', 'tab');
@@ -111,7 +125,7 @@ describe('the request', () => {
     expect(getLastFeedQuery().tab).toBe('tomorrow');
   });
 
-  it('follows the chosen radius', async () => {
+  it('sends the chosen radius', async () => {
     await renderApp();
 
     await pressControl('Radius, 3 km');
@@ -120,7 +134,7 @@ describe('the request', () => {
     expect(getLastFeedQuery().radius_km).toBe(10);
   });
 
-  it('follows the chosen category', async () => {
+  it('sends the chosen category', async () => {
     await renderApp();
 
     await pressControl('Deal', 'checkbox');
@@ -128,7 +142,7 @@ describe('the request', () => {
     expect(getLastFeedQuery().category).toBe('deal');
   });
 
-  it('follows the Followed toggle', async () => {
+  it('sends the Followed toggle', async () => {
     await renderApp();
 
     await pressControl('Followed', 'checkbox');
@@ -163,6 +177,16 @@ describe('without posts', () => {
 
     expect(screen.getByText('Nearest to you')).toBeOnTheScreen();
     expect(screen.getByText('1,250 km')).toBeOnTheScreen();
+  });
+
+  it('names the chosen town in the heading of the nearest posts', async () => {
+    api
+      .onGet('/feed')
+      .reply(200, createFeed({ nearest_posts: [createPost()] }));
+
+    await renderApp({ preferences: { manualPlace: CHICAGO } });
+
+    expect(screen.getByText('Nearest to Chicago')).toBeOnTheScreen();
   });
 
   it('loads the posts on Retry after an error', async () => {

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
-  AREA_ROOM_ID,
+  CITY_CENTER,
   createErrorBody,
   createFeed,
   createPost,
+  createStateEvent,
+  offsetNorth,
 } from '../../__tests__/support/factories';
 import {
   createPosts,
@@ -11,6 +13,7 @@ import {
   renderFeed,
   scrollFeed,
 } from '../../__tests__/support/feed';
+import { publishEvent } from '../../__tests__/support/liveFeed';
 import {
   advanceTime,
   api,
@@ -25,18 +28,16 @@ import {
 describe('paging', () => {
   const posts = createPosts(30);
 
-  function publishNewPost(post = createPost()) {
-    return triggerEvent(() =>
-      socketServer.publish(AREA_ROOM_ID, 'post:created', post)
-    );
-  }
+  const nextPagePost = createPost({
+    position: offsetNorth(CITY_CENTER, 1_000),
+  });
 
   beforeEach(async () => {
     await renderFeed({ posts, next_cursor: 'page2' });
     api.resetHistory();
   });
 
-  it('asks for the next page at the end of the list', async () => {
+  it('requests the next page at the end of the list', async () => {
     api.onGet('/feed').reply(200, createFeed());
 
     await scrollFeed(2_100);
@@ -44,7 +45,7 @@ describe('paging', () => {
     expect(getLastFeedQuery().cursor).toBe('page2');
   });
 
-  it('does not repeat a failed page by itself', async () => {
+  it('does not request a failed page again on scroll', async () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
 
@@ -54,7 +55,7 @@ describe('paging', () => {
     expect(listRequests('get', '/feed')).toHaveLength(1);
   });
 
-  it('does not call the loaded cards outdated after a failed page', async () => {
+  it('shows no stale-data notice after a failed page', async () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
 
@@ -69,7 +70,7 @@ describe('paging', () => {
     await respond(500, createErrorBody('internal_error'));
 
     await pressControl('Load more');
-    await respond(200, createFeed({ posts: [createPost()] }));
+    await respond(200, createFeed({ posts: [nextPagePost] }));
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
@@ -82,7 +83,7 @@ describe('paging', () => {
       .reply(({ params }) => [
         200,
         params.cursor
-          ? createFeed({ posts: [createPost()] })
+          ? createFeed({ posts: [nextPagePost] })
           : createFeed({ posts, next_cursor: 'page2' }),
       ]);
 
@@ -96,29 +97,44 @@ describe('paging', () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
 
-    await publishNewPost();
-    await respond(200, createFeed({ posts: [createPost()] }));
+    await publishEvent('post:created', createPost({ title: 'New post' }));
+    await respond(200, createFeed({ posts: [nextPagePost] }));
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
     expect(screen.getByText('Post 29')).toBeOnTheScreen();
   });
 
-  it('keeps a refetch that is running when the end is reached', async () => {
-    const newPost = createPost();
-    const respond = deferResponses(api.onGet('/feed'));
-    await publishNewPost(newPost);
-
-    await scrollFeed(2_100);
-    await respond(200, createFeed({ posts: [newPost, ...posts] }));
+  it('counts a post of an unloaded page as new when it turns Verified', async () => {
+    await publishEvent('post:state', {
+      ...nextPagePost,
+      post_id: nextPagePost.id,
+      state: 'verified',
+      revision: 3,
+    });
 
     expect(screen.getByText('1 new post')).toBeOnTheScreen();
   });
 
-  it('does not call a post new that moves up from the next page', async () => {
+  it('does not count a created post that sorts into an unloaded page', async () => {
+    await publishEvent('post:created', nextPagePost);
+
+    expect(screen.queryByText('1 new post')).toBeNull();
+  });
+
+  it('keeps a card that turns Disputed and sorts into an unloaded page', async () => {
+    await publishEvent(
+      'post:state',
+      createStateEvent(posts[0], { state: 'disputed' })
+    );
+
+    expect(screen.getByText('Post 0')).toBeOnTheScreen();
+  });
+
+  it('does not count a post as new that moves up from the next page', async () => {
     await triggerEvent(() => socketServer.stop());
     api
       .onGet('/feed')
-      .reply(200, createFeed({ posts: [...posts.slice(1), createPost()] }));
+      .reply(200, createFeed({ posts: [...posts.slice(1), nextPagePost] }));
 
     await advanceTime(10_000);
 

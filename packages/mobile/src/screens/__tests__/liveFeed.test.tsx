@@ -1,9 +1,11 @@
+import { HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
 import {
   CITY_CENTER,
   createFeed,
   createPost,
   createStateEvent,
+  getTimestamp,
   offsetNorth,
 } from '../../__tests__/support/factories';
 import {
@@ -18,14 +20,11 @@ import {
 import {
   advanceTime,
   api,
-  deferResponses,
   pressControl,
   renderApp,
   restartApp,
-  setAppState,
-  socketServer,
-  triggerEvent,
 } from '../../__tests__/support/testApp';
+import * as describePost from '../../helpers/post/describePost';
 
 beforeEach(async () => {
   respondWithPosts([firstPost, secondPost]);
@@ -71,29 +70,28 @@ describe('live events', () => {
   });
 
   it('drops a post that an edit has moved to another tab', async () => {
-    respondWithPosts([secondPost]);
-
-    await publishEvent('post:updated', { ...firstPost, revision: 1 });
+    await publishEvent('post:updated', {
+      ...firstPost,
+      starts_at: getTimestamp(HOUR_MS),
+      revision: 1,
+    });
 
     expect(listTitles()).toEqual(['Second post']);
   });
 
   it('drops a removed post', async () => {
-    await publishEvent('post:removed', { post_id: firstPost.id });
+    await publishEvent('post:removed', { post_id: firstPost.id, revision: 1 });
 
     expect(listTitles()).toEqual(['Second post']);
   });
 
-  it('holds a new post back', async () => {
-    respondWithPosts([newPost, firstPost, secondPost]);
-
+  it('does not insert a new post before its pill is pressed', async () => {
     await publishEvent('post:created', newPost);
 
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
   it('shows a new post when its pill is pressed', async () => {
-    respondWithPosts([newPost, firstPost, secondPost]);
     await publishEvent('post:created', newPost);
 
     await pressControl('1 new post');
@@ -101,103 +99,148 @@ describe('live events', () => {
     expect(listTitles()).toContain('New post');
   });
 
-  it('refetches twice for a burst of new posts', async () => {
-    const respond = deferResponses(api.onGet('/feed'));
+  it('sends no request for new posts and votes', async () => {
+    await publishEvent('post:created', newPost);
+    await publishEvent(
+      'post:state',
+      createStateEvent(newPost, { confirm_count: 1 })
+    );
+    await pressControl('1 new post');
 
-    for (let index = 0; index < 5; index++)
-      await publishEvent('post:created', createPost());
-    await respond(200, createFeed());
-
-    expect(countFeedRequests()).toBe(2);
+    expect(api.history.get).toEqual([]);
   });
 
-  it('does not refetch for a new post outside the radius', async () => {
+  it('ignores a new post outside the radius', async () => {
     await publishEvent(
       'post:created',
       createPost({ position: offsetNorth(CITY_CENTER, 3_100) })
     );
 
-    expect(countFeedRequests()).toBe(0);
-  });
-});
-
-describe('the connection', () => {
-  it('does not poll while the socket is connected', async () => {
-    await advanceTime(30_000);
-
-    expect(countFeedRequests()).toBe(0);
+    expect(screen.queryByText('1 new post')).toBeNull();
   });
 
-  it('polls every 10 s while the socket is down', async () => {
-    await triggerEvent(() => socketServer.stop());
+  it('counts a new post on a phone whose clock is a minute behind', async () => {
+    const serverTime = getTimestamp(MINUTE_MS);
 
-    await advanceTime(20_500);
+    await publishEvent('post:created', {
+      ...newPost,
+      created_at: serverTime,
+      starts_at: serverTime,
+    });
 
-    expect(countFeedRequests()).toBe(2);
+    expect(screen.getByText('1 new post')).toBeOnTheScreen();
   });
 
-  it('keeps the order of the cards when a poll changes it', async () => {
-    await triggerEvent(() => socketServer.stop());
-    respondWithPosts([{ ...secondPost, state: 'verified' }, firstPost]);
+  it('counts a post as new on post:started', async () => {
+    await publishEvent('post:started', newPost);
 
-    await advanceTime(10_000);
-
-    expect(screen.getByText('Verified')).toBeOnTheScreen();
-    expect(listTitles()).toEqual(['First post', 'Second post']);
+    expect(screen.getByText('1 new post')).toBeOnTheScreen();
   });
 
-  it('shows a change made between the first response and the join', async () => {
-    const responses = [firstPost, { ...firstPost, state: 'verified' }];
-    api
-      .onGet('/feed')
-      .reply(() => [200, createFeed({ posts: [responses.shift()] })]);
-
-    await restartApp();
-
-    expect(screen.getByText('Verified')).toBeOnTheScreen();
-  });
-
-  it('refetches after a reconnect', async () => {
-    await triggerEvent(() => socketServer.stop());
-
-    await triggerEvent(() => socketServer.restart());
-    await advanceTime(10_000);
-
-    expect(countFeedRequests()).toBe(1);
-  });
-
-  it('rejoins its rooms after a reconnect', async () => {
-    await triggerEvent(() => socketServer.stop());
-    await triggerEvent(() => socketServer.restart());
+  it('renders one card for one post:state event', async () => {
+    const summarizePost = jest.spyOn(describePost, 'summarizePost');
 
     await publishEvent(
       'post:state',
-      createStateEvent(firstPost, { state: 'verified' })
+      createStateEvent(secondPost, { state: 'verified' })
     );
 
-    expect(screen.getByText('Verified')).toBeOnTheScreen();
+    expect(summarizePost.mock.calls.map(([post]) => post.title)).toEqual([
+      'Second post',
+    ]);
+  });
+});
+
+describe('a card that turned Disputed', () => {
+  beforeEach(() =>
+    publishEvent(
+      'post:state',
+      createStateEvent(firstPost, { state: 'disputed' })
+    )
+  );
+
+  it('moves down after the user leaves the tab and returns', async () => {
+    await pressControl(/^Pulse/);
+    await pressControl(/^Feed/);
+
+    expect(listTitles()).toEqual(['Second post', 'First post']);
   });
 
-  it('closes the socket in the background', async () => {
-    await setAppState('background');
+  it('keeps its index after the user opens a post and goes back', async () => {
+    await pressControl(/Second post/);
+    await pressControl('Back');
 
-    expect(socketServer.listConnectedSockets()).toEqual([]);
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+});
+
+describe('the clock', () => {
+  it('counts a scheduled post as new at starts_at', async () => {
+    await publishEvent('post:created', {
+      ...newPost,
+      starts_at: getTimestamp(MINUTE_MS),
+    });
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText('1 new post')).toBeOnTheScreen();
   });
 
-  it('does not poll in the background', async () => {
-    await setAppState('background');
+  it('replaces the posts of Tomorrow at midnight', async () => {
+    const createScheduledPost = (title, hourCount) =>
+      createPost({
+        title,
+        starts_at: getTimestamp(hourCount * HOUR_MS),
+        ends_at: getTimestamp((hourCount + 1) * HOUR_MS),
+      });
+    respondWithPosts([createScheduledPost('Tuesday post', 24)]);
+    await pressControl('Tomorrow', 'tab');
+    respondWithPosts([createScheduledPost('Wednesday post', 48)]);
 
-    await advanceTime(30_000);
+    jest.setSystemTime(Date.now() + 12 * HOUR_MS);
+    await advanceTime(5_000);
+
+    expect(listTitles()).toEqual(['Wednesday post']);
+  });
+});
+
+describe('“Nearest to you”', () => {
+  const farPost = createPost({
+    title: 'Far post',
+    position: offsetNorth(CITY_CENTER, 900_000),
+  });
+  const closerPost = createPost({
+    title: 'Closer post',
+    position: offsetNorth(CITY_CENTER, 3_500),
+  });
+
+  beforeEach(async () => {
+    api.onGet('/feed').reply(200, createFeed({ nearest_posts: [farPost] }));
+    await restartApp();
+    api.resetHistory();
+  });
+
+  it('inserts a closer post from its event', async () => {
+    await publishEvent('post:created', closerPost);
+
+    expect(listTitles()).toEqual(['Nearest to you', 'Closer post', 'Far post']);
+  });
+
+  it('fetches a closer post from outside its rooms within a minute', async () => {
+    api
+      .onGet('/feed')
+      .reply(200, createFeed({ nearest_posts: [closerPost, farPost] }));
+
+    await advanceTime(MINUTE_MS);
+
+    expect(listTitles()).toEqual(['Nearest to you', 'Closer post', 'Far post']);
+  });
+
+  it('does not refetch while another tab shows', async () => {
+    await pressControl(/^Pulse/);
+
+    await advanceTime(MINUTE_MS);
 
     expect(countFeedRequests()).toBe(0);
-  });
-
-  it('shows new posts on the return to the foreground', async () => {
-    await setAppState('background');
-    respondWithPosts([newPost, firstPost]);
-
-    await setAppState('active');
-
-    expect(listTitles()).toContain('New post');
   });
 });

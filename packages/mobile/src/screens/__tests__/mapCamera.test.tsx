@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 import {
   CITY_CENTER,
-  createErrorBody,
   createPost,
   offsetNorth,
 } from '../../__tests__/support/factories';
+import { publishEvent } from '../../__tests__/support/liveFeed';
 import { createMapResponse } from '../../__tests__/support/mapFactories';
 import {
   api,
@@ -21,7 +21,6 @@ import {
   openMap,
   panMap,
   pressMarker,
-  publishEvent,
   reportRegion,
   servePosts,
   waitForCamera,
@@ -51,7 +50,7 @@ jest.mock('react-native-maps', () => {
 });
 
 const PIN_LABEL = 'Food truck, Unverified';
-const PANNED_CENTER = { lat: 41.95, lng: -87.7 };
+const PANNED_CENTER = { lat: 41.92, lng: -87.67 };
 const post = createPost({ position: { lat: 41.91, lng: -87.66 } });
 
 beforeEach(() => servePosts([post]));
@@ -101,7 +100,7 @@ describe('the camera', () => {
     expect(device.map.animateToRegion).not.toHaveBeenCalled();
   });
 
-  it('centres a pressed pin at the same zoom through the phone’s adapter', async () => {
+  it('centers a pressed pin at the same zoom through the phone’s adapter', async () => {
     device.map.MapView = GoogleMapView;
     await openMap();
     await reportRegion(CITY_CENTER, { isGesture: true, longitudeDelta: 0.05 });
@@ -124,7 +123,7 @@ describe('“Search this area”', () => {
     expect(screen.queryByText('Search this area')).toBeNull();
   });
 
-  it('is absent after a zoom on the centre', async () => {
+  it('is absent after a zoom on the center', async () => {
     await openMap();
 
     await reportRegion(CITY_CENTER, { isGesture: true, longitudeDelta: 0.01 });
@@ -132,13 +131,23 @@ describe('“Search this area”', () => {
     expect(screen.queryByText('Search this area')).toBeNull();
   });
 
-  it.each(['/map', '/feed'])('requests %s at the panned centre', async url => {
+  it.each(['/map', '/feed'])('requests %s at the panned center', async url => {
     await openMap();
     await panMap(PANNED_CENTER);
 
     await pressControl('Search this area');
 
     expect(listRequests('get', url).at(-1).params).toMatchObject(PANNED_CENTER);
+  });
+
+  it('names the map center as the origin of a distance', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    await pressControl('Search this area');
+
+    await pressMarker(PIN_LABEL);
+
+    expect(screen.getByText('1.4 km from map center')).toBeOnTheScreen();
   });
 
   it('disappears once pressed', async () => {
@@ -254,10 +263,8 @@ describe('opened from a post that the filters exclude', () => {
     expect(screen.getByTestId('map-card')).toHaveTextContent(/Tacos on Damen/);
   });
 
-  it('says so when the post is deleted', async () => {
-    api.onGet(`/posts/${post.id}`).reply(404, createErrorBody('not_found'));
-
-    await publishEvent('post:removed', { post_id: post.id });
+  it('shows the not-found notice when the post is deleted', async () => {
+    await publishEvent('post:removed', { post_id: post.id, revision: 1 });
 
     expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
   });

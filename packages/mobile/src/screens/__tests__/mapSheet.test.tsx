@@ -7,6 +7,7 @@ import {
   createPost,
   offsetNorth,
 } from '../../__tests__/support/factories';
+import { createPosts } from '../../__tests__/support/feed';
 import {
   api,
   device,
@@ -78,13 +79,14 @@ describe('a next page of the list that fails', () => {
   }
 
   beforeEach(async () => {
-    const posts = Array.from({ length: 30 }, () => createPost());
+    const posts = createPosts(30);
     const firstPage = createFeed({ posts, next_cursor: 'page-2' });
+    servePosts(posts);
     api
       .onGet('/feed')
       .reply(({ params }) => (params.cursor ? [500] : [200, firstPage]));
     await openMap();
-    await pressControl(SUMMARY_LABEL);
+    await pressControl(/^30 posts within/);
     await reachListEnd();
   });
 
@@ -169,6 +171,7 @@ describe('the map’s padding on a screen 514 points high', () => {
 
 describe('states', () => {
   it('shows progress while the pins load', async () => {
+    servePosts([]);
     api.onGet('/map').reply(withholdResponse);
 
     await openMap();
@@ -198,6 +201,7 @@ describe('states', () => {
   });
 
   it('recovers from an error with Retry', async () => {
+    servePosts([]);
     api.onGet('/map').reply(500, createErrorBody('internal_error'));
     await openMap();
     servePosts([post]);
@@ -218,7 +222,8 @@ describe('states', () => {
     );
   });
 
-  it('says that it is offline when it has no pins', async () => {
+  it('shows the offline state when it has no pins', async () => {
+    servePosts([]);
     await renderApp();
     await setOnline(false);
 

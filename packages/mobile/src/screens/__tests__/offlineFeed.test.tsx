@@ -1,7 +1,16 @@
+import { HOUR_MS } from '@hereabouts/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
-import { offsetNorth } from '../../__tests__/support/factories';
+import {
+  CHICAGO,
+  CITY_CENTER,
+  createFeed,
+  createPost,
+  createUser,
+  getTimestamp,
+  offsetNorth,
+} from '../../__tests__/support/factories';
 import {
   firstPost,
   listTitles,
@@ -15,15 +24,23 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  setAppState,
   setNetworkState,
   setOnline,
   withholdResponse,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
+const user = createUser();
+
+async function restartOffline() {
+  await setOnline(false);
+  await restartApp();
+}
+
 beforeEach(async () => {
   respondWithPosts([firstPost, secondPost]);
-  await renderApp();
+  await renderApp({ user });
   api.resetHistory();
 });
 
@@ -41,9 +58,7 @@ describe('offline', () => {
   });
 
   it('shows the saved cards under the banner after a restart', async () => {
-    await setOnline(false);
-
-    await restartApp();
+    await restartOffline();
 
     expect(screen.getByText('Offline, showing last update')).toBeOnTheScreen();
     expect(listTitles()).toEqual(['First post', 'Second post']);
@@ -76,8 +91,7 @@ describe('offline', () => {
   });
 
   it('opens a saved card after a restart', async () => {
-    await setOnline(false);
-    await restartApp();
+    await restartOffline();
 
     await pressControl(/First post/);
 
@@ -101,5 +115,157 @@ describe('offline', () => {
     expect(Object.values(storedValues).join()).not.toMatch(
       /41\.908|-87\.677|"distance_m":\d/
     );
+  });
+});
+
+describe('saved cards', () => {
+  it('apply the radius', async () => {
+    await restartOffline();
+
+    await pressControl('Radius, 3 km');
+    await pressControl(/^1 km/, 'radio');
+
+    expect(listTitles()).toEqual([
+      'First post',
+      'Nearest to you',
+      'Second post',
+    ]);
+  });
+
+  it('are not listed as posts of another chosen town', async () => {
+    await setOnline(false);
+    screen.unmount();
+
+    await renderApp({ user, preferences: { manualPlace: CHICAGO } });
+
+    expect(listTitles()).toEqual([
+      'Nearest to Chicago',
+      'First post',
+      'Second post',
+    ]);
+  });
+
+  it('keep “Nearest to you”', async () => {
+    const farPost = createPost({
+      title: 'Far post',
+      position: offsetNorth(CITY_CENTER, 90_000),
+    });
+    api.onGet('/feed').reply(200, createFeed({ nearest_posts: [farPost] }));
+    await restartApp();
+
+    await restartOffline();
+
+    expect(listTitles()).toEqual(['Nearest to you', 'Far post']);
+  });
+
+  it('keep the town’s name', async () => {
+    await restartOffline();
+
+    expect(screen.getByText('Chicago')).toBeOnTheScreen();
+  });
+
+  it('keep a vote that was cast under a filter', async () => {
+    const deal = createPost({ category: 'deal' });
+    respondWithPosts([deal]);
+    api.onPut(`/posts/${deal.id}/vote`).reply(200, {
+      ...deal,
+      confirm_count: 1,
+      viewer_vote: 'confirm',
+      revision: 1,
+    });
+    await pressControl('Deal', 'checkbox');
+    await pressControl('Confirm, 0');
+
+    await restartOffline();
+
+    expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  it('omit a post that the latest response lacks', async () => {
+    respondWithPosts([secondPost]);
+    await restartApp();
+
+    await restartOffline();
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('fill Today with the cards of Now', async () => {
+    await restartOffline();
+
+    await pressControl('Today', 'tab');
+
+    expect(listTitles()).toEqual(['First post', 'Second post']);
+  });
+
+  it('give the map its pins', async () => {
+    await restartOffline();
+
+    await pressControl(/^Map/);
+
+    expect(screen.getByTestId(`map-pin-${secondPost.id}`)).toBeOnTheScreen();
+  });
+
+  it('open from the storage format of version 1.0', async () => {
+    await setOnline(false);
+    await AsyncStorage.removeItem(`account/${user.id}/posts`);
+    await AsyncStorage.setItem(
+      `account/${user.id}/feed/today`,
+      JSON.stringify([
+        {
+          ...firstPost,
+          distance_m: null,
+          h3_cell: undefined,
+          update_count: undefined,
+          created_at: getTimestamp(-HOUR_MS),
+        },
+      ])
+    );
+
+    await restartApp();
+
+    expect(listTitles()).toEqual(['First post']);
+    expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
+  });
+});
+
+describe('the age of saved cards', () => {
+  beforeEach(() => jest.setSystemTime(Date.now() + HOUR_MS));
+
+  it('shows offline', async () => {
+    await restartOffline();
+
+    expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
+  });
+
+  it('shows online without a position', async () => {
+    device.location.getPosition.mockRejectedValue(new LocationError('timeout'));
+
+    await restartApp();
+
+    expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
+  });
+
+  it('shows until the first response of a start', async () => {
+    api.onGet('/feed').reply(withholdResponse);
+
+    await restartApp();
+
+    expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
+  });
+
+  it('shows until the first response after a return to the foreground', async () => {
+    await setAppState('background');
+    api.onGet('/feed').reply(withholdResponse);
+
+    await setAppState('active');
+
+    expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
+  });
+
+  it('is absent after the first response', async () => {
+    await restartApp();
+
+    expect(screen.queryByText(/^Saved/)).toBeNull();
   });
 });

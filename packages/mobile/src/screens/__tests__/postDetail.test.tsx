@@ -1,26 +1,27 @@
 import { MINUTE_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
 import {
-  AREA_ROOM_ID,
   CITY_CENTER,
-  createErrorBody,
   createFeed,
   createPhoto,
   createPost,
   createUser,
   getTimestamp,
 } from '../../__tests__/support/factories';
+import { publishEvent } from '../../__tests__/support/liveFeed';
 import {
   api,
   device,
   listRequests,
   pressControl,
   renderApp,
-  socketServer,
-  triggerEvent,
 } from '../../__tests__/support/testApp';
 
 const user = createUser();
+const HIDDEN_FIELDS = {
+  state: 'hidden',
+  hidden_status: { hidden_by: 'moderator', reasons: ['spam'] },
+};
 
 async function openPost(fields = {}) {
   const post = createPost(fields);
@@ -34,13 +35,13 @@ async function openPost(fields = {}) {
 }
 
 describe('reading a post', () => {
-  it('says how many confirmations are missing', async () => {
+  it('shows how many confirmations are missing', async () => {
     await openPost({ confirm_count: 2 });
 
     expect(screen.getByText('1 more confirmation to verify')).toBeOnTheScreen();
   });
 
-  it('says when it was last confirmed', async () => {
+  it('shows when it was last confirmed', async () => {
     await openPost({ last_confirmed_at: getTimestamp(-4 * MINUTE_MS) });
 
     expect(screen.getByText('Last confirmed 4 min ago')).toBeOnTheScreen();
@@ -86,16 +87,39 @@ describe('reading a post', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says so when the post is removed while it is open', async () => {
+  it('shows the not-found state on post:removed', async () => {
     const post = await openPost();
-    api.onGet(`/posts/${post.id}`).reply(404, createErrorBody('not_found'));
 
-    await triggerEvent(() =>
-      socketServer.publish(AREA_ROOM_ID, 'post:removed', { post_id: post.id })
-    );
+    await publishEvent('post:removed', { post_id: post.id, revision: 1 });
 
     expect(
       screen.getByText('This post is no longer available')
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the post again after a restore', async () => {
+    const post = await openPost();
+    await publishEvent('post:removed', { post_id: post.id, revision: 1 });
+
+    await publishEvent('post:created', { ...post, revision: 2 });
+
+    expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
+  });
+
+  it('keeps a closed post readable after its post:removed', async () => {
+    const post = await openPost();
+    await publishEvent('post:state', {
+      ...post,
+      post_id: post.id,
+      state: 'expired',
+      close_reason: 'sold_out',
+      revision: 1,
+    });
+
+    await publishEvent('post:removed', { post_id: post.id, revision: 1 });
+
+    expect(
+      screen.getByText('Closed by the author: Sold out')
     ).toBeOnTheScreen();
   });
 });
@@ -187,11 +211,32 @@ describe('the author’s own post', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says why it is hidden', async () => {
+  it('loads the reason when it is hidden while open', async () => {
+    const post = await openPost({ author: user });
+    api
+      .onGet(`/posts/${post.id}`)
+      .reply(200, { ...post, ...HIDDEN_FIELDS, revision: 1 });
+
+    await publishEvent('post:removed', { post_id: post.id, revision: 1 });
+
+    expect(screen.getByText(/A moderator hid this post/)).toBeOnTheScreen();
+  });
+
+  it('drops the hidden notice after a restore', async () => {
+    const post = await openPost({ author: user, ...HIDDEN_FIELDS });
+
+    await publishEvent(
+      'post:created',
+      createPost({ id: post.id, author: user, revision: 1 })
+    );
+
+    expect(screen.queryByText(/A moderator hid this post/)).toBeNull();
+  });
+
+  it('shows why it is hidden', async () => {
     await openPost({
       author: user,
-      state: 'hidden',
-      hidden_status: { hidden_by: 'moderator', reasons: ['spam'] },
+      ...HIDDEN_FIELDS,
     });
 
     expect(

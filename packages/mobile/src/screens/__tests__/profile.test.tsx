@@ -30,9 +30,10 @@ describe('own posts', () => {
     ['Sold out', { state: 'expired', close_reason: 'sold_out' }],
     ['Hidden', { state: 'hidden' }],
   ])('include one labelled %s', async (label, fields) => {
-    mockOwnPosts([createPost(fields)]);
+    const user = createUser();
+    mockOwnPosts([createPost({ ...fields, author: user })]);
 
-    await openProfile();
+    await openProfile({ user });
 
     expect(screen.getByText(label)).toBeOnTheScreen();
   });

@@ -9,15 +9,16 @@ import { CellFilterChip } from '../../components/feed/CellFilterChip';
 import { FeedList } from '../../components/feed/FeedList';
 import { FeedTabs } from '../../components/feed/FeedTabs';
 import { FilterChips } from '../../components/feed/FilterChips';
+import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
 import { SPACING } from '../../theme/metrics';
 
 export function FeedScreen() {
-  const feed = useFeed();
+  const feed = useFeed(useFeedFilters().filters.cell);
   const openCompose = useOpenCompose();
   const hasResponse = feed.query.data !== undefined;
-  const hasPosts = feed.posts.length > 0;
+  const hasPosts = feed.postIds.length > 0;
 
   return (
     <Screen>
@@ -26,8 +27,12 @@ export function FeedScreen() {
       <FilterChips />
       <View style={styles.inset}>
         <CellFilterChip />
-        {(hasResponse || hasPosts) && (
-          <StaleDataNotice query={feed.query} style={styles.notice} />
+        {(hasResponse || hasPosts || feed.savedAtMs !== null) && (
+          <StaleDataNotice
+            query={feed.query}
+            savedAtMs={feed.savedAtMs}
+            style={styles.notice}
+          />
         )}
       </View>
       <FeedList key={feed.searchId} feed={feed} />

@@ -4,13 +4,12 @@ import { ContentFallback } from '../../components/common/ContentFallback';
 import { StaleDataNotice } from '../../components/common/StaleDataNotice';
 import { PostSkeleton } from '../../components/post/PostSkeleton';
 import { PostDetail } from '../../components/postDetail/PostDetail';
-import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { usePost } from '../../hooks/post/usePost';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function PostDetailScreen({ route }: StackScreenProps<'PostDetail'>) {
   const query = usePost(route.params.postId);
-  if (!query.data || hasErrorCode(query.error, 'not_found'))
+  if (!query.data)
     return (
       <ContentFallback
         title="Post"
@@ -23,7 +22,7 @@ export function PostDetailScreen({ route }: StackScreenProps<'PostDetail'>) {
     <PostDetail
       key={query.data.id}
       post={query.data}
-      notice={<StaleDataNotice query={query} />}
+      notice={<StaleDataNotice query={query} savedAtMs={query.savedAtMs} />}
     />
   );
 }

@@ -4,7 +4,7 @@ export const QUERY_KEYS = {
   user: 'user',
   about: 'about',
   feed: 'feed',
-  offlineFeed: 'offline-feed',
+  savedPlace: 'saved-place',
   map: 'map',
   post: 'post',
   postPreview: 'post-preview',

@@ -24,6 +24,9 @@ export function createRoomMembership(
   onJoinFailure: () => void
 ): RoomMembership {
   const subscriptions = new Map<string, RoomSubscription>();
+  /** By subscriber, the rooms that the socket was in after its last change. */
+  const coveredRoomIds = new Map<string, string[]>();
+  let pendingJoins: Promise<unknown> = Promise.resolve();
 
   function listRoomIds(): string[] {
     return [
@@ -47,18 +50,31 @@ export function createRoomMembership(
   return {
     setSubscription(subscriberId, subscription) {
       const previousRoomIds = listRoomIds();
-      if (subscription) subscriptions.set(subscriberId, subscription);
-      else subscriptions.delete(subscriberId);
+      // Another subscriber may have joined a room only after this one's response.
+      const hasMissedEvents = subscription?.roomIds.some(
+        id =>
+          !previousRoomIds.includes(id) ||
+          !coveredRoomIds.get(subscriberId)?.includes(id)
+      );
+      if (subscription) {
+        subscriptions.set(subscriberId, subscription);
+        coveredRoomIds.set(subscriberId, listRoomIds());
+      } else {
+        subscriptions.delete(subscriberId);
+        coveredRoomIds.delete(subscriberId);
+      }
       if (!socket.connected) return;
 
       // Leaves first, to stay within MAX_ROOMS_PER_SOCKET.
       const roomIds = listRoomIds();
       previousRoomIds.filter(id => !roomIds.includes(id)).forEach(leaveRoom);
       const addedRoomIds = roomIds.filter(id => !previousRoomIds.includes(id));
-      if (addedRoomIds.length > 0)
-        void Promise.all(addedRoomIds.map(joinRoom)).then(() =>
-          subscriptions.get(subscriberId)?.refetch()
-        );
+      pendingJoins = Promise.all([
+        pendingJoins,
+        ...addedRoomIds.map(joinRoom),
+      ]).then(() => {
+        if (hasMissedEvents) subscriptions.get(subscriberId)?.refetch();
+      });
     },
     async rejoinRooms() {
       const roomIds = listRoomIds();
@@ -66,7 +82,8 @@ export function createRoomMembership(
       return roomIds.length > 0;
     },
     refetchSubscribers() {
-      subscriptions.forEach(subscription => subscription.refetch());
+      for (const { roomIds, refetch } of subscriptions.values())
+        if (roomIds.length > 0) refetch();
     },
   };
 }

@@ -5,6 +5,7 @@ import type { SessionResponse, User } from '@hereabouts/shared';
 import { setApiToken } from '../api/apiClient';
 import { fetchUser } from '../api/auth';
 import type { TokenStorage } from '../deviceServices';
+import { postStore, resetPostStore } from '../stores/postStore';
 import { createStoredValue } from './storedValue';
 
 export const storedUser = createStoredValue<User>('user');
@@ -31,6 +32,9 @@ export async function activateSession(
   session: SessionResponse | null
 ): Promise<void> {
   setApiToken(session?.token ?? null);
+  // Signing in keeps the signed-out posts, and with them the scroll position.
+  if (session) postStore.setState({ userId: session.user.id });
+  else resetPostStore(null);
   await Promise.all([
     session ? tokenStorage.saveToken(session.token) : tokenStorage.clearToken(),
     storedUser.save(session?.user ?? null),

@@ -1,6 +1,9 @@
 // The one clock that lists, the map and time labels read.
 
+import { focusManager } from '@tanstack/react-query';
+
 let latestServerTimeMs = 0;
+let latestTimestampMs = 0;
 
 export function getNow(): Date {
   return new Date(Math.max(Date.now(), latestServerTimeMs));
@@ -14,7 +17,14 @@ export function recordServerTime(timestamp: string): void {
   latestServerTimeMs = Math.max(latestServerTimeMs, Date.parse(timestamp));
 }
 
+/** Returns the current time, strictly greater than at any earlier call. */
+export function takeTimestampMs(): number {
+  latestTimestampMs = Math.max(Date.now(), latestTimestampMs + 1);
+  return latestTimestampMs;
+}
+
 export function resetClock(): void {
+  latestTimestampMs = 0;
   latestServerTimeMs = 0;
 }
 
@@ -39,5 +49,10 @@ export function subscribeToClock(
   }
 
   scheduleTick();
-  return () => clearTimeout(timer);
+  // Timers are suspended in the background.
+  const unsubscribeFromFocus = focusManager.subscribe(listener);
+  return () => {
+    clearTimeout(timer);
+    unsubscribeFromFocus();
+  };
 }

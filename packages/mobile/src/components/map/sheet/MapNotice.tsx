@@ -13,13 +13,14 @@ import { StaleDataNotice } from '../../common/StaleDataNotice';
 export function MapNotice({ map }: { map: PostMap }) {
   const { failure } = useLocation();
   const isOnline = useIsOnline();
-  const { query } = map;
+  const { query, savedAtMs } = map;
 
   function chooseNotice() {
-    if (!query.data) return null;
-    if (!isOnline || query.isError) return <StaleDataNotice query={query} />;
+    if (!query.data && map.areaPins.length === 0) return null;
+    if (!isOnline || query.isError || savedAtMs !== null)
+      return <StaleDataNotice query={query} savedAtMs={savedAtMs} />;
     if (failure && map.hasTriedLocating) return <LocationNotice />;
-    if (!query.data.is_truncated) return null;
+    if (!map.isTruncated) return null;
     return (
       <Notice
         icon={Layers}

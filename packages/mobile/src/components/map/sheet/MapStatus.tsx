@@ -2,14 +2,14 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useSearchArea } from '../../../context/SearchAreaContext';
-import type { MapQueryResult } from '../../../hooks/map/useMapQuery';
+import type { PostMap } from '../../../hooks/map/usePostMap';
 import { SPACING } from '../../../theme/metrics';
 import { MissingArea } from '../../area/MissingArea';
 import { QueryFallback } from '../../common/QueryFallback';
 import { EmptyMap } from './EmptyMap';
 import { LoadingSummary } from './LoadingSummary';
 
-export function MapStatus({ query }: { query: MapQueryResult }) {
+export function MapStatus({ query }: Pick<PostMap, 'query'>) {
   const { center } = useSearchArea();
 
   function renderStatus() {

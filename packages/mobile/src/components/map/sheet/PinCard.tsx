@@ -18,5 +18,5 @@ export function PinCard({ postId }: { postId: string }) {
     return (
       <QueryFallback query={query} skeleton={<PostSkeleton cardCount={1} />} />
     );
-  return <PostCardContent post={query.data} />;
+  return <PostCardContent postId={postId} />;
 }

@@ -42,7 +42,7 @@ export function SelectionSheet({ map, frame }: SelectionSheetProps) {
       {singlePostId ? (
         <BottomSheetScrollView testID="map-card">
           <View onLayout={measureCard} style={styles.card}>
-            <StaleDataNotice query={map.query} />
+            <StaleDataNotice query={map.query} savedAtMs={map.savedAtMs} />
             <PinCard key={singlePostId} postId={singlePostId} />
           </View>
         </BottomSheetScrollView>

@@ -8,7 +8,6 @@ import { useSearchArea } from '../../../context/SearchAreaContext';
 import { describeTrustMix } from '../../../helpers/map/describePins';
 import { formatCount } from '../../../helpers/format/formatText';
 import type { PostMap } from '../../../hooks/map/usePostMap';
-import { usePredictedPins } from '../../../hooks/map/usePredictedPins';
 import { useMeasuredHeight } from '../../../hooks/useMeasuredHeight';
 import { DockedSheet, type SheetFrame } from './DockedSheet';
 import { MapNotice } from './MapNotice';
@@ -25,14 +24,13 @@ interface SummarySheetProps {
 const ESTIMATED_SUMMARY_HEIGHT = 66;
 
 export function SummarySheet({ map, frame }: SummarySheetProps) {
-  const { radiusKm } = useSearchArea();
+  const { center, radiusKm } = useSearchArea();
   const [peekHeight, measurePeek] = useMeasuredHeight(ESTIMATED_SUMMARY_HEIGHT);
   const [isRaised, setIsRaised] = useState(false);
-  const { data } = map.query;
-  const pins = usePredictedPins(data?.pins);
-  const hasPosts = pins.length > 0;
+  const pins = map.areaPins;
+  const hasPosts = center !== null && pins.length > 0;
   const postCount = formatCount(pins.length, 'post');
-  const title = data?.is_truncated
+  const title = map.isTruncated
     ? `Nearest ${postCount}`
     : `${postCount} within ${radiusKm}\u00A0km`;
 

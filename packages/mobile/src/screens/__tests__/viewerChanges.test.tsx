@@ -1,0 +1,113 @@
+import { DAY_MS } from '@hereabouts/shared';
+import { screen } from '@testing-library/react-native';
+import {
+  createFeed,
+  createUser,
+  getTimestamp,
+} from '../../__tests__/support/factories';
+import {
+  firstPost,
+  listTitles,
+  publishEvent,
+  respondWithPosts,
+  secondPost,
+} from '../../__tests__/support/liveFeed';
+import {
+  api,
+  deferResponses,
+  pressControl,
+  renderApp,
+  restartApp,
+  setOnline,
+  typeText,
+  withholdResponse,
+} from '../../__tests__/support/testApp';
+
+describe('signing in from a tap on Confirm', () => {
+  async function confirmAndSignIn() {
+    await pressControl('Confirm, 0');
+    await typeText('E-mail address', 'resident@example.org');
+    await pressControl('Send code');
+    await typeText('Code', '123456');
+    await pressControl('Sign in');
+  }
+
+  beforeEach(async () => {
+    const user = createUser();
+    api.onPost('/auth/codes').reply(204);
+    api.onPost('/auth/sessions').reply(200, { token: 'new-token', user });
+    api.onGet('/me').reply(200, user);
+    api.onPut(`/posts/${firstPost.id}/vote`).reply(200, {
+      ...firstPost,
+      confirm_count: 1,
+      viewer_vote: 'confirm',
+      revision: 1,
+    });
+    respondWithPosts([firstPost]);
+    await renderApp({ user: null });
+  });
+
+  it('keeps the vote when an older /feed response arrives after it', async () => {
+    const respond = deferResponses(api.onGet('/feed'));
+    await confirmAndSignIn();
+
+    await respond(200, createFeed({ posts: [firstPost] }));
+
+    expect(screen.getByRole('button', { name: 'Confirmed, 1' })).toBeSelected();
+  });
+
+  it('keeps the list mounted, and with it the scroll position', async () => {
+    const list = screen.getByTestId('feed-list');
+
+    await confirmAndSignIn();
+
+    expect(screen.getByTestId('feed-list') === list).toBe(true);
+  });
+
+  it('removes stored posts by an author whom the account blocks', async () => {
+    await publishEvent('post:created', {
+      ...secondPost,
+      starts_at: getTimestamp(DAY_MS),
+      ends_at: getTimestamp(2 * DAY_MS),
+    });
+    api.onGet('/me/blocks').reply(200, { users: [secondPost.author] });
+    await confirmAndSignIn();
+    await setOnline(false);
+
+    await pressControl('Tomorrow', 'tab');
+
+    expect(listTitles()).toEqual([]);
+  });
+});
+
+describe('blocking an author while no response arrives', () => {
+  beforeEach(async () => {
+    respondWithPosts([firstPost, secondPost]);
+    api.onPut(`/me/blocks/${firstPost.author.id}`).reply(204);
+    await renderApp();
+    api.onGet('/feed').reply(withholdResponse);
+    api.onGet('/map').reply(withholdResponse);
+    await pressControl(/First post/);
+    await pressControl('Report or block');
+    await pressControl('Block @north_ave');
+    await pressControl('Block');
+  });
+
+  it('removes their cards', () => {
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('removes their pins', async () => {
+    await pressControl(/^Map/);
+
+    expect(
+      screen.getAllByTestId(/^map-pin/).map(pin => pin.props.testID)
+    ).toEqual([`map-pin-${secondPost.id}`]);
+  });
+
+  it('removes their saved cards', async () => {
+    await restartApp();
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+});

@@ -1,0 +1,62 @@
+// Merges the socket's post:* events into the post store.
+
+import type { Post, ServerEventPayloads } from '@hereabouts/shared';
+import { recordServerTime, takeTimestampMs } from '../stores/clock';
+import { reloadPost } from '../stores/postQueries';
+import {
+  mergePosts,
+  postStore,
+  selectPost,
+  type PostFields,
+  type PostStatus,
+} from '../stores/postStore';
+
+/**
+ * Events carry the signed-out view. A lower count may be the viewer's vote, changed
+ * on another phone or deleted by an edit, and a hidden post needs `hidden_status`.
+ */
+function mayHaveNewViewerFields(previousPost: Post, post: Post): boolean {
+  const countName = post.viewer_vote && (`${post.viewer_vote}_count` as const);
+  return (
+    post.state === 'hidden' ||
+    (countName !== null && post[countName] < previousPost[countName])
+  );
+}
+
+export function applyPostEvent(
+  fields: PostFields,
+  status: PostStatus = 'current'
+): void {
+  const previousPost = selectPost(postStore.getState(), fields.id);
+  mergePosts([fields], {
+    userId: null,
+    status,
+    reportedAtMs: takeTimestampMs(),
+  });
+
+  const post = selectPost(postStore.getState(), fields.id);
+  if (post && mayHaveNewViewerFields(previousPost ?? post, post))
+    reloadPost(post.id);
+}
+
+export function applyStartEvent(post: Post): void {
+  recordServerTime(post.starts_at);
+  applyPostEvent(post);
+}
+
+export function applyStateEvent({
+  post_id,
+  ...fields
+}: ServerEventPayloads['post:state']): void {
+  applyPostEvent({ id: post_id, ...fields });
+}
+
+export function applyRemovalEvent({
+  post_id,
+  revision,
+}: ServerEventPayloads['post:removed']): void {
+  const entry = postStore.getState().entries.get(post_id);
+  // An ended post arrives as expired at the same revision, and stays readable.
+  if (entry?.fields.revision === revision) return;
+  applyPostEvent({ id: post_id, revision, state: 'hidden' }, entry?.status);
+}

@@ -1,0 +1,27 @@
+// The town of the last search area, which names the saved posts without a connection.
+
+import {
+  calculateDistanceM,
+  type Place,
+  type Position,
+} from '@hereabouts/shared';
+import { createAccountValue } from './storedValue';
+
+const MAX_PLACE_DISTANCE_M = 15_000;
+
+export function getSavedPlace(userId: string | null) {
+  return createAccountValue<Place>(userId, 'place');
+}
+
+/** Resolves with null if `center` has moved away from the saved town. */
+export async function loadSavedPlace(
+  userId: string | null,
+  center: Position | null
+): Promise<Place | null> {
+  const place = await getSavedPlace(userId).load();
+  return place &&
+    center &&
+    calculateDistanceM(center, place) > MAX_PLACE_DISTANCE_M
+    ? null
+    : place;
+}

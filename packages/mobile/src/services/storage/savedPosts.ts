@@ -1,0 +1,87 @@
+// Saves the store's nearest posts for a start without a connection, and restores them.
+
+import { FEED_TABS, type Position, type Post } from '@hereabouts/shared';
+import { getNow } from '../stores/clock';
+import { selectLivePosts, sortByDistance } from '../stores/postLists';
+import {
+  isWholePost,
+  mergePosts,
+  postStore,
+  resetPostStore,
+} from '../stores/postStore';
+import { createAccountValue } from './storedValue';
+
+interface SavedPost {
+  post: Post;
+  reportedAtMs: number;
+}
+
+const MAX_SAVED_POST_COUNT = 200;
+
+/** The fields that posts saved by version 1.0 lack. */
+const ADDED_POST_FIELDS = {
+  h3_cell: '',
+  last_disputed_at: null,
+  recent_dispute_count: 0,
+  update_count: 0,
+  last_update_at: null,
+} satisfies Partial<Post>;
+
+function getSavedPosts(userId: string | null) {
+  return createAccountValue<SavedPost[]>(userId, 'posts');
+}
+
+/** Version 1.0 saved one list a tab, undated. Its newest timestamp bounds its age. */
+async function migrateTabLists(userId: string | null): Promise<SavedPost[]> {
+  const tabValues = FEED_TABS.map(tab =>
+    createAccountValue<Post[]>(userId, `feed/${tab}`)
+  );
+  const tabLists = await Promise.all(tabValues.map(value => value.load()));
+  const savedPosts = tabLists
+    .filter(posts => posts !== null)
+    .flatMap(posts => {
+      const reportedAtMs = Math.max(
+        ...posts.map(post =>
+          Date.parse(post.last_confirmed_at ?? post.created_at)
+        )
+      );
+      return posts.map(post => ({
+        post: { ...ADDED_POST_FIELDS, ...post },
+        reportedAtMs,
+      }));
+    });
+
+  await getSavedPosts(userId).save(savedPosts);
+  await Promise.all(tabValues.map(value => value.save(null)));
+  return savedPosts;
+}
+
+/** Resets the store to the saved posts of `userId`. */
+export async function restorePosts(userId: string | null): Promise<void> {
+  const savedPosts =
+    (await getSavedPosts(userId).load()) ?? (await migrateTabLists(userId));
+
+  resetPostStore(userId);
+  for (const { post, reportedAtMs } of savedPosts)
+    mergePosts([post], {
+      userId,
+      status: 'saved',
+      // Every response must count as later, also if the clock was set back.
+      reportedAtMs: Math.min(reportedAtMs, Date.now() - 1),
+    });
+}
+
+/** Omits exact positions and the order by distance, which would locate the viewer. */
+export function savePosts(center: Position | null): Promise<void> {
+  const state = postStore.getState();
+  const posts = selectLivePosts(state, getNow()).filter(isWholePost);
+  return getSavedPosts(state.userId).save(
+    sortByDistance(posts, center)
+      .slice(0, MAX_SAVED_POST_COUNT)
+      .sort((first, second) => (first.id < second.id ? -1 : 1))
+      .map(post => ({
+        post: { ...post, lat: undefined, lng: undefined },
+        reportedAtMs: state.entries.get(post.id)?.reportedAtMs ?? 0,
+      }))
+  );
+}

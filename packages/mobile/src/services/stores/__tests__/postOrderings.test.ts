@@ -1,0 +1,167 @@
+import { calculateTrustState, isTrustState } from '@hereabouts/shared';
+import { QueryClient } from '@tanstack/react-query';
+import fc from 'fast-check';
+import {
+  CITY_CENTER,
+  createFeed,
+  createPost,
+  createStateEvent,
+  NOW,
+} from '../../../__tests__/support/factories';
+import { createMapResponse } from '../../../__tests__/support/mapFactories';
+import { fetchFeed, fetchMap } from '../../api/feed';
+import { findPost } from '../../api/posts';
+import {
+  applyPostEvent,
+  applyRemovalEvent,
+  applyStateEvent,
+} from '../../realtime/postEvents';
+import { selectCards, selectPins } from '../postLists';
+import { getFeedQueryOptions, getMapQueryOptions } from '../postQueries';
+import { postStore, resetPostStore, selectPost, storePost } from '../postStore';
+
+jest.mock('../../api/feed');
+jest.mock('../../api/posts');
+
+const POST_IDS = ['a', 'b'];
+const SEARCH = { center: CITY_CENTER, radius_km: 3, tab: 'now' };
+
+const operationArbitrary = fc.record({
+  name: fc.constantFrom(
+    'castVote',
+    'castVote',
+    'castVote',
+    'editPost',
+    'toggleHidden',
+    'requestFeed',
+    'requestMap'
+  ),
+  postId: fc.constantFrom(...POST_IDS),
+  voterId: fc.constantFrom('viewer', 'second', 'third'),
+  kind: fc.constantFrom('confirm', 'confirm', 'dispute'),
+});
+
+/** Each operation changes the model and returns the deliveries that it causes. */
+function createServerModel() {
+  const rows = Object.fromEntries(
+    POST_IDS.map(id => [
+      id,
+      { post: createPost({ id }), votes: {}, isHidden: false },
+    ])
+  );
+
+  function readPost(postId, viewerId) {
+    const { post, votes, isHidden } = rows[postId];
+    const countVotes = kind =>
+      Object.values(votes).filter(vote => vote === kind).length;
+    const counts = {
+      confirm_count: countVotes('confirm'),
+      dispute_count: countVotes('dispute'),
+    };
+    const state = isHidden ? 'hidden' : calculateTrustState(counts);
+    return { ...post, ...counts, state, viewer_vote: votes[viewerId] ?? null };
+  }
+
+  function listPosts() {
+    return POST_IDS.map(id => readPost(id, 'viewer')).filter(post =>
+      isTrustState(post.state)
+    );
+  }
+
+  /** Sends the request now, and returns the delivery of its response. */
+  function deferResponse(fetchList, response, sendRequest) {
+    let respond;
+    fetchList.mockReturnValueOnce(new Promise(resolve => (respond = resolve)));
+    const request = sendRequest(new QueryClient());
+    return () => {
+      respond(response);
+      return request;
+    };
+  }
+
+  return {
+    listPosts,
+    castVote({ postId, voterId, kind }) {
+      if (rows[postId].isHidden) return [];
+      rows[postId].votes[voterId] = kind;
+      const revision = ++rows[postId].post.revision;
+      const post = readPost(postId, voterId);
+      const deliverEvent = () =>
+        applyStateEvent(createStateEvent(post, { revision }));
+      return voterId === 'viewer'
+        ? [deliverEvent, () => storePost(post)]
+        : [deliverEvent];
+    },
+    editPost({ postId }) {
+      if (rows[postId].isHidden) return [];
+      rows[postId].post.title = `Title ${++rows[postId].post.revision}`;
+      const post = readPost(postId);
+      return [() => applyPostEvent(post)];
+    },
+    toggleHidden({ postId }) {
+      rows[postId].isHidden = !rows[postId].isHidden;
+      const revision = ++rows[postId].post.revision;
+      const post = readPost(postId);
+      return rows[postId].isHidden
+        ? [() => applyRemovalEvent({ post_id: postId, revision })]
+        : [() => applyPostEvent(post)];
+    },
+    requestFeed: () => [
+      deferResponse(fetchFeed, createFeed({ posts: listPosts() }), client =>
+        client.infiniteQuery(getFeedQueryOptions(SEARCH, 'search'))
+      ),
+    ],
+    requestMap: () => [
+      deferResponse(fetchMap, createMapResponse(listPosts()), client =>
+        client.query(getMapQueryOptions(SEARCH, 'search'))
+      ),
+    ],
+  };
+}
+
+const describeCard = post => [
+  post.id,
+  post.title,
+  post.state,
+  post.confirm_count,
+  post.dispute_count,
+  post.viewer_vote,
+];
+const describePin = pin => `${pin.id} ${pin.state}`;
+
+it('shows the server’s cards and pins after any order of responses, events, votes and removals', async () => {
+  jest.useFakeTimers({ now: NOW });
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(operationArbitrary, { maxLength: 25, size: 'max' }),
+      fc.gen(),
+      async (operations, generate) => {
+        resetPostStore('viewer');
+        const server = createServerModel();
+        // The store must converge without the help of a reload.
+        findPost.mockRejectedValue(new Error('The request failed'));
+        const deliveries = [
+          ...server.requestFeed(),
+          ...operations.flatMap(operation => server[operation.name](operation)),
+        ];
+
+        for (const deliver of generate(fc.shuffledSubarray, deliveries, {
+          minLength: deliveries.length,
+        }))
+          await deliver();
+
+        const state = postStore.getState();
+        expect(
+          selectCards(state, SEARCH, [], NOW)
+            .map(({ id }) => describeCard(selectPost(state, id)))
+            .sort()
+        ).toEqual(server.listPosts().map(describeCard));
+        expect(
+          selectPins(state, SEARCH, [], NOW, null).map(describePin).sort()
+        ).toEqual(server.listPosts().map(describePin));
+      }
+    ),
+    { seed: 1, numRuns: 300 }
+  );
+});

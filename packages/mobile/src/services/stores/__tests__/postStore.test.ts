@@ -1,0 +1,145 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  CITY_CENTER,
+  createAuthor,
+  createPost,
+  createStateEvent,
+  NOW,
+  offsetNorth,
+} from '../../../__tests__/support/factories';
+import { createPin } from '../../../__tests__/support/mapFactories';
+import {
+  applyPostEvent,
+  applyRemovalEvent,
+  applyStateEvent,
+} from '../../realtime/postEvents';
+import { evictPosts } from '../evictPosts';
+import { getPostQueryOptions } from '../postQueries';
+import {
+  createResponseSource,
+  mergePosts,
+  postStore,
+  resetPostStore,
+  selectPost,
+  storePost,
+} from '../postStore';
+import { applyBlock } from '../viewerChanges';
+
+const post = createPost();
+
+function getStoredPost(postId = post.id) {
+  return selectPost(postStore.getState(), postId);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  resetPostStore('viewer');
+});
+
+describe('mergePosts', () => {
+  it('applies an event that arrived before the post', () => {
+    applyStateEvent(createStateEvent(post, { confirm_count: 1 }));
+
+    storePost(post);
+
+    expect(getStoredPost().confirm_count).toBe(1);
+  });
+
+  it('applies a removal that arrived before the post', () => {
+    applyRemovalEvent({ post_id: post.id, revision: 1 });
+
+    storePost(post);
+
+    expect(getStoredPost()).toBeUndefined();
+  });
+
+  it('takes the title of a late edit and keeps the state of a newer pin', () => {
+    storePost(post);
+    mergePosts(
+      [createPin({ id: post.id, state: 'verified', revision: 4 })],
+      createResponseSource()
+    );
+
+    applyPostEvent({ ...post, title: 'Edited', revision: 1 });
+
+    expect(getStoredPost()).toMatchObject({
+      title: 'Edited',
+      state: 'verified',
+    });
+  });
+
+  it('keeps viewer_vote when a newer event carries the signed-out view', () => {
+    storePost({ ...post, viewer_vote: 'confirm' });
+
+    applyPostEvent({ ...post, revision: 1 });
+
+    expect(getStoredPost().viewer_vote).toBe('confirm');
+  });
+
+  it('takes viewer_vote from a response at the revision of an earlier event', () => {
+    applyPostEvent({ ...post, revision: 1 });
+
+    storePost({ ...post, viewer_vote: 'confirm', revision: 1 });
+
+    expect(getStoredPost().viewer_vote).toBe('confirm');
+  });
+
+  it('ignores viewer_vote in a response to another account', () => {
+    const source = createResponseSource();
+    resetPostStore('other-viewer');
+
+    mergePosts([{ ...post, viewer_vote: 'confirm' }], source);
+
+    expect(getStoredPost().viewer_vote).toBeNull();
+  });
+
+  it('keeps the identity of a post that a response leaves unchanged', () => {
+    storePost(post);
+    const storedPost = getStoredPost();
+
+    storePost(JSON.parse(JSON.stringify(post)));
+
+    expect(getStoredPost()).toBe(storedPost);
+  });
+});
+
+describe('evictPosts with 5,001 posts, each 1 m farther than the previous', () => {
+  const posts = Array.from({ length: 5_001 }, (_, index) =>
+    createPost({ position: offsetNorth(CITY_CENTER, index) })
+  );
+
+  beforeEach(() => mergePosts(posts, createResponseSource()));
+
+  it('retains the nearest 4,000', () => {
+    evictPosts(new QueryClient(), CITY_CENTER);
+
+    expect(postStore.getState().entries.size).toBe(4_000);
+    expect(posts.findIndex(({ id }) => !getStoredPost(id))).toBe(4_000);
+  });
+
+  it('retains the farthest post while it is open', () => {
+    const queryClient = new QueryClient();
+    const { id } = posts.at(-1);
+    queryClient.setQueryData(getPostQueryOptions(id).queryKey, true);
+
+    evictPosts(queryClient, CITY_CENTER);
+
+    expect(getStoredPost(id)).toBeDefined();
+  });
+});
+
+describe('applyBlock', () => {
+  const author = createAuthor();
+
+  it.each([
+    ['questions', { questions: [{ author }] }],
+    ['thread', { author: createAuthor(), answers: [{ author }] }],
+  ])('clears a cached %s query that holds the author', async (key, data) => {
+    const queryClient = new QueryClient();
+    queryClient.setQueryData([key], data);
+
+    await applyBlock(queryClient, author.id);
+
+    expect(queryClient.getQueryData([key])).toBeUndefined();
+  });
+});

@@ -1,0 +1,43 @@
+// Bounds the post store's memory in an app that stays open.
+
+import { MAX_MAP_PINS, type Position } from '@hereabouts/shared';
+import type { QueryClient } from '@tanstack/react-query';
+import { getNow } from './clock';
+import { selectLivePosts, sortByDistance } from './postLists';
+import { getPostQueryOptions } from './postQueries';
+import { postStore, selectPost } from './postStore';
+
+const MAX_ENTRY_COUNT = 2.5 * MAX_MAP_PINS;
+const RETAINED_ENTRY_COUNT = 2 * MAX_MAP_PINS;
+
+/**
+ * Above MAX_ENTRY_COUNT, retains in this order: open and own posts, the live posts
+ * nearest to `center`, and the latest other entries, which reject late responses.
+ */
+export function evictPosts(
+  queryClient: QueryClient,
+  center: Position | null
+): void {
+  const state = postStore.getState();
+  if (state.entries.size <= MAX_ENTRY_COUNT) return;
+
+  const latestEntries = [...state.entries].sort(
+    ([, first], [, second]) => second.reportedAtMs - first.reportedAtMs
+  );
+  const latestIds = latestEntries.map(([postId]) => postId);
+  const isOpenOrOwn = (postId: string) =>
+    queryClient.getQueryState(getPostQueryOptions(postId).queryKey) !==
+      undefined || selectPost(state, postId)?.author.id === state.userId;
+  const rankedIds = new Set([
+    ...latestIds.filter(isOpenOrOwn),
+    ...sortByDistance(selectLivePosts(state, getNow()), center).map(
+      post => post.id
+    ),
+    ...latestIds,
+  ]);
+
+  const retainedIds = new Set([...rankedIds].slice(0, RETAINED_ENTRY_COUNT));
+  postStore.setState({
+    entries: new Map(latestEntries.filter(([id]) => retainedIds.has(id))),
+  });
+}

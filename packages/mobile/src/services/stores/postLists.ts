@@ -1,0 +1,136 @@
+// What the feed and the map show: pure functions of the store, the search and the time.
+
+import {
+  calculateDistanceM,
+  compareFeedSortKeys,
+  getDisplayPosition,
+  getFeedSortKey,
+  getTabWindow,
+  isTrustState,
+  matchesSearch,
+  matchesWorldwide,
+  selectNearestPosts,
+  sortInFeedOrder,
+  type FeedSearch,
+  type FeedSortKey,
+  type Follow,
+  type MapPin,
+  type MapQuery,
+  type Position,
+} from '@hereabouts/shared';
+import { isWholePost, type PostState } from './postStore';
+
+export interface PostSearch extends Omit<MapQuery, 'lat' | 'lng'> {
+  /** Null without a position or a manual area. Posts at any distance then match. */
+  center: Position | null;
+}
+
+export interface FeedCard extends FeedSortKey {
+  isOwnPost: boolean;
+}
+
+/** Gives saved posts some fixed order while there is no center. */
+const FALLBACK_CENTER: Position = { lat: 0, lng: 0 };
+
+export function resolveSearch(search: PostSearch, now: Date): FeedSearch {
+  return {
+    ...search,
+    ...(search.center ?? FALLBACK_CENTER),
+    window: getTabWindow(search.tab, now),
+  };
+}
+
+/** The pins that some search can match at `now`. `isWholePost` narrows them to posts. */
+export function selectLivePosts(state: PostState, now: Date): MapPin[] {
+  const nowTimestamp = now.toISOString();
+  return [...state.entries.values()]
+    .filter(({ status }) => status === 'current' || status === 'saved')
+    .map(entry => entry.fields)
+    .filter((fields): fields is MapPin => 'ends_at' in fields)
+    .filter(post => isTrustState(post.state) && post.ends_at > nowTimestamp);
+}
+
+function filterMatches<Item extends MapPin>(
+  posts: Item[],
+  search: PostSearch,
+  follows: Follow[],
+  now: Date
+): Item[] {
+  const feedSearch = resolveSearch(search, now);
+  return posts.filter(post =>
+    search.center
+      ? matchesSearch(post, feedSearch, follows)
+      : !search.followed && matchesWorldwide(post, feedSearch)
+  );
+}
+
+/** `maxDistanceM` is the distance at which a truncated response ends. */
+export function selectPins(
+  state: PostState,
+  search: PostSearch,
+  follows: Follow[],
+  now: Date,
+  maxDistanceM: number | null
+): MapPin[] {
+  const { center } = search;
+  const pins = filterMatches(selectLivePosts(state, now), search, follows, now);
+  return pins.filter(
+    pin =>
+      !center ||
+      maxDistanceM === null ||
+      calculateDistanceM(center, getDisplayPosition(pin)) <= maxDistanceM
+  );
+}
+
+/** In feed order. */
+export function selectCards(
+  state: PostState,
+  search: PostSearch,
+  follows: Follow[],
+  now: Date
+): FeedCard[] {
+  const feedSearch = resolveSearch(search, now);
+  const posts = selectLivePosts(state, now).filter(isWholePost);
+  return filterMatches(posts, search, follows, now)
+    .map(post => ({
+      ...getFeedSortKey(post, feedSearch),
+      isOwnPost: post.author.id === state.userId,
+    }))
+    .sort(compareFeedSortKeys);
+}
+
+/** "Nearest to you", as far as the store's posts go. */
+export function selectNearestPostIds(
+  state: PostState,
+  search: PostSearch,
+  now: Date
+): string[] {
+  const posts = selectLivePosts(state, now).filter(isWholePost);
+  return selectNearestPosts(
+    posts,
+    filterMatches(posts, search, [], now),
+    resolveSearch(search, now)
+  ).map(post => post.id);
+}
+
+/** When the oldest saved post of `postIds` was last current. Null if none is saved. */
+export function selectSavedAtMs(
+  state: PostState,
+  postIds: string[]
+): number | null {
+  const times = postIds.flatMap(postId => {
+    const entry = state.entries.get(postId);
+    return entry?.status === 'saved' ? entry.reportedAtMs : [];
+  });
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
+export function sortByDistance<Item extends MapPin>(
+  posts: Item[],
+  center: Position | null
+): Item[] {
+  return sortInFeedOrder(posts, {
+    ...(center ?? FALLBACK_CENTER),
+    followed: true,
+  });
+}

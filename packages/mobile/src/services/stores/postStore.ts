@@ -1,0 +1,164 @@
+// Holds each post and pin once, by id. Responses, events and saved posts all enter
+// through mergePosts, in which each field keeps the value of the highest revision.
+
+import type { MapPin, Post } from '@hereabouts/shared';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import { recordServerTime, resetClock, takeTimestampMs } from './clock';
+
+/** A whole post, a pin, or the fields that an event changes. */
+export type PostFields = Pick<Post, 'id' | 'revision'> & Partial<Post | MapPin>;
+
+/**
+ * - `current`: in a response or an event, and kept current since.
+ * - `saved`: from before the app last started, went offline or to the background.
+ * - `unlisted`: missing from a list response that would have held it.
+ * - `not_found`: the viewer may not read it.
+ */
+export type PostStatus = 'current' | 'saved' | 'unlisted' | 'not_found';
+
+export interface PostEntry {
+  fields: PostFields;
+  /** The revision from which each field has its value. */
+  fieldRevisions: Partial<Record<string, number>>;
+  status: PostStatus;
+  /** When the server last reported on the post. An earlier report cannot set `status`. */
+  reportedAtMs: number;
+}
+
+export interface PostState {
+  userId: string | null;
+  entries: ReadonlyMap<string, PostEntry>;
+}
+
+export interface PostSource extends Pick<PostEntry, 'status' | 'reportedAtMs'> {
+  /** The account whose VIEWER_FIELDS the source holds. Null for the signed-out view. */
+  userId: string | null;
+}
+
+/** The fields that differ by account, with their signed-out values. */
+const VIEWER_FIELDS = {
+  viewer_vote: null,
+  viewer_voted_at: null,
+  lat: undefined,
+  lng: undefined,
+} satisfies Partial<Post>;
+
+export const postStore = createStore<PostState>(() => ({
+  userId: null,
+  entries: new Map(),
+}));
+
+export function resetPostStore(userId: string | null): void {
+  resetClock();
+  postStore.setState({ userId, entries: new Map() });
+}
+
+/** Call it before sending a request: the response may be as old as that. */
+export function createResponseSource(): PostSource {
+  const { userId } = postStore.getState();
+  return { userId, status: 'current', reportedAtMs: takeTimestampMs() };
+}
+
+function mergeEntry(
+  entry: PostEntry | undefined,
+  update: PostFields,
+  { userId, status, reportedAtMs }: PostSource
+): PostEntry {
+  const hasViewerFields =
+    userId !== null && userId === postStore.getState().userId;
+  // Only the author's response holds hidden_status, and any later change outdates it.
+  const fields = { ...VIEWER_FIELDS, hidden_status: undefined, ...update };
+  const newFields = Object.entries(fields).filter(
+    ([name]) =>
+      (hasViewerFields || !(name in VIEWER_FIELDS)) &&
+      update.revision >= (entry?.fieldRevisions[name] ?? 0)
+  );
+
+  return {
+    ...(entry && entry.reportedAtMs > reportedAtMs
+      ? entry
+      : { status, reportedAtMs }),
+    // An unchanged post keeps its identity, so its card does not render again.
+    fields: replaceEqualDeep(entry?.fields, {
+      ...(entry?.fields ?? { ...update, ...VIEWER_FIELDS }),
+      ...Object.fromEntries(newFields),
+      // Cards derive the distance from the search center.
+      distance_m: null,
+      // A whole post also serves as its pin.
+      ...(isWholePost(update) && { author_id: update.author.id }),
+    }),
+    fieldRevisions: {
+      ...entry?.fieldRevisions,
+      ...Object.fromEntries(newFields.map(([name]) => [name, update.revision])),
+    },
+  };
+}
+
+export function mergePosts(updates: PostFields[], source: PostSource): void {
+  const entries = new Map(postStore.getState().entries);
+  for (const update of updates) {
+    if (isWholePost(update)) recordServerTime(update.created_at);
+    entries.set(update.id, mergeEntry(entries.get(update.id), update, source));
+  }
+  postStore.setState({ entries });
+}
+
+/** Stores the response to one of the viewer's own writes. */
+export function storePost(post: Post): void {
+  mergePosts([post], createResponseSource());
+}
+
+function updateEntries(
+  getChanges: (entry: PostEntry) => Partial<PostEntry> | false
+): void {
+  const entries = new Map(postStore.getState().entries);
+  for (const [postId, entry] of entries) {
+    const changes = getChanges(entry);
+    if (changes) entries.set(postId, { ...entry, ...changes });
+  }
+  postStore.setState({ entries });
+}
+
+/** Records that the server did not return these posts, unless it has reported them since. */
+export function markPostsMissing(
+  posts: Pick<Post, 'id'>[],
+  status: 'unlisted' | 'not_found',
+  { reportedAtMs } = createResponseSource()
+): void {
+  const postIds = new Set(posts.map(post => post.id));
+  updateEntries(
+    entry =>
+      postIds.has(entry.fields.id) &&
+      entry.reportedAtMs < reportedAtMs && { status, reportedAtMs }
+  );
+}
+
+/** Call it when events stop arriving. */
+export function markPostsSaved(): void {
+  updateEntries(entry => entry.status === 'current' && { status: 'saved' });
+}
+
+export function isWholePost<Fields extends PostFields>(
+  fields: Fields
+): fields is Fields & Post {
+  return 'title' in fields;
+}
+
+/** Returns true if the post was deleted, or is hidden from the viewer. */
+export function isPostRemoved(state: PostState, postId: string): boolean {
+  const entry = state.entries.get(postId);
+  if (!entry) return false;
+
+  const { fields, status } = entry;
+  const isOwnPost = isWholePost(fields) && fields.author.id === state.userId;
+  return status === 'not_found' || (fields.state === 'hidden' && !isOwnPost);
+}
+
+/** Returns undefined if the post is removed, or only its pin has loaded. */
+export function selectPost(state: PostState, postId: string): Post | undefined {
+  const fields = state.entries.get(postId)?.fields;
+  return fields && isWholePost(fields) && !isPostRemoved(state, postId)
+    ? fields
+    : undefined;
+}
