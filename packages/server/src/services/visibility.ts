@@ -11,7 +11,12 @@ type ContentTable = 'posts' | 'questions' | 'answers' | 'updates';
 
 /** True for a user who is neither frozen nor banned. */
 export function isUserActive(userIdColumn: string) {
-  return sql<boolean>`${sql.ref(userIdColumn)} not in (select id from users where deletion_requested_at is not null or banned_at is not null)`;
+  // "not in" would hash every banned user for each query.
+  return sql<boolean>`not exists (
+    select from users as inactive_users
+    where inactive_users.id = ${sql.ref(userIdColumn)}
+      and (deletion_requested_at is not null or banned_at is not null)
+  )`;
 }
 
 /** Not even a moderator sees the content of a user who awaits deletion. */
