@@ -15,6 +15,7 @@ import {
   sendVote,
 } from '../../__tests__/support/factories';
 import { advanceClock, requestAs } from '../../__tests__/support/testServer';
+import { createPetPost, createSightingFields, createUpdate } from '../../__tests__/support/updateFactories';
 
 let moderator;
 let user;
@@ -103,6 +104,16 @@ describe('GET /moderation/accounts/:userId/content', () => {
       { target_type: 'question' },
       { target_type: 'post' },
     ]);
+  });
+
+  it.each([
+    [0, []],
+    [1, [{ text: 'Under the porch' }]],
+  ])('lists a private sighting with %i reports as %j', async (reportCount, expected) => {
+    const sighting = await createUpdate(await createPetPost('lost'), { writer: user, ...createSightingFields() });
+    await createReports('update', sighting, reportCount);
+
+    expect((await fetchReview(user, '/content')).body.items).toMatchObject(expected);
   });
 
   it('has photo URLs that load although the account is banned', async () => {

@@ -24,6 +24,12 @@ import { selectItems, toItem } from './moderationItems';
 const MIN_CONFIRMED_POST_COUNT = 3;
 const ROW_COUNT = sql<number>`count(*)::int`;
 
+/** False for a sighting or claim that has never been in the queue. */
+const IS_REVIEWABLE = sql<boolean>`(
+  coalesce(updates.type, 'text') = 'text'
+  or exists (select from reports where reports.update_id = updates.id)
+)`;
+
 export function calculateAccountVersion(
   dependencies: Dependencies,
   user: User
@@ -161,7 +167,7 @@ export async function listAccountContent(
 ): Promise<ModerationQueueResponse> {
   await getReviewedUser(dependencies.database, moderator, userId);
   const page = await fetchNewestFirst(
-    selectItems(dependencies).where('contents.author_id', '=', userId),
+    selectItems(dependencies).where('contents.author_id', '=', userId).where(IS_REVIEWABLE),
     'contents',
     cursor
   );

@@ -28,7 +28,7 @@ export async function applyAccountAction(
   const isBan = request.action === 'ban';
   assertNotOwnAccount(moderator.id, userId);
 
-  const recount = await database.transaction().execute(async transaction => {
+  const change = await database.transaction().execute(async transaction => {
     const row = await lockUser(transaction, userId);
     const now = clock.getNow();
     const user = toUser(row, now);
@@ -55,14 +55,15 @@ export async function applyAccountAction(
       .where('id', '=', userId)
       .execute();
     await recordAction(transaction, record);
-    return isBan === user.is_banned
-      ? null
-      : recountContributions(transaction, userId, now);
+    // Lifting a suspension changes no count.
+    const hasBanChanged = isBan !== user.is_banned;
+    return { recount: hasBanChanged ? await recountContributions(transaction, userId, now) : null };
   });
+  if (!change) return;
 
   await publishUserUpdated(dependencies, userId);
-  if (recount) {
+  if (change.recount) {
     await publishAccountContent(dependencies, userId);
-    await publishRecount(dependencies, recount);
+    await publishRecount(dependencies, change.recount);
   }
 }

@@ -16,6 +16,7 @@ import { isUserActive } from '../visibility';
 import { selectItems, toItem } from './moderationItems';
 import { IS_COUNTED_REPORT } from './reports';
 
+// The second branch lists content that version 1.0 left hidden without reports.
 const TARGETS_AWAITING_REVIEW = sql`
   select target_id, target_type from reports
   where status = 'open' and target_id is not null and ${IS_COUNTED_REPORT}
