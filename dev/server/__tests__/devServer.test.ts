@@ -31,7 +31,7 @@ beforeAll(async () => {
   await migrateDatabase(databaseUrl);
   dependencies = {
     ...createDatabaseDependencies(
-      { databaseUrl, readLimitPerMinute: 100 },
+      { databaseUrl, databaseTimeoutMs: 60_000, readLimitPerMinute: 100 },
       createLogger('silent'),
       { getNow: () => new Date() }
     ),

@@ -4,7 +4,7 @@
 import type { Database } from '@hereabouts/server/db/database';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
 import { subMinutes } from 'date-fns';
-import { NEIGHBOR_HANDLES } from './content/users';
+import { FAKE_HANDLES, NEIGHBOR_HANDLES } from './content/users';
 import { createDemoId, isDemoId } from './demoIds';
 import { writePosts } from './writePosts';
 import { writeQuestions } from './writeQuestions';
@@ -13,7 +13,7 @@ import { writeFollows, writeUsers } from './writeUsers';
 const MAX_UNREAD_AGE_MINUTES = 45;
 
 async function deleteDependentRows(database: Database): Promise<void> {
-  const neighborIds = NEIGHBOR_HANDLES.map(createDemoId);
+  const neighborIds = [...NEIGHBOR_HANDLES, ...FAKE_HANDLES].map(createDemoId);
   await database
     .deleteFrom('votes')
     .where(isDemoId('post_id'))
@@ -24,6 +24,7 @@ async function deleteDependentRows(database: Database): Promise<void> {
     .where(isDemoId('target_id'))
     .where('reporter_id', 'in', neighborIds)
     .execute();
+  await database.deleteFrom('moderation_actions').where(isDemoId('target_id')).execute();
   await database.deleteFrom('updates').where(isDemoId('id')).execute();
   await database.deleteFrom('photos').where(isDemoId('id')).execute();
   await database

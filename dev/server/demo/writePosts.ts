@@ -62,10 +62,11 @@ function upsertPost(
 async function writeVotes(
   database: Database,
   row: PostRow,
-  { author, confirmCount = 0, disputeCount = 0 }: DemoPost,
+  post: DemoPost,
   now: Date
 ): Promise<void> {
-  const voters = listOtherNeighbors(author).slice(
+  const { confirmCount = 0, disputeCount = 0 } = post;
+  const voters = (post.voters ?? listOtherNeighbors(post.author)).slice(
     0,
     confirmCount + disputeCount
   );

@@ -5,14 +5,16 @@ import type { FollowTarget } from '@hereabouts/shared';
 import { subDays } from 'date-fns';
 import { getDemoEmail, TEST_LOGINS } from '../../previewContract';
 import { FOLLOWS, type DemoFollows } from './content/follows';
-import { NEIGHBOR_HANDLES, SPAMMER_HANDLE } from './content/users';
+import { FAKE_HANDLES, NEIGHBOR_HANDLES, SPAMMER_HANDLE } from './content/users';
 import { createDemoId } from './demoIds';
 
 const ACCOUNT_AGE_DAYS = 200;
+const NEW_ACCOUNT_AGE_DAYS = 2;
+const NEW_HANDLES: string[] = [SPAMMER_HANDLE, ...FAKE_HANDLES];
 
-/** Also undoes the suspension or deletion of a demo account. */
+/** Also undoes the suspension, ban or deletion of a demo account. */
 export async function writeUsers(database: Database, now: Date): Promise<void> {
-  const otherUsers = [...NEIGHBOR_HANDLES, SPAMMER_HANDLE].map(handle => ({
+  const otherUsers = [...NEIGHBOR_HANDLES, ...NEW_HANDLES].map(handle => ({
     handle,
     role: 'member' as const,
   }));
@@ -24,8 +26,9 @@ export async function writeUsers(database: Database, now: Date): Promise<void> {
       handle,
       role,
       suspended_until: null,
+      banned_at: null,
       deletion_requested_at: null,
-      created_at: subDays(now, ACCOUNT_AGE_DAYS),
+      created_at: subDays(now, NEW_HANDLES.includes(handle) ? NEW_ACCOUNT_AGE_DAYS : ACCOUNT_AGE_DAYS),
     };
     await database
       .insertInto('users')

@@ -1,6 +1,7 @@
 // The shapes in which demo content is written. Times are relative to the refresh.
 
 import type {
+  AutoFlagReason,
   CloseReason,
   HiddenBy,
   Position,
@@ -20,6 +21,9 @@ export interface DemoContent {
   author: DemoHandle;
   /** One report for each entry. */
   reportReasons?: ReportReason[];
+  /** Neighbors by default. */
+  reporters?: readonly DemoHandle[];
+  autoFlagReason?: AutoFlagReason;
   hiddenBy?: HiddenBy;
 }
 
@@ -31,6 +35,8 @@ export type DemoPost = DemoContent &
     schedule: Schedule;
     confirmCount?: number;
     disputeCount?: number;
+    /** Neighbors by default. */
+    voters?: readonly DemoHandle[];
     illustrations?: string[];
     closeReason?: CloseReason;
     /** Oldest first. */

@@ -22,9 +22,13 @@ export const NEIGHBOR_HANDLES = [
 
 export const SPAMMER_HANDLE = 'ez_cash_4u';
 
+/** The spammer's other accounts, which confirm its posts and report those of others. */
+export const FAKE_HANDLES = ['real_local_88', 'deals_dana22', 'tom_w_4471'] as const;
+
 export type DemoHandle =
   | (typeof TEST_LOGINS)[number]['handle']
   | (typeof NEIGHBOR_HANDLES)[number]
+  | (typeof FAKE_HANDLES)[number]
   | typeof SPAMMER_HANDLE;
 
 /** The neighbors who may vote on or report content by `author`. */

@@ -1,6 +1,7 @@
 // The demo posts of Wicker Park and Bucktown. Streets and parks are real;
 // businesses and people are invented.
 
+import { ABUSE_POSTS } from './abuse';
 import { DEAL_POSTS } from './deals';
 import { EVENT_POSTS } from './events';
 import { FOOD_TRUCK_POSTS } from './foodTrucks';
@@ -12,6 +13,7 @@ import { SAFETY_POSTS } from './safety';
 import { TRAFFIC_POSTS } from './traffic';
 
 export const NEIGHBORHOOD_POSTS = [
+  ...ABUSE_POSTS,
   ...DEAL_POSTS,
   ...EVENT_POSTS,
   ...FOOD_TRUCK_POSTS,
