@@ -70,7 +70,7 @@ export const GUIDELINES: Policy = {
         {
           iconName: 'shield-check',
           title: 'Moderators decide',
-          description: `They can hide what breaks these rules, and suspend its author for ${SUSPENSION_DAYS} days.`,
+          description: `They can hide what breaks these rules, suspend its author for ${SUSPENSION_DAYS} days, or ban the account.`,
         },
       ],
     },

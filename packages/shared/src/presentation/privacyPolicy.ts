@@ -56,7 +56,7 @@ export const PRIVACY_POLICY: Policy = {
         },
         {
           iconName: 'eye-off',
-          title: 'What other users never see',
+          title: 'What your neighbors never see',
           description:
             'Your e-mail address, how you voted, and what you follow, block or report. We store these, along with your notifications and a random ID for this installation.',
         },
@@ -65,6 +65,30 @@ export const PRIVACY_POLICY: Policy = {
           title: 'Your photos',
           description:
             'Hidden data such as location is removed, and each photo is checked for explicit content. Faces found in safety and lost-pet photos are blurred.',
+        },
+      ],
+    },
+    {
+      title: 'Moderation',
+      tone: 'warning',
+      items: [
+        {
+          iconName: 'shield-check',
+          title: 'What moderators see',
+          description:
+            'Your account’s age, what you wrote, what you reported and past decisions about you. If you confirmed three or more posts by one person, they see how many, but never which.',
+        },
+        {
+          iconName: 'flag',
+          title: 'Reports stay on record',
+          description:
+            'Deleting something that was reported removes it. The reports stay on your account’s record until you delete the account.',
+        },
+        {
+          iconName: 'lock',
+          title: 'If you leave while suspended or banned',
+          description:
+            'We keep a keyed hash of your e-mail address, which is a scrambled code, until the suspension ends, or for 30 days if you were banned. A new account with that address is suspended until then.',
         },
       ],
     },
