@@ -24,7 +24,10 @@ async function deleteDependentRows(database: Database): Promise<void> {
     .where(isDemoId('target_id'))
     .where('reporter_id', 'in', neighborIds)
     .execute();
-  await database.deleteFrom('moderation_actions').where(isDemoId('target_id')).execute();
+  await database
+    .deleteFrom('moderation_actions')
+    .where(isDemoId('target_id'))
+    .execute();
   await database.deleteFrom('updates').where(isDemoId('id')).execute();
   await database.deleteFrom('photos').where(isDemoId('id')).execute();
   await database

@@ -10,13 +10,21 @@ import { listOtherNeighbors } from './content/users';
 import { createDemoId } from './demoIds';
 import { getCyclicItem } from './getCyclicItem';
 
-async function writeHideAction(database: Database, target: ContentTarget): Promise<void> {
+async function writeHideAction(
+  database: Database,
+  target: ContentTarget
+): Promise<void> {
   const content = await database
     .selectFrom('contents')
     .select(['author_id', 'created_at'])
     .where('id', '=', target.target_id)
     .executeTakeFirstOrThrow();
-  await recordAction(database, { ...target, ...content, action: 'hide', moderator_id: createDemoId('mod_rosa') });
+  await recordAction(database, {
+    ...target,
+    ...content,
+    action: 'hide',
+    moderator_id: createDemoId('mod_rosa'),
+  });
 }
 
 export async function writeReports(

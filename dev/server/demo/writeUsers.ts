@@ -5,7 +5,11 @@ import type { FollowTarget } from '@hereabouts/shared';
 import { subDays } from 'date-fns';
 import { getDemoEmail, TEST_LOGINS } from '../../previewContract';
 import { FOLLOWS, type DemoFollows } from './content/follows';
-import { FAKE_HANDLES, NEIGHBOR_HANDLES, SPAMMER_HANDLE } from './content/users';
+import {
+  FAKE_HANDLES,
+  NEIGHBOR_HANDLES,
+  SPAMMER_HANDLE,
+} from './content/users';
 import { createDemoId } from './demoIds';
 
 const ACCOUNT_AGE_DAYS = 200;
@@ -28,7 +32,10 @@ export async function writeUsers(database: Database, now: Date): Promise<void> {
       suspended_until: null,
       banned_at: null,
       deletion_requested_at: null,
-      created_at: subDays(now, NEW_HANDLES.includes(handle) ? NEW_ACCOUNT_AGE_DAYS : ACCOUNT_AGE_DAYS),
+      created_at: subDays(
+        now,
+        NEW_HANDLES.includes(handle) ? NEW_ACCOUNT_AGE_DAYS : ACCOUNT_AGE_DAYS
+      ),
     };
     await database
       .insertInto('users')

@@ -23,7 +23,11 @@ export const NEIGHBOR_HANDLES = [
 export const SPAMMER_HANDLE = 'ez_cash_4u';
 
 /** The spammer's other accounts, which confirm its posts and report those of others. */
-export const FAKE_HANDLES = ['real_local_88', 'deals_dana22', 'tom_w_4471'] as const;
+export const FAKE_HANDLES = [
+  'real_local_88',
+  'deals_dana22',
+  'tom_w_4471',
+] as const;
 
 export type DemoHandle =
   | (typeof TEST_LOGINS)[number]['handle']

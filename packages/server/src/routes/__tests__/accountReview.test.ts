@@ -15,7 +15,11 @@ import {
   sendVote,
 } from '../../__tests__/support/factories';
 import { advanceClock, requestAs } from '../../__tests__/support/testServer';
-import { createPetPost, createSightingFields, createUpdate } from '../../__tests__/support/updateFactories';
+import {
+  createPetPost,
+  createSightingFields,
+  createUpdate,
+} from '../../__tests__/support/updateFactories';
 
 let moderator;
 let user;
@@ -109,12 +113,20 @@ describe('GET /moderation/accounts/:userId/content', () => {
   it.each([
     [0, []],
     [1, [{ text: 'Under the porch' }]],
-  ])('lists a private sighting with %i reports as %j', async (reportCount, expected) => {
-    const sighting = await createUpdate(await createPetPost('lost'), { writer: user, ...createSightingFields() });
-    await createReports('update', sighting, reportCount);
+  ])(
+    'lists a private sighting with %i reports as %j',
+    async (reportCount, expected) => {
+      const sighting = await createUpdate(await createPetPost('lost'), {
+        writer: user,
+        ...createSightingFields(),
+      });
+      await createReports('update', sighting, reportCount);
 
-    expect((await fetchReview(user, '/content')).body.items).toMatchObject(expected);
-  });
+      expect((await fetchReview(user, '/content')).body.items).toMatchObject(
+        expected
+      );
+    }
+  );
 
   it('has photo URLs that load although the account is banned', async () => {
     await createPost({

@@ -167,7 +167,9 @@ export async function listAccountContent(
 ): Promise<ModerationQueueResponse> {
   await getReviewedUser(dependencies.database, moderator, userId);
   const page = await fetchNewestFirst(
-    selectItems(dependencies).where('contents.author_id', '=', userId).where(IS_REVIEWABLE),
+    selectItems(dependencies)
+      .where('contents.author_id', '=', userId)
+      .where(IS_REVIEWABLE),
     'contents',
     cursor
   );

@@ -57,7 +57,11 @@ export async function applyAccountAction(
     await recordAction(transaction, record);
     // Lifting a suspension changes no count.
     const hasBanChanged = isBan !== user.is_banned;
-    return { recount: hasBanChanged ? await recountContributions(transaction, userId, now) : null };
+    return {
+      recount: hasBanChanged
+        ? await recountContributions(transaction, userId, now)
+        : null,
+    };
   });
   if (!change) return;
 
