@@ -23,13 +23,35 @@ export function getCoverage(inner: Box, outer: Box): number {
   return getArea(intersectBoxes(inner, outer)) / getArea(inner);
 }
 
-/** Scales `box` about its centre. */
+/** Scales `box` about its center. */
 export function expandBox(box: Box, factor: number): Box {
   return {
     left: box.left - (box.width * (factor - 1)) / 2,
     top: box.top - (box.height * (factor - 1)) / 2,
     width: box.width * factor,
     height: box.height * factor,
+  };
+}
+
+/**
+ * Where `box` lies after an image of size `source` is rotated clockwise onto a
+ * canvas of size `target`. The box keeps its size and stays axis-aligned.
+ */
+export function rotateBox<RotatedBox extends Box>(
+  box: RotatedBox,
+  degrees: number,
+  source: Size,
+  target: Size
+): RotatedBox {
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  const x = box.left + (box.width - source.width) / 2;
+  const y = box.top + (box.height - source.height) / 2;
+
+  return {
+    ...box,
+    left: x * cosine - y * sine + (target.width - box.width) / 2,
+    top: x * sine + y * cosine + (target.height - box.height) / 2,
   };
 }
 

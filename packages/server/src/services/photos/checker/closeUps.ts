@@ -20,13 +20,14 @@ const MIN_FACE_COVERAGE = 0.9;
 
 export function selectCloseUps(
   image: Size,
+  photoEdgePx: number,
   faceCandidates: Detection[],
   people: Detection[]
 ): Box[] {
   const hints = [...faceCandidates, ...people.map(estimateHead)];
 
   return EDGE_FRACTIONS.flatMap(edgeFraction =>
-    coverHints(hints, listRegions(image, edgeFraction))
+    coverHints(hints, listRegions(image, photoEdgePx * edgeFraction))
   ).slice(0, MAX_CLOSE_UPS);
 }
 
@@ -55,8 +56,7 @@ function coverHints(hints: Detection[], regions: Box[]): Box[] {
   return closeUps;
 }
 
-function listRegions(image: Size, edgeFraction: number): Box[] {
-  const edgePx = getLongEdge(image) * edgeFraction;
+function listRegions(image: Size, edgePx: number): Box[] {
   const width = Math.min(edgePx, image.width);
   const height = Math.min(edgePx, image.height);
 

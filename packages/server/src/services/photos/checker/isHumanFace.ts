@@ -1,8 +1,8 @@
 // Decides whether a detection is a human face. The face detector also fires on
-// about half of all pets, which must stay recognisable.
+// about half of all pets, which must stay recognizable.
 
-import { getCoverage, getLongEdge, type Box, type Size } from './boxes';
-import type { Detection, Subjects } from './photoModels';
+import { getLongEdge, type Box, type Size } from './boxes';
+import type { Detection } from './photoModels';
 
 const MIN_FACE_SCORES = {
   // Distant, turned or partly occluded faces score low.
@@ -10,16 +10,26 @@ const MIN_FACE_SCORES = {
   // Where the boxes of a person and an animal overlap, as when a pet is held.
   firstOnPersonAndAnimal: 0.5,
   furtherOnPersonAndAnimal: 0.75,
-  // Above what animals reach, so that an undetected person is still blurred.
-  probableAnimal: 0.96,
+  // Above what animals reach in any rotation, so that
+  // an undetected person is still blurred.
+  probableAnimal: 0.985,
 };
 const MIN_PERSON_SCORE = 0.2;
 const MIN_ANIMAL_SCORE = 0.12;
 const MIN_SUBJECT_COVERAGE = 0.5;
 const LARGE_FACE_FRACTION = 1 / 6;
 
+/** A detected person or animal. */
+export interface Subject {
+  score: number;
+  /** The fraction of `face` that lies on the subject, from 0 to 1. */
+  getCoverage(face: Box): number;
+}
+
 /** The detections in the whole frame. */
-interface Scene extends Subjects {
+interface Scene {
+  people: Subject[];
+  animals: Subject[];
   faceCandidates: Detection[];
 }
 
@@ -58,6 +68,6 @@ function classifyFace(
     : 'firstOnPersonAndAnimal';
 }
 
-function isOnSubject(face: Box, subject: Box): boolean {
-  return getCoverage(face, subject) >= MIN_SUBJECT_COVERAGE;
+function isOnSubject(face: Box, subject: Subject): boolean {
+  return subject.getCoverage(face) >= MIN_SUBJECT_COVERAGE;
 }

@@ -24,6 +24,14 @@ export async function renderImage(pipeline: Sharp): Promise<RgbImage> {
   return { pixels: data, width: info.width, height: info.height };
 }
 
+/** Rotates clockwise, onto a canvas that is large enough for the corners. */
+export function rotateImage(
+  image: RgbImage,
+  degrees: number
+): Promise<RgbImage> {
+  return renderImage(openImage(image).rotate(degrees));
+}
+
 export function stretchToSquare(
   image: RgbImage,
   edgePx: number

@@ -36,8 +36,8 @@ describe('people and pets', () => {
     {
       rule: 'accepts a near-certain face in front of an animal',
       animals: [subject],
-      scores: [0.96],
-      expected: [0.96],
+      scores: [0.985],
+      expected: [0.985],
     },
     {
       rule: "accepts the owner's face and ignores the held pet's",
@@ -79,8 +79,8 @@ describe('coordinates', () => {
   it('offsets a face by the position of its close-up', async () => {
     const models = createStubModels({
       faces: [createDetection(492, 492, 20, 0.1)],
+      closeUpFaces: [createDetection(256, 0, 32)],
     });
-    models.detectFaces.mockResolvedValueOnce([createDetection(256, 0, 32)]);
 
     expect(await findFaces(models, createImage(1000, 1000))).toEqual([
       createDetection(725, 450, 34.375),
@@ -98,11 +98,15 @@ describe('close-ups', () => {
   const image = { width: 1000, height: 1000 };
 
   it('runs none when every face is large', () => {
-    expect(selectCloseUps(image, [createDetection(0, 0, 200)], [])).toEqual([]);
+    expect(
+      selectCloseUps(image, 1000, [createDetection(0, 0, 200)], [])
+    ).toEqual([]);
   });
 
   it('zooms twice on a distant person with no detected face', () => {
-    expect(selectCloseUps(image, [], [createDetection(20, 20, 60)])).toEqual([
+    expect(
+      selectCloseUps(image, 1000, [], [createDetection(20, 20, 60)])
+    ).toEqual([
       { left: 0, top: 0, width: 550, height: 550 },
       { left: 0, top: 0, width: 300, height: 300 },
     ]);
@@ -115,7 +119,7 @@ describe('close-ups', () => {
       createDetection(0, 980, 20, 0.2),
     ];
 
-    expect(selectCloseUps(image, faces, [])).toMatchObject([
+    expect(selectCloseUps(image, 1000, faces, [])).toMatchObject([
       { left: 450, top: 0 },
       { left: 0, top: 450 },
     ]);

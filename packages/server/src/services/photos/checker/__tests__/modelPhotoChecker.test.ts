@@ -2,6 +2,7 @@
 
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
+import { clipBox, rotateBox } from '../boxes';
 import { createModelPhotoChecker } from '../modelPhotoChecker';
 import { checkBytes } from './support/checkBytes';
 import { measureDetail, readDemoPhoto } from './support/images';
@@ -50,6 +51,25 @@ describe('createModelPhotoChecker', { timeout: 180_000 }, () => {
     expect(clothingDetail).toBeGreaterThan(0.9);
     expect(Math.max(...faceDetails)).toBeLessThan(0.3);
   });
+
+  it.each([45, -45])(
+    'blurs every face of a group that is rotated by %i°',
+    async degrees => {
+      // Small enough that the checker does not shrink the rotated photo.
+      const crop = { left: 0, top: 0, width: 1900, height: 900 };
+      const cropped = await sharp(groupPhoto).extract(crop).toBuffer();
+      const { data, info } = await sharp(cropped)
+        .rotate(degrees)
+        .toBuffer({ resolveWithObject: true });
+      const faces = FACES.map(face =>
+        clipBox(rotateBox(face, degrees, crop, info), info)
+      );
+
+      const faceDetails = await measureRemainingDetail(data, faces);
+
+      expect(Math.max(...faceDetails)).toBeLessThan(0.3);
+    }
+  );
 
   it('blurs distant faces in a full-size photo', async () => {
     const distantGroup = await sharp(groupPhoto)

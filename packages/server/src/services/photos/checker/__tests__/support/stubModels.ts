@@ -4,14 +4,24 @@ import { vi } from 'vitest';
 
 export function createStubModels({
   faces = [],
+  closeUpFaces = [],
   people = [],
   animals = [],
 } = {}) {
   return {
     scoreExplicitContent: vi.fn().mockResolvedValue(0),
-    // The first call is the whole frame; later calls are close-ups.
-    detectFaces: vi.fn().mockResolvedValue([]).mockResolvedValueOnce(faces),
-    detectSubjects: vi.fn().mockResolvedValue({ people, animals }),
+    // The calls are the unrotated frame, two rotated frames, then close-ups.
+    detectFaces: vi
+      .fn()
+      .mockResolvedValue([])
+      .mockResolvedValueOnce(faces)
+      .mockResolvedValueOnce([])
+      .mockResolvedValueOnce([])
+      .mockResolvedValueOnce(closeUpFaces),
+    detectSubjects: vi
+      .fn()
+      .mockResolvedValue({ people: [], animals: [] })
+      .mockResolvedValueOnce({ people, animals }),
     close: vi.fn(),
   };
 }
