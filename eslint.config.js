@@ -36,6 +36,7 @@ const NATIVE_IMPORTS = {
     '@notifee/react-native',
     '@react-native-community/datetimepicker',
     '@react-native-community/geolocation',
+    '@react-native-community/netinfo',
     'react-native-file-access',
     'react-native-image-picker',
     'react-native-keychain',

@@ -2,7 +2,6 @@
 
 // These load first: libraries read the globals that they change on import.
 import './device/colorScheme';
-import './device/connectivity';
 import './device/polyfills';
 import { App } from '@hereabouts/mobile/App';
 import { browserServices } from './device/browserServices';

@@ -120,7 +120,6 @@ export function createViteConfig(
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
       rolldownOptions: {
-        // NetInfo requests the index page to test reachability.
         input: ['index.html', 'app.html'].map(page =>
           path.join(PREVIEW_DIRECTORY, page)
         ),

@@ -1,12 +1,14 @@
 // The browser's implementation of DeviceServices.
 
 import type { DeviceServices } from '@hereabouts/mobile/src/services/deviceServices';
+import { watchReachability } from '@hereabouts/mobile/src/services/network';
 import { API_PATH } from '../../previewContract';
 import { Circle } from '../map/Circle';
 import { MapView } from '../map/MapView';
 import { Marker } from '../map/Marker';
 import { Polygon } from '../map/Polygon';
 import { showBanner } from './banners';
+import { watchConnection } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { locationService } from './location';
 import { notificationService } from './notifications';
@@ -20,15 +22,19 @@ function showExternalAction(title: string, body: string): Promise<void> {
   return Promise.resolve();
 }
 
+const apiBaseUrl = location.origin + API_PATH;
+
 export const browserServices: DeviceServices = {
   platform: 'ios',
-  apiBaseUrl: location.origin + API_PATH,
+  apiBaseUrl,
   location: locationService,
   map: { MapView, Marker, Circle, Polygon },
   photos: photoService,
   DateTimePicker,
   notifications: notificationService,
   tokenStorage,
+  watchConnectivity: listener =>
+    watchReachability(apiBaseUrl, watchConnection, listener),
   createSocket,
   shareText: text => showExternalAction('Share', text),
   openDirections: ({ lat, lng }) =>

@@ -1,26 +1,31 @@
-// Makes NetInfo and HTTP requests follow `isOffline` of the device state.
+// The network stand-in: follows `isOffline` of the device state, and fails HTTP
+// requests while it is set.
 
 import { loadDeviceState, subscribeToDeviceState } from './deviceState';
-
-// Without `connection`, NetInfo follows the `online` and `offline` events.
-Object.defineProperties(navigator, {
-  connection: { value: undefined },
-  onLine: {
-    get: () =>
-      !loadDeviceState().isOffline &&
-      Reflect.get(Navigator.prototype, 'onLine', navigator),
-  },
-});
-
-subscribeToDeviceState(() => {
-  window.dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline'));
-});
 
 // A request for this URL fails with a network error inside the browser.
 const UNREACHABLE_URL = 'blob:offline';
 
 window.XMLHttpRequest = class extends XMLHttpRequest {
   override open(method: string, url: string | URL) {
-    super.open(method, navigator.onLine ? url : UNREACHABLE_URL);
+    super.open(method, loadDeviceState().isOffline ? UNREACHABLE_URL : url);
   }
 };
+
+/** Also follows the browser's own offline mode. Returns the unsubscriber. */
+export function watchConnection(
+  listener: (isConnected: boolean) => void
+): () => void {
+  const reportState = () =>
+    listener(navigator.onLine && !loadDeviceState().isOffline);
+  reportState();
+
+  const unsubscribe = subscribeToDeviceState(reportState);
+  window.addEventListener('online', reportState);
+  window.addEventListener('offline', reportState);
+  return () => {
+    unsubscribe();
+    window.removeEventListener('online', reportState);
+    window.removeEventListener('offline', reportState);
+  };
+}

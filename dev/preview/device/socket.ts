@@ -3,13 +3,16 @@
 import type { RealtimeSocket } from '@hereabouts/mobile/src/services/deviceServices';
 import { SOCKET_OPTIONS } from '@hereabouts/mobile/src/services/realtime/socketOptions';
 import { io, WebSocket as WebSocketTransport } from 'socket.io-client';
+import { watchConnection } from './connectivity';
 
 /** Fails to connect while the simulated device is offline. */
 class DeviceTransport extends WebSocketTransport {
   override createSocket(uri: string) {
     const webSocket = new WebSocket(uri);
-    if (!navigator.onLine) webSocket.close();
-    window.addEventListener('offline', () => webSocket.close(), { once: true });
+    const unsubscribe = watchConnection(isConnected => {
+      if (!isConnected) webSocket.close();
+    });
+    webSocket.addEventListener('close', unsubscribe);
     return webSocket;
   }
 }

@@ -20,17 +20,21 @@ import {
   subscribeToPosition,
 } from './positionWatch';
 
+function isCoarseFix(fix: PositionFix): boolean {
+  return fix.accuracyM > MAX_POSITION_ACCURACY_M;
+}
+
 /** A watch starts with the system's cached fix, which can be hours old. */
 function isCurrentFix(fix: PositionFix): boolean {
-  const maxAgeMs =
-    fix.accuracyM > MAX_POSITION_ACCURACY_M
-      ? MAX_APPROXIMATE_POSITION_AGE_MS
-      : MAX_POSITION_AGE_MS;
+  const maxAgeMs = isCoarseFix(fix)
+    ? MAX_APPROXIMATE_POSITION_AGE_MS
+    : MAX_POSITION_AGE_MS;
   return Date.now() - fix.timestampMs <= maxAgeMs;
 }
 
 /**
- * Takes the first current fix of the watch. The library's getCurrentPosition
+ * Resolves with the first current fix that is as accurate as `permission` allows,
+ * or at the timeout with the last coarse one. The library's getCurrentPosition
  * stops a running watch on iOS and ignores `timeout` with Play services.
  */
 function readPosition(permission: LocationPermission): Promise<PositionFix> {
@@ -39,12 +43,16 @@ function readPosition(permission: LocationPermission): Promise<PositionFix> {
   }
   return new Promise((resolve, reject) => {
     let lastError = new LocationError('timeout');
-    const timer = setTimeout(failRead, POSITION_TIMEOUT_MS);
+    let coarseFix: PositionFix | undefined;
+    const timer = setTimeout(() => {
+      if (coarseFix) completeRead({ ...coarseFix, isSignalWeak: true });
+      else failRead();
+    }, POSITION_TIMEOUT_MS);
     const unsubscribe = subscribeToPosition(permission, {
       onFix: fix => {
         if (!isCurrentFix(fix)) return;
-        stopRead();
-        resolve(fix);
+        if (permission.isPrecise && isCoarseFix(fix)) coarseFix = fix;
+        else completeRead(fix);
       },
       onError: error => {
         lastError = error;
@@ -56,6 +64,11 @@ function readPosition(permission: LocationPermission): Promise<PositionFix> {
     function stopRead() {
       clearTimeout(timer);
       unsubscribe();
+    }
+
+    function completeRead(fix: PositionFix) {
+      stopRead();
+      resolve(fix);
     }
 
     function failRead() {

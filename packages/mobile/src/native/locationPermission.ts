@@ -3,6 +3,7 @@
 
 import { Platform } from 'react-native';
 import {
+  checkLocationAccuracy,
   checkMultiple,
   PERMISSIONS,
   requestMultiple,
@@ -12,7 +13,8 @@ import {
 
 export interface LocationPermission {
   status: 'granted' | 'denied' | 'blocked';
-  hasAndroidFineAccess: boolean;
+  /** False if the user allowed only the approximate location. */
+  isPrecise: boolean;
 }
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
@@ -26,19 +28,26 @@ function listPermissions(): Permission[] {
     : [ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION];
 }
 
-function combineStatuses(
+async function combineStatuses(
   statuses: Record<Permission, PermissionStatus>
-): LocationPermission {
+): Promise<LocationPermission> {
   const values = Object.values(statuses);
-  const refusal = values.includes('denied') ? 'denied' : 'blocked';
-  return {
-    status: values.includes('granted') ? 'granted' : refusal,
-    hasAndroidFineAccess: statuses[ACCESS_FINE_LOCATION] === 'granted',
-  };
+  if (!values.includes('granted')) {
+    const status = values.includes('denied') ? 'denied' : 'blocked';
+    return { status, isPrecise: false };
+  }
+
+  const isPrecise =
+    Platform.OS === 'ios'
+      ? (await checkLocationAccuracy()) === 'full'
+      : statuses[ACCESS_FINE_LOCATION] === 'granted';
+  return { status: 'granted', isPrecise };
 }
 
 export async function checkLocationPermission(): Promise<LocationPermission> {
-  const permission = combineStatuses(await checkMultiple(listPermissions()));
+  const permission = await combineStatuses(
+    await checkMultiple(listPermissions())
+  );
   return permission.status === 'denied' && wasLastRequestBlocked
     ? { ...permission, status: 'blocked' }
     : permission;
@@ -48,7 +57,9 @@ export async function requestLocationPermission(): Promise<LocationPermission> {
   let permission = await checkLocationPermission();
   // A request would prompt again an Android user who chose approximate location.
   if (permission.status !== 'granted') {
-    permission = combineStatuses(await requestMultiple(listPermissions()));
+    permission = await combineStatuses(
+      await requestMultiple(listPermissions())
+    );
   }
   wasLastRequestBlocked = permission.status === 'blocked';
   return permission;

@@ -5,7 +5,9 @@ import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import { Circle, Marker, Polygon } from 'react-native-maps';
 import { resolveApiBaseUrl } from '../config/apiBaseUrl';
 import type { DeviceServices } from '../services/deviceServices';
+import { watchReachability } from '../services/network';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { watchConnection } from './connection';
 import { openDirections } from './directions';
 import { GoogleMapView } from './GoogleMapView';
 import { IosDateTimePicker } from './IosDateTimePicker';
@@ -29,6 +31,8 @@ export const nativeDeviceServices: DeviceServices = {
   DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
   notifications,
   tokenStorage,
+  watchConnectivity: listener =>
+    watchReachability(apiBaseUrl, watchConnection, listener),
   createSocket: token => createSocket(apiBaseUrl, token),
   shareText,
   openDirections,

@@ -50,7 +50,7 @@ function publishError({ code, PERMISSION_DENIED }: GeolocationError) {
   notifySubscribers(subscriber => subscriber.onError(error));
 }
 
-function startWatch({ hasAndroidFineAccess }: LocationPermission) {
+function startWatch({ isPrecise }: LocationPermission) {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     authorizationLevel: 'whenInUse',
@@ -60,8 +60,8 @@ function startWatch({ hasAndroidFineAccess }: LocationPermission) {
   });
   const id = Geolocation.watchPosition(publishFix, publishError, {
     // Low accuracy is 100 m on iOS, which suffices, but 10 km on Android.
-    enableHighAccuracy: hasAndroidFineAccess,
-    maximumAge: hasAndroidFineAccess
+    enableHighAccuracy: isPrecise && Platform.OS === 'android',
+    maximumAge: isPrecise
       ? MAX_POSITION_AGE_MS
       : MAX_APPROXIMATE_POSITION_AGE_MS,
     // A filter would suppress the current fix that follows a cached one.

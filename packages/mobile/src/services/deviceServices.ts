@@ -27,6 +27,8 @@ export interface PositionFix {
   timestampMs: number;
   /** Android marks a fix that a mock location app supplied. */
   isMocked: boolean;
+  /** Set if a read with precise access found only this coarse fix in time. */
+  isSignalWeak?: boolean;
 }
 
 /** `blocked`: only the system settings can grant the permission. */
@@ -223,6 +225,8 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationService;
   tokenStorage: TokenStorage;
+  /** Reports whether the server is reachable. Returns the unsubscriber. */
+  watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
   /** Returns a socket that is not yet connected. */
   createSocket: (token: string | null) => RealtimeSocket;
   /** Also resolves when the user dismisses the share sheet. */

@@ -1,24 +1,75 @@
-// Tells react-query whether the phone is online and the app in the foreground.
+// Watches whether the server is reachable and the app is in the foreground.
 
-import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { MINUTE_MS } from '@hereabouts/shared';
+import { focusManager } from '@tanstack/react-query';
+import axios from 'axios';
 import { AppState } from 'react-native';
 
-export function watchConnectivity(apiBaseUrl: string): void {
-  // The default check would contact Google.
-  NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl}/health`,
-    reachabilityTest: response => Promise.resolve(response.ok),
-    useNativeReachability: false,
+const HEALTH_TIMEOUT_MS = 15_000;
+const ONLINE_POLL_INTERVAL_MS = MINUTE_MS;
+const OFFLINE_POLL_INTERVAL_MS = 5_000;
+
+type BooleanListener = (value: boolean) => void;
+
+async function isServerReachable(
+  apiBaseUrl: string,
+  signal: AbortSignal
+): Promise<boolean> {
+  try {
+    await axios.head(`${apiBaseUrl}/health`, {
+      signal,
+      timeout: HEALTH_TIMEOUT_MS,
+      // Other clients at the same IP address can cause a 429.
+      validateStatus: status => status === 200 || status === 429,
+    });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns the function that stops the polling. */
+function pollHealth(apiBaseUrl: string, listener: BooleanListener): () => void {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function checkHealth(): Promise<void> {
+    const isOnline = await isServerReachable(apiBaseUrl, controller.signal);
+    if (controller.signal.aborted) return;
+    timer = setTimeout(
+      () => void checkHealth(),
+      isOnline ? ONLINE_POLL_INTERVAL_MS : OFFLINE_POLL_INTERVAL_MS
+    );
+    listener(isOnline);
+  }
+  void checkHealth();
+
+  return () => {
+    controller.abort();
+    clearTimeout(timer);
+  };
+}
+
+/**
+ * Reports false while `watchConnection` reports no network, and otherwise the
+ * result of polling /health. Returns the unsubscriber.
+ */
+export function watchReachability(
+  apiBaseUrl: string,
+  watchConnection: (listener: BooleanListener) => () => void,
+  listener: BooleanListener
+): () => void {
+  let stopPolling: (() => void) | undefined;
+  const unsubscribe = watchConnection(isConnected => {
+    stopPolling?.();
+    if (isConnected) stopPolling = pollHealth(apiBaseUrl, listener);
+    else listener(false);
   });
-  // Null means not known yet, which is no reason for an offline banner.
-  onlineManager.setEventListener(setOnline =>
-    NetInfo.addEventListener(state =>
-      setOnline(
-        state.isConnected !== false && state.isInternetReachable !== false
-      )
-    )
-  );
+
+  return () => {
+    unsubscribe();
+    stopPolling?.();
+  };
 }
 
 export function watchAppState(): void {

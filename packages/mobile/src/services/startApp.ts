@@ -1,11 +1,11 @@
 // Configures the services and loads what the first render needs.
 
 import type { SessionResponse } from '@hereabouts/shared';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { apiClient } from './api/apiClient';
 import type { DeviceServices } from './deviceServices';
 import { initializeDraftStore } from './drafts/draftStore';
-import { watchAppState, watchConnectivity } from './network';
+import { watchAppState } from './network';
 import {
   DEFAULT_PREFERENCES,
   storedPreferences,
@@ -35,9 +35,10 @@ export async function startApp({
   apiBaseUrl,
   photos,
   tokenStorage,
+  watchConnectivity,
 }: DeviceServices): Promise<StartupState> {
   apiClient.defaults.baseURL = apiBaseUrl;
-  watchConnectivity(apiBaseUrl);
+  onlineManager.setEventListener(watchConnectivity);
   watchAppState();
   initializeDraftStore(photos);
 

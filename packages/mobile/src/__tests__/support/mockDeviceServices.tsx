@@ -53,6 +53,7 @@ export function createMockDeviceServices(createSocket) {
       saveToken: async token => void (storedToken = token),
       clearToken: async () => void (storedToken = null),
     },
+    watchConnectivity: jest.fn(() => jest.fn()),
     createSocket,
     shareText: jest.fn(async () => {}),
     openDirections: jest.fn(async () => {}),

@@ -3,7 +3,6 @@
 
 import { InMemorySocketServer } from '@hereabouts/dev/standIns/inMemorySocketServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
@@ -92,15 +91,10 @@ export async function triggerEvent(trigger) {
   await advanceTime();
 }
 
-export function setNetworkState(state) {
-  return triggerEvent(() => NetInfo.addEventListener.mock.lastCall[0](state));
-}
-
 export function setOnline(isOnline) {
-  return setNetworkState({
-    isConnected: isOnline,
-    isInternetReachable: isOnline,
-  });
+  return triggerEvent(() =>
+    device.watchConnectivity.mock.lastCall[0](isOnline)
+  );
 }
 
 export function setAppState(state) {

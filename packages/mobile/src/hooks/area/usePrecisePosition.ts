@@ -25,7 +25,7 @@ export function usePrecisePosition(): () => Promise<Position | null> {
   return async function readPosition() {
     const { fix, failure } = await requestLocation();
 
-    if (failure === 'timeout')
+    if (failure === 'timeout' || fix?.isSignalWeak)
       showWarning('We couldn’t find your position. Try again.');
     else if (!fix) void offerSettings('Turn on location');
     else if (fix.isMocked)

@@ -9,6 +9,7 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock')
 );
 jest.mock('@react-native-community/geolocation', () => ({}));
+jest.mock('@react-native-community/netinfo', () => ({}));
 jest.mock('react-native-file-access', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));

@@ -17,6 +17,9 @@ it('has purpose strings only for the camera, photos and while-in-use location', 
 
   expect(Object.fromEntries(purposes)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('camera'),
+    NSLocationTemporaryUsageDescriptionDictionary: {
+      'confirm-nearby': expect.stringContaining('precise location'),
+    },
     NSLocationWhenInUseUsageDescription: expect.stringContaining(
       'while the app is open'
     ),
@@ -30,8 +33,25 @@ it('declares no background mode', () => {
 
 it('compiles no handler for background location', () => {
   expect(readProjectFile('Podfile')).toContain(
-    'setup_permissions(%w[Camera LocationWhenInUse])'
+    'setup_permissions(%w[Camera LocationAccuracy LocationWhenInUse])'
   );
+});
+
+// Its methods take their options as C structs, which only React Native's interop
+// layer converts. As a TurboModule it would be given C++ references instead.
+it('has a geolocation module that adopts no TurboModule protocol', () => {
+  const source = ['h', 'mm']
+    .map(extension =>
+      readProjectFile(
+        `../../../node_modules/@react-native-community/geolocation/ios/RNCGeolocation.${extension}`
+      )
+    )
+    .join('');
+
+  expect(source.match(/^@interface RNCGeolocation .*/gm)).toEqual([
+    '@interface RNCGeolocation : RCTEventEmitter',
+    '@interface RNCGeolocation () <CLLocationManagerDelegate>',
+  ]);
 });
 
 it('allows http:// only on the local network', () => {

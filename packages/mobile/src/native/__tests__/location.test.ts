@@ -8,13 +8,15 @@ jest.mock('react-native-permissions', () => ({
     IOS: { LOCATION_WHEN_IN_USE: 'whenInUse' },
     ANDROID: { ACCESS_FINE_LOCATION: 'fine', ACCESS_COARSE_LOCATION: 'coarse' },
   },
+  checkLocationAccuracy: jest.fn(async () => 'full'),
   checkMultiple: jest.fn(),
   requestMultiple: jest.fn(),
 }));
 
 const POSITION = { lat: 41.908, lng: -87.677 };
 const nativeWatches = new Set();
-let Geolocation, Platform, checkMultiple, requestMultiple, location;
+let Geolocation, Platform, location;
+let checkLocationAccuracy, checkMultiple, requestMultiple;
 
 /** Lets the adapter finish its permission check first. */
 async function emitFix({ ageMs = 0, accuracy = 30, mocked = false } = {}) {
@@ -49,7 +51,11 @@ beforeEach(() => {
   jest.resetModules();
   Geolocation = require('@react-native-community/geolocation');
   ({ Platform } = require('react-native'));
-  ({ checkMultiple, requestMultiple } = require('react-native-permissions'));
+  ({
+    checkLocationAccuracy,
+    checkMultiple,
+    requestMultiple,
+  } = require('react-native-permissions'));
   ({ location } = require('../location'));
 
   jest.useFakeTimers();
@@ -183,7 +189,27 @@ describe('a read', () => {
     expect((await read).accuracyM).toBe(40);
   });
 
-  it('accepts an older fix that is too approximate to vote with', async () => {
+  it('waits for an accurate fix after a coarse one', async () => {
+    const read = location.getPosition();
+
+    await emitFix({ accuracy: 1_001 });
+    await emitFix({ accuracy: 1_000 });
+
+    expect((await read).accuracyM).toBe(1_000);
+  });
+
+  it('resolves with the last coarse fix after 10 s without an accurate one', async () => {
+    const read = location.getPosition();
+
+    await emitFix({ accuracy: 5_000 });
+    await emitFix({ accuracy: 1_500 });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await read).toMatchObject({ accuracyM: 1_500, isSignalWeak: true });
+  });
+
+  it('accepts a 15-minute-old coarse fix at once with approximate access on iOS', async () => {
+    checkLocationAccuracy.mockResolvedValue('reduced');
     const read = location.getPosition();
 
     await emitFix({ ageMs: 900_000, accuracy: 5_000 });

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import {
+  CITY_CENTER,
+  createFeed,
+  createFix,
+  createPost,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  device,
+  pressControl,
+  renderApp,
+} from '../../__tests__/support/testApp';
+
+it('asks a voter to try again when precise access gives only a coarse fix', async () => {
+  device.location.requestPosition.mockResolvedValue({
+    ...createFix(CITY_CENTER, 1_500),
+    isSignalWeak: true,
+  });
+  api.onGet('/feed').reply(200, createFeed({ posts: [createPost()] }));
+  await renderApp();
+
+  await pressControl(/^Confirm/);
+
+  expect(
+    screen.getByText('We couldn’t find your position. Try again.')
+  ).toBeOnTheScreen();
+});
