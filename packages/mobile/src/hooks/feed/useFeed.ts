@@ -48,16 +48,23 @@ function useCardOrder(list: CardList) {
 }
 
 /** The nearest posts are worldwide, so no room announces a new one. */
-function useNearestRefetch(isNeeded: boolean, refetch: () => void): void {
+function useNearestRefetch(
+  isNeeded: boolean,
+  fetchedAtMs: number,
+  refetch: () => void
+): void {
   const isForeground = useIsForeground();
   const isEnabled = useIsFocused() && isForeground && isNeeded;
-  const handleInterval = useEffectEvent(refetch);
+  const handleTimeout = useEffectEvent(refetch);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const timer = setInterval(() => handleInterval(), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, [isEnabled]);
+    const timer = setTimeout(
+      () => handleTimeout(),
+      fetchedAtMs + MINUTE_MS - Date.now()
+    );
+    return () => clearTimeout(timer);
+  }, [fetchedAtMs, isEnabled]);
 }
 
 export function useFeed(cell: string | null = null) {
@@ -89,9 +96,11 @@ export function useFeed(cell: string | null = null) {
   }));
   useNearestRefetch(
     firstPage !== undefined &&
+      !query.isPlaceholderData &&
       !search.followed &&
       !cell &&
       (firstPage.hasNearestPosts || cards.length === 0),
+    Math.max(query.dataUpdatedAt, query.errorUpdatedAt),
     queueRefetch
   );
 

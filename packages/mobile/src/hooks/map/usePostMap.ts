@@ -1,4 +1,4 @@
-// What the Map tab shows and does: it ties pins, selection, sheet and camera together.
+// The state and actions of the Map tab: pins, selection, sheet and camera.
 
 import {
   useIsFocused,

@@ -3,7 +3,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
 import { getNow, subscribeToClock } from '../../services/stores/clock';
-import { postStore, type PostState } from '../../services/stores/postStore';
+import {
+  postStore,
+  type PostStoreState,
+} from '../../services/stores/postStore';
 
 const TICK_INTERVAL_MS = 5_000;
 
@@ -22,7 +25,7 @@ function isDeepEqual<Value>(first: Value, second: Value): boolean {
 
 /** Renders the component again only when the result of `select` changes. */
 export function usePostSelector<Value>(
-  select: (state: PostState, now: Date) => Value,
+  select: (state: PostStoreState, now: Date) => Value,
   isEqual: (first: Value, second: Value) => boolean = isDeepEqual
 ): Value {
   const selectionRef = useRef<{ value: Value }>(null);

@@ -171,7 +171,6 @@ describe('the map’s padding on a screen 514 points high', () => {
 
 describe('states', () => {
   it('shows progress while the pins load', async () => {
-    servePosts([]);
     api.onGet('/map').reply(withholdResponse);
 
     await openMap();

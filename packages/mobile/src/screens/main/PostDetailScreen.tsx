@@ -1,4 +1,4 @@
-// One post, or why it cannot be shown.
+// The post detail screen, with its loading, error and not-found states.
 
 import { ContentFallback } from '../../components/common/ContentFallback';
 import { StaleDataNotice } from '../../components/common/StaleDataNotice';

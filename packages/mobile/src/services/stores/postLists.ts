@@ -18,7 +18,7 @@ import {
   type MapQuery,
   type Position,
 } from '@hereabouts/shared';
-import { isWholePost, type PostState } from './postStore';
+import { isWholePost, type PostStoreState } from './postStore';
 
 export interface PostSearch extends Omit<MapQuery, 'lat' | 'lng'> {
   /** Null without a position or a manual area. Posts at any distance then match. */
@@ -41,7 +41,7 @@ export function resolveSearch(search: PostSearch, now: Date): FeedSearch {
 }
 
 /** The pins that some search can match at `now`. `isWholePost` narrows them to posts. */
-export function selectLivePosts(state: PostState, now: Date): MapPin[] {
+export function selectLivePosts(state: PostStoreState, now: Date): MapPin[] {
   const nowTimestamp = now.toISOString();
   return [...state.entries.values()]
     .filter(({ status }) => status === 'current' || status === 'saved')
@@ -66,7 +66,7 @@ function filterMatches<Item extends MapPin>(
 
 /** `maxDistanceM` is the distance at which a truncated response ends. */
 export function selectPins(
-  state: PostState,
+  state: PostStoreState,
   search: PostSearch,
   follows: Follow[],
   now: Date,
@@ -84,7 +84,7 @@ export function selectPins(
 
 /** In feed order. */
 export function selectCards(
-  state: PostState,
+  state: PostStoreState,
   search: PostSearch,
   follows: Follow[],
   now: Date
@@ -101,7 +101,7 @@ export function selectCards(
 
 /** "Nearest to you", as far as the store's posts go. */
 export function selectNearestPostIds(
-  state: PostState,
+  state: PostStoreState,
   search: PostSearch,
   now: Date
 ): string[] {
@@ -115,7 +115,7 @@ export function selectNearestPostIds(
 
 /** When the oldest saved post of `postIds` was last current. Null if none is saved. */
 export function selectSavedAtMs(
-  state: PostState,
+  state: PostStoreState,
   postIds: string[]
 ): number | null {
   const times = postIds.flatMap(postId => {

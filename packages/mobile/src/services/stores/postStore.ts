@@ -26,7 +26,7 @@ export interface PostEntry {
   reportedAtMs: number;
 }
 
-export interface PostState {
+export interface PostStoreState {
   userId: string | null;
   entries: ReadonlyMap<string, PostEntry>;
 }
@@ -44,7 +44,7 @@ const VIEWER_FIELDS = {
   lng: undefined,
 } satisfies Partial<Post>;
 
-export const postStore = createStore<PostState>(() => ({
+export const postStore = createStore<PostStoreState>(() => ({
   userId: null,
   entries: new Map(),
 }));
@@ -146,7 +146,7 @@ export function isWholePost<Fields extends PostFields>(
 }
 
 /** Returns true if the post was deleted, or is hidden from the viewer. */
-export function isPostRemoved(state: PostState, postId: string): boolean {
+export function isPostRemoved(state: PostStoreState, postId: string): boolean {
   const entry = state.entries.get(postId);
   if (!entry) return false;
 
@@ -156,7 +156,10 @@ export function isPostRemoved(state: PostState, postId: string): boolean {
 }
 
 /** Returns undefined if the post is removed, or only its pin has loaded. */
-export function selectPost(state: PostState, postId: string): Post | undefined {
+export function selectPost(
+  state: PostStoreState,
+  postId: string
+): Post | undefined {
   const fields = state.entries.get(postId)?.fields;
   return fields && isWholePost(fields) && !isPostRemoved(state, postId)
     ? fields

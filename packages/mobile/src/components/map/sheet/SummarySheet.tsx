@@ -28,7 +28,9 @@ export function SummarySheet({ map, frame }: SummarySheetProps) {
   const [peekHeight, measurePeek] = useMeasuredHeight(ESTIMATED_SUMMARY_HEIGHT);
   const [isRaised, setIsRaised] = useState(false);
   const pins = map.areaPins;
-  const hasPosts = center !== null && pins.length > 0;
+  // Until the response, the store may hold only the posts of the feed's first page.
+  const isCountKnown = !map.query.isLoading || map.savedAtMs !== null;
+  const hasPosts = center !== null && isCountKnown && pins.length > 0;
   const postCount = formatCount(pins.length, 'post');
   const title = map.isTruncated
     ? `Nearest ${postCount}`
