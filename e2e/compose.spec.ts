@@ -152,3 +152,21 @@ test('a post whose response was lost opens without a second tap', async ({
     getText(page, '“Moving sale” was posted after all.')
   ).toBeVisible();
 });
+
+test('the photo of a post made with Post again survives the deletion of the original', async ({ api, openApp, request }) => {
+  const user = await api.createUser();
+  const page = await openApp({ user });
+  await fillPost(page, 'Food truck', 'Tacos');
+  await addPhoto(page, await createGeotaggedJpeg());
+  const original = await submitPost(page);
+
+  await getButton(page, 'Post again').click();
+  await getButton(page, 'Photo 1').waitFor();
+  const copy = await submitPost(page);
+  await request.delete(`/api/posts/${original.id}`, {
+    headers: { authorization: `Bearer ${user.token}` },
+    failOnStatusCode: true,
+  });
+
+  await expect(await request.get(`/api${copy.photos[0].url}`)).toBeOK();
+});

@@ -124,4 +124,16 @@ export const FOOD_TRUCK_POSTS: DemoPost[] = [
     confirmCount: 6,
     closeReason: 'sold_out',
   },
+  {
+    category: 'food_truck',
+    title: 'Tamales and champurrado',
+    body: 'Green chicken, red pork and rajas. Bring cash.',
+    details: { vendor_name: 'Tamales Doña Celia', cuisine: 'Mexican' },
+    author: 'tamale_fan',
+    position: { lat: 41.9032, lng: -87.6672 },
+    schedule: { startedHoursAgo: 2, durationHours: 3 },
+    confirmCount: 4,
+    illustrations: [drawFoodTruck('#3F9E6B', '#F2B93F')],
+    closeReason: 'departed',
+  },
 ];

@@ -1,8 +1,9 @@
-// Edit, Close and Delete, for a post's author.
+// Edit, Close, Post again and Delete, for a post's author.
 
 import {
   CLOSE_REASON_LABELS,
   CATEGORY_RULES,
+  getPrivateUpdateType,
   isEditWindowOpen,
   type Post,
 } from '@hereabouts/shared';
@@ -10,10 +11,12 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePostAgain } from '../../hooks/compose/usePostAgain';
 import { useClosePost, useDeletePost } from '../../hooks/post/useEndPost';
 import { useClock } from '../../hooks/useClock';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { OptionSheet } from '../common/OptionSheet';
 
@@ -21,6 +24,7 @@ export function AuthorActions({ post }: { post: Post }) {
   const navigation = useNavigation();
   const { now } = useClock();
   const closePost = useClosePost(post.id);
+  const postAgain = usePostAgain(post);
   const { confirmAndDelete, isDeleting } = useDeletePost(
     post.id,
     useLeaveScreen()
@@ -31,9 +35,18 @@ export function AuthorActions({ post }: { post: Post }) {
     isOpen &&
     new Date(post.ends_at) > now &&
     isEditWindowOpen(new Date(post.created_at), now);
+  const isPetStillMissing =
+    isOpen && post.state === 'expired' && getPrivateUpdateType(post) === 'sighting';
+  const hasMovedOn = post.state === 'expired' && post.close_reason === 'departed';
+  const hasPrompt = isPetStillMissing || hasMovedOn;
 
   return (
     <View style={styles.row}>
+      {hasPrompt && (
+        <AppText variant="label" isCompact style={styles.prompt}>
+          {isPetStillMissing ? 'Still missing?' : 'At your next stop?'}
+        </AppText>
+      )}
       {isEditable && (
         <Button
           label="Edit"
@@ -43,14 +56,17 @@ export function AuthorActions({ post }: { post: Post }) {
           onPress={() => navigation.navigate('EditPost', { postId: post.id })}
         />
       )}
+      {post.state !== 'hidden' && (
+        <Button label="Post again" variant={hasPrompt ? 'primary' : 'secondary'} size="small" style={styles.button} onPress={postAgain} />
+      )}
       {isOpen && (
         <Button
-          label="Close post"
+          label={isPetStillMissing ? 'Reunited' : 'Close post'}
           variant="secondary"
           size="small"
           style={styles.button}
           isLoading={closePost.isPending}
-          onPress={() => setIsChoosingReason(true)}
+          onPress={() => isPetStillMissing ? closePost.mutate('reunited') : setIsChoosingReason(true)}
         />
       )}
       <Button
@@ -79,5 +95,7 @@ export function AuthorActions({ post }: { post: Post }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  prompt: { width: '100%', textAlign: 'center' },
+  // The small padding fits four buttons in one row of the narrowest phone.
+  button: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
 });

@@ -104,6 +104,7 @@ export function ZoomablePhoto({
       <View collapsable={false} style={styles.frame}>
         <Animated.View style={[styles.photo, zoomStyle]}>
           <ApiImage
+            testID="zoomable-photo"
             path={photo.url}
             alt="Photo of the post"
             resizeMode="contain"
