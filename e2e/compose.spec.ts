@@ -77,7 +77,7 @@ for (const category of [
   'Event',
   'Other',
 ]) {
-  test(`a ${category} post opens its detail once published`, async ({
+  test(`publishing in the category ${category} opens the detail`, async ({
     api,
     openApp,
   }) => {
@@ -153,7 +153,11 @@ test('a post whose response was lost opens without a second tap', async ({
   ).toBeVisible();
 });
 
-test('the photo of a post made with Post again survives the deletion of the original', async ({ api, openApp, request }) => {
+test('the photo of a post made with Post again survives the deletion of the original', async ({
+  api,
+  openApp,
+  request,
+}) => {
   const user = await api.createUser();
   const page = await openApp({ user });
   await fillPost(page, 'Food truck', 'Tacos');
@@ -163,10 +167,7 @@ test('the photo of a post made with Post again survives the deletion of the orig
   await getButton(page, 'Post again').click();
   await getButton(page, 'Photo 1').waitFor();
   const copy = await submitPost(page);
-  await request.delete(`/api/posts/${original.id}`, {
-    headers: { authorization: `Bearer ${user.token}` },
-    failOnStatusCode: true,
-  });
+  await api.sendRequest('DELETE', `/posts/${original.id}`, { user });
 
   await expect(await request.get(`/api${copy.photos[0].url}`)).toBeOK();
 });

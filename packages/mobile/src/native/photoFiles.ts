@@ -9,6 +9,7 @@ import { v4 as createUuid } from 'uuid';
 import { deletePickerFiles, getFileName } from './pickerFiles';
 
 const JPEG_QUALITY = 85;
+const IMPORT_TIMEOUT_MS = 60_000;
 
 function getPhotoPath(fileName: string): string {
   return `${Dirs.DocumentDir}/${fileName}`;
@@ -22,7 +23,7 @@ function getPhotoUri(fileName: string): string {
     : `file://${getPhotoPath(fileName)}`;
 }
 
-export async function importPhoto(sourceUri: string): Promise<string> {
+async function encodePhoto(sourceUri: string): Promise<string> {
   const resized = await ImageResizer.createResizedImage(
     sourceUri,
     MAX_PHOTO_EDGE_PX,
@@ -40,6 +41,19 @@ export async function importPhoto(sourceUri: string): Promise<string> {
   const fileName = `${createUuid()}.jpeg`;
   await FileSystem.mv(resized.path, getPhotoPath(fileName));
   return getPhotoUri(fileName);
+}
+
+export function importPhoto(sourceUri: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    // On Android the resizer downloads a URL without a timeout.
+    const timer = setTimeout(
+      () => reject(new Error(`importPhoto exceeded ${IMPORT_TIMEOUT_MS} ms`)),
+      IMPORT_TIMEOUT_MS
+    );
+    void encodePhoto(sourceUri)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 export async function deletePhoto(uri: string): Promise<void> {

@@ -128,7 +128,12 @@ export const LOST_PET_POSTS: DemoPost[] = [
     category: 'lost_pet',
     title: 'Black cat with a notched ear',
     body: 'Got out through the back door. Shy with strangers, but he comes to a shaken treat bag.',
-    details: { report_type: 'lost', species: 'cat', pet_name: 'Domingo', contact_text: 'Text Maya at 312-555-0142' },
+    details: {
+      report_type: 'lost',
+      species: 'cat',
+      pet_name: 'Domingo',
+      contact_text: 'Text Maya at 312-555-0142',
+    },
     author: 'maple_walks',
     position: { lat: 41.9068, lng: -87.6745 },
     schedule: { startedHoursAgo: 26, durationHours: 24 },

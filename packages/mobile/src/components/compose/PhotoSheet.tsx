@@ -40,7 +40,7 @@ export function PhotoSheet({
       title={isReviewable ? 'What others will see' : 'Your photo'}
       message={
         isReviewable
-          ? 'Check that every face is blurred, and nothing important.'
+          ? 'Check that every face is blurred and the rest is still clear.'
           : undefined
       }
       onClose={onClose}

@@ -36,8 +36,11 @@ export function AuthorActions({ post }: { post: Post }) {
     new Date(post.ends_at) > now &&
     isEditWindowOpen(new Date(post.created_at), now);
   const isPetStillMissing =
-    isOpen && post.state === 'expired' && getPrivateUpdateType(post) === 'sighting';
-  const hasMovedOn = post.state === 'expired' && post.close_reason === 'departed';
+    isOpen &&
+    post.state === 'expired' &&
+    getPrivateUpdateType(post) === 'sighting';
+  const hasMovedOn =
+    post.state === 'expired' && post.close_reason === 'departed';
   const hasPrompt = isPetStillMissing || hasMovedOn;
 
   return (
@@ -57,7 +60,13 @@ export function AuthorActions({ post }: { post: Post }) {
         />
       )}
       {post.state !== 'hidden' && (
-        <Button label="Post again" variant={hasPrompt ? 'primary' : 'secondary'} size="small" style={styles.button} onPress={postAgain} />
+        <Button
+          label="Post again"
+          variant={hasPrompt ? 'primary' : 'secondary'}
+          size="small"
+          style={styles.button}
+          onPress={postAgain}
+        />
       )}
       {isOpen && (
         <Button
@@ -66,7 +75,11 @@ export function AuthorActions({ post }: { post: Post }) {
           size="small"
           style={styles.button}
           isLoading={closePost.isPending}
-          onPress={() => isPetStillMissing ? closePost.mutate('reunited') : setIsChoosingReason(true)}
+          onPress={() =>
+            isPetStillMissing
+              ? closePost.mutate('reunited')
+              : setIsChoosingReason(true)
+          }
         />
       )}
       <Button

@@ -16,10 +16,19 @@ export function PostStatusNotice({ post }: { post: Post }) {
 
   if (post.hidden_status)
     return <HiddenNotice type="post" status={post.hidden_status} />;
-  if (post.state === 'expired') return <Notice icon={Clock} tone="primary" message={describePostEnding(post)} />;
+  if (post.state === 'expired')
+    return (
+      <Notice icon={Clock} tone="primary" message={describePostEnding(post)} />
+    );
   // `now` can be behind the server's clock, at which an unscheduled post starts.
   const isScheduled = startsAt > now && post.starts_at !== post.created_at;
   if (!isOwnPost || !isScheduled) return null;
 
-  return <Notice icon={CalendarClock} tone="primary" message={describeFeedPlacement(startsAt, now)} />;
+  return (
+    <Notice
+      icon={CalendarClock}
+      tone="primary"
+      message={describeFeedPlacement(startsAt, now)}
+    />
+  );
 }

@@ -53,7 +53,8 @@ export function useComposeNavigation() {
     storePost(post);
     updateCenter();
     showToast(toastText);
-    replaceCompose(post);
+    // After a slow response, Compose may be open with a newer draft.
+    if (draftStore.getState().saveStatus === 'empty') replaceCompose(post);
   }
 
   return { replaceCompose, showPublishedPost };

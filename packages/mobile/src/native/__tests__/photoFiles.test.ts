@@ -48,6 +48,17 @@ describe('importPhoto', () => {
     ]);
   });
 
+  it('rejects when a download stalls for 60 s', async () => {
+    jest.useFakeTimers();
+    ImageResizer.createResizedImage.mockReturnValueOnce(new Promise(() => {}));
+
+    const result = importPhoto('https://api.example.org/photos/1/image');
+    jest.advanceTimersByTime(60_000);
+    jest.useRealTimers();
+
+    await expect(result).rejects.toThrow('importPhoto exceeded 60000 ms');
+  });
+
   it('drops the metadata', async () => {
     await importPhoto(PICKED_URI);
 

@@ -84,6 +84,7 @@ describe('the draft', () => {
     await triggerEvent(sendResponse);
 
     expect(await readStoredDraftJson()).toContain('Free espresso');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Free espresso');
   });
 
   it('starts now when its times have passed', async () => {
@@ -108,7 +109,7 @@ describe('deleting the draft and its photo files', () => {
       'discarding',
       () => pressControl('Discard draft').then(() => pressControl('Discard')),
     ],
-    ['signing out', () => clearAccountData(user.id)],
+    ['signing out', () => triggerEvent(() => clearAccountData(user.id))],
   ])('follows %s', async (_name, runAction) => {
     await startPost('Deal', { user });
     await addPhoto();

@@ -1,7 +1,7 @@
 // Edge-to-edge Android does not resize the window for the keyboard, so an input
 // stays visible only inside a view of react-native-keyboard-controller.
 
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openProfile } from '../../__tests__/support/profile';
 import {
   openPulse,
@@ -16,6 +16,7 @@ jest.mock('react-native-keyboard-controller', () => {
   return {
     ...require('react-native-keyboard-controller/jest'),
     KeyboardAvoidingView: props => <View {...props} testID="keyboard-aware" />,
+    KeyboardStickyView: props => <View {...props} testID="keyboard-sticky" />,
     KeyboardAwareScrollView: props => (
       <ScrollView {...props} testID="keyboard-aware" />
     ),
@@ -46,3 +47,24 @@ it.each([
     expect(container.getByLabelText(label)).toBeOnTheScreen();
   }
 );
+
+describe('the action bar of Compose', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressControl('Post');
+  });
+
+  it('renders the Post button inside a view that follows the keyboard', () => {
+    const bar = within(screen.getByTestId('keyboard-sticky'));
+
+    expect(bar.getByRole('button', { name: 'Post' })).toBeOnTheScreen();
+  });
+
+  it('adds its height of 100 to the 48 points between input and keyboard', () => {
+    fireEvent(screen.getByTestId('keyboard-sticky'), 'layout', {
+      nativeEvent: { layout: { height: 100 } },
+    });
+
+    expect(screen.getByTestId('keyboard-aware').props.bottomOffset).toBe(148);
+  });
+});

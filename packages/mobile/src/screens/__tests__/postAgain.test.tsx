@@ -15,7 +15,13 @@ import {
   getTimestamp,
 } from '../../__tests__/support/factories';
 import { storedPosts } from '../../__tests__/support/postApi';
-import { api, device, listRequests, pressControl, renderApp } from '../../__tests__/support/testApp';
+import {
+  api,
+  device,
+  listRequests,
+  pressControl,
+  renderApp,
+} from '../../__tests__/support/testApp';
 
 const user = createUser();
 const photo = createPhoto();
@@ -26,7 +32,12 @@ const closeUrl = `/posts/${listedPost.id}/close`;
 async function openOwnPost(fields = {}) {
   const post = { ...listedPost, ...fields, revision: 1 };
   storedPosts.set(post.id, post);
-  api.onPost(closeUrl).reply(({ data }) => [200, { ...post, ...JSON.parse(data), state: 'expired', revision: 2 }]);
+  api
+    .onPost(closeUrl)
+    .reply(({ data }) => [
+      200,
+      { ...post, ...JSON.parse(data), state: 'expired', revision: 2 },
+    ]);
   await renderApp({ user });
   await pressControl(/Tacos on Damen/);
 }
@@ -68,7 +79,9 @@ describe('Post again', () => {
 
     await pressControl('Post again');
 
-    expect(device.photos.importPhoto).toHaveBeenCalledWith(`https://api.example.org/photos/${photo.id}/image`);
+    expect(device.photos.importPhoto).toHaveBeenCalledWith(
+      `https://api.example.org/photos/${photo.id}/image`
+    );
     expect(listUploadIds()).toEqual([expect.not.stringContaining(photo.id)]);
   });
 
@@ -93,7 +106,10 @@ describe('Post again', () => {
   });
 
   it('is not offered on a hidden post', async () => {
-    await openOwnPost({ state: 'hidden', hidden_status: { hidden_by: 'moderator', reasons: [] } });
+    await openOwnPost({
+      state: 'hidden',
+      hidden_status: { hidden_by: 'moderator', reasons: [] },
+    });
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeVisible();
     expect(screen.queryByText('Post again')).toBeNull();
@@ -102,17 +118,22 @@ describe('Post again', () => {
   it.each([
     ['Keep draft', 'Half-price espresso'],
     ['Replace draft', 'Tacos on Damen'],
-  ])('with an unsent draft and "%s" leaves the draft "%s"', async (buttonName, expected) => {
-    storedPosts.set(listedPost.id, listedPost);
-    await startPost('Deal', { user });
-    await pressControl('Cancel');
-    await pressControl(/Tacos on Damen/);
+  ])(
+    'with an unsent draft and "%s" leaves the draft "%s"',
+    async (buttonName, expected) => {
+      storedPosts.set(listedPost.id, listedPost);
+      await startPost('Deal', { user });
+      await pressControl('Cancel');
+      await pressControl(/Tacos on Damen/);
 
-    await pressControl('Post again');
-    await pressControl(buttonName);
+      await pressControl('Post again');
+      await pressControl(buttonName);
 
-    expect(JSON.parse(await readStoredDraftJson()).values.title).toBe(expected);
-  });
+      expect(JSON.parse(await readStoredDraftJson()).values.title).toBe(
+        expected
+      );
+    }
+  );
 });
 
 describe('"Still missing?"', () => {
@@ -134,12 +155,17 @@ describe('"Still missing?"', () => {
 
     await pressControl('Reunited');
 
-    expect(listRequests('post', closeUrl)[0].body).toEqual({ close_reason: 'reunited' });
+    expect(listRequests('post', closeUrl)[0].body).toEqual({
+      close_reason: 'reunited',
+    });
   });
 });
 
 it('names the feed section on the author’s detail of a post that starts in 3 days', async () => {
-  await openOwnPost({ starts_at: getTimestamp(3 * DAY_MS), ends_at: getTimestamp(4 * DAY_MS) });
+  await openOwnPost({
+    starts_at: getTimestamp(3 * DAY_MS),
+    ends_at: getTimestamp(4 * DAY_MS),
+  });
 
   expect(screen.getByText(/^Shows under “Later this week”/)).toBeVisible();
 });

@@ -1,23 +1,35 @@
 import { screen } from '@testing-library/react-native';
-import { createFeed, createPhoto, createPost } from '../../__tests__/support/factories';
-import { api, pressControl, renderApp, triggerEvent } from '../../__tests__/support/testApp';
+import {
+  createFeed,
+  createPhoto,
+  createPost,
+} from '../../__tests__/support/factories';
+import {
+  api,
+  pressControl,
+  renderApp,
+  triggerEvent,
+} from '../../__tests__/support/testApp';
 
 async function openPostWithPhoto(size = {}) {
   const post = createPost({ photos: [{ ...createPhoto(), ...size }] });
   api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
   api.onGet(`/posts/${post.id}`).reply(200, post);
   await renderApp();
-  await pressControl(/^Food truck.*Tacos on Damen/);
+  await pressControl(/Tacos on Damen/);
 }
 
 it.each([
   [1_200, 1_600, 'contain'],
   [1_600, 1_000, 'cover'],
-])('shows a %i by %i photo in the detail with resizeMode %s', async (width, height, expected) => {
-  await openPostWithPhoto({ width, height });
+])(
+  'shows a %i by %i photo in the detail with resizeMode %s',
+  async (width, height, expected) => {
+    await openPostWithPhoto({ width, height });
 
-  expect(screen.getByTestId('post-photo').props.resizeMode).toBe(expected);
-});
+    expect(screen.getByTestId('post-photo').props.resizeMode).toBe(expected);
+  }
+);
 
 describe('a photo that fails to load in the viewer', () => {
   beforeEach(async () => {

@@ -63,7 +63,8 @@ export async function publishDraft(
       await deleteDraft();
     return { outcome: 'published', post };
   } finally {
-    if (getDraft().status === 'sending')
+    const { postId, status } = getDraft();
+    if (postId === draft.postId && status === 'sending')
       await updateDraft({ status: 'unconfirmed' });
   }
 }
