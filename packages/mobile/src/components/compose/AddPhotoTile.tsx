@@ -16,7 +16,7 @@ import { OptionSheet } from '../common/OptionSheet';
 import { Touchable } from '../common/Touchable';
 
 interface AddPhotoTileProps {
-  actions: PhotoActions;
+  actions: Pick<PhotoActions, 'isImporting' | 'pickPhotos'>;
   style: StyleProp<ViewStyle>;
 }
 

@@ -1,4 +1,4 @@
-// An optional time in the past, such as when a pet was last seen.
+// A time in the past, such as when a pet was last seen.
 
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -14,6 +14,8 @@ interface PastTimeRowProps {
   label: string;
   value: Date | null;
   error?: string;
+  /** Omits the Clear button. */
+  isRequired?: boolean;
   onChange: (timestamp: string | null) => void;
 }
 
@@ -21,6 +23,7 @@ export function PastTimeRow({
   label,
   value,
   error,
+  isRequired = false,
   onChange,
 }: PastTimeRowProps) {
   const { DateTimePicker } = useDeviceServices();
@@ -39,7 +42,7 @@ export function PastTimeRow({
             setIsPickerOpen(true);
           }}
         />
-        {value && (
+        {value && !isRequired && (
           <RoundButton
             icon={X}
             accessibilityLabel={`Clear ${label.toLowerCase()}`}

@@ -1,7 +1,8 @@
-// Confirm or Dispute, with its count.
+// Confirm or Dispute, with its count. The chosen one renews the vote when it may.
 
 import type { VoteKind } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -14,6 +15,8 @@ interface VoteButtonProps {
   kind: VoteKind;
   count: number;
   isChosen: boolean;
+  /** The label of the chosen button while the vote can be renewed. */
+  renewalLabel: string | null;
   /** The vote is not stored yet. */
   isPending: boolean;
   isDisabled: boolean;
@@ -39,13 +42,14 @@ export function VoteButton({
   kind,
   count,
   isChosen,
+  renewalLabel,
   isPending,
   isDisabled,
   onPress,
 }: VoteButtonProps) {
   const { colors } = useTheme();
   const { icon, tone, ...labels } = VOTE_KINDS[kind];
-  const label = isChosen ? labels.chosenLabel : labels.label;
+  const label = renewalLabel ?? (isChosen ? labels.chosenLabel : labels.label);
   const color = isChosen ? tone : 'text';
   const tint = colors[`${tone}Tint`];
 
@@ -66,7 +70,12 @@ export function VoteButton({
       {isPending ? (
         <ActivityIndicator color={colors.text} />
       ) : (
-        <Icon icon={icon} size={16} color={color} strokeWidth={2.6} />
+        <Icon
+          icon={renewalLabel ? RefreshCw : icon}
+          size={16}
+          color={color}
+          strokeWidth={2.6}
+        />
       )}
       <AppText
         variant="label"

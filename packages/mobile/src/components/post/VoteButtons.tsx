@@ -1,10 +1,12 @@
 // The vote buttons of a post, or only its counts where the viewer cannot vote.
 
-import { isTrustState, type Post } from '@hereabouts/shared';
+import { getKindTexts, isTrustState, type Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
+import { canRenewVote } from '../../helpers/post/freshness';
+import { useClock } from '../../hooks/useClock';
 import { usePendingVote, useVote } from '../../hooks/post/useVote';
 import { useIsOnline } from '../../context/useAppStatus';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -19,6 +21,12 @@ export function VoteButtons({ post }: { post: Post }) {
   const isOnline = useIsOnline();
   const castVote = useVote();
   const pendingVote = usePendingVote(post.id);
+  const { now } = useClock();
+  const renewableKind = canRenewVote(post, now) ? post.viewer_vote : null;
+  const renewalLabels = {
+    confirm: getKindTexts(post).renewalLabel ?? 'Still there',
+    dispute: 'Still wrong',
+  };
 
   if (isOwnPost || !isTrustState(post.state)) {
     return (
@@ -42,6 +50,7 @@ export function VoteButtons({ post }: { post: Post }) {
           kind={kind}
           count={post[`${kind}_count`]}
           isChosen={post.viewer_vote === kind}
+          renewalLabel={kind === renewableKind ? renewalLabels[kind] : null}
           isPending={pendingVote === kind}
           isDisabled={!isOnline}
           // The chosen kind is sent too: another phone may have changed the vote.

@@ -41,15 +41,32 @@ function measureRange(values: number[]) {
   return { middle: (min + max) / 2, length: max - min };
 }
 
-export function getClusterRegion({ pins }: PinGroup): Region {
-  const latitudes = measureRange(pins.map(pin => pin.display_lat));
-  const longitudes = measureRange(pins.map(pin => pin.display_lng));
+/** Contains every position with a margin, and at least `minRadiusM` around its center. */
+export function getBoundingRegion(
+  positions: Position[],
+  minRadiusM = 0
+): Region {
+  const latitudes = measureRange(positions.map(position => position.lat));
+  const longitudes = measureRange(positions.map(position => position.lng));
+  const minRegion = getRegionAround(
+    { lat: latitudes.middle, lng: longitudes.middle },
+    minRadiusM
+  );
   return {
-    latitude: latitudes.middle,
-    longitude: longitudes.middle,
-    latitudeDelta: latitudes.length * CLUSTER_MARGIN_FACTOR,
-    longitudeDelta: longitudes.length * CLUSTER_MARGIN_FACTOR,
+    ...minRegion,
+    latitudeDelta: Math.max(
+      minRegion.latitudeDelta,
+      latitudes.length * CLUSTER_MARGIN_FACTOR
+    ),
+    longitudeDelta: Math.max(
+      minRegion.longitudeDelta,
+      longitudes.length * CLUSTER_MARGIN_FACTOR
+    ),
   };
+}
+
+export function getClusterRegion({ pins }: PinGroup): Region {
+  return getBoundingRegion(pins.map(getDisplayPosition));
 }
 
 /**

@@ -1,10 +1,8 @@
-// The actions of Compose's photo section, with their prompts and warnings.
+// The actions of Compose's photo section.
 
 import { MAX_PHOTOS_PER_POST } from '@hereabouts/shared';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useIsOnline } from '../../context/useAppStatus';
 import type { DraftPhoto } from '../../helpers/compose/postDraft';
 import type { PhotoSource } from '../../services/deviceServices';
@@ -15,6 +13,7 @@ import {
   uploadPendingPhotos,
 } from '../../services/drafts/draftPhotos';
 import { draftStore, getDraft } from '../../services/drafts/draftStore';
+import { usePhotoPicker } from '../usePhotoPicker';
 
 export interface PhotoActions {
   isImporting: boolean;
@@ -27,8 +26,7 @@ export interface PhotoActions {
 }
 
 export function useDraftPhotos(): PhotoActions {
-  const { photos: photoService, openSystemSettings } = useDeviceServices();
-  const { askConfirmation, showWarning } = useFeedback();
+  const { pickPhotoUris, showImportFailure } = usePhotoPicker();
   const isOnline = useIsOnline();
   const isImporting = useStore(draftStore, state => state.isImportingPhotos);
 
@@ -36,30 +34,12 @@ export function useDraftPhotos(): PhotoActions {
     if (isOnline) void uploadPendingPhotos();
   }, [isOnline]);
 
-  function showImportFailure() {
-    showWarning('A photo couldn’t be opened. Try another one.');
-  }
-
-  async function offerSettings(source: PhotoSource) {
-    const isConfirmed = await askConfirmation({
-      title: source === 'camera' ? 'Allow camera access' : 'Allow photo access',
-      message: 'Hereabouts only sees the photos that you add to a post.',
-      confirmLabel: 'Open settings',
-      cancelLabel: 'Not now',
-    });
-    if (isConfirmed) await openSystemSettings();
-  }
-
   async function pickPhotos(source: PhotoSource) {
-    const result = await photoService.pickPhotos(
+    const uris = await pickPhotoUris(
       source,
       MAX_PHOTOS_PER_POST - getDraft().photos.length
     );
-    if (result.status === 'picked' && !(await addPhotos(result.uris)))
-      showImportFailure();
-    if (result.status === 'permission_denied') await offerSettings(source);
-    if (result.status === 'camera_unavailable')
-      showWarning('The camera isn’t available. Choose from your library.');
+    if (!(await addPhotos(uris))) showImportFailure();
   }
 
   return {

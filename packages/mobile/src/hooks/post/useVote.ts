@@ -44,7 +44,10 @@ export function useVote(onVoted?: (post: Post) => void) {
     try {
       const storedPost = await sendVote(post.id, { kind, ...position });
       storePost(storedPost);
-      if (post.viewer_vote === kind)
+      if (
+        post.viewer_vote === kind &&
+        storedPost.viewer_voted_at === post.viewer_voted_at
+      )
         showToast('Your vote is counted. Tap the other button to change it.');
       onVoted?.(storedPost);
     } catch (error) {

@@ -12,9 +12,9 @@ const UPLOAD_TIMEOUT_MS = 90_000;
 
 interface UploadOptions extends Required<PhotoUploadFields> {
   uri: string;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** Receives the sent fraction, from 0 to 1. */
-  onProgress: (progress: number) => void;
+  onProgress?: (progress: number) => void;
 }
 
 export async function uploadPhoto(
@@ -33,7 +33,7 @@ export async function uploadPhoto(
     {
       signal,
       timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: event => onProgress(event.progress ?? 0),
+      onUploadProgress: event => onProgress?.(event.progress ?? 0),
     }
   );
   return response.data;

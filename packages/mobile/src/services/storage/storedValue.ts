@@ -43,9 +43,24 @@ export function createAccountValue<Value>(
   return createStoredValue(getAccountKeyPrefix(userId) + key);
 }
 
-export async function clearAccountValues(userId: string): Promise<void> {
+async function listAccountKeys(
+  userId: string,
+  keyPrefix = ''
+): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.removeMany(
-    keys.filter(key => key.startsWith(getAccountKeyPrefix(userId)))
+  return keys.filter(key =>
+    key.startsWith(getAccountKeyPrefix(userId) + keyPrefix)
   );
+}
+
+export async function loadAccountValues<Value>(
+  userId: string,
+  keyPrefix: string
+): Promise<(Value | null)[]> {
+  const keys = await listAccountKeys(userId, keyPrefix);
+  return Promise.all(keys.map(key => createStoredValue<Value>(key).load()));
+}
+
+export async function clearAccountValues(userId: string): Promise<void> {
+  await AsyncStorage.removeMany(await listAccountKeys(userId));
 }

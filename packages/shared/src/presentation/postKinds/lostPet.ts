@@ -14,6 +14,7 @@ export const LOST_PET: PostKindDefinition<'lost_pet'> = {
   durationPresetsMs: [3 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS],
   durationHint: 'A search usually takes days, so keep this up long enough.',
   votePrompt: 'Is this report genuine?',
+  renewalLabel: 'Still true',
   quickUpdates: ['Out searching', 'Posters are up'],
   getTextOverrides: ({ report_type }) =>
     report_type === 'found'

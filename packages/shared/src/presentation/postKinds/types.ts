@@ -53,6 +53,8 @@ export interface KindTexts {
   label: string;
   /** What Confirm and Dispute mean for this kind. */
   votePrompt: string;
+  /** Replaces "Still there" on the button that renews a confirmation. */
+  renewalLabel?: string;
   /** Updates that one tap sends. */
   quickUpdates: string[];
 }
