@@ -22,6 +22,15 @@ export const roomRequestSchema = z.object({
 });
 export type RoomRequest = z.infer<typeof roomRequestSchema>;
 
+type DisputeField = 'last_disputed_at' | 'recent_dispute_count';
+
+/** The fields that a vote can change. An absent one is unchanged. */
+type VoteResult = Omit<
+  PostTrust,
+  DisputeField | 'update_count' | 'last_update_at'
+> &
+  Partial<Pick<PostTrust, DisputeField>>;
+
 export interface ServerEventPayloads {
   /** The post as a signed-out viewer without a position sees it. */
   'post:created': Post;
@@ -30,7 +39,7 @@ export interface ServerEventPayloads {
   /** Sent at `starts_at` of a scheduled post, in the same form. */
   'post:started': Post;
   /** Holds the whole post if `state` changed, so that a list can insert it. */
-  'post:state': (PostTrust | Post) & { post_id: string };
+  'post:state': (VoteResult | Post) & { post_id: string };
   /** For an ended post, follows a `post:state` with the same `revision`. */
   'post:removed': { post_id: string; revision: number };
   'answer:created': PulseAnswer;

@@ -9,6 +9,9 @@ import type { PostRow } from './postChanges';
 import { SIGNED_OUT_VIEWER } from './postView';
 import { findPost } from './readPosts';
 
+// Jobs run by PostgreSQL's clock, which can be ahead of this process's.
+const MAX_CLOCK_SKEW_MS = 10_000;
+
 /** Resolves with null if a signed-out viewer may not see the post. */
 async function findBroadcast(dependencies: Dependencies, postId: string) {
   const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
@@ -54,12 +57,15 @@ export async function publishPostStarted(
   postId: string
 ): Promise<void> {
   const broadcast = await findBroadcast(dependencies, postId);
-  if (broadcast && isTrustState(broadcast.post.state))
-    dependencies.events.publish(
-      broadcast.audience,
-      'post:started',
-      broadcast.post
-    );
+  if (!broadcast) return;
+
+  const { audience, post } = broadcast;
+  // An edit can postpone starts_at while the job is running.
+  const isPostponed =
+    Date.parse(post.starts_at) >
+    dependencies.clock.getNow().getTime() + MAX_CLOCK_SKEW_MS;
+  if (isTrustState(post.state) && !isPostponed)
+    dependencies.events.publish(audience, 'post:started', post);
 }
 
 /** Publishes post:state with the whole post, for a change of `state`. */
@@ -75,11 +81,17 @@ export async function publishPostState(
     });
 }
 
-/** Publishes post:state with the trust fields only. `post` must be visible. */
+/**
+ * Publishes post:state with the fields that a vote can change. Every open app in
+ * the area receives it, so it omits the dispute fields of a post without disputes.
+ * `post` must be visible.
+ */
 export async function publishVoteCounts(
   { database, events }: Dependencies,
-  post: PostRow
+  post: PostRow,
+  previousPost = post
 ): Promise<void> {
+  const hasDisputes = post.dispute_count + previousPost.dispute_count > 0;
   events.publish(
     await findAreaAudience(database, getDisplayPosition(post), post.author_id),
     'post:state',
@@ -90,10 +102,10 @@ export async function publishVoteCounts(
       dispute_count: post.dispute_count,
       trust_score: post.trust_score,
       last_confirmed_at: post.last_confirmed_at?.toISOString() ?? null,
-      last_disputed_at: post.last_disputed_at?.toISOString() ?? null,
-      recent_dispute_count: post.recent_dispute_count,
-      update_count: post.update_count,
-      last_update_at: post.last_update_at?.toISOString() ?? null,
+      ...(hasDisputes && {
+        last_disputed_at: post.last_disputed_at?.toISOString() ?? null,
+        recent_dispute_count: post.recent_dispute_count,
+      }),
       revision: post.revision,
     }
   );

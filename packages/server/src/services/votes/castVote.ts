@@ -95,7 +95,7 @@ export async function castVote(
 
   if (change) {
     await (change.after.state === change.before.state
-      ? publishVoteCounts(dependencies, change.after)
+      ? publishVoteCounts(dependencies, change.after, change.before)
       : publishPostState(dependencies, postId));
   }
   return getPost(dependencies, { id: voter.id, position }, postId);
