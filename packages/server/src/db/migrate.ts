@@ -17,6 +17,7 @@ import * as borders from './migrations/010_borders';
 import * as signIn from './migrations/011_sign_in';
 import * as bans from './migrations/012_bans';
 import * as search from './migrations/013_search';
+import * as relay from './migrations/014_relay';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -32,6 +33,7 @@ const MIGRATIONS = {
   '011_sign_in': signIn,
   '012_bans': bans,
   '013_search': search,
+  '014_relay': relay,
 };
 
 export function createMigrator(database: Database): Migrator {

@@ -36,8 +36,6 @@ const TABLES_WITHOUT_USER_DATA = [
   'places',
   // Filled by the purge itself; see retainedSuspensions.test.ts.
   'retained_suspensions',
-  // Holds large events in transit; the socket adapter deletes them itself.
-  'socket_io_attachments',
   'spatial_ref_sys',
 ];
 
