@@ -34,6 +34,22 @@ test('an answer from 0.5 km away appears live for the asker', async ({
   });
 });
 
+test('a question at the user’s position is counted live on the Pulse tab', async ({
+  api,
+  openApp,
+}) => {
+  const asker = await api.createUser();
+  const page = await openApp({ user: await api.createUser() });
+  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+
+  await api.createQuestion(asker);
+
+  // Under the 10 s polling interval, so only the socket can have delivered it.
+  await expect(
+    page.getByRole('tab', { name: 'Pulse, 1 to answer' })
+  ).toBeVisible({ timeout: 5_000 });
+});
+
 test('a user 3 km away is told to get closer', async ({ api, openApp }) => {
   const question = await api.createQuestion(await api.createUser());
 

@@ -118,4 +118,18 @@ export const QUESTIONS: DemoQuestion[] = [
       },
     ],
   },
+  {
+    text: 'Does the hardware store on Milwaukee have ice melt left?',
+    author: 'maple_walks',
+    position: { lat: 41.9081, lng: -87.6742 },
+    ageMinutes: 1_500,
+    lifetimeHours: 1,
+    answers: [
+      {
+        text: 'A full pallet, right by the door.',
+        author: 'hoyne_hannah',
+        ageMinutes: 1_490,
+      },
+    ],
+  },
 ];

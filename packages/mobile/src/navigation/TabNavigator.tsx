@@ -17,6 +17,10 @@ import { useNotificationEvents } from '../hooks/notifications/useNotificationEve
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
 import { usePostSync } from '../hooks/post/usePostSync';
 import { useDeletionCleanup } from '../hooks/profile/useAccountDeletion';
+import {
+  useAnswerableQuestions,
+  useQuestionEvents,
+} from '../hooks/pulse/useQuestions';
 import { CityScreen } from '../screens/main/CityScreen';
 import { FeedScreen } from '../screens/main/FeedScreen';
 import { MapScreen } from '../screens/main/MapScreen';
@@ -40,11 +44,29 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
+  const answerableCount = useAnswerableQuestions().length;
+  useQuestionEvents();
   usePostSync();
   useNotificationEvents();
   useDeviceRegistration();
   useDeletionCleanup();
   useDraftRecovery();
+
+  function createBadgeOptions(
+    count: number,
+    label: string,
+    backgroundColor: string
+  ) {
+    if (count === 0) return {};
+    return {
+      tabBarBadge: formatBadgeCount(count),
+      tabBarBadgeStyle: [
+        styles.badge,
+        { backgroundColor, color: colors.onPrimary },
+      ],
+      tabBarAccessibilityLabel: label,
+    };
+  }
 
   return (
     <Tab.Navigator
@@ -69,7 +91,14 @@ export function TabNavigator() {
       <Tab.Screen
         name="Pulse"
         component={PulseScreen}
-        options={createIconOptions(MessagesSquare)}
+        options={{
+          ...createIconOptions(MessagesSquare),
+          ...createBadgeOptions(
+            answerableCount,
+            `Pulse, ${answerableCount} to answer`,
+            colors.primary
+          ),
+        }}
       />
       <Tab.Screen
         name="City"
@@ -81,11 +110,11 @@ export function TabNavigator() {
         component={ProfileScreen}
         options={{
           ...createIconOptions(CircleUserRound),
-          ...(unreadCount > 0 && {
-            tabBarBadge: formatBadgeCount(unreadCount),
-            tabBarBadgeStyle: [styles.badge, { color: colors.onPrimary }],
-            tabBarAccessibilityLabel: `Profile, ${unreadCount} unread`,
-          }),
+          ...createBadgeOptions(
+            unreadCount,
+            `Profile, ${unreadCount} unread`,
+            colors.disputed
+          ),
         }}
       />
     </Tab.Navigator>

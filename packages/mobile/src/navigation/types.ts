@@ -23,7 +23,8 @@ export type StackRoutes = {
   PhotoViewer: { photos: Photo[]; initialIndex: number };
   Compose: undefined;
   EditPost: { postId: string };
-  PulseThread: { questionId: string };
+  /** With `answerId`, the thread scrolls to that answer. */
+  PulseThread: { questionId: string; answerId?: string };
   Ask: undefined;
   Following: undefined;
   FollowPlace: undefined;

@@ -20,6 +20,7 @@ interface CardListProps<Item> extends Pick<
   | 'getItemType'
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
+  | 'onLoad'
   | 'testID'
 > {
   ref?: Ref<FlashListRef<Item>>;

@@ -1,4 +1,4 @@
-// The feed list's header: the location notice and the loading, error and empty states.
+// The feed list's header: the location notice, the safety row, and the loading, error and empty states.
 
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { MissingArea } from '../area/MissingArea';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryFallback } from '../common/QueryFallback';
+import { SafetyAlertRow } from '../notifications/SafetyAlertRow';
 import { PostSkeleton } from '../post/PostSkeleton';
 import { EmptyFeed } from './EmptyFeed';
 
@@ -48,6 +49,7 @@ export function FeedStatus({ feed }: { feed: Feed }) {
           <LocationNotice />
         </View>
       )}
+      <SafetyAlertRow />
       {!hasPosts && renderEmptyList()}
     </>
   );

@@ -15,7 +15,7 @@ export function TopicList() {
   const query = useFollows();
   const follows = query.data;
   const caption = follows?.some(follow => follow.target_type === 'topic')
-    ? 'Topics you follow show under Followed in your feed, and notify you of new posts.'
+    ? 'Topics you follow show under Followed in your feed, and notify you of new posts nearby.'
     : 'No topics yet. Follow one to see its posts under Followed in your feed.';
 
   return (

@@ -1,9 +1,10 @@
-// What Profile says before the first post or answer, with the next step.
+// The empty states of Profile's posts, questions and answers.
 
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
+import { useMemberAction } from '../../context/MemberActionContext';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
 import type { OwnContentType } from '../../hooks/profile/useOwnContent';
 import { Button } from '../common/Button';
@@ -16,6 +17,23 @@ export function EmptyOwnContent({
 }) {
   const navigation = useNavigation();
   const openCompose = useOpenCompose();
+  const { runAsMember } = useMemberAction();
+
+  if (contentType === 'questions')
+    return (
+      <EmptyState
+        icon={MessagesSquare}
+        title="You haven’t asked yet"
+        message="Wondering about a line, a noise or a detour? People on the spot can tell you."
+      >
+        <Button
+          label="Ask"
+          icon={Plus}
+          size="small"
+          onPress={() => runAsMember(() => navigation.navigate('Ask'))}
+        />
+      </EmptyState>
+    );
 
   return contentType === 'posts' ? (
     <EmptyState

@@ -1,6 +1,6 @@
-// A member's profile: who they are, their entries, and their posts or answers.
+// A member's profile: who they are, their entries, and their own content.
 
-import type { OwnAnswer, Post, User } from '@hereabouts/shared';
+import type { OwnAnswer, Post, PulseQuestion, User } from '@hereabouts/shared';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
@@ -18,6 +18,7 @@ import { PostSkeleton } from '../post/PostSkeleton';
 import { EmptyOwnContent } from './EmptyOwnContent';
 import { IdentityCard } from './IdentityCard';
 import { OwnAnswerCard } from './OwnAnswerCard';
+import { OwnQuestionCard } from './OwnQuestionCard';
 import { ProfileLinks } from './ProfileLinks';
 import { SuspensionNotice } from './SuspensionNotice';
 
@@ -26,19 +27,18 @@ interface MemberProfileProps {
   handle: string;
 }
 
-type OwnItem = Post | OwnAnswer;
+type OwnItem = Post | PulseQuestion | OwnAnswer;
 
 const CONTENT_OPTIONS = [
   { value: 'posts', label: 'Posts' },
+  { value: 'questions', label: 'Questions' },
   { value: 'answers', label: 'Answers' },
 ] as const;
 
 function renderItem({ item }: { item: OwnItem }) {
-  return 'question_id' in item ? (
-    <OwnAnswerCard answer={item} />
-  ) : (
-    <PostCard postId={item.id} />
-  );
+  if ('question_id' in item) return <OwnAnswerCard answer={item} />;
+  if ('closes_at' in item) return <OwnQuestionCard question={item} />;
+  return <PostCard postId={item.id} />;
 }
 
 export function MemberProfile({ user, handle }: MemberProfileProps) {

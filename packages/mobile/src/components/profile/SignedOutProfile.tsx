@@ -12,6 +12,8 @@ import { Card } from '../common/Card';
 import { FeatureRow } from '../common/FeatureRow';
 import { Logo } from '../common/Logo';
 import { PageLayout } from '../common/PageLayout';
+import { RowGroup } from '../common/RowGroup';
+import { NotificationsLink } from '../notifications/NotificationsLink';
 import { InformationLinks } from '../settings/InformationLinks';
 
 export function SignedOutProfile() {
@@ -45,6 +47,9 @@ export function SignedOutProfile() {
         />
         <Button label="Sign in" onPress={runAsMember} />
       </Card>
+      <RowGroup>
+        <NotificationsLink />
+      </RowGroup>
       <InformationLinks />
     </PageLayout>
   );

@@ -4,6 +4,7 @@ import type { PulseAnswer } from '@hereabouts/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
+import { useTheme } from '../../context/ThemeContext';
 import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
@@ -15,17 +16,28 @@ import { Touchable } from '../common/Touchable';
 
 interface AnswerBubbleProps {
   answer: PulseAnswer;
+  isHighlighted: boolean;
   onOpenMenu: (answer: PulseAnswer) => void;
 }
 
-export function AnswerBubble({ answer, onOpenMenu }: AnswerBubbleProps) {
+export function AnswerBubble({
+  answer,
+  isHighlighted,
+  onOpenMenu,
+}: AnswerBubbleProps) {
+  const { colors } = useTheme();
   const clock = useClock();
   const isOwnAnswer = useSession().user?.id === answer.author.id;
 
   const bubble = (
     <View style={styles.row}>
       <Avatar handle={answer.author.handle} />
-      <Card style={styles.bubble}>
+      <Card
+        style={[
+          styles.bubble,
+          isHighlighted && { backgroundColor: colors.primaryTint },
+        ]}
+      >
         <View style={styles.header}>
           <AppText variant="chip" isCompact style={styles.handle}>
             @{answer.author.handle}

@@ -1,15 +1,15 @@
 // A question over its answers, oldest first.
 
 import type { PulseAnswer, PulseThread } from '@hereabouts/shared';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../context/SessionContext';
 import { formatCount } from '../../helpers/format/formatText';
+import { useAnswerScroll } from '../../hooks/pulse/useAnswerScroll';
 import type { useThread } from '../../hooks/pulse/useThread';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { StaleDataNotice } from '../common/StaleDataNotice';
 import { ContentMenu } from '../moderation/ContentMenu';
@@ -20,40 +20,29 @@ import { QuestionBanner } from './QuestionBanner';
 interface AnswerListProps {
   thread: PulseThread;
   query: ReturnType<typeof useThread>;
+  /** The answer to scroll to and highlight. */
+  linkedAnswerId?: string;
 }
 
-export function AnswerList({ thread, query }: AnswerListProps) {
+export function AnswerList({ thread, query, linkedAnswerId }: AnswerListProps) {
   const { answers } = thread;
-  const userId = useSession().user?.id;
   const { isRefreshing, startRefresh } = usePullToRefresh(query.refetch);
   const [menu, setMenu] = useState<{
     answer: PulseAnswer;
     isOpen: boolean;
   } | null>(null);
-  const listRef = useRef<FlashListRef<PulseAnswer>>(null);
-  const previousCountRef = useRef(answers.length);
-
-  // Follows a new answer, unless the user has scrolled up to read.
-  useEffect(() => {
-    const list = listRef.current;
-    const previousCount = previousCountRef.current;
-    previousCountRef.current = answers.length;
-    if (!list || answers.length <= previousCount) return;
-
-    const isAtEnd = list.computeVisibleIndices().endIndex >= previousCount - 1;
-    if (isAtEnd || answers.at(-1)?.author.id === userId)
-      list.scrollToEnd({ animated: true });
-  }, [answers, userId]);
+  const scrollProps = useAnswerScroll(answers, query, linkedAnswerId);
 
   return (
     <>
       <CardList
-        ref={listRef}
+        {...scrollProps}
         data={answers}
         keyExtractor={answer => answer.id}
         renderItem={({ item }) => (
           <AnswerBubble
             answer={item}
+            isHighlighted={item.id === linkedAnswerId}
             onOpenMenu={answer => setMenu({ answer, isOpen: true })}
           />
         )}
@@ -69,8 +58,18 @@ export function AnswerList({ thread, query }: AnswerListProps) {
                 color="secondaryText"
                 style={styles.count}
               >
-                {formatCount(answers.length, 'answer')} from people on the spot
+                {formatCount(thread.answer_count, 'answer')} from people on the
+                spot
               </AppText>
+            )}
+            {query.hasNextPage && (
+              <Button
+                label="Show earlier answers"
+                variant="secondary"
+                size="small"
+                isLoading={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
             )}
           </View>
         }

@@ -13,7 +13,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet } from 'react-native';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
-import { useAskForm } from '../../hooks/pulse/useAskForm';
+import { useAskForm, useQuestionPosition } from '../../hooks/pulse/useAskForm';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
 import { Notice } from '../common/Notice';
@@ -47,6 +47,7 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
     openQuestion,
     submitForm,
   } = useAskForm(initialPosition, onAsked);
+  const rangeCenter = useQuestionPosition(position);
 
   return (
     <FormLayout
@@ -94,20 +95,22 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
       </Section>
       <Section
         title="Who can answer"
-        footnote={`People within ${QUESTION_RADIUS_M / 1_000} km of the pin. Tap the map to move it. Your exact spot is never stored or shown.`}
+        footnote={`People inside the ${QUESTION_RADIUS_M / 1_000} km circle. Tap the map to move it. It sits a little off the pin, so your exact spot is never stored or shown.`}
       >
         <PositionPicker
           position={position}
           onChange={setPosition}
-          visibleRadiusM={QUESTION_RADIUS_M * 1.15}
+          visibleRadiusM={QUESTION_RADIUS_M * 1.3}
           pin={<IconPin icon={MessagesSquare} />}
           pinKey="question"
         >
-          <ShadedCircle
-            center={position}
-            radiusM={QUESTION_RADIUS_M}
-            tone="primary"
-          />
+          {rangeCenter && (
+            <ShadedCircle
+              center={rangeCenter}
+              radiusM={QUESTION_RADIUS_M}
+              tone="primary"
+            />
+          )}
         </PositionPicker>
         {isManual && center && center !== position && (
           <Button

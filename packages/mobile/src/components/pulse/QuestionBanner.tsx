@@ -4,19 +4,17 @@ import type { PulseQuestion } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
-import { formatAge, formatDuration } from '../../helpers/format/formatTime';
+import { formatAge } from '../../helpers/format/formatTime';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { LiveBadge } from '../common/LiveBadge';
+import { QuestionStatus } from './QuestionStatus';
 
 export function QuestionBanner({ question }: { question: PulseQuestion }) {
   const { colors } = useTheme();
   const clock = useClock();
-  const remainingMs = useRemainingMs(question);
-  const isOpen = remainingMs > 0;
+  const isOpen = useRemainingMs(question) > 0;
 
   return (
     <View
@@ -25,14 +23,7 @@ export function QuestionBanner({ question }: { question: PulseQuestion }) {
         { backgroundColor: isOpen ? colors.primaryTint : colors.surface },
       ]}
     >
-      <View style={styles.status}>
-        {isOpen ? <LiveBadge /> : <Badge label="Closed" tone="unverified" />}
-        <AppText variant="meta" color={isOpen ? 'primary' : 'secondaryText'}>
-          {isOpen
-            ? `Closes in ${formatDuration(remainingMs)}`
-            : formatAge(question.closes_at, clock)}
-        </AppText>
-      </View>
+      <QuestionStatus question={question} />
       <AppText role="heading" variant="heading">
         {question.text}
       </AppText>
@@ -49,11 +40,4 @@ export function QuestionBanner({ question }: { question: PulseQuestion }) {
 
 const styles = StyleSheet.create({
   banner: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
 });

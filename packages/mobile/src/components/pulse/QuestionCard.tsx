@@ -9,7 +9,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
-import { measureAnswerRange } from '../../helpers/pulse/answerRange';
+import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
 import { formatCount, formatDistance } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';

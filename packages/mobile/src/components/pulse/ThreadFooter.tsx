@@ -10,7 +10,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useLocation } from '../../context/LocationContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
-import { measureAnswerRange } from '../../helpers/pulse/answerRange';
+import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
 import { formatDistance } from '../../helpers/format/formatText';
 import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';

@@ -3,17 +3,21 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useSession } from '../../context/SessionContext';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
+import { SwitchRow } from '../common/SwitchRow';
 import { NotificationSwitch } from './NotificationSwitch';
 
 const SWITCHES = [
   {
     name: 'notify_follows',
     title: 'Follows',
-    subtitle: 'New posts from topics, places and people you follow',
+    subtitle:
+      'New posts from places and people you follow, and from your topics nearby',
   },
   {
     name: 'notify_pulse',
@@ -29,19 +33,25 @@ const SWITCHES = [
   {
     name: 'notify_safety',
     title: 'Safety alerts nearby',
-    subtitle:
-      'Safety posts in a place you follow, or in your feed’s area while the app is open',
+    subtitle: 'Safety posts around you or in a place you follow',
   },
 ] as const;
 
 export function NotificationSettings() {
   const { openSystemSettings } = useDeviceServices();
   const { permission, requestPermission } = useNotificationPermission();
+  const { user } = useSession();
+  const { preferences, updatePreferences } = usePreferences();
+
+  function setSignedOutSafetyAlerts(isOn: boolean) {
+    updatePreferences({ hasSignedOutSafetyAlerts: isOn });
+    if (isOn) requestPermission();
+  }
 
   return (
     <Section
       title="Notifications"
-      footnote="Notifications arrive only while Hereabouts is open, so don’t rely on them in an emergency. Missed ones about your follows and questions wait in your profile."
+      footnote="Notifications arrive only while Hereabouts is open, so don’t rely on them in an emergency. Missed ones wait in your profile."
     >
       {permission === 'undecided' && (
         <Notice
@@ -62,13 +72,22 @@ export function NotificationSettings() {
         />
       )}
       <RowGroup>
-        {SWITCHES.map(switchProps => (
-          <NotificationSwitch
-            key={switchProps.name}
-            {...switchProps}
-            onTurnOn={requestPermission}
+        {user ? (
+          SWITCHES.map(switchProps => (
+            <NotificationSwitch
+              key={switchProps.name}
+              {...switchProps}
+              onTurnOn={requestPermission}
+            />
+          ))
+        ) : (
+          <SwitchRow
+            title="Safety alerts nearby"
+            subtitle="Safety posts around you"
+            isOn={preferences.hasSignedOutSafetyAlerts}
+            onChange={setSignedOutSafetyAlerts}
           />
-        ))}
+        )}
       </RowGroup>
     </Section>
   );

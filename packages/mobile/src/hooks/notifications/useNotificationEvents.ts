@@ -1,72 +1,51 @@
-// Shows server notifications and nearby safety posts as system notifications,
-// and opens the target of a pressed one. Mounted once, for all screens.
+// Presents server notifications and area alerts, opens the target of a pressed
+// one, and marks the open target read. Mounted once, for all screens.
 
-import {
-  calculateDistanceM,
-  getDisplayPosition,
-  type NotificationKind,
-} from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
-import { createAlertedPosts } from '../../services/storage/alertedPosts';
-import type { LocalNotification } from '../../services/deviceServices';
+import { addDistantTown } from '../../helpers/notifications/notificationList';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import { createNotificationPresenter } from '../../services/notifications/notificationPresenter';
 import { useSocketEvent } from '../useLiveUpdates';
+import { useAlertCenter, useAreaAlerts } from './useAreaAlerts';
+import { useMarkOpenTargetRead } from './useNotifications';
 import { useNotificationTarget } from './useNotificationTarget';
 
 export function useNotificationEvents(): void {
   const { notifications } = useDeviceServices();
   const { showWarning } = useFeedback();
-  const { user } = useSession();
   const queryClient = useQueryClient();
-  const { center, radiusKm } = useSearchArea();
+  const alertCenter = useAlertCenter();
   const { isTargetOpen, openTarget } = useNotificationTarget();
-  const userId = user?.id ?? null;
-  const alertedPosts = useMemo(() => createAlertedPosts(userId), [userId]);
+  const userId = useSession().user?.id ?? null;
+  const presenter = useMemo(
+    () =>
+      createNotificationPresenter({
+        userId,
+        notifications,
+        isTargetOpen,
+        showWarning,
+      }),
+    [isTargetOpen, notifications, showWarning, userId]
+  );
 
-  async function raiseAlert(kind: NotificationKind, alert: LocalNotification) {
-    const isRepeat =
-      alert.target_type === 'post' &&
-      !(await alertedPosts.recordPost(alert.target_id));
-    if (isRepeat || isTargetOpen(alert)) return;
-
-    if (await notifications.hasPermission())
-      await notifications.showNotification(alert);
-    // notify_safety is on from the start, before any permission prompt.
-    else if (kind === 'safety_alert')
-      showWarning(`${alert.title}: ${alert.body}`);
-  }
+  useAreaAlerts(presenter);
+  useMarkOpenTargetRead();
 
   useSocketEvent('notification:created', notification => {
     void queryClient.invalidateQueries({
       queryKey: [QUERY_KEYS.notifications],
     });
-    void raiseAlert(notification.kind, notification);
+    void presenter.presentNotification(
+      addDistantTown(notification, alertCenter)
+    );
   });
 
-  // The server does not know the feed's area, so it cannot send this alert.
-  useSocketEvent('post:created', post => {
-    const isNearbySafetyPost =
-      post.category === 'safety' &&
-      center &&
-      calculateDistanceM(center, getDisplayPosition(post)) <= radiusKm * 1_000;
-    if (isNearbySafetyPost && user?.notify_safety && post.author.id !== user.id)
-      void raiseAlert('safety_alert', {
-        id: post.id,
-        title: 'Safety alert nearby',
-        body: post.title,
-        target_type: 'post',
-        target_id: post.id,
-      });
-  });
-
-  const handlePress = useEffectEvent(openTarget);
   useEffect(
-    () => notifications.subscribeToPresses(target => handlePress(target)),
-    [notifications]
+    () => notifications.subscribeToPresses(openTarget),
+    [notifications, openTarget]
   );
 }

@@ -1,26 +1,50 @@
-// Opens the post or thread that a notification is about.
+// Opens the screen that a notification is about, and tells which target is open.
 
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import type { StackRoutes } from '../../navigation/types';
 import type { PressTarget } from '../../services/deviceServices';
+
+/** The id of the post or question that the root stack's top screen shows. */
+export function getOpenTargetId({
+  routes,
+  index,
+}: NavigationState): string | undefined {
+  const params: { postId?: string; questionId?: string } =
+    routes[index]?.params ?? {};
+  return params.postId ?? params.questionId;
+}
 
 /** For screens of the root stack, not for tabs. */
 export function useNotificationTarget() {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
 
-  function isTargetOpen({ target_id }: PressTarget): boolean {
-    const { routes, index } = navigation.getState();
-    return Object.values(routes[index]?.params ?? {}).includes(target_id);
-  }
+  return useMemo(() => {
+    function isTargetOpen(targetId: string): boolean {
+      return getOpenTargetId(navigation.getState()) === targetId;
+    }
 
-  // navigate() would replace another open thread, with the answer typed in it.
-  function openTarget(target: PressTarget): void {
-    if (isTargetOpen(target)) return;
-    if (target.target_type === 'post')
-      navigation.push('PostDetail', { postId: target.target_id });
-    else navigation.push('PulseThread', { questionId: target.target_id });
-  }
+    // navigate() would replace another open thread, with the answer typed in it.
+    function openTarget({
+      target_type,
+      target_id,
+      answer_id,
+    }: PressTarget): void {
+      if (target_type === 'notification_list')
+        navigation.navigate('Notifications');
+      else if (target_type === 'moderation_queue')
+        navigation.navigate('ModerationQueue');
+      else if (isTargetOpen(target_id)) return;
+      else if (target_type === 'post')
+        navigation.push('PostDetail', { postId: target_id });
+      else
+        navigation.push('PulseThread', {
+          questionId: target_id,
+          answerId: answer_id ?? undefined,
+        });
+    }
 
-  return { isTargetOpen, openTarget };
+    return { isTargetOpen, openTarget };
+  }, [navigation]);
 }

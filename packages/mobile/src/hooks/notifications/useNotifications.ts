@@ -1,87 +1,96 @@
-// The user's stored notifications and their unread count.
+// The user's notifications and area alerts as one list, and marking them read.
 
-import type { NotificationsResponse } from '@hereabouts/shared';
-import { useIsFocused } from '@react-navigation/native';
-import {
-  useMutation,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '../../context/SessionContext';
+import {
+  addDistantTown,
+  mayHaveUnread,
+  mergeNotifications,
+} from '../../helpers/notifications/notificationList';
 import {
   fetchNotifications,
   markNotificationsRead,
 } from '../../services/api/notifications';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import {
+  createStoredAlertsOptions,
+  updateStoredAlerts,
+} from '../../services/storage/storedAlerts';
 import { usePollingInterval } from '../useLiveUpdates';
 import { usePagedQuery } from '../usePagedQuery';
+import { useAlertCenter } from './useAreaAlerts';
+import { getOpenTargetId } from './useNotificationTarget';
 
-function useNotificationPages() {
-  const userId = useSession().user?.id;
-
-  return usePagedQuery({
+function useNotifications() {
+  const queryClient = useQueryClient();
+  const userId = useSession().user?.id ?? null;
+  const alertsQuery = useQuery(createStoredAlertsOptions(userId));
+  const serverQuery = usePagedQuery({
     queryKey: [QUERY_KEYS.notifications, userId],
     fetchPage: fetchNotifications,
-    enabled: userId !== undefined,
+    enabled: userId !== null,
     refetchInterval: usePollingInterval(),
   });
-}
+  const { mutate: markServerItemsRead } = useMutation({
+    mutationFn: markNotificationsRead,
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: [QUERY_KEYS.notifications] }),
+  });
+  const pages = serverQuery.data?.pages ?? [];
 
-export function useUnreadCount(): number {
-  return useNotificationPages().data?.pages[0]?.unread_count ?? 0;
-}
+  /** Without `targetId`, marks every notification read. */
+  function markRead(targetId?: string): void {
+    if (mayHaveUnread(pages, targetId))
+      markServerItemsRead({ target_id: targetId });
+    void updateStoredAlerts(queryClient, userId, alerts =>
+      alerts.map(alert =>
+        !targetId || alert.id === targetId ? { ...alert, is_read: true } : alert
+      )
+    );
+  }
 
-function markPageRead(page: NotificationsResponse): NotificationsResponse {
   return {
-    ...page,
-    unread_count: 0,
-    notifications: page.notifications.map(item => ({ ...item, is_read: true })),
+    ...mergeNotifications(pages, alertsQuery.data ?? []),
+    query: userId === null ? alertsQuery : serverQuery,
+    paging: serverQuery,
+    markRead,
   };
 }
 
-function useMarkAllRead() {
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: markNotificationsRead,
-    onSuccess: () =>
-      queryClient.setQueriesData<InfiniteData<NotificationsResponse>>(
-        { queryKey: [QUERY_KEYS.notifications] },
-        data => data && { ...data, pages: data.pages.map(markPageRead) }
-      ),
-  }).mutate;
+export function useUnreadCount(): number {
+  return useNotifications().unreadCount;
 }
 
-/** Marks the listed notifications read. They keep `is_read: false` until unmount. */
-export function useNotificationList() {
-  const query = useNotificationPages();
-  const markAllRead = useMarkAllRead();
-  const isFocused = useIsFocused();
-  const [newIds, setNewIds] = useState(new Set<string>());
+/** Marks the open post or thread read, and again whenever it gets a notification. */
+export function useMarkOpenTargetRead(): void {
+  const { notifications, markRead } = useNotifications();
+  const targetId = useNavigationState(getOpenTargetId);
+  const latestUnreadId = notifications.find(
+    item => !item.is_read && item.target_id === targetId
+  )?.id;
 
-  const notifications = query.data?.pages.flatMap(page => page.notifications);
-  const unreadIds = (notifications ?? [])
-    .filter(item => !item.is_read)
-    .map(item => item.id);
-  if (unreadIds.some(id => !newIds.has(id)))
-    setNewIds(new Set([...newIds, ...unreadIds]));
-
-  // Waits for a running fetch, which may hold notifications not yet shown.
-  const shouldMarkRead =
-    isFocused &&
-    unreadIds.length > 0 &&
-    query.fetchStatus === 'idle' &&
-    query.isSuccess;
+  const markTargetRead = useEffectEvent(markRead);
   useEffect(() => {
-    if (shouldMarkRead) markAllRead();
-  }, [markAllRead, shouldMarkRead, newIds]);
+    if (targetId) markTargetRead(targetId);
+  }, [targetId, latestUnreadId]);
+}
 
+/** Marks all read on unmount, so that pages loaded until then keep their unread marks. */
+export function useNotificationList() {
+  const { notifications, query, paging, markRead } = useNotifications();
+  const alertCenter = useAlertCenter();
+
+  const markAllRead = useEffectEvent(() => markRead());
+  useEffect(() => () => markAllRead(), []);
+
+  const isLoaded = query.data !== undefined || notifications.length > 0;
   return {
     query,
-    notifications: notifications?.map(item => ({
-      ...item,
-      is_read: !newIds.has(item.id),
-    })),
+    paging,
+    notifications: isLoaded
+      ? notifications.map(item => addDistantTown(item, alertCenter))
+      : undefined,
   };
 }

@@ -1,13 +1,13 @@
-// The user's own posts and answers, newest first.
+// The user's own posts, questions and answers, newest first.
 
-import { fetchOwnAnswers } from '../../services/api/profile';
+import { fetchOwnAnswers, fetchOwnQuestions } from '../../services/api/profile';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { loadOwnPostsPage } from '../../services/stores/postQueries';
 import { selectPost } from '../../services/stores/postStore';
 import { usePostSelector } from '../post/usePostSelector';
 import { usePagedQuery } from '../usePagedQuery';
 
-export type OwnContentType = 'posts' | 'answers';
+export type OwnContentType = 'posts' | 'questions' | 'answers';
 
 export function useOwnContent(userId: string, contentType: OwnContentType) {
   const posts = usePagedQuery({
@@ -20,16 +20,26 @@ export function useOwnContent(userId: string, contentType: OwnContentType) {
       .flatMap(page => page.postIds)
       .flatMap(postId => selectPost(state, postId) ?? [])
   );
+  const questions = usePagedQuery({
+    queryKey: [QUERY_KEYS.ownQuestions, userId],
+    fetchPage: fetchOwnQuestions,
+    enabled: contentType === 'questions',
+  });
   const answers = usePagedQuery({
     queryKey: [QUERY_KEYS.ownAnswers, userId],
     fetchPage: fetchOwnAnswers,
     enabled: contentType === 'answers',
   });
 
-  return contentType === 'posts'
-    ? { query: posts, items: storedPosts }
-    : {
-        query: answers,
-        items: answers.data?.pages.flatMap(page => page.answers),
-      };
+  return {
+    posts: { query: posts, items: storedPosts },
+    questions: {
+      query: questions,
+      items: questions.data?.pages.flatMap(page => page.questions),
+    },
+    answers: {
+      query: answers,
+      items: answers.data?.pages.flatMap(page => page.answers),
+    },
+  }[contentType];
 }

@@ -8,6 +8,7 @@ import { QUERY_KEYS } from '../../services/api/queryKeys';
 const PROFILE_QUERY_KEYS = new Set<unknown>([
   QUERY_KEYS.user,
   QUERY_KEYS.ownPosts,
+  QUERY_KEYS.ownQuestions,
   QUERY_KEYS.ownAnswers,
   QUERY_KEYS.notifications,
   QUERY_KEYS.follows,

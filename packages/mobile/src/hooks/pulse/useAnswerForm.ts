@@ -4,8 +4,12 @@ import { createAnswerRequestSchema } from '@hereabouts/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRealtime } from '../../context/RealtimeContext';
+import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { sendAnswer } from '../../services/api/pulse';
-import { storeAnswer } from '../../services/stores/threadCache';
+import {
+  markQuestionClosed,
+  storeAnswer,
+} from '../../services/stores/pulseCache';
 import { usePrecisePosition } from '../area/usePrecisePosition';
 import { useTextDraftForm } from './useTextDraftForm';
 
@@ -18,6 +22,12 @@ export function useAnswerForm(questionId: string) {
     `answer-draft/${questionId}`,
     createAnswerRequestSchema.shape.text
   );
+
+  function handleError(error: unknown) {
+    if (hasErrorCode(error, 'question_closed'))
+      markQuestionClosed(queryClient, questionId, new Date().toISOString());
+    showError(error);
+  }
 
   function submitForm() {
     submitDraft(async draft => {
@@ -32,7 +42,7 @@ export function useAnswerForm(questionId: string) {
         })
       );
       return true;
-    }).catch(showError);
+    }).catch(handleError);
   }
 
   return {

@@ -9,12 +9,18 @@ import {
   type Position,
   type PulseQuestion,
 } from '@hereabouts/shared';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
-import { createQuestion, findThread } from '../../services/api/pulse';
+import {
+  createQuestion,
+  fetchQuestionPreview,
+  findThread,
+} from '../../services/api/pulse';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { createAccountValue } from '../../services/storage/storedValue';
 import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
 import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
@@ -42,6 +48,14 @@ function useSentId() {
   }
 
   return { sentId, saveSentId };
+}
+
+/** The cell center from which the server would measure the answer range. */
+export function useQuestionPosition(position: Position): Position | undefined {
+  return useQuery({
+    queryKey: [QUERY_KEYS.questionPreview, position],
+    queryFn: () => fetchQuestionPreview(position),
+  }).data;
 }
 
 export function useAskForm(

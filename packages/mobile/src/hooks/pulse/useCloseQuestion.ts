@@ -1,10 +1,10 @@
-// Closes the user's own question, after asking.
+// Closes the user's own question, after a confirmation.
 
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRealtime } from '../../context/RealtimeContext';
 import { closeQuestion } from '../../services/api/pulse';
-import { storeClosingTime } from '../../services/stores/threadCache';
+import { markQuestionClosed } from '../../services/stores/pulseCache';
 
 export function useCloseQuestion(questionId: string): () => Promise<void> {
   const queryClient = useQueryClient();
@@ -14,7 +14,7 @@ export function useCloseQuestion(questionId: string): () => Promise<void> {
   const { mutate } = useMutation({
     mutationFn: () => closeQuestion(socket, questionId),
     onSuccess: question =>
-      storeClosingTime(queryClient, questionId, question.closes_at),
+      markQuestionClosed(queryClient, questionId, question.closes_at),
     onError: showError,
   });
 

@@ -1,24 +1,28 @@
 // One question with its answers, kept current by socket events or by polling.
 
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchThread } from '../../services/api/pulse';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
+  mergeThreadPages,
   removeAnswer,
   storeAnswer,
-  storeClosingTime,
-} from '../../services/stores/threadCache';
+} from '../../services/stores/pulseCache';
 import {
   usePollingInterval,
   useRooms,
   useSocketEvent,
 } from '../useLiveUpdates';
 
+/** The first page holds the latest answers; `fetchNextPage` loads earlier ones. */
 export function useThread(questionId: string) {
   const queryClient = useQueryClient();
-  const query = useQuery({
+  const query = useInfiniteQuery({
     queryKey: [QUERY_KEYS.thread, questionId],
-    queryFn: () => fetchThread(questionId),
+    queryFn: ({ pageParam }) => fetchThread(questionId, { cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.next_cursor,
+    select: mergeThreadPages,
     refetchInterval: usePollingInterval(),
   });
 
@@ -26,9 +30,6 @@ export function useThread(questionId: string) {
   useSocketEvent('answer:created', answer => storeAnswer(queryClient, answer));
   useSocketEvent('answer:removed', event =>
     removeAnswer(queryClient, event.question_id, event.answer_id)
-  );
-  useSocketEvent('question:closed', event =>
-    storeClosingTime(queryClient, event.question_id, event.closes_at)
   );
   useSocketEvent('question:removed', event => {
     if (event.question_id === questionId) void query.refetch();

@@ -1,11 +1,13 @@
+import { MINUTE_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
 import {
-  AREA_ROOM_ID,
-  CITY_CENTER,
-  createPost,
-  createUser,
-  offsetNorth,
-} from '../../__tests__/support/factories';
+  createSafetyPost,
+  listShownTitles,
+  mockNotifications,
+  pressNotification,
+  publishNotification,
+} from '../../__tests__/support/alerts';
+import { CITY_CENTER, getTimestamp } from '../../__tests__/support/factories';
 import {
   createNotification,
   openProfile,
@@ -17,66 +19,51 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  socketServer,
-  triggerEvent,
 } from '../../__tests__/support/testApp';
 
-const post = createPost({
-  category: 'safety',
-  title: 'Underpass is flooded',
-  body: 'Use Armitage instead',
-});
+const post = createSafetyPost();
 const notification = createNotification({ target_id: post.id });
+const olderNotification = createNotification({
+  title: 'Older',
+  created_at: getTimestamp(-MINUTE_MS),
+});
+const answerNotification = createNotification({
+  kind: 'pulse_answer',
+  target_type: 'question',
+  target_id: 'question-1',
+});
+
+function listReadRequestBodies() {
+  return listRequests('post', '/me/notifications/read').map(({ body }) => body);
+}
+
+async function openNotifications(notifications, pageSize) {
+  mockNotifications(notifications, pageSize);
+  await openProfile();
+  await pressControl(/^Notifications/);
+}
 
 beforeEach(() => {
   api.onGet(`/posts/${post.id}`).reply(200, post);
-  api.onPost('/me/notifications/read').reply(() => {
-    mockNotifications([{ ...notification, is_read: true }]);
-    return [204];
-  });
 });
 
-function mockNotifications(notifications) {
-  api.onGet('/me/notifications').reply(200, {
-    notifications,
-    unread_count: notifications.filter(item => !item.is_read).length,
-    next_cursor: null,
-  });
-}
-
-function publishPost(fields) {
-  socketServer.publish(AREA_ROOM_ID, 'post:created', { ...post, ...fields });
-}
-
-function publishNotification(fields) {
-  socketServer.publish(null, 'notification:created', {
-    ...notification,
-    ...fields,
-  });
-}
-
-function listShownTitles() {
-  return device.notifications.showNotification.mock.calls.map(
-    ([{ title }]) => title
-  );
-}
-
 describe('the notification list', () => {
-  beforeEach(async () => {
-    mockNotifications([notification]);
-    await openProfile();
-    await pressControl(/^Notifications/);
+  it('marks all notifications read with one request when it closes', async () => {
+    await openNotifications([notification]);
+
+    await pressControl('Back');
+
+    expect(listReadRequestBodies()).toEqual([{}]);
   });
 
-  it('marks the notifications read with one request', () => {
-    expect(listRequests('post', '/me/notifications/read')).toHaveLength(1);
-  });
+  it('keeps the unread marks of the first and second page', async () => {
+    await openNotifications([notification, olderNotification], 1);
 
-  it('keeps the unread mark while it is open', () => {
-    expect(screen.getByLabelText(/^Unread, New post/)).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^Unread, /)).toHaveLength(2);
   });
 
   it('has no unread mark on the next visit', async () => {
+    await openNotifications([notification]);
     await pressControl('Back');
 
     await pressControl(/^Notifications/);
@@ -85,26 +72,42 @@ describe('the notification list', () => {
   });
 
   it('opens the post of a notification', async () => {
+    await openNotifications([notification]);
+
     await pressControl(/New post/);
 
     expect(screen.getByText('Use Armitage instead')).toBeOnTheScreen();
   });
 });
 
-describe('a notification from the server', () => {
-  it('is shown by the device', async () => {
-    await renderApp();
+describe.each([
+  [
+    { town: 'Tokyo', lat: 35.7, lng: 139.7 },
+    'New post from @north_ave in Tokyo',
+  ],
+  [{ town: 'Chicago', ...CITY_CENTER }, 'New post from @north_ave'],
+])('a followed person’s post at %j', (post_location, title) => {
+  it(`is listed as "${title}"`, async () => {
+    await openNotifications([{ ...notification, post_location }]);
 
-    await triggerEvent(publishNotification);
-
-    expect(listShownTitles()).toEqual(['New post from @north_ave']);
+    expect(screen.getByText(title)).toBeOnTheScreen();
   });
 
+  it(`is shown by the device as "${title}"`, async () => {
+    await renderApp();
+
+    await publishNotification({ ...notification, post_location });
+
+    expect(listShownTitles()).toEqual([title]);
+  });
+});
+
+describe('a notification from the server', () => {
   it('is counted on the Profile tab', async () => {
     await renderApp();
     mockNotifications([notification]);
 
-    await triggerEvent(publishNotification);
+    await publishNotification(notification);
 
     expect(screen.getByLabelText('Profile, 1 unread')).toBeOnTheScreen();
   });
@@ -112,29 +115,75 @@ describe('a notification from the server', () => {
   it('is shown for each answer to one question', async () => {
     await renderApp();
 
-    await triggerEvent(() => {
-      publishNotification({ target_type: 'question', title: 'First' });
-      publishNotification({ target_type: 'question', title: 'Second' });
-    });
+    await publishNotification({ ...answerNotification, title: 'First' });
+    await publishNotification({ ...answerNotification, title: 'Second' });
 
     expect(listShownTitles()).toEqual(['First', 'Second']);
+  });
+
+  it('is shown for an update on a post that has raised an alert', async () => {
+    await renderApp();
+    await publishNotification({ ...notification, title: 'Post' });
+
+    await publishNotification({
+      ...notification,
+      kind: 'post_update',
+      title: 'Update',
+    });
+
+    expect(listShownTitles()).toEqual(['Post', 'Update']);
+  });
+});
+
+describe('opening a post', () => {
+  it.each([
+    ['the first page', [notification, olderNotification]],
+    ['a page that is not loaded', [createNotification(), notification]],
+  ])(
+    'marks only its notification on %s read',
+    async (_description, notifications) => {
+      mockNotifications(notifications, 1);
+      await renderApp();
+
+      await pressNotification(notification);
+      await pressControl('Back');
+
+      expect(screen.getByLabelText('Profile, 1 unread')).toBeOnTheScreen();
+    }
+  );
+
+  it('sends no request if only other targets are unread', async () => {
+    mockNotifications([olderNotification]);
+    await renderApp();
+
+    await pressNotification(notification);
+
+    expect(listReadRequestBodies()).toEqual([]);
+  });
+});
+
+describe('a notification about the open thread', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressNotification(answerNotification);
+    mockNotifications([answerNotification]);
+    await publishNotification(answerNotification);
+  });
+
+  it('is not shown by the device', () => {
+    expect(listShownTitles()).toEqual([]);
+  });
+
+  it('is marked read', () => {
+    expect(listReadRequestBodies()).toEqual([{ target_id: 'question-1' }]);
   });
 });
 
 describe('a pressed system notification', () => {
-  function pressNotification(target) {
-    return triggerEvent(() =>
-      device.notifications.subscribeToPresses.mock.lastCall[0](target)
-    );
-  }
-
   it('opens its thread', async () => {
     await renderApp();
 
-    await pressNotification({
-      target_type: 'question',
-      target_id: 'question-1',
-    });
+    await pressNotification(answerNotification);
 
     expect(listRequests('get', '/questions/question-1')).toHaveLength(1);
   });
@@ -148,90 +197,6 @@ describe('a pressed system notification', () => {
     await renderApp();
 
     expect(screen.getByText('Use Armitage instead')).toBeOnTheScreen();
-  });
-
-  it('is not followed by more about the thread that it opened', async () => {
-    const target = { target_type: 'question', target_id: 'question-1' };
-    await renderApp();
-    await pressNotification(target);
-
-    await triggerEvent(() => publishNotification(target));
-
-    expect(listShownTitles()).toEqual([]);
-  });
-});
-
-describe('the safety alert', () => {
-  it('is raised for a safety post in the feed’s area', async () => {
-    await renderApp();
-
-    await triggerEvent(publishPost);
-
-    expect(device.notifications.showNotification).toHaveBeenCalledWith({
-      id: post.id,
-      title: 'Safety alert nearby',
-      body: 'Underpass is flooded',
-      target_type: 'post',
-      target_id: post.id,
-    });
-  });
-
-  it.each([
-    ['of another category', { category: 'deal' }],
-    [
-      'outside the radius',
-      { display_lat: offsetNorth(CITY_CENTER, 3_100).lat },
-    ],
-  ])('is not raised for a post %s', async (_description, fields) => {
-    await renderApp();
-
-    await triggerEvent(() => publishPost(fields));
-
-    expect(listShownTitles()).toEqual([]);
-  });
-
-  it.each([
-    ['with the switch off', createUser({ notify_safety: false })],
-    ['for the author', createUser(post.author)],
-    ['signed out', null],
-  ])('is not raised %s', async (_description, user) => {
-    await renderApp({ user });
-
-    await triggerEvent(publishPost);
-
-    expect(listShownTitles()).toEqual([]);
-  });
-
-  it('is raised once when the server notifies about the same post', async () => {
-    await renderApp();
-
-    await triggerEvent(() => {
-      publishPost();
-      publishNotification({ kind: 'safety_alert' });
-    });
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it('is not raised again when the post is restored after a restart', async () => {
-    await renderApp();
-    await triggerEvent(publishPost);
-    await restartApp();
-
-    await triggerEvent(publishPost);
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it('is a toast without the notification permission', async () => {
-    device.notifications.hasPermission.mockResolvedValue(false);
-    await renderApp();
-
-    await triggerEvent(publishPost);
-
-    expect(
-      screen.getByText('Safety alert nearby: Underpass is flooded')
-    ).toBeOnTheScreen();
   });
 });
 

@@ -37,7 +37,8 @@ beforeEach(() => {
 describe('answering', () => {
   it('sends the answer over the socket with the device position', async () => {
     socketServer.responders.set('answer:new', () => ({ data: answer }));
-    await openThread({ preferences: { manualPlace: CHICAGO } });
+    const manualPlace = { ...CHICAGO, ...offsetNorth(CITY_CENTER, 2_000) };
+    await openThread({ preferences: { manualPlace } });
 
     await submitAnswer();
 
@@ -125,6 +126,17 @@ describe('asking', () => {
     expect(listRequests('post', '/questions')[0].body.lifetime_hours).toBe(6);
   });
 
+  it('centers the circle on the position from GET /question-preview', async () => {
+    api.onGet('/question-preview').reply(200, { lat: 41.909, lng: -87.678 });
+
+    await typeQuestion();
+
+    expect(
+      screen.getByTestId('shaded-circle', { includeHiddenElements: true }).props
+        .center
+    ).toEqual({ latitude: 41.909, longitude: -87.678 });
+  });
+
   it('opens the new thread', async () => {
     api.onPost('/questions').reply(201, question);
     await typeQuestion();
@@ -144,7 +156,7 @@ describe('asking', () => {
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('names a question that is too short', async () => {
+  it('shows the length error for a question of 3 characters', async () => {
     await typeQuestion('Eh?');
 
     await pressControl('Ask people nearby');

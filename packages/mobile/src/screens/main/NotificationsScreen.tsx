@@ -1,23 +1,27 @@
-// The user's notifications, newest first. Opening the screen marks them read.
+// Notifications and area alerts, newest first. Leaving the screen marks them read.
 
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { AccountScreen } from '../../components/common/AccountScreen';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryList } from '../../components/common/QueryList';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
+import { useMemberAction } from '../../context/MemberActionContext';
 import { useNotificationList } from '../../hooks/notifications/useNotifications';
 
 export function NotificationsScreen() {
   const navigation = useNavigation();
-  const { query, notifications } = useNotificationList();
+  const { runAsMember } = useMemberAction();
+  const { query, paging, notifications } = useNotificationList();
 
   return (
-    <AccountScreen title="Notifications">
+    <Screen>
+      <ScreenHeader title="Notifications" />
       <QueryList
         query={query}
-        paging={query}
+        paging={paging}
         items={notifications}
         renderItem={({ item }) => <NotificationCard notification={item} />}
         keyExtractor={notification => notification.id}
@@ -25,16 +29,18 @@ export function NotificationsScreen() {
           <EmptyState
             icon={Bell}
             title="No notifications yet"
-            message="Answers to your questions and posts from what you follow will show up here."
+            message="Safety alerts nearby, answers to your questions and posts from what you follow will show up here."
           >
             <Button
               label="Choose what to follow"
               size="small"
-              onPress={() => navigation.navigate('Following')}
+              onPress={() =>
+                runAsMember(() => navigation.navigate('Following'))
+              }
             />
           </EmptyState>
         }
       />
-    </AccountScreen>
+    </Screen>
   );
 }

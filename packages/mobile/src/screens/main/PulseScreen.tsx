@@ -15,6 +15,7 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from '../../components/common/FloatingButton';
+import { Notice } from '../../components/common/Notice';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -24,16 +25,22 @@ import { useMemberAction } from '../../context/MemberActionContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
 import { useAreaName } from '../../hooks/area/usePlaces';
-import { useQuestions } from '../../hooks/pulse/useQuestions';
+import {
+  useAnswerableQuestions,
+  useSearchAreaQuestions,
+} from '../../hooks/pulse/useQuestions';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';
 
 export function PulseScreen() {
   const navigation = useNavigation();
-  const { center, radiusKm } = useSearchArea();
+  const { center, radiusKm, centerOnDevice } = useSearchArea();
   const { runAsMember } = useMemberAction();
   const areaName = useAreaName();
-  const { query, questions } = useQuestions();
+  const { query, questions } = useSearchAreaQuestions();
+  const unlistedCount = useAnswerableQuestions().filter(({ id }) =>
+    questions?.every(question => question.id !== id)
+  ).length;
   const { isRefreshing, startRefresh } = usePullToRefresh(
     async () => center && query.refetch()
   );
@@ -69,6 +76,14 @@ export function PulseScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             {questions && <StaleDataNotice query={query} />}
+            {unlistedCount > 0 && (
+              <Notice
+                icon={MessagesSquare}
+                tone="primary"
+                message={`You can answer ${formatCount(unlistedCount, 'question')} where you are.`}
+                action={{ label: 'Show', onPress: centerOnDevice }}
+              />
+            )}
             {hasQuestions ? (
               <AppText variant="chip" color="secondaryText">
                 {formatCount(questions.length, 'open question')}{' '}

@@ -36,7 +36,11 @@ export function PulseThreadScreen({ route }: StackScreenProps<'PulseThread'>) {
         keyboardVerticalOffset={-insets.bottom}
         style={styles.body}
       >
-        <AnswerList thread={thread} query={query} />
+        <AnswerList
+          thread={thread}
+          query={query}
+          linkedAnswerId={route.params.answerId}
+        />
         <BottomBar>
           <ThreadFooter question={thread} />
         </BottomBar>

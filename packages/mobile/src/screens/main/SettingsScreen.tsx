@@ -17,7 +17,7 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title="Settings" />
       <PageLayout>
-        {user && <NotificationSettings />}
+        <NotificationSettings />
         <ThemeSetting />
         {user?.handle && <AccountLinks handle={user.handle} />}
         <InformationLinks />

@@ -1,7 +1,10 @@
-// API calls for the user's notifications and the device token.
+// API calls for area alerts, the user's notifications and the device token.
 
 import type {
+  AlertsResponse,
+  AreaQuery,
   DevicePlatform,
+  MarkNotificationsReadRequest,
   NotificationsResponse,
   PageQuery,
 } from '@hereabouts/shared';
@@ -10,6 +13,13 @@ import { apiClient } from './apiClient';
 import { createStoredValue } from '../storage/storedValue';
 
 const storedInstallationId = createStoredValue<string>('installation-id');
+
+export async function fetchAlerts(area: AreaQuery): Promise<AlertsResponse> {
+  const response = await apiClient.get<AlertsResponse>('/alerts', {
+    params: area,
+  });
+  return response.data;
+}
 
 export async function fetchNotifications(
   query: PageQuery
@@ -21,8 +31,10 @@ export async function fetchNotifications(
   return response.data;
 }
 
-export async function markNotificationsRead(): Promise<void> {
-  await apiClient.post('/me/notifications/read');
+export async function markNotificationsRead(
+  request: MarkNotificationsReadRequest
+): Promise<void> {
+  await apiClient.post('/me/notifications/read', request);
 }
 
 /** The token is the installation's UUID, which is created on first use. */

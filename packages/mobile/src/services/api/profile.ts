@@ -4,6 +4,7 @@ import type {
   AboutResponse,
   OwnAnswersResponse,
   OwnPostsResponse,
+  OwnQuestionsResponse,
   PageQuery,
 } from '@hereabouts/shared';
 import { apiClient } from './apiClient';
@@ -12,6 +13,15 @@ export async function fetchOwnPosts(
   query: PageQuery
 ): Promise<OwnPostsResponse> {
   const response = await apiClient.get<OwnPostsResponse>('/me/posts', {
+    params: query,
+  });
+  return response.data;
+}
+
+export async function fetchOwnQuestions(
+  query: PageQuery
+): Promise<OwnQuestionsResponse> {
+  const response = await apiClient.get<OwnQuestionsResponse>('/me/questions', {
     params: query,
   });
   return response.data;

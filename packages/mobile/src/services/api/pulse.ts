@@ -6,6 +6,8 @@ import type {
   ClientEvents,
   CreateAnswerRequest,
   CreateQuestionRequest,
+  PageQuery,
+  Position,
   PulseAnswer,
   PulseQuestion,
   PulseThread,
@@ -20,15 +22,31 @@ import type { RealtimeSocket } from '../deviceServices';
 
 export async function fetchQuestions(
   area: AreaQuery
-): Promise<PulseQuestion[]> {
+): Promise<QuestionsResponse> {
   const response = await apiClient.get<QuestionsResponse>('/questions', {
     params: area,
   });
-  return response.data.questions;
+  return response.data;
 }
 
-export async function fetchThread(questionId: string): Promise<PulseThread> {
-  const response = await apiClient.get<PulseThread>(`/questions/${questionId}`);
+export async function fetchThread(
+  questionId: string,
+  page: PageQuery = {}
+): Promise<PulseThread> {
+  const response = await apiClient.get<PulseThread>(
+    `/questions/${questionId}`,
+    { params: page }
+  );
+  return response.data;
+}
+
+/** The position that a question asked at `position` gets. */
+export async function fetchQuestionPreview(
+  position: Position
+): Promise<Position> {
+  const response = await apiClient.get<Position>('/question-preview', {
+    params: position,
+  });
   return response.data;
 }
 

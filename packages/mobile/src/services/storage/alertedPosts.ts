@@ -1,27 +1,44 @@
-// The posts that have raised a notification on this phone. One post can arrive
-// as post:created, as notification:created, and again when it is restored.
+// The ids of the posts that have raised an alert on this phone. One post can
+// arrive in GET /alerts, as post:created and as notification:created.
 
 import { createAccountValue } from './storedValue';
 
 const MAX_STORED_ID_COUNT = 500;
 
-interface AlertedPosts {
-  /** Resolves with false if `postId` was already recorded. */
-  recordPost: (postId: string) => Promise<boolean>;
+export interface AlertedPosts {
+  /** Records `postIds`, and resolves with those that were not recorded before. */
+  recordPostIds: (postIds: string[]) => Promise<string[]>;
+}
+
+function createStoredIds(userId: string | null) {
+  return createAccountValue<string[]>(userId, 'alerted-post-ids');
+}
+
+/** Includes the ids recorded while signed out, so signing in repeats no alert. */
+async function loadIds(userId: string | null): Promise<Set<string>> {
+  const signedOutIds = await createStoredIds(null).load();
+  const accountIds = await createStoredIds(userId).load();
+  return new Set([...(signedOutIds ?? []), ...(accountIds ?? [])]);
 }
 
 export function createAlertedPosts(userId: string | null): AlertedPosts {
-  const storedIds = createAccountValue<string[]>(userId, 'alerted-post-ids');
-  // Loaded once, so that concurrent events see each other's ids.
-  const idsPromise = storedIds.load().then(ids => new Set(ids));
+  // Loaded once, so that concurrent calls see each other's ids.
+  const idsPromise = loadIds(userId);
 
   return {
-    async recordPost(postId) {
+    async recordPostIds(postIds) {
       const ids = await idsPromise;
-      if (ids.has(postId)) return false;
-      ids.add(postId);
-      await storedIds.save([...ids].slice(-MAX_STORED_ID_COUNT));
-      return true;
+      const newIds = postIds.filter(id => !ids.has(id));
+      // Moves each id to the end, so that the least recently seen is evicted.
+      for (const id of postIds) {
+        ids.delete(id);
+        ids.add(id);
+      }
+      if (newIds.length > 0)
+        await createStoredIds(userId).save(
+          [...ids].slice(-MAX_STORED_ID_COUNT)
+        );
+      return newIds;
     },
   };
 }

@@ -16,6 +16,8 @@ export interface Preferences {
   manualPlace: Place | null;
   hasRequestedLocation: boolean;
   hasPassedLocationGate: boolean;
+  /** Takes the place of the account's `notify_safety` while signed out. */
+  hasSignedOutSafetyAlerts: boolean;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -24,6 +26,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   manualPlace: null,
   hasRequestedLocation: false,
   hasPassedLocationGate: false,
+  hasSignedOutSafetyAlerts: true,
 };
 
 export const storedPreferences =

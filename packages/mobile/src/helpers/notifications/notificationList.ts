@@ -1,0 +1,74 @@
+// Merges the server's notifications with the phone's area alerts.
+
+import {
+  calculateDistanceM,
+  type NotificationsResponse,
+  type Position,
+  type UserNotification,
+} from '@hereabouts/shared';
+import {
+  compareNewestFirst,
+  toAlertNotification,
+  type StoredAlert,
+} from './areaAlerts';
+
+// The largest search radius.
+const MAX_LOCAL_DISTANCE_M = 10_000;
+
+/** True for the kinds that an area alert about the same post would duplicate. */
+export function isNewPostNotification({ kind }: UserNotification): boolean {
+  return kind === 'follow' || kind === 'safety_alert';
+}
+
+/** Appends the post's town to the title, unless the post is near `userPosition`. */
+export function addDistantTown(
+  notification: UserNotification,
+  userPosition: Position | null
+): UserNotification {
+  const location = notification.post_location;
+  if (!location) return notification;
+
+  const isLocal =
+    userPosition &&
+    calculateDistanceM(userPosition, location) <= MAX_LOCAL_DISTANCE_M;
+  return isLocal
+    ? notification
+    : { ...notification, title: `${notification.title} in ${location.town}` };
+}
+
+/** Newest first. An alert older than the loaded pages waits for the next page. */
+export function mergeNotifications(
+  pages: NotificationsResponse[],
+  alerts: StoredAlert[]
+) {
+  const serverItems = pages.flatMap(page => page.notifications);
+  const notifiedPostIds = new Set(
+    serverItems.filter(isNewPostNotification).map(item => item.target_id)
+  );
+  const pageBoundary = pages.at(-1)?.next_cursor && serverItems.at(-1);
+  const alertItems = alerts
+    .filter(
+      alert =>
+        !notifiedPostIds.has(alert.id) &&
+        (!pageBoundary || compareNewestFirst(alert, pageBoundary) < 0)
+    )
+    .map(toAlertNotification);
+
+  return {
+    notifications: [...serverItems, ...alertItems].sort(compareNewestFirst),
+    unreadCount:
+      (pages[0]?.unread_count ?? 0) +
+      alertItems.filter(item => !item.is_read).length,
+  };
+}
+
+/** False only if `pages` show that `targetId`, or any target without it, has nothing unread. */
+export function mayHaveUnread(
+  pages: NotificationsResponse[],
+  targetId?: string
+): boolean {
+  const otherUnreadItems = pages
+    .flatMap(page => page.notifications)
+    .filter(item => targetId && !item.is_read && item.target_id !== targetId);
+  return (pages[0]?.unread_count ?? 0) > otherUnreadItems.length;
+}
