@@ -141,16 +141,23 @@ export default defineConfig(
   restrictImports('packages/**/*.{js,ts,tsx}'),
   restrictImports('packages/shared/src/**', NODE_IMPORTS),
   restrictImports(
-    'packages/server/src/{routes,realtime,jobs,middleware}/**',
+    'packages/server/src/{routes,realtime,jobs,middleware,pages}/**',
     forbidLayers('db')
   ),
   restrictImports(
     'packages/server/src/services/**',
-    forbidLayers('routes', 'realtime', 'jobs', 'middleware')
+    forbidLayers('routes', 'realtime', 'jobs', 'middleware', 'pages')
   ),
   restrictImports(
     'packages/server/src/{db,config}/**',
-    forbidLayers('routes', 'realtime', 'jobs', 'middleware', 'services')
+    forbidLayers(
+      'routes',
+      'realtime',
+      'jobs',
+      'middleware',
+      'pages',
+      'services'
+    )
   ),
   restrictImports('packages/mobile/App.tsx', NODE_IMPORTS, NATIVE_IMPORTS),
   restrictImports(

@@ -14,7 +14,7 @@ import { locationService } from './location';
 import { notificationService } from './notifications';
 import { photoService } from './photos';
 import { createSocket } from './socket';
-import { tokenStorage } from './tokenStorage';
+import { signOutQueueStorage, tokenStorage } from './tokenStorage';
 
 /** Shows what a phone would hand to another app. */
 function showExternalAction(title: string, body: string): Promise<void> {
@@ -27,12 +27,15 @@ const apiBaseUrl = location.origin + API_PATH;
 export const browserServices: DeviceServices = {
   platform: 'ios',
   apiBaseUrl,
+  // In a browser, React Navigation's linking would rewrite the preview's URL.
+  linkPrefixes: [],
   location: locationService,
   map: { MapView, Marker, Circle, Polygon },
   photos: photoService,
   DateTimePicker,
   notifications: notificationService,
   tokenStorage,
+  signOutQueueStorage,
   watchConnectivity: listener =>
     watchReachability(apiBaseUrl, watchConnection, listener),
   createSocket,

@@ -7,14 +7,19 @@ export function readToken(): string | null {
   return localStorage.getItem(TOKEN_STORAGE_KEY);
 }
 
-export const tokenStorage: TokenStorage = {
-  loadToken: () => Promise.resolve(readToken()),
-  saveToken(token) {
-    localStorage.setItem(TOKEN_STORAGE_KEY, token);
-    return Promise.resolve();
-  },
-  clearToken() {
-    localStorage.removeItem(TOKEN_STORAGE_KEY);
-    return Promise.resolve();
-  },
-};
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    loadToken: () => Promise.resolve(localStorage.getItem(key)),
+    saveToken(token) {
+      localStorage.setItem(key, token);
+      return Promise.resolve();
+    },
+    clearToken() {
+      localStorage.removeItem(key);
+      return Promise.resolve();
+    },
+  };
+}
+
+export const tokenStorage = createTokenStorage(TOKEN_STORAGE_KEY);
+export const signOutQueueStorage = createTokenStorage('preview.signOutQueue');

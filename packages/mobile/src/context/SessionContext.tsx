@@ -12,7 +12,8 @@ import {
 import { createRequiredContext } from './createRequiredContext';
 import { RequestError } from '../helpers/errors/RequestError';
 import { subscribeToUnauthenticated } from '../services/api/apiClient';
-import { deleteSession, fetchUser } from '../services/api/auth';
+import { fetchUser } from '../services/api/auth';
+import { markSessionExpired, queueSignOut } from '../services/endedSessions';
 import { clearAccountData } from '../services/storage/clearAccountData';
 import { QUERY_KEYS } from '../services/api/queryKeys';
 import { activateSession, storedUser } from '../services/storage/storedSession';
@@ -26,7 +27,7 @@ interface SessionValue {
   signIn: (session: SessionResponse) => Promise<void>;
   /** Also deletes everything that the phone stores for the account. */
   signOut: () => Promise<void>;
-  /** Signs out after a 401. Drafts stay, for when the user signs in again. */
+  /** Signs out after a 401. Drafts stay, unless the account was deleted. */
   expireSession: () => void;
   /** Stores a changed account, such as the response to PATCH /me. */
   setUser: (user: User) => void;
@@ -90,15 +91,18 @@ export function SessionProvider({
 
   const signOut = useCallback(async () => {
     if (!session) return;
+    // A keychain failure must not keep the user signed in.
+    await queueSignOut(deviceServices.signOutQueueStorage, session.token).catch(
+      () => null
+    );
     await clearSession();
-    // Signing out works offline too: the phone has discarded the token.
-    deleteSession(session.token).catch(() => null);
     await clearAccountData(session.user.id);
     await deviceServices.notifications.clearNotifications();
   }, [clearSession, deviceServices, session]);
 
   const expireSession = useCallback(() => {
     if (!session) return;
+    void markSessionExpired(session.user.id);
     void clearSession();
     showError(
       new RequestError({

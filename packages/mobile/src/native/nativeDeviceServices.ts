@@ -1,5 +1,6 @@
 // Gathers the phone's adapters into the object that <App> receives.
 
+import { APP_URL_PREFIX } from '@hereabouts/shared';
 import { Linking, Platform } from 'react-native';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import { Circle, Marker, Polygon } from 'react-native-maps';
@@ -17,7 +18,7 @@ import { appendPhotoPart, deletePhoto, importPhoto } from './photoFiles';
 import { pickPhotos } from './photoPicker';
 import { shareText } from './share';
 import { createSocket } from './socket';
-import { tokenStorage } from './tokenStorage';
+import { signOutQueueStorage, tokenStorage } from './tokenStorage';
 
 const isIos = Platform.OS === 'ios';
 const apiBaseUrl = resolveApiBaseUrl();
@@ -25,12 +26,14 @@ const apiBaseUrl = resolveApiBaseUrl();
 export const nativeDeviceServices: DeviceServices = {
   platform: isIos ? 'ios' : 'android',
   apiBaseUrl,
+  linkPrefixes: [APP_URL_PREFIX, apiBaseUrl],
   location,
   map: { MapView: GoogleMapView, Marker, Circle, Polygon },
   photos: { pickPhotos, importPhoto, deletePhoto, appendPhotoPart },
   DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
   notifications,
   tokenStorage,
+  signOutQueueStorage,
   watchConnectivity: listener =>
     watchReachability(apiBaseUrl, watchConnection, listener),
   createSocket: token => createSocket(apiBaseUrl, token),

@@ -1,4 +1,4 @@
-// Keeps the session token in the iOS keychain or the Android keystore.
+// Keeps session tokens in the iOS keychain or the Android keystore.
 
 import {
   ACCESSIBLE,
@@ -9,23 +9,28 @@ import {
 } from 'react-native-keychain';
 import type { TokenStorage } from '../services/deviceServices';
 
-const SERVICE = 'app.hereabouts.session';
+function createTokenStorage(service: string): TokenStorage {
+  return {
+    loadToken: async () => {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    },
 
-export const tokenStorage: TokenStorage = {
-  loadToken: async () => {
-    const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? credentials.password : null;
-  },
+    saveToken: async token => {
+      await setGenericPassword('session', token, {
+        service,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+    },
 
-  saveToken: async token => {
-    await setGenericPassword('session', token, {
-      service: SERVICE,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-  },
+    clearToken: async () => {
+      await resetGenericPassword({ service });
+    },
+  };
+}
 
-  clearToken: async () => {
-    await resetGenericPassword({ service: SERVICE });
-  },
-};
+export const tokenStorage = createTokenStorage('app.hereabouts.session');
+export const signOutQueueStorage = createTokenStorage(
+  'app.hereabouts.sign-out-queue'
+);

@@ -218,6 +218,8 @@ export interface DeviceServices {
   platform: DevicePlatform;
   /** Absolute, without a trailing slash. */
   apiBaseUrl: string;
+  /** The URL prefixes of the links that open the app. */
+  linkPrefixes: string[];
   location: LocationService;
   map: MapPrimitives;
   photos: PhotoService;
@@ -225,6 +227,8 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationService;
   tokenStorage: TokenStorage;
+  /** Holds the tokens whose sign-out has not reached the server. */
+  signOutQueueStorage: TokenStorage;
   /** Reports whether the server is reachable. Returns the unsubscriber. */
   watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
   /** Returns a socket that is not yet connected. */

@@ -5,9 +5,17 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createFix } from './factories';
 
+function createTokenStorage() {
+  let storedToken = null;
+  return {
+    loadToken: async () => storedToken,
+    saveToken: async token => void (storedToken = token),
+    clearToken: async () => void (storedToken = null),
+  };
+}
+
 export function createMockDeviceServices(createSocket) {
   const animateToRegion = jest.fn();
-  let storedToken = null;
 
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ animateToRegion }));
@@ -17,6 +25,7 @@ export function createMockDeviceServices(createSocket) {
   return {
     platform: 'ios',
     apiBaseUrl: 'https://api.example.org',
+    linkPrefixes: ['hereabouts://', 'https://api.example.org'],
     location: {
       requestPosition: jest.fn(async () => createFix()),
       getPosition: jest.fn(async () => createFix()),
@@ -48,11 +57,8 @@ export function createMockDeviceServices(createSocket) {
       clearNotifications: jest.fn(async () => {}),
       subscribeToPresses: jest.fn(() => jest.fn()),
     },
-    tokenStorage: {
-      loadToken: async () => storedToken,
-      saveToken: async token => void (storedToken = token),
-      clearToken: async () => void (storedToken = null),
-    },
+    tokenStorage: createTokenStorage(),
+    signOutQueueStorage: createTokenStorage(),
     watchConnectivity: jest.fn(() => jest.fn()),
     createSocket,
     shareText: jest.fn(async () => {}),

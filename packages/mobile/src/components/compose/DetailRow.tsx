@@ -1,10 +1,12 @@
 // One of a kind's own fields, with the control that its definition names.
 
-import { DETAIL_TEXT_LENGTH } from '@hereabouts/shared';
-import type { DetailField } from '../../config/postKinds/types';
+import {
+  DETAIL_TEXT_LENGTH,
+  type DetailField,
+  type DetailValue,
+} from '@hereabouts/shared';
 import { getDetails, setDetail } from '../../helpers/compose/postForm';
 import { toggleOption } from '../../helpers/compose/toggleOption';
-import type { DetailValue } from '../../helpers/post/describePost';
 import type { PostForm } from '../../hooks/compose/usePostForm';
 import { ChipGroup } from '../common/ChipGroup';
 import { SwitchRow } from '../common/SwitchRow';

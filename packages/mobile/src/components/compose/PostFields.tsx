@@ -1,10 +1,13 @@
 // The fields that Compose and Edit share, laid out from the kind's definition.
 
-import { BODY_LENGTH, TITLE_LENGTH } from '@hereabouts/shared';
+import {
+  BODY_LENGTH,
+  listDetailFields,
+  TITLE_LENGTH,
+} from '@hereabouts/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { POST_KINDS } from '../../config/postKinds';
-import { listDetailFields } from '../../helpers/post/describePost';
 import type { PostForm } from '../../hooks/compose/usePostForm';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';

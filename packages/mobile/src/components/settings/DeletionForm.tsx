@@ -9,9 +9,8 @@ import { FormLayout } from '../common/FormLayout';
 import { TextField } from '../common/TextField';
 import { FeatureSection } from './FeatureSection';
 
-export function DeletionForm({ userId }: { userId: string }) {
-  const { control, isConfirmed, isSubmitting, submitForm } =
-    useDeletionForm(userId);
+export function DeletionForm() {
+  const { control, isConfirmed, isSubmitting, submitForm } = useDeletionForm();
 
   return (
     <FormLayout

@@ -4,16 +4,17 @@
 import {
   bodySchema,
   findTimeWindowError,
+  listDetailFields,
   normalizeText,
   postKindSchema,
   titleSchema,
   type Category,
+  type DetailValue,
   type Post,
   type UpdatePostRequest,
 } from '@hereabouts/shared';
 import { z } from 'zod';
 import { POST_KINDS } from '../../config/postKinds';
-import { listDetailFields, type DetailValue } from '../post/describePost';
 import {
   DEFAULT_POST_TIMES,
   resolvePostTimes,

@@ -4,8 +4,6 @@ import type { Category, DetailsByCategory } from '@hereabouts/shared';
 import { POST_KINDS } from '../../config/postKinds';
 import { joinParts } from '../format/formatText';
 
-export { listDetailFields, type DetailValue } from '@hereabouts/shared';
-
 export function summarizePost<Name extends Category>(kind: {
   category: Name;
   details: DetailsByCategory[Name];

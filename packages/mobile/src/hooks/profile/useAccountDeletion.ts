@@ -1,21 +1,17 @@
-// Account deletion: the form, and the clean-up when no response arrives.
+// The form that requests the deletion of the account.
 
 import { deletionRequestSchema } from '@hereabouts/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import {
-  requestDeletion,
-  storedDeletingUserId,
-} from '../../services/api/accountDeletion';
-import { clearAccountData } from '../../services/storage/clearAccountData';
+import { requestDeletion } from '../../services/api/auth';
 
-const DELETION_MESSAGE = 'You’re signed out, and your data is being deleted.';
+export const DELETION_MESSAGE =
+  'You’re signed out, and your data is being deleted.';
 
-export function useDeletionForm(userId: string) {
+export function useDeletionForm() {
   const { tokenStorage } = useDeviceServices();
   const { signOut } = useSession();
   const { showError, showToast } = useFeedback();
@@ -26,13 +22,12 @@ export function useDeletionForm(userId: string) {
 
   const submitForm = handleSubmit(async request => {
     try {
-      await requestDeletion(userId, request);
+      await requestDeletion(request);
     } catch (error) {
-      // Without a token, useDeletionCleanup has already reported the deletion.
+      // Without a token the session has ended, and useSessionCleanup reports a deletion.
       if (await tokenStorage.loadToken()) showError(error);
       return;
     }
-    await storedDeletingUserId.save(null);
     showToast(DELETION_MESSAGE);
     await signOut();
   });
@@ -45,26 +40,4 @@ export function useDeletionForm(userId: string) {
   };
 }
 
-/**
- * Finishes a deletion whose session expired before, or without, the response.
- * Mounted once, for all screens.
- */
-export function useDeletionCleanup(): void {
-  const deviceServices = useDeviceServices();
-  const { showToast } = useFeedback();
-  const isSignedIn = useSession().user !== null;
-
-  const finishDeletion = useEffectEvent(async () => {
-    const userId = await storedDeletingUserId.load();
-    if (!userId) return;
-    // Replaces the toast that asks to sign in again.
-    showToast(DELETION_MESSAGE);
-    await clearAccountData(userId);
-    await deviceServices.notifications.clearNotifications();
-    await storedDeletingUserId.save(null);
-  });
-
-  useEffect(() => {
-    if (!isSignedIn) void finishDeletion();
-  }, [isSignedIn]);
-}
+export { useSessionCleanup as useDeletionCleanup } from './useSessionCleanup';

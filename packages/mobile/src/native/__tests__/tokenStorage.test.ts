@@ -1,5 +1,5 @@
 import { setGenericPassword } from 'react-native-keychain';
-import { tokenStorage } from '../tokenStorage';
+import { signOutQueueStorage, tokenStorage } from '../tokenStorage';
 
 jest.mock('react-native-keychain', () => {
   const items = new Map();
@@ -35,4 +35,12 @@ it('keeps the token on this device, readable without a biometric prompt', async 
     accessible: 'thisDeviceOnly',
     storage: 'noAuthentication',
   });
+});
+
+it('keeps the sign-out queue when the session token is cleared', async () => {
+  await signOutQueueStorage.saveToken('token');
+
+  await tokenStorage.clearToken();
+
+  expect(await signOutQueueStorage.loadToken()).toBe('token');
 });

@@ -189,9 +189,11 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
+  const statusUrl = `/auth/accounts/${user.id}`;
   const unauthenticatedReply = [401, createErrorBody('unauthenticated')];
 
   beforeEach(async () => {
+    api.onGet(statusUrl).reply(200, { is_deleted: true });
     await accountValue.save('draft');
     await openSettings();
     await pressControl('Delete my data');
@@ -284,7 +286,18 @@ describe('deleting the account', () => {
     expect(await device.tokenStorage.loadToken()).toBe('stored-token');
   });
 
+  it('is not reported when the request gets a 401 for an expired session', async () => {
+    api.onGet(statusUrl).reply(200, { is_deleted: false });
+    api.onPost('/me/deletion').reply(...unauthenticatedReply);
+
+    await requestDeletion();
+
+    expect(screen.getByText(/Sign in again to continue/)).toBeOnTheScreen();
+    expect(await accountValue.load()).toBe('draft');
+  });
+
   it('is not reported by a sign-out after a failed request', async () => {
+    api.onGet(statusUrl).reply(200, { is_deleted: false });
     api.onPost('/me/deletion').networkError();
     await requestDeletion();
     await pressControl('Back');

@@ -19,7 +19,7 @@ export function DeleteAccountScreen({
   return (
     <Screen>
       <ScreenHeader title="Delete my data" />
-      {user && <DeletionForm userId={user.id} />}
+      {user && <DeletionForm />}
     </Screen>
   );
 }

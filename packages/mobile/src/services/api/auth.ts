@@ -1,7 +1,9 @@
 // API calls for sign-in and the user's own account.
 
 import type {
+  AccountStatus,
   CodeRequest,
+  DeletionRequest,
   SessionRequest,
   SessionResponse,
   UpdateUserRequest,
@@ -29,6 +31,23 @@ export async function deleteSession(token: string): Promise<void> {
   await apiClient.delete('/auth/sessions/current', {
     headers: { Authorization: `Bearer ${token}` },
   });
+}
+
+export async function deleteAllSessions(): Promise<void> {
+  await apiClient.delete('/auth/sessions');
+}
+
+export async function requestDeletion(request: DeletionRequest): Promise<void> {
+  await apiClient.post('/me/deletion', request);
+}
+
+export async function fetchAccountStatus(
+  userId: string
+): Promise<AccountStatus> {
+  const response = await apiClient.get<AccountStatus>(
+    `/auth/accounts/${userId}`
+  );
+  return response.data;
 }
 
 export async function fetchUser(): Promise<User> {

@@ -58,20 +58,31 @@ export async function updateDraft(changes: Partial<PostDraft>): Promise<void> {
   );
 }
 
-/** Deletes the draft with its photo files, and starts an empty one. */
-export async function deleteDraft(): Promise<void> {
-  const { ownerId, draft } = draftStore.getState();
-  if (!ownerId) return;
-  draftStore.setState(createState(ownerId));
+async function deleteStoredDraft(
+  ownerId: string,
+  draft: PostDraft
+): Promise<void> {
   await Promise.allSettled([
     writeDraft(ownerId, null),
     ...draft.photos.map(photo => photoService.deletePhoto(photo.uri)),
   ]);
 }
 
-/** Deletes the draft of an account that has signed out, and unloads the store. */
+/** Deletes the draft with its photo files, and starts an empty one. */
+export async function deleteDraft(): Promise<void> {
+  const { ownerId, draft } = draftStore.getState();
+  if (!ownerId) return;
+  draftStore.setState(createState(ownerId));
+  await deleteStoredDraft(ownerId, draft);
+}
+
+/** Deletes the draft of `userId`. A draft of another account stays in the store. */
 export async function deleteAccountDraft(userId: string): Promise<void> {
-  await loadDraft(userId);
-  await deleteDraft();
-  draftStore.setState(createState(null));
+  if (draftStore.getState().ownerId === userId) {
+    await deleteDraft();
+    draftStore.setState(createState(null));
+    return;
+  }
+  const draft = await readDraft(userId).catch(() => null);
+  if (draft) await deleteStoredDraft(userId, draft);
 }

@@ -61,6 +61,15 @@ export async function loadAccountValues<Value>(
   return Promise.all(keys.map(key => createStoredValue<Value>(key).load()));
 }
 
+/** The ids of the accounts that have stored values. */
+export async function listAccountIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  const userIds = keys.flatMap(
+    key => /^account\/([\da-f-]{36})\//.exec(key)?.[1] ?? []
+  );
+  return [...new Set(userIds)];
+}
+
 export async function clearAccountValues(userId: string): Promise<void> {
   await AsyncStorage.removeMany(await listAccountKeys(userId));
 }

@@ -1,3 +1,0 @@
-// The type of a field of `details`.
-
-export type { DetailField } from '@hereabouts/shared';

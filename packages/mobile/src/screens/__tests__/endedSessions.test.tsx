@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorBody, createUser } from '../../__tests__/support/factories';
+import { confirmSheet, openProfile } from '../../__tests__/support/profile';
+import {
+  api,
+  device,
+  listRequests,
+  pressControl,
+  renderApp,
+  restartApp,
+  setAppState,
+  setOnline,
+} from '../../__tests__/support/testApp';
+import { createAccountValue } from '../../services/storage/storedValue';
+
+const user = createUser();
+const accountValue = createAccountValue(user.id, 'example');
+const statusUrl = `/auth/accounts/${user.id}`;
+
+async function openSettings() {
+  await openProfile({ user });
+  await pressControl('Settings');
+}
+
+describe('a sign-out while offline', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await setOnline(false);
+    await pressControl('Sign out');
+    await confirmSheet('Sign out?', 'Sign out');
+  });
+
+  it('is sent with its token after reconnecting', async () => {
+    await setOnline(true);
+
+    expect(listRequests('delete', '/auth/sessions/current')).toMatchObject([
+      { headers: { Authorization: 'Bearer stored-token' } },
+    ]);
+  });
+
+  it.each([
+    [204, 1, undefined],
+    [401, 1, createErrorBody('unauthenticated')],
+    [503, 2, undefined],
+  ])(
+    'answered with %i makes %i requests by the next start',
+    async (status, requestCount, body) => {
+      api.onDelete('/auth/sessions/current').reply(status, body);
+      await setOnline(true);
+
+      await restartApp();
+
+      expect(listRequests('delete', '/auth/sessions/current')).toHaveLength(
+        requestCount
+      );
+    }
+  );
+});
+
+describe('Sign out everywhere', () => {
+  async function signOutEverywhere() {
+    await openSettings();
+    await pressControl('Sign out everywhere');
+    await confirmSheet('Sign out on every phone?', 'Sign out');
+  }
+
+  it('removes the token once the server has ended all sessions', async () => {
+    api.onDelete('/auth/sessions').reply(204);
+
+    await signOutEverywhere();
+
+    expect(screen.getByText(/signed out on every phone/)).toBeOnTheScreen();
+    expect(await device.tokenStorage.loadToken()).toBeNull();
+  });
+
+  it('keeps the session and shows the error when the request fails', async () => {
+    api.onDelete('/auth/sessions').networkError();
+
+    await signOutEverywhere();
+
+    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+    expect(await device.tokenStorage.loadToken()).toBe('stored-token');
+  });
+});
+
+describe('the stored values of an account', () => {
+  async function expireSession() {
+    await renderApp({ user });
+    api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
+    await setAppState('background');
+    await setAppState('active');
+  }
+
+  beforeEach(() => accountValue.save('draft'));
+
+  it.each([
+    [false, 'draft'],
+    [true, null],
+  ])(
+    'after a 401 with is_deleted: %s are %j',
+    async (is_deleted, expectedValue) => {
+      api.onGet(statusUrl).reply(200, { is_deleted });
+
+      await expireSession();
+
+      expect(await device.tokenStorage.loadToken()).toBeNull();
+      expect(await accountValue.load()).toBe(expectedValue);
+    }
+  );
+
+  it('stay when the status request fails', async () => {
+    api.onGet(statusUrl).reply(404);
+
+    await expireSession();
+
+    expect(await accountValue.load()).toBe('draft');
+  });
+
+  it('are removed on a later start if the deletion follows the expiry', async () => {
+    api.onGet(statusUrl).reply(200, { is_deleted: false });
+    await expireSession();
+    api.onGet(statusUrl).reply(200, { is_deleted: true });
+
+    await restartApp();
+
+    expect(await accountValue.load()).toBeNull();
+  });
+
+  it('are removed without a toast while another account is signed in', async () => {
+    api.onGet(statusUrl).reply(200, { is_deleted: true });
+
+    await renderApp({ user: createUser() });
+
+    expect(await accountValue.load()).toBeNull();
+    expect(screen.queryByText(/being deleted/)).toBeNull();
+  });
+});
