@@ -90,6 +90,7 @@ export function VoteButton({
         variant="label"
         color={isChosen ? tone : 'secondaryText'}
         isCompact
+        adjustsFontSizeToFit
         style={styles.count}
       >
         {count}
