@@ -103,6 +103,18 @@ export const PRIVACY_POLICY: Policy = {
             'Google learns which part of the map you look at, under its own privacy policy.',
         },
         {
+          iconName: 'eye',
+          title: 'Shared links',
+          description:
+            'Anyone with the link to a post can read it in a browser. We ask search engines not to list it.',
+        },
+        {
+          iconName: 'lock',
+          title: 'When you sign in',
+          description:
+            'To stop strangers from guessing your code, we keep a scrambled form of your IP address for up to three hours.',
+        },
+        {
           iconName: 'smartphone',
           title: 'On your phone',
           description:
