@@ -21,6 +21,7 @@ export interface StoredAlert extends Pick<
   | 'ends_at'
   | 'created_at'
 > {
+  author_id: string;
   is_read: boolean;
 }
 
@@ -61,6 +62,7 @@ function toStoredAlert(post: AlertPost, is_read: boolean): StoredAlert {
     display_lng,
     ends_at,
     created_at,
+    author_id: post.author.id,
     is_read,
   };
 }

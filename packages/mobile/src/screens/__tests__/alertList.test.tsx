@@ -105,6 +105,23 @@ describe('an area alert in Notifications', () => {
     expect(screen.getByText('No notifications yet')).toBeOnTheScreen();
   });
 
+  it('is deleted when the author of its ended post is blocked', async () => {
+    mockAlerts([post, createSafetyPost({ title: 'Wire down' })]);
+    api.onGet(`/posts/${post.id}`).reply(200, post);
+    api.onPut(`/me/blocks/${post.author.id}`).reply(204);
+    await renderApp();
+    jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+    await openNotifications();
+    await pressControl(/Underpass is flooded/);
+
+    await pressControl('Report or block');
+    await pressControl('Block @north_ave');
+    await pressControl('Block');
+
+    expect(screen.queryByText('Underpass is flooded')).toBeNull();
+    expect(screen.getByText('Wire down')).toBeOnTheScreen();
+  });
+
   it('stays when a truncated response omits its post', async () => {
     await renderApp();
     mockAlerts([], ['safety']);

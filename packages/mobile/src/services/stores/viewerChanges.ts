@@ -2,6 +2,8 @@
 
 import type { QueryClient } from '@tanstack/react-query';
 import { fetchBlockedUsers } from '../api/blocks';
+import { updateStoredAlerts } from '../storage/storedAlerts';
+import { storedUser } from '../storage/storedSession';
 import { markPostsMissing, postStore } from './postStore';
 
 function removePostsByAuthors(authorIds: string[]): void {
@@ -11,6 +13,16 @@ function removePostsByAuthors(authorIds: string[]): void {
       authorIds.some(id => 'author_id' in post && post.author_id === id)
     );
   markPostsMissing(posts, 'not_found');
+}
+
+async function removeAlertsByAuthor(
+  queryClient: QueryClient,
+  authorId: string
+): Promise<void> {
+  const user = await storedUser.load();
+  await updateStoredAlerts(queryClient, user?.id ?? null, alerts =>
+    alerts.filter(alert => alert.author_id !== authorId)
+  );
 }
 
 async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
@@ -30,6 +42,7 @@ export async function applyBlock(
       query.reset();
   }
   await refetchAllQueries(queryClient);
+  await removeAlertsByAuthor(queryClient, authorId);
 }
 
 /** Posts that loaded while signed out lack the account's votes and ignore its blocks. */
