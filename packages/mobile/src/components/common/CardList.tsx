@@ -10,6 +10,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useNextPage, type Paging } from '../../hooks/useNextPage';
 import { SPACING } from '../../theme/metrics';
+import { ListCell } from './ListCell';
 import { PagingFooter } from './PagingFooter';
 
 interface CardListProps<Item> extends Pick<
@@ -54,6 +55,7 @@ export function CardList<Item>({
         ...styles.content,
         paddingBottom: bottomPadding,
       }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={CardGap}
       refreshControl={
         <RefreshControl

@@ -137,6 +137,17 @@ describe('live events', () => {
     expect(screen.getByText('1 new post')).toBeOnTheScreen();
   });
 
+  it('ignores a late layout event of the last row after a removal', async () => {
+    const [lastRow] = screen
+      .getByTestId('feed-list')
+      .findAll(({ type, props }) => type === 'View' && props.index === 1);
+    const { onLayout } = lastRow.props;
+
+    await publishEvent('post:removed', { post_id: firstPost.id, revision: 1 });
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })).not.toThrow();
+  });
+
   it('renders one card for one post:state event', async () => {
     const summarizePost = jest.spyOn(describePost, 'summarizePost');
 
