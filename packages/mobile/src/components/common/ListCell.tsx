@@ -15,5 +15,7 @@ export function ListCell({ onLayout, ...viewProps }: ViewProps) {
     };
   }, [onLayout]);
 
-  return <View {...viewProps} onLayout={event => onLayoutRef.current?.(event)} />;
+  return (
+    <View {...viewProps} onLayout={event => onLayoutRef.current?.(event)} />
+  );
 }

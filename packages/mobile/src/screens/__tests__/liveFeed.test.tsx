@@ -145,7 +145,9 @@ describe('live events', () => {
 
     await publishEvent('post:removed', { post_id: firstPost.id, revision: 1 });
 
-    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })).not.toThrow();
+    expect(() =>
+      onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })
+    ).not.toThrow();
   });
 
   it('renders one card for one post:state event', async () => {

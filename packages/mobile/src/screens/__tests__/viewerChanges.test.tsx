@@ -13,6 +13,11 @@ import {
   secondPost,
 } from '../../__tests__/support/liveFeed';
 import {
+  openThread,
+  question,
+  respondWithThread,
+} from '../../__tests__/support/pulse';
+import {
   api,
   deferResponses,
   pressControl,
@@ -110,4 +115,18 @@ describe('blocking an author while no response arrives', () => {
 
     expect(listTitles()).toEqual(['Second post']);
   });
+});
+
+it('removes a blocked author’s question from the list while no response arrives', async () => {
+  api.onGet('/questions').reply(200, { questions: [question] });
+  api.onPut(`/me/blocks/${question.author.id}`).reply(204);
+  respondWithThread();
+  await openThread();
+  api.onGet('/questions').reply(withholdResponse);
+
+  await pressControl('Report or block');
+  await pressControl('Block @north_ave');
+  await pressControl('Block');
+
+  expect(screen.queryByText(question.text)).toBeNull();
 });
