@@ -138,10 +138,11 @@ export interface PhotoService {
     maxCount: number
   ) => Promise<PhotoPickResult>;
   /**
-   * Re-encodes to a JPEG of at most MAX_PHOTO_EDGE_PX without metadata. The
-   * returned URI survives a restart, until deletePhoto is called with it.
+   * Re-encodes a picked photo or an HTTP URL to a JPEG of at most
+   * MAX_PHOTO_EDGE_PX without metadata. The returned URI survives a restart,
+   * until deletePhoto is called with it.
    */
-  importPhoto: (pickedUri: string) => Promise<string>;
+  importPhoto: (sourceUri: string) => Promise<string>;
   deletePhoto: (uri: string) => Promise<void>;
   /** Appends an imported photo as the `photo` part of a multipart body. */
   appendPhotoPart: (formData: FormData, uri: string) => Promise<void>;
