@@ -1,6 +1,8 @@
 // The root stack: the location gate or the tabs, pushed screens, and modals.
 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { RestrictionGate } from '../components/moderation/RestrictionNotice';
 import { usePreferences } from '../context/PreferencesContext';
 import { LocationGateScreen } from '../screens/auth/LocationGateScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -21,6 +23,7 @@ import { PostDetailScreen } from '../screens/main/PostDetailScreen';
 import { PrivacyScreen } from '../screens/main/PrivacyScreen';
 import { PulseThreadScreen } from '../screens/main/PulseThreadScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
+import { AccountReviewScreen } from '../screens/moderation/AccountReviewScreen';
 import { ModerationQueueScreen } from '../screens/moderation/ModerationQueueScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
@@ -53,6 +56,10 @@ function isPresentedModally(
     .some(({ name }) => MODAL_ROUTE_NAMES.has(name));
 }
 
+function renderRestrictionGate({ children }: { children: ReactElement }) {
+  return <RestrictionGate>{children}</RestrictionGate>;
+}
+
 export function StackNavigator() {
   const { hasPassedLocationGate } = usePreferences().preferences;
 
@@ -81,13 +88,30 @@ export function StackNavigator() {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+      <Stack.Screen name="AccountReview" component={AccountReviewScreen} />
       <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
-      <Stack.Screen name="Compose" component={ComposeScreen} />
-      <Stack.Screen name="EditPost" component={EditPostScreen} />
-      <Stack.Screen name="Ask" component={AskScreen} />
-      <Stack.Screen name="FollowPlace" component={FollowPlaceScreen} />
+      <Stack.Screen
+        name="Compose"
+        component={ComposeScreen}
+        layout={renderRestrictionGate}
+      />
+      <Stack.Screen
+        name="EditPost"
+        component={EditPostScreen}
+        layout={renderRestrictionGate}
+      />
+      <Stack.Screen
+        name="Ask"
+        component={AskScreen}
+        layout={renderRestrictionGate}
+      />
+      <Stack.Screen
+        name="FollowPlace"
+        component={FollowPlaceScreen}
+        layout={renderRestrictionGate}
+      />
       <Stack.Screen name="EditHandle" component={EditHandleScreen} />
       <Stack.Screen
         name="PhotoViewer"

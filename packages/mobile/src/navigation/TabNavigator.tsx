@@ -13,6 +13,7 @@ import { useTheme } from '../context/ThemeContext';
 import { formatBadgeCount } from '../helpers/format/formatBadgeCount';
 import { useDraftRecovery } from '../hooks/compose/useDraft';
 import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
+import { useModerationEvents } from '../hooks/moderation/useModerationEvents';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
 import { usePostSync } from '../hooks/post/usePostSync';
@@ -48,6 +49,7 @@ export function TabNavigator() {
   useQuestionEvents();
   usePostSync();
   useNotificationEvents();
+  useModerationEvents();
   useDeviceRegistration();
   useDeletionCleanup();
   useDraftRecovery();

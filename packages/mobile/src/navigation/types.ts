@@ -37,6 +37,7 @@ export type StackRoutes = {
   Privacy: undefined;
   About: undefined;
   ModerationQueue: undefined;
+  AccountReview: { userId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> =

@@ -37,23 +37,6 @@ export function createNotification(fields = {}) {
   };
 }
 
-export function createQueueItem(fields = {}) {
-  return {
-    target_type: 'post',
-    target_id: createUuid(),
-    author: createAuthor(),
-    is_author_suspended: false,
-    kind: { category: 'deal', details: {} },
-    title: 'Earn money from home',
-    text: '',
-    photos: [],
-    reasons: [{ reason: 'spam', report_count: 2 }],
-    hidden_by: null,
-    created_at: getTimestamp(),
-    ...fields,
-  };
-}
-
 export async function openProfile(appOptions) {
   await renderApp(appOptions);
   await pressControl(/^Profile/);

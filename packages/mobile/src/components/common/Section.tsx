@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 interface SectionProps {
   title: string;
   footnote?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, footnote, children }: SectionProps) {

@@ -1,16 +1,23 @@
-// The menu on someone else's post, question or answer: Report and Block.
+// The menu on another user's content: Report and Block, and for a moderator
+// Hide and Review.
 
 import {
   REPORT_REASONS,
   type Author,
   type ContentTarget,
 } from '@hereabouts/shared';
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { FLAG_REASON_LABELS } from '../../config/flagReasons';
 import { useMemberAction } from '../../context/MemberActionContext';
+import { useSession } from '../../context/SessionContext';
+import { describeAction } from '../../helpers/moderation/moderationActions';
 import { useBlockAuthor } from '../../hooks/moderation/useBlockAuthor';
+import { useModerationAction } from '../../hooks/moderation/useModerationAction';
 import { useReport } from '../../hooks/moderation/useReport';
 import { OptionSheet } from '../common/OptionSheet';
 
@@ -30,10 +37,31 @@ export function ContentMenu({
   onClose,
   onBlocked,
 }: ContentMenuProps) {
+  const navigation = useNavigation();
+  const isModerator = useSession().user?.role === 'moderator';
+  const { confirmAndApply } = useModerationAction(target.target_id);
   const { runAsMember } = useMemberAction();
   const sendReport = useReport();
   const blockAuthor = useBlockAuthor(onBlocked);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
+
+  const moderatorOptions = [
+    {
+      label: `Review @${author.handle}`,
+      icon: UserSearch,
+      onPress: () =>
+        navigation.navigate('AccountReview', { userId: author.id }),
+    },
+    {
+      label: `Hide ${target.target_type}`,
+      icon: EyeOff,
+      onPress: () =>
+        void confirmAndApply(
+          { ...target, action: 'hide' },
+          describeAction('hide', { ...target, author, hidden_by: null })
+        ),
+    },
+  ];
 
   return (
     <>
@@ -41,6 +69,7 @@ export function ContentMenu({
         <OptionSheet
           title="Something wrong?"
           options={[
+            ...(isModerator ? moderatorOptions : []),
             {
               label: `Report ${target.target_type}`,
               icon: Flag,

@@ -1,68 +1,86 @@
-// The decisions that apply to a queue item, and the suspension of its author.
+// The decisions that apply to an item, and in the queue the actions on its author.
 
 import type { ContentAction, ModerationItem } from '@hereabouts/shared';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserX from 'lucide-react-native/icons/user-x';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../context/SessionContext';
+import { useIsOnline } from '../../context/useAppStatus';
 import {
   describeAction,
   listReviewActions,
   type QueueStatus,
 } from '../../helpers/moderation/moderationActions';
-import { useModerationAction } from '../../hooks/moderation/useModerationQueue';
-import { useIsOnline } from '../../context/useAppStatus';
+import { useModerationAction } from '../../hooks/moderation/useModerationAction';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { IconLabel } from '../common/IconLabel';
 
-interface QueueItemActionsProps {
+export interface QueueItemProps {
   item: ModerationItem;
-  status: QueueStatus;
+  /** Absent on the Account review screen. */
+  queueStatus?: QueueStatus;
 }
 
 const BUTTON_APPEARANCES = {
   dismiss: { icon: Check, variant: 'neutral' },
   restore: { icon: RotateCcw, variant: 'secondary' },
   hide: { icon: EyeOff, variant: 'caution' },
-  suspend_author: { icon: UserX, variant: 'text' },
+  suspend_author: { variant: 'text' },
 } as const;
 
-export function QueueItemActions({ item, status }: QueueItemActionsProps) {
-  const { confirmAndApply, pendingAction } = useModerationAction(item);
+export function QueueItemActions({ item, queueStatus }: QueueItemProps) {
+  const { target_type, target_id, version } = item;
+  const navigation = useNavigation();
+  const { confirmAndApply, pendingAction } = useModerationAction(target_id);
   const isOnline = useIsOnline();
-  const isOwnContent = useSession().user?.id === item.author.id;
 
   function renderButton(action: ContentAction) {
+    const text = describeAction(action, item);
     return (
       <Button
         key={action}
         {...BUTTON_APPEARANCES[action]}
-        label={describeAction(action, item).label}
+        label={text.label}
         size="small"
         isDisabled={!isOnline || pendingAction !== null}
         isLoading={pendingAction === action}
-        onPress={() => void confirmAndApply(action)}
-        style={styles.button}
+        onPress={() =>
+          void confirmAndApply(
+            { target_type, target_id, action, expected_version: version },
+            text
+          )
+        }
+        style={styles.cell}
       />
     );
   }
 
   return (
     <View>
-      <View style={styles.decisions}>
-        {listReviewActions(item, status).map(renderButton)}
+      <View style={styles.row}>
+        {listReviewActions(item, queueStatus === 'open').map(renderButton)}
       </View>
-      {item.is_author_suspended && (
-        <View style={styles.suspendedLabel}>
-          <IconLabel icon={UserX} label="The author is suspended" />
-        </View>
-      )}
-      {!item.is_author_suspended && !isOwnContent && (
-        <View style={styles.suspendButton}>
-          {renderButton('suspend_author')}
+      {queueStatus && (
+        <View style={[styles.row, styles.authorRow]}>
+          <Button
+            label="Review author"
+            variant="text"
+            size="small"
+            onPress={() =>
+              navigation.navigate('AccountReview', { userId: item.author.id })
+            }
+            style={styles.cell}
+          />
+          {item.is_author_suspended ? (
+            <View style={styles.cell}>
+              <IconLabel icon={UserX} label="Suspended" />
+            </View>
+          ) : (
+            renderButton('suspend_author')
+          )}
         </View>
       )}
     </View>
@@ -70,14 +88,15 @@ export function QueueItemActions({ item, status }: QueueItemActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // The height of the text buttons replaces the card's bottom padding.
+  authorRow: { marginTop: SPACING.xs, marginBottom: -10 },
   // Two columns, or one where large text needs the width.
-  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.xs },
-  suspendedLabel: { alignItems: 'center', marginTop: SPACING.md },
-  // The text button's own height stands in for the card's bottom padding.
-  suspendButton: {
-    flexDirection: 'row',
-    marginTop: SPACING.xs,
-    marginBottom: -10,
+  cell: {
+    flexGrow: 1,
+    minWidth: '48%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
   },
 });

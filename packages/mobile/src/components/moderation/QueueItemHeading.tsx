@@ -1,7 +1,6 @@
-// The top of a queue item: its kind, author and age, and whether it is visible.
+// The top of a queue item: its kind, author and age, and whether it is hidden.
 
 import { describePostKind, type ModerationItem } from '@hereabouts/shared';
-import Eye from 'lucide-react-native/icons/eye';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet, View } from 'react-native';
 import { POST_STATES } from '../../config/postStates';
@@ -41,11 +40,7 @@ export function QueueItemHeading({ item }: { item: ModerationItem }) {
           <AppText variant="chip" style={styles.text}>
             {describeItem(item)}
           </AppText>
-          {item.hidden_by ? (
-            <Badge {...POST_STATES.hidden} />
-          ) : (
-            <Badge label="Visible" icon={Eye} tone="unverified" />
-          )}
+          {item.hidden_by && <Badge {...POST_STATES.hidden} />}
         </View>
         <AppText variant="meta" color="secondaryText">
           {joinParts([

@@ -1,4 +1,4 @@
-// Why an item is in the queue: its reports and auto-flags, and who hid it.
+// Why an item is in the queue: its reports, auto-flags and reporters, and who hid it.
 
 import {
   REPORT_REASONS,
@@ -15,6 +15,7 @@ import { formatCount } from '../../helpers/format/formatText';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { IconLabel } from '../common/IconLabel';
+import { AccountLink } from './AccountLink';
 
 const HIDDEN_BY_LABELS: Record<HiddenBy, string> = {
   reports: 'Hidden by reports until you decide',
@@ -23,6 +24,7 @@ const HIDDEN_BY_LABELS: Record<HiddenBy, string> = {
 
 export function QueueItemReasons({ item }: { item: ModerationItem }) {
   const { colors } = useTheme();
+  if (item.reasons.length === 0 && !item.hidden_by) return null;
 
   return (
     <View style={[styles.box, { backgroundColor: colors.background }]}>
@@ -44,6 +46,16 @@ export function QueueItemReasons({ item }: { item: ModerationItem }) {
       {item.hidden_by && (
         <IconLabel icon={EyeOff} label={HIDDEN_BY_LABELS[item.hidden_by]} />
       )}
+      {item.reporters.length > 0 && (
+        <View style={[styles.reporters, { borderColor: colors.border }]}>
+          <AppText variant="meta" color="secondaryText">
+            Reported by
+          </AppText>
+          {item.reporters.map(reporter => (
+            <AccountLink key={reporter.id} account={reporter} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -54,6 +66,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.control,
+  },
+  reporters: {
+    marginTop: SPACING.xs,
+    marginBottom: -6,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
   },
   reason: {
     flexDirection: 'row',

@@ -2,17 +2,12 @@
 
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet } from 'react-native';
 import type { QueueStatus } from '../../helpers/moderation/moderationActions';
 import type { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
-import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { QueryList } from '../common/QueryList';
 import { PostSkeleton } from '../post/PostSkeleton';
-import { QueueItemActions } from './QueueItemActions';
-import { QueueItemContent } from './QueueItemContent';
-import { QueueItemHeading } from './QueueItemHeading';
-import { QueueItemReasons } from './QueueItemReasons';
+import { QueueItemCard } from './QueueItemCard';
 
 interface QueueListProps {
   queue: ReturnType<typeof useModerationQueue>;
@@ -25,7 +20,7 @@ const EMPTY_STATES = {
     tone: 'verified',
     title: 'All clear',
     message:
-      'Reported and auto-flagged posts, questions and answers will show up here.',
+      'Reported and auto-flagged posts, updates, questions and answers will show up here.',
   },
   hidden: {
     icon: EyeOff,
@@ -42,12 +37,7 @@ export function QueueList({ queue, status }: QueueListProps) {
       paging={queue.query}
       items={queue.items}
       renderItem={({ item }) => (
-        <Card testID={`queue-item-${item.target_id}`} style={styles.card}>
-          <QueueItemHeading item={item} />
-          <QueueItemContent item={item} />
-          <QueueItemReasons item={item} />
-          <QueueItemActions item={item} status={status} />
-        </Card>
+        <QueueItemCard item={item} queueStatus={status} />
       )}
       keyExtractor={item => `${item.target_type}/${item.target_id}`}
       skeleton={<PostSkeleton />}
@@ -55,7 +45,3 @@ export function QueueList({ queue, status }: QueueListProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 10 },
-});

@@ -8,6 +8,11 @@ import { BottomBar } from '../common/BottomBar';
 import { VoteButtons } from '../post/VoteButtons';
 import { AuthorActions } from './AuthorActions';
 
+const CLOSED_VOTE_TEXTS = {
+  expired: 'Voting has ended',
+  hidden: 'Voting is paused while this is hidden',
+};
+
 export function PostActionBar({ post }: { post: Post }) {
   const isOwnPost = useSession().user?.id === post.author.id;
 
@@ -24,7 +29,7 @@ export function PostActionBar({ post }: { post: Post }) {
       <AppText variant="label" isCompact style={styles.prompt}>
         {isTrustState(post.state)
           ? getKindTexts(post).votePrompt
-          : 'Voting has ended'}
+          : CLOSED_VOTE_TEXTS[post.state]}
       </AppText>
       <VoteButtons post={post} />
     </BottomBar>

@@ -13,6 +13,7 @@ import { useProfileRefresh } from '../../hooks/profile/useProfileRefresh';
 import { SPACING } from '../../theme/metrics';
 import { QueryList } from '../common/QueryList';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { RestrictionNotice } from '../moderation/RestrictionNotice';
 import { PostCard } from '../post/PostCard';
 import { PostSkeleton } from '../post/PostSkeleton';
 import { EmptyOwnContent } from './EmptyOwnContent';
@@ -20,7 +21,6 @@ import { IdentityCard } from './IdentityCard';
 import { OwnAnswerCard } from './OwnAnswerCard';
 import { OwnQuestionCard } from './OwnQuestionCard';
 import { ProfileLinks } from './ProfileLinks';
-import { SuspensionNotice } from './SuspensionNotice';
 
 interface MemberProfileProps {
   user: User;
@@ -61,9 +61,7 @@ export function MemberProfile({ user, handle }: MemberProfileProps) {
       emptyState={<EmptyOwnContent contentType={contentType} />}
       header={
         <>
-          {user.suspended_until !== null && (
-            <SuspensionNotice endsAt={new Date(user.suspended_until)} />
-          )}
+          <RestrictionNotice />
           <IdentityCard user={user} handle={handle} />
           <ProfileLinks isModerator={user.role === 'moderator'} />
           <SegmentedControl

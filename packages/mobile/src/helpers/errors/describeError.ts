@@ -23,8 +23,9 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   account_frozen:
     'This account is being deleted. You can sign up again in a day.',
   account_suspended:
-    'A moderator has suspended your account. You can still read.',
-  account_banned: 'A moderator has banned your account. You can still read.',
+    'A moderator has suspended your account. Your profile says more.',
+  account_banned:
+    'A moderator has banned your account. Your profile says more.',
   edit_window_closed: `Posts can only be edited in their first ${formatDuration(EDIT_WINDOW_MS)}.`,
   vote_distance_exceeded: 'Too far to verify',
   self_vote_forbidden: 'You can’t vote on your own post.',

@@ -1,7 +1,9 @@
-// Which decisions apply to a queue item, and what each action tells a moderator.
+// Which decisions apply to an item or an account, and what each action tells a moderator.
 
 import {
   SUSPENSION_DAYS,
+  type AccountAction,
+  type AccountReview,
   type ContentAction,
   type ModerationItem,
   type ModerationQueueQuery,
@@ -10,27 +12,33 @@ import {
 export type QueueStatus = ModerationQueueQuery['status'];
 type ReviewAction = Exclude<ContentAction, 'suspend_author'>;
 
-interface ActionText {
+export interface ActionText {
   label: string;
   question: string;
   consequence: string;
   result: string;
+  isDestructive?: boolean;
 }
 
-/** Leaves out actions that would change nothing or equal another one. */
+/** Omits actions that would change nothing or equal another one. */
 export function listReviewActions(
-  { hidden_by }: Pick<ModerationItem, 'hidden_by'>,
-  status: QueueStatus
+  { hidden_by, reasons }: ModerationItem,
+  isInOpenQueue: boolean
 ): ReviewAction[] {
-  if (hidden_by === null) return ['dismiss', 'hide'];
+  if (hidden_by === null)
+    return reasons.length > 0 ? ['dismiss', 'hide'] : ['hide'];
   if (hidden_by === 'reports') return ['restore', 'hide'];
   // An item that a moderator hid is open only if it was flagged again.
-  return status === 'open' ? ['dismiss', 'restore'] : ['restore'];
+  return isInOpenQueue ? ['dismiss', 'restore'] : ['restore'];
 }
 
 export function describeAction(
   action: ContentAction,
-  { target_type, author, hidden_by }: ModerationItem
+  {
+    target_type,
+    author,
+    hidden_by,
+  }: Pick<ModerationItem, 'target_type' | 'author' | 'hidden_by'>
 ): ActionText {
   switch (action) {
     case 'hide':
@@ -42,6 +50,7 @@ export function describeAction(
         consequence:
           'Neighbors won’t see it, and its reports are closed. You can restore it under Hidden.',
         result: `The ${target_type} is hidden.`,
+        isDestructive: true,
       };
     case 'restore':
       return {
@@ -55,15 +64,47 @@ export function describeAction(
       return {
         label: 'Dismiss',
         question: 'Dismiss the reports?',
-        consequence: `The ${target_type} stays as it is. The same people can’t report it again.`,
+        consequence: `The ${target_type} stays as it is. The same people can’t report it again unless it changes.`,
         result: 'Reports dismissed.',
       };
     case 'suspend_author':
       return {
         label: 'Suspend author',
         question: `Suspend @${author.handle}?`,
-        consequence: `They can’t post, vote, ask or answer for ${SUSPENSION_DAYS} days. This can’t be undone, and it hides nothing they wrote.`,
+        consequence: `They can’t post, vote, ask or answer for ${SUSPENSION_DAYS} days. It hides nothing they wrote. To do that, review the author and ban them.`,
         result: `Suspended @${author.handle}.`,
+        isDestructive: true,
       };
   }
+}
+
+export function listAccountActions({
+  is_banned,
+  suspended_until,
+}: AccountReview): AccountAction[] {
+  if (is_banned) return ['reinstate'];
+  return suspended_until ? ['reinstate', 'ban'] : ['ban'];
+}
+
+export function describeAccountAction(
+  action: AccountAction,
+  { handle, is_banned }: AccountReview
+): ActionText {
+  if (action === 'ban')
+    return {
+      label: 'Ban account',
+      question: `Ban @${handle}?`,
+      consequence:
+        'Everything they wrote disappears, and their votes and reports stop counting. What they helped to hide comes back. You can undo this.',
+      result: `Banned @${handle}.`,
+      isDestructive: true,
+    };
+  return {
+    label: 'Reinstate',
+    question: `Reinstate @${handle}?`,
+    consequence: is_banned
+      ? 'They can take part again. What they wrote comes back, and their votes and reports count again.'
+      : 'Their suspension ends now.',
+    result: `Reinstated @${handle}.`,
+  };
 }

@@ -1,4 +1,4 @@
-// Reports a post, question or answer to the moderators.
+// Reports a post, update, question or answer to the moderators.
 
 import { useMutation } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -9,7 +9,8 @@ export function useReport() {
 
   return useMutation({
     mutationFn: sendReport,
-    onSuccess: () => showToast('Thanks. A moderator will take a look.'),
+    // A repeated report also succeeds, without queueing the content again.
+    onSuccess: () => showToast('Thanks for your report.'),
     onError: showError,
   }).mutate;
 }

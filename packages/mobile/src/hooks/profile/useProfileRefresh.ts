@@ -12,7 +12,7 @@ const PROFILE_QUERY_KEYS = new Set<unknown>([
   QUERY_KEYS.ownAnswers,
   QUERY_KEYS.notifications,
   QUERY_KEYS.follows,
-  QUERY_KEYS.moderationQueue,
+  QUERY_KEYS.moderation,
 ]);
 
 /** Returns the same refetch, for pull to refresh. */

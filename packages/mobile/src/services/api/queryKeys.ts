@@ -22,6 +22,6 @@ export const QUERY_KEYS = {
   notifications: 'notifications',
   alerts: 'alerts',
   storedAlerts: 'stored-alerts',
-  moderationQueue: 'moderation-queue',
+  moderation: 'moderation',
   unconfirmedWrite: 'unconfirmed-write',
 } as const;

@@ -150,9 +150,11 @@ export function isPostRemoved(state: PostStoreState, postId: string): boolean {
   const entry = state.entries.get(postId);
   if (!entry) return false;
 
-  const { fields, status } = entry;
+  const { fields, fieldRevisions, status } = entry;
   const isOwnPost = isWholePost(fields) && fields.author.id === state.userId;
-  return status === 'not_found' || (fields.state === 'hidden' && !isOwnPost);
+  // The server returns a hidden post whole to a moderator.
+  const isReadable = isOwnPost || fieldRevisions.title === fields.revision;
+  return status === 'not_found' || (fields.state === 'hidden' && !isReadable);
 }
 
 /** Returns undefined if the post is removed, or only its pin has loaded. */

@@ -1,0 +1,59 @@
+// Tells a suspended or banned user what they can do, with the contact address.
+
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useSession } from '../../context/SessionContext';
+import {
+  describeRestriction,
+  type Restriction,
+} from '../../helpers/moderation/accountStatus';
+import { useContactEmail } from '../../hooks/profile/useContactEmail';
+import { useClock } from '../../hooks/useClock';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { PageLayout } from '../common/PageLayout';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { Section } from '../common/Section';
+import { ContactCard } from '../settings/ContactCard';
+
+function useRestriction(): Restriction | null {
+  const { user } = useSession();
+  const clock = useClock();
+  return user && describeRestriction(user, clock);
+}
+
+function ContactNotice({ message }: Restriction) {
+  const email = useContactEmail().data;
+  return (
+    <Notice
+      icon={Ban}
+      message={
+        email ? `${message} If this is a mistake, write to ${email}.` : message
+      }
+    />
+  );
+}
+
+export function RestrictionNotice() {
+  const restriction = useRestriction();
+  return restriction && <ContactNotice {...restriction} />;
+}
+
+/** Renders the restriction in place of a form that the server would refuse. */
+export function RestrictionGate({ children }: { children: ReactNode }) {
+  const restriction = useRestriction();
+  if (!restriction) return children;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Your account" isModal />
+      <PageLayout>
+        <EmptyState icon={Ban} tone="warning" {...restriction} />
+        <Section title="Is this a mistake?">
+          <ContactCard />
+        </Section>
+      </PageLayout>
+    </Screen>
+  );
+}

@@ -1,3 +1,0 @@
-// Re-exports invalidatePostLists for the moderation queue.
-
-export { invalidatePostLists } from './postQueries';
