@@ -7,6 +7,10 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import {
+  createDistanceFormat,
+  type DistanceFormat,
+} from '../helpers/format/distanceFormat';
 import { createRequiredContext } from './createRequiredContext';
 import {
   storedPreferences,
@@ -25,7 +29,10 @@ interface PreferencesProviderProps {
 
 const [PreferencesContext, usePreferences] =
   createRequiredContext<PreferencesValue>('PreferencesContext');
-export { usePreferences };
+// Its own context, so that a change of another preference renders no card again.
+const [DistanceFormatContext, useDistanceFormat] =
+  createRequiredContext<DistanceFormat>('DistanceFormatContext');
+export { useDistanceFormat, usePreferences };
 
 export function PreferencesProvider({
   initialPreferences,
@@ -46,6 +53,16 @@ export function PreferencesProvider({
     () => ({ preferences, updatePreferences }),
     [preferences, updatePreferences]
   );
+  const distanceFormat = useMemo(
+    () => createDistanceFormat(preferences.distanceUnit),
+    [preferences.distanceUnit]
+  );
 
-  return <PreferencesContext value={value}>{children}</PreferencesContext>;
+  return (
+    <PreferencesContext value={value}>
+      <DistanceFormatContext value={distanceFormat}>
+        {children}
+      </DistanceFormatContext>
+    </PreferencesContext>
+  );
 }

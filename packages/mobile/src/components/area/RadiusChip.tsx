@@ -3,6 +3,7 @@
 import { RADIUS_OPTIONS_KM, type RadiusKm } from '@hereabouts/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
@@ -17,13 +18,15 @@ const RADIUS_DESCRIPTIONS: Record<RadiusKm, string> = {
 
 export function RadiusChip() {
   const { radiusKm, setRadiusKm } = useSearchArea();
+  const { formatRadius } = useDistanceFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const radius = formatRadius(radiusKm * 1_000);
 
   return (
     <>
       <Chip
-        label={`${radiusKm} km`}
-        accessibilityLabel={`Radius, ${radiusKm} km`}
+        label={radius}
+        accessibilityLabel={`Radius, ${radius}`}
         trailing={<Icon icon={ChevronDown} size={15} />}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -31,7 +34,7 @@ export function RadiusChip() {
         <OptionSheet
           title="How far to look"
           options={RADIUS_OPTIONS_KM.map(optionKm => ({
-            label: `${optionKm} km`,
+            label: formatRadius(optionKm * 1_000),
             description: RADIUS_DESCRIPTIONS[optionKm],
             isSelected: optionKm === radiusKm,
             onPress: () => setRadiusKm(optionKm),

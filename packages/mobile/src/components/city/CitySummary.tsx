@@ -7,6 +7,7 @@ import {
 } from '@hereabouts/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { formatCount } from '../../helpers/format/formatText';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
 import { SPACING } from '../../theme/metrics';
@@ -22,6 +23,7 @@ interface CitySummaryProps {
 
 export function CitySummary({ city, onCellPress }: CitySummaryProps) {
   const openCompose = useOpenCompose();
+  const { formatRadius } = useDistanceFormat();
   const postCount = city.cells.reduce((sum, cell) => sum + cell.post_count, 0);
   const [busiestCell] = [...city.cells].sort(
     (first, second) => second.post_count - first.post_count
@@ -37,7 +39,7 @@ export function CitySummary({ city, onCellPress }: CitySummaryProps) {
           <AppText variant="meta" color="secondaryText">
             {busiestCell
               ? 'Tap an area to see its feed'
-              : `No posts within ${CITY_RADIUS_M / 1_000} km in the last 24 hours`}
+              : `No posts within ${formatRadius(CITY_RADIUS_M)} in the last 24 hours`}
           </AppText>
         </View>
         <LiveBadge />

@@ -6,12 +6,12 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
   isSensitiveDraft,
   type PostDraft,
 } from '../../helpers/compose/postDraft';
-import { formatDistance } from '../../helpers/format/formatText';
 import { IconLabel } from '../common/IconLabel';
 import { Notice } from '../common/Notice';
 
@@ -31,6 +31,7 @@ const MAX_DEVICE_DISTANCE_M = 500;
 function DistanceNotice({ position, onMove }: DistanceNoticeProps) {
   const { fix } = useLocation();
   const { center, isManual, placeName, radiusKm } = useSearchArea();
+  const { formatDistance } = useDistanceFormat();
   const references = [
     fix && {
       position: fix.position,

@@ -8,7 +8,7 @@ import {
 import Star from 'lucide-react-native/icons/star';
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatRadius } from '../../helpers/follows/describeFollows';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import type { PlaceFormState } from '../../hooks/follows/usePlaceForm';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -33,6 +33,7 @@ const MAP_HEIGHT_RATIO = 0.36;
 
 export function PlaceForm({ form, position }: PlaceFormProps) {
   const { control, setPosition, isSubmitting, submitForm } = form;
+  const { formatRadius } = useDistanceFormat();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const { field: radiusField } = useController({
     control,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemberAction } from '../../context/MemberActionContext';
-import { formatRadius } from '../../helpers/follows/describeFollows';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useFollows } from '../../hooks/follows/useFollows';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
@@ -17,6 +17,7 @@ import { FollowCard } from './FollowCard';
 export function PlaceList() {
   const navigation = useNavigation();
   const { runAsMember } = useMemberAction();
+  const { formatRadius } = useDistanceFormat();
   const query = useFollows();
   const places = query.data?.filter(follow => follow.target_type === 'place');
 

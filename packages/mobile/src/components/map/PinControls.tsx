@@ -8,6 +8,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { describeOffset } from '../../helpers/map/describeOffset';
 import { SPACING } from '../../theme/metrics';
@@ -30,12 +31,13 @@ const DIRECTIONS = [
 export function PinControls({ position, onChange }: PinControlsProps) {
   const { fix } = useLocation();
   const { center, placeName } = useSearchArea();
+  const distanceFormat = useDistanceFormat();
   const origin = fix?.position ?? center ?? position;
   const originName = fix
     ? 'your position'
     : `the center of ${placeName ?? 'your area'}`;
   const describePin = (pinPosition: Position) =>
-    `The pin is ${describeOffset(pinPosition, origin, originName)}.`;
+    `The pin is ${describeOffset(pinPosition, origin, originName, distanceFormat)}.`;
 
   function movePin(bearingDegrees: number) {
     const movedPosition = offsetPosition(position, STEP_M, bearingDegrees);

@@ -5,8 +5,9 @@ import { calculateDisplayDistanceM, type Post } from '@hereabouts/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
-import { formatDistance, joinParts } from '../../helpers/format/formatText';
+import { joinParts } from '../../helpers/format/formatText';
 import { formatAge, formatTimeWindow } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
@@ -15,6 +16,7 @@ import { IconLabel } from '../common/IconLabel';
 export function PostMeta({ post }: { post: Post }) {
   const clock = useClock();
   const { center, centerName } = useSearchArea();
+  const { formatDistance } = useDistanceFormat();
   const distance = joinParts([
     post.is_sensitive && 'Approx. area',
     center &&

@@ -11,6 +11,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { StyleSheet } from 'react-native';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
 import { useAskForm, useQuestionPosition } from '../../hooks/pulse/useAskForm';
@@ -36,6 +37,7 @@ const LIFETIME_OPTIONS = QUESTION_LIFETIMES_HOURS.map(hours => ({
 
 export function AskForm({ initialPosition, onAsked }: AskFormProps) {
   const { center, isManual, placeName } = useSearchArea();
+  const { formatRadius } = useDistanceFormat();
   const {
     control,
     isSubmitting,
@@ -95,7 +97,7 @@ export function AskForm({ initialPosition, onAsked }: AskFormProps) {
       </Section>
       <Section
         title="Who can answer"
-        footnote={`People inside the ${QUESTION_RADIUS_M / 1_000} km circle. Tap the map to move it. It sits a little off the pin, so your exact spot is never stored or shown.`}
+        footnote={`People inside the ${formatRadius(QUESTION_RADIUS_M)} circle. Tap the map to move it. It sits a little off the pin, so your exact spot is never stored or shown.`}
       >
         <PositionPicker
           position={position}

@@ -2,6 +2,7 @@
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
 import { formatAge } from '../../helpers/format/formatTime';
@@ -14,6 +15,7 @@ import { QuestionStatus } from './QuestionStatus';
 export function QuestionBanner({ question }: { question: PulseQuestion }) {
   const { colors } = useTheme();
   const clock = useClock();
+  const { formatRadius } = useDistanceFormat();
   const isOpen = useRemainingMs(question) > 0;
 
   return (
@@ -31,7 +33,7 @@ export function QuestionBanner({ question }: { question: PulseQuestion }) {
         {joinParts([
           `@${question.author.handle}`,
           formatAge(question.created_at, clock),
-          `within ${question.radius_m / 1_000} km`,
+          `within ${formatRadius(question.radius_m)}`,
         ])}
       </AppText>
     </View>

@@ -8,9 +8,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
 import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
-import { formatCount, formatDistance } from '../../helpers/format/formatText';
+import { formatCount } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
@@ -25,6 +26,7 @@ export function QuestionCard({ question }: { question: PulseQuestion }) {
   const navigation = useNavigation();
   const { now } = useClock();
   const { fix } = useLocation();
+  const { formatDistance } = useDistanceFormat();
   const isOwnQuestion = useSession().user?.id === question.author.id;
   const range = fix && measureAnswerRange(question, fix.position);
 

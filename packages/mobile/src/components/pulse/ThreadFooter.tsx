@@ -9,9 +9,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import { useLocation } from '../../context/LocationContext';
 import { useMemberAction } from '../../context/MemberActionContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
 import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
-import { formatDistance } from '../../helpers/format/formatText';
 import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
 import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
 import { Button } from '../common/Button';
@@ -22,6 +22,7 @@ import { AnswerComposer } from './AnswerComposer';
 export function ThreadFooter({ question }: { question: PulseQuestion }) {
   const { user } = useSession();
   const { fix, failure } = useLocation();
+  const { formatDistance, formatRadius } = useDistanceFormat();
   const { runAsMember } = useMemberAction();
   const readPosition = usePrecisePosition();
   const isClosed = useRemainingMs(question) === 0;
@@ -60,7 +61,7 @@ export function ThreadFooter({ question }: { question: PulseQuestion }) {
         icon={Footprints}
         tone="warning"
         title="Get closer to answer"
-        description={`${formatDistance(distanceM)} away. The limit is ${question.radius_m / 1_000} km.`}
+        description={`${formatDistance(distanceM)} away. The limit is ${formatRadius(question.radius_m)}.`}
       />
     );
   }

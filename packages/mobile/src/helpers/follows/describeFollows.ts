@@ -16,8 +16,3 @@ export function summarizeFollows(follows: Follow[]): string {
     })
   );
 }
-
-/** "500 m" or "3 km". */
-export function formatRadius(radiusM: number): string {
-  return radiusM < 1_000 ? `${radiusM} m` : `${radiusM / 1_000} km`;
-}

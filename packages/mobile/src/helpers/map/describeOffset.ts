@@ -5,7 +5,7 @@ import {
   wrapLongitude,
   type Position,
 } from '@hereabouts/shared';
-import { formatShortDistance } from '../format/formatText';
+import type { DistanceFormat } from '../format/distanceFormat';
 
 // A smaller offset is within GPS jitter.
 const MIN_OFFSET_M = 15;
@@ -16,7 +16,8 @@ const MIN_COMPONENT_RATIO = 0.38;
 export function describeOffset(
   position: Position,
   origin: Position,
-  originName: string
+  originName: string,
+  { formatShortDistance }: DistanceFormat
 ): string {
   const distanceM = calculateDistanceM(origin, position);
   if (distanceM < MIN_OFFSET_M) return `at ${originName}`;

@@ -9,7 +9,8 @@ import {
   type Post,
   type VoteCounts,
 } from '@hereabouts/shared';
-import { formatCount, formatDistance } from '../format/formatText';
+import type { DistanceFormat } from '../format/distanceFormat';
+import { formatCount } from '../format/formatText';
 
 export function describeConfirmations({ confirm_count }: VoteCounts): string {
   return confirm_count === 0
@@ -33,7 +34,11 @@ export function describeMissingConfirmations(
 }
 
 /** How far `position` is from `post`, rounded as on its card, and how close to get. */
-export function describeVoteRange(post: Post, position: Position): string {
+export function describeVoteRange(
+  post: Post,
+  position: Position,
+  { formatDistance }: DistanceFormat
+): string {
   const distance = formatDistance(calculateDisplayDistanceM(position, post));
   const range = formatDistance(getVoteRangeM(post));
   if (post.is_sensitive)

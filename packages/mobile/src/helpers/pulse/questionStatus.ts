@@ -6,7 +6,7 @@ import {
   type PulseQuestion,
 } from '@hereabouts/shared';
 
-// The precision of formatDistance.
+// The precision of formatDistance in kilometers.
 const DISPLAY_STEP_M = 100;
 
 /** 0 once `closes_at` has passed on either the server's clock or `now`. */

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { describeError } from '../../helpers/errors/describeError';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { describeVoteRange } from '../../helpers/post/describeTrust';
@@ -39,6 +40,7 @@ export function useVote(onVoted?: (post: Post) => void) {
   const { showError, showToast, showWarning } = useFeedback();
   const { runAsMember } = useMemberAction();
   const readPosition = usePrecisePosition();
+  const distanceFormat = useDistanceFormat();
 
   async function castVote({ post, kind }: Vote, position: Position) {
     try {
@@ -52,7 +54,10 @@ export function useVote(onVoted?: (post: Post) => void) {
       onVoted?.(storedPost);
     } catch (error) {
       if (hasErrorCode(error, 'vote_distance_exceeded')) {
-        showWarning(describeError(error), describeVoteRange(post, position));
+        showWarning(
+          describeError(error),
+          describeVoteRange(post, position, distanceFormat)
+        );
       } else {
         showError(error);
         // The post may have ended, or the vote is stored and its response lost.

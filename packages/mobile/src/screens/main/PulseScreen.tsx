@@ -22,6 +22,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { StaleDataNotice } from '../../components/common/StaleDataNotice';
 import { QuestionCard } from '../../components/pulse/QuestionCard';
 import { useMemberAction } from '../../context/MemberActionContext';
+import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
 import { useAreaName } from '../../hooks/area/usePlaces';
@@ -35,6 +36,7 @@ import { SPACING } from '../../theme/metrics';
 export function PulseScreen() {
   const navigation = useNavigation();
   const { center, radiusKm, centerOnDevice } = useSearchArea();
+  const { formatRadius } = useDistanceFormat();
   const { runAsMember } = useMemberAction();
   const areaName = useAreaName();
   const { query, questions } = useSearchAreaQuestions();
@@ -54,7 +56,7 @@ export function PulseScreen() {
     return (
       <EmptyState
         icon={MessagesSquare}
-        title={`No open questions within ${radiusKm} km`}
+        title={`No open questions within ${formatRadius(radiusKm * 1_000)}`}
         message="Wondering about a line, a noise or a detour? People on the spot can tell you."
       >
         <Button label="Ask" icon={Plus} size="small" onPress={openAsk} />

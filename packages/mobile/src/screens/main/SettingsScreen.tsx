@@ -5,6 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { AccountActions } from '../../components/settings/AccountActions';
 import { AccountLinks } from '../../components/settings/AccountLinks';
+import { DistanceUnitSetting } from '../../components/settings/DistanceUnitSetting';
 import { InformationLinks } from '../../components/settings/InformationLinks';
 import { NotificationSettings } from '../../components/settings/NotificationSettings';
 import { ThemeSetting } from '../../components/settings/ThemeSetting';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <PageLayout>
         <NotificationSettings />
         <ThemeSetting />
+        <DistanceUnitSetting />
         {user?.handle && <AccountLinks handle={user.handle} />}
         <InformationLinks />
         {user && <AccountActions />}

@@ -5,12 +5,14 @@ import {
   type Place,
   type RadiusKm,
 } from '@hereabouts/shared';
+import type { DistanceUnit } from '../../helpers/format/distanceFormat';
 import { createStoredValue } from './storedValue';
 
 type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Preferences {
   theme: ThemePreference;
+  distanceUnit: DistanceUnit;
   radiusKm: RadiusKm;
   /** The town chosen in place search. Never a device position. */
   manualPlace: Place | null;
@@ -22,6 +24,7 @@ export interface Preferences {
 
 export const DEFAULT_PREFERENCES: Preferences = {
   theme: 'system',
+  distanceUnit: 'km',
   radiusKm: DEFAULT_RADIUS_KM,
   manualPlace: null,
   hasRequestedLocation: false,

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../../config/postKinds';
 import { useFeedFilters } from '../../../context/FeedFilterContext';
+import { useDistanceFormat } from '../../../context/PreferencesContext';
 import { useSearchArea } from '../../../context/SearchAreaContext';
 import { useOpenCompose } from '../../../hooks/post/useOpenCompose';
 import { SPACING } from '../../../theme/metrics';
@@ -13,15 +14,17 @@ import { Button } from '../../common/Button';
 
 export function EmptyMap() {
   const { radiusKm } = useSearchArea();
+  const { formatRadius } = useDistanceFormat();
   const { filters, updateFilters } = useFeedFilters();
   const { category, isFollowedOnly } = filters;
   const openCompose = useOpenCompose();
+  const radius = formatRadius(radiusKm * 1_000);
 
   function getTitle() {
-    if (isFollowedOnly) return `Nothing you follow within ${radiusKm} km`;
+    if (isFollowedOnly) return `Nothing you follow within ${radius}`;
     if (category)
-      return `No ${POST_KINDS[category].pluralLabel} within ${radiusKm} km`;
-    return `Nothing posted within ${radiusKm} km yet`;
+      return `No ${POST_KINDS[category].pluralLabel} within ${radius}`;
+    return `Nothing posted within ${radius} yet`;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { offsetPosition } from '@hereabouts/shared';
 import { CITY_CENTER } from '../../../__tests__/support/factories';
+import { createDistanceFormat } from '../../format/distanceFormat';
 import { describeOffset } from '../describeOffset';
 
 it.each([
@@ -11,5 +12,12 @@ it.each([
 ])('describes %i m at %i° as "%s"', (distanceM, bearingDegrees, expected) => {
   const position = offsetPosition(CITY_CENTER, distanceM, bearingDegrees);
 
-  expect(describeOffset(position, CITY_CENTER, 'the park')).toBe(expected);
+  expect(
+    describeOffset(
+      position,
+      CITY_CENTER,
+      'the park',
+      createDistanceFormat('km')
+    )
+  ).toBe(expected);
 });

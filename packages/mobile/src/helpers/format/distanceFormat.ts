@@ -1,0 +1,34 @@
+// Distances as text, in kilometers or miles. Every argument is in meters.
+
+export type DistanceUnit = 'km' | 'mi';
+
+const UNITS = {
+  km: { lengthM: 1_000, shortUnit: 'm', shortLengthM: 1 },
+  mi: { lengthM: 1_609.344, shortUnit: 'ft', shortLengthM: 0.3048 },
+};
+
+export function createDistanceFormat(unit: DistanceUnit) {
+  const { lengthM, shortUnit, shortLengthM } = UNITS[unit];
+
+  /** "0.4 km", or "1,250 km" from 100 on. */
+  function formatDistance(distanceM: number): string {
+    const value = distanceM / lengthM;
+    return `${value < 100 ? value.toFixed(1) : Math.round(value).toLocaleString('en-US')} ${unit}`;
+  }
+
+  /** In steps of 10 below 1,000 meters or feet: "120 m" or "390 ft". */
+  function formatShortDistance(distanceM: number): string {
+    const value = Math.round(distanceM / shortLengthM / 10) * 10;
+    return value < 1_000 ? `${value} ${shortUnit}` : formatDistance(distanceM);
+  }
+
+  /** A radius is a round metric value: "500 m" or "3 km", but "1.9 mi". */
+  function formatRadius(radiusM: number): string {
+    if (unit === 'mi') return formatDistance(radiusM);
+    return radiusM < 1_000 ? `${radiusM} m` : `${radiusM / 1_000} km`;
+  }
+
+  return { formatDistance, formatShortDistance, formatRadius };
+}
+
+export type DistanceFormat = ReturnType<typeof createDistanceFormat>;
