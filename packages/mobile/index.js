@@ -1,4 +1,4 @@
-// The phone's entry point: hands the native adapters to the app.
+// The native entry point: registers <App> with nativeDeviceServices.
 
 // uuid needs crypto.getRandomValues, which React Native lacks.
 import 'react-native-get-random-values';

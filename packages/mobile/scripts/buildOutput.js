@@ -1,4 +1,4 @@
-// Finds faults in the output of autolinking, codegen and Metro.
+// Validates the output of autolinking, codegen and Metro.
 
 const FORBIDDEN_PACKAGES = /\/node_modules\/(react-native-web|react-dom)\//;
 

@@ -1,4 +1,4 @@
-// Decides which server the phone talks to.
+// Resolves the API base URL from HEREABOUTS_API_URL or the Metro host.
 
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
@@ -11,7 +11,7 @@ interface SourceCodeModule extends TurboModule {
   getConstants(): { scriptURL: string };
 }
 
-/** The address at which this simulator, emulator or phone reached Metro. */
+/** Returns the hostname from which the bundle was loaded. */
 function getMetroHostname(): string {
   const { scriptURL } =
     TurboModuleRegistry.getEnforcing<SourceCodeModule>(

@@ -1,4 +1,4 @@
-// The reasons for a report or an auto-flag, in the user's words.
+// The user-facing label of each report and auto-flag reason.
 
 import type { FlagReason } from '@hereabouts/shared';
 

@@ -1,4 +1,4 @@
-// The component of each icon that a shared definition names.
+// Maps each IconName of the shared package to its Lucide component.
 
 import type { IconName } from '@hereabouts/shared';
 import type { LucideIcon } from 'lucide-react-native';

@@ -1,10 +1,10 @@
-// Why the position could not be read, in the user's words.
+// The user-facing title of each LocationFailure.
 
 import type { LocationFailure } from '../services/deviceServices';
 
 interface LocationFailureText {
   title: string;
-  /** The remedy is in the system settings, so asking again would not help. */
+  /** True if only the system settings can resolve the failure. */
   needsSettings: boolean;
 }
 

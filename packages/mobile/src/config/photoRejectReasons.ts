@@ -1,4 +1,4 @@
-// Why the server rejected a photo, in the user's words.
+// The user-facing message of each PhotoRejectReason.
 
 import type { PhotoRejectReason } from '@hereabouts/shared';
 

@@ -1,4 +1,4 @@
-// The device services that the entry point handed to <App>.
+// Context for the DeviceServices that the entry point passes to <App>.
 
 import { createRequiredContext } from './createRequiredContext';
 import type { DeviceServices } from '../services/deviceServices';

@@ -1,4 +1,4 @@
-// The tab and filters that the feed and the map share.
+// Context for the tab and filters that the feed and the map share.
 
 import type { Category, FeedTab } from '@hereabouts/shared';
 import {
@@ -15,7 +15,7 @@ interface FeedFilters {
   tab: FeedTab;
   category: Category | null;
   isFollowedOnly: boolean;
-  /** A City pulse cell. It replaces the radius in the feed only. */
+  /** The H3 index of a City pulse cell. Replaces the radius in the feed only. */
   cell: string | null;
 }
 
@@ -45,7 +45,7 @@ export function FeedFilterProvider({ children }: { children: ReactNode }) {
     []
   );
 
-  // Followed belongs to an account, so signing out turns it off.
+  // Resets `isFollowedOnly` on sign-out, because follows belong to an account.
   useEffect(() => {
     if (!isSignedIn) return undefined;
     return () => updateFilters({ isFollowedOnly: false });

@@ -1,4 +1,4 @@
-// Toasts and confirmation prompts. <FeedbackHost> draws them.
+// Contexts for toasts and confirmation dialogs, which <FeedbackHost> renders.
 
 import { useMemo, useState, type ReactNode } from 'react';
 import { createRequiredContext } from './createRequiredContext';
@@ -36,7 +36,7 @@ interface FeedbackState {
   confirmation: Confirmation | null;
 }
 
-// Two contexts, so that a toast does not re-render everything that can show one.
+// Separate contexts, so that a toast does not re-render the callers of useFeedback.
 const [FeedbackActionsContext, useFeedback] =
   createRequiredContext<FeedbackActions>('FeedbackActionsContext');
 const [FeedbackStateContext, useFeedbackState] =

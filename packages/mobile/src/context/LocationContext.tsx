@@ -1,4 +1,5 @@
-// The device's position, read only in the foreground and never stored.
+// Contexts for the device position. It is read only in the foreground and never
+// persisted.
 
 import { calculateDistanceM, type Position } from '@hereabouts/shared';
 import {
@@ -22,12 +23,12 @@ type LocationResult =
   { fix: PositionFix; failure: null } | { fix: null; failure: LocationFailure };
 
 interface LocationState {
-  /** Both are null before the first read has ended. */
+  /** `fix` and `failure` are both null until the first read settles. */
   fix: PositionFix | null;
   failure: LocationFailure | null;
   /**
-   * The last position without GPS jitter. It moves to the fix on a return to the
-   * foreground and after RECENTER_DISTANCE_M.
+   * The last position, filtered for GPS jitter. Updates on a return to the
+   * foreground and when `fix` is RECENTER_DISTANCE_M away.
    */
   center: Position | null;
 }
@@ -39,7 +40,7 @@ interface LocationValue extends LocationState {
 
 const RECENTER_DISTANCE_M = 250;
 
-// Two contexts, so that a new fix does not re-render every card that can vote.
+// Separate contexts, so that a new fix does not re-render every VoteButtons.
 const [LocationStateContext, useLocation] =
   createRequiredContext<LocationValue>('LocationStateContext');
 const [RequestLocationContext, useRequestLocation] = createRequiredContext<
@@ -47,7 +48,7 @@ const [RequestLocationContext, useRequestLocation] = createRequiredContext<
 >('RequestLocationContext');
 export { useLocation, useRequestLocation };
 
-/** The permission is granted, so the last fix stays in use and another can arrive. */
+/** Returns true for failures that occur with the permission granted. */
 function isSignalFailure(failure: LocationFailure | null): boolean {
   return failure === 'timeout' || failure === 'unavailable';
 }

@@ -1,4 +1,4 @@
-// Lets a signed-out user start a write action, sign in, and then resume it.
+// Context that defers a signed-out user's write action until sign-in completes.
 
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { useSession } from './SessionContext';
 interface MemberActionValue {
   /** Runs `action` now, or once the user has signed in and has a handle. */
   runAsMember: (action?: () => void) => void;
-  /** For the sign-in screen, when it has finished. */
+  /** Runs the deferred action. SignInScreen calls it after sign-in. */
   resumeAction: () => void;
 }
 

@@ -1,5 +1,5 @@
-// Keeps TalkBack out of the screens under a modal overlay. On iOS the overlay
-// does that by itself.
+// Hides the screens from TalkBack while a modal overlay is open. On iOS,
+// FullWindowOverlay hides them from VoiceOver.
 
 import {
   createContext,
@@ -29,7 +29,7 @@ export function ModalOverlayProvider({ children }: { children: ReactNode }) {
 
   return (
     <ModalOverlayContext value={setOverlayCount}>
-      {/* Never flattened, so that the native screens keep their parent. */}
+      {/* Not collapsable, because flattening would reparent the native screens. */}
       <View
         collapsable={false}
         aria-hidden={Platform.OS === 'android' && overlayCount > 0}

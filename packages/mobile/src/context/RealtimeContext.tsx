@@ -1,4 +1,4 @@
-// The socket, connected while the app is online and in the foreground.
+// Context for the socket, which is connected while online and in the foreground.
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';

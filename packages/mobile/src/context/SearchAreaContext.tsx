@@ -1,5 +1,5 @@
-// The area that Feed, Map, Pulse and City show. Votes and answers ignore it and
-// read the device's position.
+// Context for the center and radius that Feed, Map, Pulse and City query. Votes
+// and answers use the device position instead.
 
 import type { Place, Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -14,17 +14,17 @@ interface SearchAreaValue {
   isManual: boolean;
   /** The name of the town chosen in place search, while it is the center. */
   placeName: string | null;
-  /** What distances are measured from, in the user's words. Null if it is the user. */
+  /** The display name of `center` in distances. Null if it is the device position. */
   centerName: string | null;
   radiusKm: RadiusKm;
   /** Changes with the chosen place or radius, but not as `center` follows the device. */
   areaId: string;
   setRadiusKm: (radiusKm: RadiusKm) => void;
   centerOnPlace: (place: Place) => void;
-  /** Lasts until the app restarts. */
+  /** Sets a center that is not persisted. */
   centerOnMapPosition: (position: Position) => void;
   centerOnDevice: () => void;
-  /** Moves a center that follows the device to the latest fix. */
+  /** Moves `center` to the latest fix, unless `isManual`. */
   updateCenter: () => void;
 }
 

@@ -1,4 +1,4 @@
-// Who is signed in.
+// Context for the session: its token and user, sign-in, sign-out and expiry.
 
 import type { SessionResponse, User } from '@hereabouts/shared';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
@@ -25,11 +25,11 @@ interface SessionValue {
   token: string | null;
   user: User | null;
   signIn: (session: SessionResponse) => Promise<void>;
-  /** Also deletes everything that the phone stores for the account. */
+  /** Also deletes the account's stored values and draft photos. */
   signOut: () => Promise<void>;
   /** Signs out after a 401. Drafts stay, unless the account was deleted. */
   expireSession: () => void;
-  /** Stores a changed account, such as the response to PATCH /me. */
+  /** Caches `user`, such as the response to PATCH /me. */
   setUser: (user: User) => void;
 }
 
@@ -51,7 +51,7 @@ export function SessionProvider({
   const { showError } = useFeedback();
   const [session, setSession] = useState(initialSession);
 
-  // Refetched like any query, so that a new role or a suspension shows.
+  // Refetches GET /me, so that a role change or a suspension takes effect.
   const userQuery = useQuery({
     queryKey: [QUERY_KEYS.user, session?.user.id],
     queryFn: fetchUser,
@@ -82,7 +82,7 @@ export function SessionProvider({
   );
 
   const clearSession = useCallback(async () => {
-    // A reset alone would restore a query's initial data, which is the account's.
+    // resetQueries() alone would restore each query's initial data, from this account.
     queryClient.removeQueries({ type: 'inactive' });
     setSession(null);
     await activateSession(deviceServices.tokenStorage, null);

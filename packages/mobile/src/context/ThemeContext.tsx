@@ -1,4 +1,4 @@
-// The active theme: the user's choice, or the system's colour scheme.
+// Context for the active Theme, from the `theme` preference or the system color scheme.
 
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { Appearance, StatusBar, useColorScheme } from 'react-native';
@@ -13,8 +13,8 @@ export function useTheme(): Theme {
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { theme } = usePreferences().preferences;
-  // The native scheme: the override set below, or else the system's. It changes
-  // only with a later native event, so a chosen theme does not wait for it.
+  // useColorScheme() reflects setColorScheme() only after a native event, so an
+  // explicit `theme` takes precedence over it.
   const nativeScheme = useColorScheme();
   const isDark = (theme === 'system' ? nativeScheme : theme) === 'dark';
 

@@ -1,4 +1,4 @@
-// A React context whose hook throws when no provider is above it.
+// Creates a React context and a hook that throws if the provider is missing.
 
 import { createContext, useContext } from 'react';
 

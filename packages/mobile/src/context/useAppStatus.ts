@@ -1,4 +1,4 @@
-// Whether the phone is online and whether the app is in the foreground.
+// Hooks that subscribe to react-query's online and focus state.
 
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
@@ -18,7 +18,7 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }
 
-/** When the app last returned to the foreground, or else when the component mounted. */
+/** Returns the time of the last return to the foreground, initially the mount time. */
 export function useForegroundTimeMs(): number {
   const [timeMs, setTimeMs] = useState(Date.now);
 

@@ -1,4 +1,4 @@
-// Takes over Android's Back button while the component is mounted.
+// Handles Android's Back button with `onPress` while the component is mounted.
 
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';

@@ -1,4 +1,4 @@
-// The shared clock's time and the phone's time format, for rendering.
+// Subscribes a component to the shared clock and the device's 12- or 24-hour format.
 
 import { useEffect, useState } from 'react';
 import { useDeviceServices } from '../context/DeviceServicesContext';

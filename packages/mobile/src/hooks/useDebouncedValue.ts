@@ -1,4 +1,4 @@
-// A value that follows its input once that has stopped changing.
+// Returns `value` once it has been unchanged for `delayMs`.
 
 import { useEffect, useState } from 'react';
 

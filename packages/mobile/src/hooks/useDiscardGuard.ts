@@ -1,5 +1,5 @@
-// Asks before a form's screen closes with unsaved changes, and closes it once
-// the form is saved.
+// Shows a confirmation dialog before a dirty form's screen closes, and closes
+// the screen when `isSaved` becomes true.
 
 import {
   useIsFocused,
@@ -12,7 +12,7 @@ import { useFeedback } from '../context/FeedbackContext';
 interface DiscardGuardOptions {
   isDirty: boolean;
   isSaved: boolean;
-  /** Tells the user what discarding means. */
+  /** The body of the confirmation dialog. */
   message: string;
 }
 

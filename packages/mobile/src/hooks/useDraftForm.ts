@@ -1,4 +1,4 @@
-// A form whose values are saved as a draft of the account on each change.
+// A react-hook-form form that saves its values to account storage on each change.
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
@@ -53,7 +53,7 @@ export function useDraftForm<Values extends FieldValues>(
     await createAccountValue(userId, storageKey).save(null);
   }
 
-  /** Clears the draft when `send` resolves with true, unless it has changed. */
+  /** Clears the draft if `send` resolves with true and the values are unchanged. */
   function submitDraft(
     send: (draft: Draft<Values>) => Promise<boolean>
   ): Promise<void> {

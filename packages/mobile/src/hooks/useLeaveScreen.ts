@@ -1,4 +1,4 @@
-// Goes back after a request, unless the user has already left the screen.
+// Returns a function that calls goBack() only if the screen is still focused.
 
 import { useNavigation } from '@react-navigation/native';
 

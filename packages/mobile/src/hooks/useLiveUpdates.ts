@@ -1,4 +1,4 @@
-// Hooks for socket-fed queries: rooms, events, and polling while the socket is down.
+// Hooks that join rooms, subscribe to socket events and poll while disconnected.
 
 import type { ServerEventName } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';
@@ -9,8 +9,8 @@ import type { SocketEventPayloads } from '../services/deviceServices';
 export const POLLING_INTERVAL_MS = 10_000;
 
 /**
- * Joins the rooms that a response names. An undefined `roomIds` keeps the current
- * rooms. `refetch` runs after a join or a reconnection, to fetch missed changes.
+ * Joins `roomIds`; undefined keeps the current rooms. Calls `refetch` after a
+ * join or a reconnection, to fetch missed changes.
  */
 export function useRooms(
   roomIds: string[] | undefined,

@@ -1,4 +1,4 @@
-// A view's height, and the onLayout handler that measures it.
+// Returns a view's height and the onLayout handler that measures it.
 
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';

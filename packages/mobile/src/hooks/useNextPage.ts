@@ -1,4 +1,4 @@
-// The onEndReached handler of a list that shows an infinite query.
+// Returns the onEndReached handler for a list that renders an infinite query.
 
 import type { FetchStatus } from '@tanstack/react-query';
 import { useQueuedFetch } from './useQueuedFetch';
@@ -12,8 +12,8 @@ export interface Paging {
 }
 
 export function useNextPage(paging: Paging | undefined) {
-  // A list reports its end again after a render, so a failed page waits for the
-  // button of PagingFooter.
+  // onEndReached fires again after each render, so only PagingFooter's button
+  // retries a failed page.
   const queueNextPage = useQueuedFetch(paging?.fetchStatus ?? 'idle', () => {
     if (paging?.hasNextPage && !paging.isFetchNextPageError)
       void paging.fetchNextPage();

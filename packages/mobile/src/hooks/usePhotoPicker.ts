@@ -1,4 +1,4 @@
-// Opens the camera or the photo library, with the prompts for its failures.
+// Opens the camera or the photo library, and shows permission and import errors.
 
 import { useDeviceServices } from '../context/DeviceServicesContext';
 import { useFeedback } from '../context/FeedbackContext';
@@ -18,7 +18,7 @@ export function usePhotoPicker() {
     if (isConfirmed) await openSystemSettings();
   }
 
-  /** Resolves with no URI if the picker is cancelled or cannot open. */
+  /** Resolves with an empty array if the picker is cancelled or cannot open. */
   async function pickPhotoUris(
     source: PhotoSource,
     maxCount: number

@@ -1,4 +1,4 @@
-// Shows the refresh spinner for the user's own pull, not for background fetches.
+// Pull-to-refresh state. `isRefreshing` stays false during background fetches.
 
 import { useState } from 'react';
 import { useIsOnline } from '../context/useAppStatus';
@@ -12,6 +12,6 @@ export function usePullToRefresh(refetch: () => Promise<unknown>) {
     void refetch().finally(() => setIsRefreshing(false));
   }
 
-  // Offline, a refetch stays pending until the connection is back.
+  // react-query pauses `refetch` while offline, so its promise stays pending.
   return { isRefreshing: isRefreshing && isOnline, startRefresh };
 }

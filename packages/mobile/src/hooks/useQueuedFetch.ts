@@ -1,5 +1,6 @@
-// Starts a fetch after the query's request in flight instead of cancelling that,
-// so that neither result is lost and a burst of calls costs two requests.
+// Queues a fetch behind the request in flight instead of cancelling that
+// request, so that both responses apply and a burst of calls sends at most two
+// requests.
 
 import type { FetchStatus } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';

@@ -1,5 +1,5 @@
-// Resolves a write whose response was lost. It reads the resource as soon as the
-// network allows, and never repeats the write.
+// Resolves a write whose response was lost. Calls `findResource` until it gets
+// a response, and never repeats the write.
 
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';

@@ -15,7 +15,7 @@ export function AndroidDateTimePicker({
 }: DateTimePickerProps) {
   const cancelPicker = useEffectEvent(() => onCancel());
 
-  // The time dialog accepts any time of the day, whatever the range.
+  // The time dialog ignores `minimumDate` and `maximumDate`.
   const confirmValue = useEffectEvent((value: Date) =>
     onConfirm(clampDate(value, minimumDate, maximumDate))
   );

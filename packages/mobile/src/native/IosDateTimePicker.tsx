@@ -1,4 +1,4 @@
-// The system's date and time wheels in a sheet with Cancel and Done.
+// The native date and time spinner in a Sheet with Cancel and Done.
 
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
@@ -20,7 +20,7 @@ export function IosDateTimePicker({
 }: DateTimePickerProps) {
   const { isDark } = useTheme();
   const [chosenValue, setChosenValue] = useState(initialValue);
-  // The wheels move an initial value into the range without reporting it.
+  // The spinner clamps its initial value without calling onValueChange.
   const value = clampDate(chosenValue, minimumDate, maximumDate);
 
   return (
@@ -28,7 +28,7 @@ export function IosDateTimePicker({
       <NativeDateTimePicker
         testID="date-time-picker"
         mode="datetime"
-        // The other displays open a popover, which would lie under the sheet.
+        // The other display modes open a popover, which the Sheet would cover.
         display="spinner"
         themeVariant={isDark ? 'dark' : 'light'}
         value={value}

@@ -1,4 +1,4 @@
-// Keeps a picker's value inside a range whose ends are optional.
+// Clamps a date between an optional minimum and maximum.
 
 export function clampDate(value: Date, minimum?: Date, maximum?: Date): Date {
   if (minimum && value < minimum) return minimum;

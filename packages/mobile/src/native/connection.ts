@@ -1,10 +1,10 @@
-// Whether the phone has a network connection. NetInfo's isInternetReachable is
-// not used: on Android it reports the system's own check, whatever the
-// configuration, and that can fail on a network that reaches our server.
+// Watches NetInfo's isConnected. isInternetReachable is not used: on Android it
+// always reports the system's own check, which can fail on a network that
+// reaches the API.
 
 import NetInfo from '@react-native-community/netinfo';
 
-/** Returns the unsubscriber. An unknown state counts as connected. */
+/** Returns the unsubscribe function. An unknown state is reported as connected. */
 export function watchConnection(
   listener: (isConnected: boolean) => void
 ): () => void {

@@ -1,5 +1,6 @@
-// The while-in-use location permission. The geolocation library cannot read its
-// state, and on iOS never answers a request that was already decided.
+// Checks and requests the while-in-use location permission. The geolocation
+// library cannot check it, and on iOS never calls back once it has been
+// decided.
 
 import { Platform } from 'react-native';
 import {
@@ -55,7 +56,7 @@ export async function checkLocationPermission(): Promise<LocationPermission> {
 
 export async function requestLocationPermission(): Promise<LocationPermission> {
   let permission = await checkLocationPermission();
-  // A request would prompt again an Android user who chose approximate location.
+  // On Android, a request would prompt again after an approximate-only grant.
   if (permission.status !== 'granted') {
     permission = await combineStatuses(
       await requestMultiple(listPermissions())

@@ -1,4 +1,4 @@
-// Gathers the phone's adapters into the object that <App> receives.
+// The native implementation of DeviceServices.
 
 import { APP_URL_PREFIX } from '@hereabouts/shared';
 import { Linking, Platform } from 'react-native';

@@ -28,7 +28,10 @@ const pressedNotificationSchema = z.object({
 });
 
 const listeners = new Set<(target: PressTarget) => void>();
-/** A launching press can arrive as an event and as the initial notification. */
+/**
+ * Deduplicates a launch press, which can arrive as an event and as the initial
+ * notification.
+ */
 const pressedIds = new Set<string>();
 /** A press that arrived before the app subscribed. */
 let pendingTarget: PressTarget | null = null;

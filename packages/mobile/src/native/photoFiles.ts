@@ -1,5 +1,5 @@
-// Re-encodes picked photos and keeps them in the documents directory, which the
-// system never purges, so that a draft's photos survive a restart.
+// Re-encodes picked photos into the documents directory, which the system never
+// purges, so that a draft's photos persist across restarts.
 
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { MAX_PHOTO_EDGE_PX } from '@hereabouts/shared';

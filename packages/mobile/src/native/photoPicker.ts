@@ -1,4 +1,4 @@
-// Takes a photo or picks some with the system's own screens.
+// Opens the system camera or photo library through react-native-image-picker.
 
 import { Platform } from 'react-native';
 import {
@@ -12,7 +12,7 @@ import { deletePickerFiles, getFileName } from './pickerFiles';
 
 async function takePhoto(): Promise<ImagePickerResponse> {
   // Without the permission, the library shows a black viewfinder on iOS.
-  // Android delegates to the camera app, which needs no permission of ours.
+  // Android delegates to the camera app, so this app needs no permission there.
   if (
     Platform.OS === 'ios' &&
     (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked'

@@ -1,5 +1,5 @@
-// Deletes the temporary copies that react-native-image-picker writes, which keep
-// a photo's GPS data. Only the app's own directory is touched, never the library.
+// Deletes react-native-image-picker's temporary copies, which contain GPS
+// metadata. It accesses only the app's own directory, never the photo library.
 
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
@@ -18,7 +18,7 @@ export function getFileName(uri: string): string {
   return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
-/** Never rejects: the next pick deletes a copy that is left behind. */
+/** Never rejects: the next pickPhotos call deletes any remaining copy. */
 export async function deletePickerFiles(
   shouldDelete: (fileName: string) => boolean
 ): Promise<void> {

@@ -76,7 +76,7 @@ function stopWatch() {
   watch = null;
 }
 
-/** Returns the unsubscriber. The watch stops with its last subscriber. */
+/** Returns the unsubscribe function. The watch stops when no subscriber remains. */
 export function subscribeToPosition(
   permission: LocationPermission,
   subscriber: Subscriber

@@ -1,4 +1,4 @@
-// Keeps session tokens in the iOS keychain or the Android keystore.
+// Stores session tokens in the iOS keychain or the Android keystore.
 
 import {
   ACCESSIBLE,

@@ -1,4 +1,4 @@
-// The navigation container in the app's theme, with sheets and toasts above it.
+// The themed NavigationContainer, with the portal host for sheets and toasts.
 
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';

@@ -1,5 +1,5 @@
-// What the app needs from the device. The entry point hands an implementation
-// to <App>; the phone's adapters are in src/native.
+// The interfaces of the device adapters. The entry point passes an
+// implementation to <App>; the native one is in src/native.
 
 import type {
   Acknowledgement,
@@ -25,9 +25,9 @@ export interface PositionFix {
   position: Position;
   accuracyM: number;
   timestampMs: number;
-  /** Android marks a fix that a mock location app supplied. */
+  /** True on Android if a mock location app supplied the fix. */
   isMocked: boolean;
-  /** Set if a read with precise access found only this coarse fix in time. */
+  /** True if a read with precise permission timed out with only this coarse fix. */
   isSignalWeak?: boolean;
 }
 
@@ -157,7 +157,7 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
-/** What a press on a notification opens. */
+/** The navigation target of a pressed notification. */
 export interface PressTarget {
   target_type: NotificationTarget['target_type'] | 'notification_list';
   target_id: string;
@@ -178,7 +178,7 @@ export interface NotificationService {
   requestPermission: () => Promise<boolean>;
   showNotification: (notification: LocalNotification) => Promise<void>;
   clearNotifications: () => Promise<void>;
-  /** Also reports the tap that launched the app. Returns the unsubscriber. */
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
   subscribeToPresses: (listener: (target: PressTarget) => void) => () => void;
 }
 
@@ -197,7 +197,7 @@ export interface SocketEventPayloads extends ServerEventPayloads {
 /** The part of socket.io-client's Socket that the app uses. */
 export interface RealtimeSocket {
   readonly connected: boolean;
-  /** False once Socket.IO has stopped reconnecting by itself. */
+  /** False once Socket.IO has stopped reconnecting automatically. */
   readonly active: boolean;
   connect(): void;
   disconnect(): void;
@@ -224,13 +224,13 @@ export interface DeviceServices {
   location: LocationService;
   map: MapPrimitives;
   photos: PhotoService;
-  /** Open for as long as it is mounted. */
+  /** Opens on mount and closes on unmount. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationService;
   tokenStorage: TokenStorage;
-  /** Holds the tokens whose sign-out has not reached the server. */
+  /** Stores the tokens of signed-out sessions that the server has not revoked yet. */
   signOutQueueStorage: TokenStorage;
-  /** Reports whether the server is reachable. Returns the unsubscriber. */
+  /** Reports whether the server is reachable. Returns the unsubscribe function. */
   watchConnectivity: (listener: (isOnline: boolean) => void) => () => void;
   /** Returns a socket that is not yet connected. */
   createSocket: (token: string | null) => RealtimeSocket;

@@ -1,5 +1,5 @@
-// Completes the end of a session once the phone is online: revokes the token of
-// a sign-out, and removes the stored data of a deleted account.
+// Session cleanup that needs a connection: revokes signed-out tokens, and
+// deletes the stored data of deleted accounts.
 
 import { hasErrorCode } from '../helpers/errors/RequestError';
 import { deleteSession, fetchAccountStatus } from './api/auth';
@@ -24,7 +24,7 @@ export async function queueSignOut(
   await saveTokens(storage, [...(await loadTokens(storage)), token]);
 }
 
-/** A token stays in `storage` until the server has ended or refused it. */
+/** Removes each token from `storage` once its DELETE succeeds or returns 401. */
 export async function sendQueuedSignOuts(storage: TokenStorage): Promise<void> {
   for (const token of await loadTokens(storage)) {
     try {
@@ -46,8 +46,9 @@ export function markSessionExpired(userId: string): Promise<void> {
 }
 
 /**
- * Checks each account with stored data but `currentUserId`, because a 401 does
- * not tell a deletion from an expiry. Resolves with true if one was deleted.
+ * Requests the status of each stored account except `currentUserId`, because a
+ * 401 does not distinguish deletion from expiry. Resolves with true if any was
+ * deleted.
  */
 export async function clearDeletedAccounts(
   currentUserId: string | undefined

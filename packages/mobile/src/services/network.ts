@@ -52,7 +52,7 @@ function pollHealth(apiBaseUrl: string, listener: BooleanListener): () => void {
 
 /**
  * Reports false while `watchConnection` reports no network, and otherwise the
- * result of polling /health. Returns the unsubscriber.
+ * result of polling /health. Returns the unsubscribe function.
  */
 export function watchReachability(
   apiBaseUrl: string,

@@ -1,4 +1,4 @@
-// Configures the services and loads what the first render needs.
+// Initializes the services and loads the StartupState for the first render.
 
 import type { SessionResponse } from '@hereabouts/shared';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
@@ -25,7 +25,7 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       // apiClient already retries.
       queries: { retry: false },
-      // A write made offline fails at once instead of being sent much later.
+      // An offline mutation fails immediately instead of pausing until reconnection.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -1,4 +1,4 @@
-// The app's colors: the themes that it shares with the server's pages, and shadows.
+// Re-exports the shared themes, and defines shadows and applyOpacity.
 
 export { DARK_THEME, LIGHT_THEME } from '@hereabouts/shared';
 export type { ColorName, ColorPair, Theme, Tone } from '@hereabouts/shared';

@@ -1,4 +1,4 @@
-// Quiet Google Maps styles, so that pins are the only saturated colour.
+// Desaturated Google Maps styles, so that pins are the only saturated color.
 
 import type { MapStyleElement } from 'react-native-maps';
 
@@ -49,7 +49,7 @@ export const LIGHT_MAP_STYLE = createMapStyle({
   label: '#63636B',
 });
 
-// Darker than the theme's surface, because shadows do not show in the dark.
+// Darker than `colors.surface`, because shadows are invisible on a dark background.
 export const DARK_MAP_STYLE = createMapStyle({
   land: '#101114',
   water: '#0E1C30',

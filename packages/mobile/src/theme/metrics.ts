@@ -8,7 +8,7 @@ export const RADII = { control: 12, card: 16, sheet: 22, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Text in bars and chips grows less than content, which scrolls. */
+/** Lower than MAX_CONTENT_FONT_SCALE, because bars and chips do not scroll. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 export const MAX_CONTENT_FONT_SCALE = 2;
 

@@ -1,4 +1,4 @@
-// The second step of sign-in: the code from the e-mail.
+// The second step of sign-in: the one-time code form.
 
 import { removeEmailTag, SIGN_IN_CODE_LENGTH } from '@hereabouts/shared';
 import MailCheck from 'lucide-react-native/icons/mail-check';

@@ -1,4 +1,4 @@
-// The first step of sign-in: the address that receives the code.
+// The first step of sign-in: the e-mail address form.
 
 import Mail from 'lucide-react-native/icons/mail';
 import { useEmailForm } from '../../hooks/auth/useSignInForms';

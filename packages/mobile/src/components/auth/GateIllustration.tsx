@@ -1,4 +1,4 @@
-// The logo inside distance rings, with pins around it.
+// The location gate's illustration: the logo, concentric rings and pins.
 
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';

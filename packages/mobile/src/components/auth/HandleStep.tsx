@@ -1,4 +1,4 @@
-// The last step of a first sign-in: the handle, which accepts the guidelines.
+// The last step of a first sign-in: the handle form and the guidelines notice.
 
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';

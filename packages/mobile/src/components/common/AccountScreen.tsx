@@ -1,4 +1,4 @@
-// A screen that needs an account. It offers sign-in if the session has ended.
+// A screen that renders `children` while signed in, and otherwise a Sign in button.
 
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';

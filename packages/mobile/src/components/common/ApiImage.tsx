@@ -1,4 +1,4 @@
-// An image at a path on the API, on a placeholder fill while it loads.
+// An Image loaded from `path` on the API, with a placeholder background.
 
 import { Image, type ImageProps } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
@@ -12,7 +12,7 @@ export function ApiImage({ path, style, ...imageProps }: ApiImageProps) {
   const { apiBaseUrl } = useDeviceServices();
   const { colors } = useTheme();
 
-  // The key keeps a recycled list row from showing the previous row's image.
+  // `key` remounts the Image, so that a recycled row does not show its previous image.
   return (
     <Image
       key={path}

@@ -1,4 +1,4 @@
-// Text in one of the theme's sizes and colors.
+// A Text with a TYPOGRAPHY variant and a theme color.
 
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -14,7 +14,7 @@ import {
 interface AppTextProps extends Omit<TextProps, 'minimumFontScale'> {
   variant?: TextVariant;
   color?: ColorName;
-  /** For bars and chips: one line, and limited growth with large system text. */
+  /** Limits the text to one line and MAX_CONTROL_FONT_SCALE, for bars and chips. */
   isCompact?: boolean;
 }
 
@@ -30,7 +30,8 @@ export function AppText({
 
   return (
     <Text
-      // At twice its size, one word of a screen title is wider than a small phone.
+      // At MAX_CONTENT_FONT_SCALE, one word of a `screenTitle` overflows a
+      // narrow window.
       maxFontSizeMultiplier={
         isCompact || variant === 'screenTitle'
           ? MAX_CONTROL_FONT_SCALE

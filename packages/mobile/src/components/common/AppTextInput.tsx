@@ -1,4 +1,4 @@
-// A bare text input in the theme's type and colors.
+// An unlabeled TextInput with the theme's typography and colors.
 
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';

@@ -1,4 +1,4 @@
-// A small tinted pill that states a status.
+// A status label on a tinted, rounded background.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// The bar under a screen's content that holds its main action.
+// The bottom action bar of a screen, padded by the safe-area inset.
 
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// A labelled button.
+// A labeled button with color variants and a loading state.
 
 import type { LucideIcon } from 'lucide-react-native';
 import {

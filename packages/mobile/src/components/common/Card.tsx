@@ -1,4 +1,4 @@
-// A soft, padded surface.
+// A padded, rounded View with the surface color and a shadow.
 
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';

@@ -1,4 +1,4 @@
-// A recycling list of cards with the app's margins and refresh spinner.
+// A FlashList of cards with standard padding, pull to refresh and paging.
 
 import {
   FlashList,
@@ -49,7 +49,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
-      // The default would keep a new first card out of sight, above the top.
+      // The default would insert a new first card above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         ...styles.content,

@@ -1,5 +1,5 @@
-// How much of a text's limit is used. Inputs take no maxLength, which counts
-// UTF-16 units and cuts pasted text silently.
+// Renders the character count of `text` against `maxLength`. Inputs omit the
+// maxLength prop, which counts UTF-16 units and silently truncates pasted text.
 
 import { countCharacters } from '@hereabouts/shared';
 import { AppText } from './AppText';

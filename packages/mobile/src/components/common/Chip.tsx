@@ -12,7 +12,7 @@ interface ChipProps {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
-  /** A selected chip is inverted, so its icons need the `background` colour. */
+  /** A selected chip is inverted, so its icons need the `background` color. */
   isSelected?: boolean;
   isDisabled?: boolean;
   leading?: ReactNode;

@@ -1,4 +1,4 @@
-// Wrapping chips that belong to one field.
+// A wrapping radio or checkbox group of Chips.
 
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';

@@ -1,4 +1,5 @@
-// The children of an AppText: a contact whose phone numbers and e-mail addresses are links.
+// Renders the phone numbers and e-mail addresses in `contactText` as links. Use
+// it inside an AppText.
 
 import { Linking, StyleSheet, Text } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';

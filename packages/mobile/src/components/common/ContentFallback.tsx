@@ -1,4 +1,4 @@
-// What stands in for one post or question: it is loading, failed or removed.
+// The loading, error and not-found screen of a post or a question.
 
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import type { ComponentProps } from 'react';

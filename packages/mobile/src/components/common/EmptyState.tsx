@@ -1,4 +1,4 @@
-// What a screen or a list says when it has nothing to show, and what to do next.
+// The icon, title, message and actions of an empty screen or list.
 
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
-  /** Buttons. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-// One point of an explanation: an icon, a short title and a sentence.
+// A row with an icon tile, a title and a description.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// Draws the current confirmation prompt and toast.
+// Renders the confirmation dialog and the toast of FeedbackContext.
 
 import { useFeedbackState } from '../../context/FeedbackContext';
 import { Button } from './Button';

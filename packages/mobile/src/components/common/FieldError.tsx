@@ -1,11 +1,11 @@
-// The validation message beside a field.
+// Renders a field's validation error and announces it to screen readers.
 
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }) {
-  // VoiceOver reads out neither an alert role nor a live region.
+  // VoiceOver announces neither role="alert" nor a live region.
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

@@ -1,4 +1,4 @@
-// A screen's main action, floating over the bottom right of its list.
+// A floating action button at the bottom right of a screen.
 
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ interface FloatingButtonProps {
   onPress: () => void;
 }
 
-/** The bottom padding that lets a list scroll clear of the button. */
+/** The list padding that prevents the button from covering the last item. */
 export const FLOATING_BUTTON_CLEARANCE = 84;
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps) {

@@ -1,5 +1,5 @@
-// A scrolling form over its action bar. The bar stays above the keyboard and the
-// focused field scrolls above both, also where Android ignores adjustResize.
+// A keyboard-aware form layout. The action bar stays above the keyboard and the
+// focused field scrolls above both, even where Android ignores adjustResize.
 
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-// A decorative Lucide icon in one of the theme's colours.
+// A Lucide icon in a theme color, hidden from screen readers.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';

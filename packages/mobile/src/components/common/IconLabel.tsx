@@ -1,4 +1,4 @@
-// A short piece of metadata after its icon.
+// An icon followed by a metadata label.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// A row that opens another screen.
+// A Row with an icon tile and a chevron, for navigation.
 
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

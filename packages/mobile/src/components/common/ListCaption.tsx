@@ -1,4 +1,4 @@
-// A sentence above a list that says what its items do.
+// A caption above a list.
 
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';

@@ -1,6 +1,7 @@
-// A FlashList row that passes a layout event only to its current handler. FlashList's
-// handler holds the row's index, and throws "index out of bounds, not enough layouts"
-// if the list has shrunk since: https://github.com/Shopify/flash-list/issues/2291
+// A FlashList cell that passes layout events only to its current onLayout.
+// FlashList's handler captures the row index, and throws "index out of bounds,
+// not enough layouts" if the list has shrunk:
+// https://github.com/Shopify/flash-list/issues/2291
 
 import { useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';

@@ -1,4 +1,4 @@
-// Shows whether updates arrive at once, or the socket is down.
+// A badge for the socket's state: Live, Reconnecting or Paused.
 
 import { StyleSheet, View } from 'react-native';
 import { useRealtime } from '../../context/RealtimeContext';

@@ -1,4 +1,4 @@
-// A tinted line of advice or status, with an optional action.
+// A tinted inline message with an optional action.
 
 import type { LucideIcon } from 'lucide-react-native';
 import {
@@ -25,7 +25,7 @@ interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** With less room for the message, the action moves under it. */
+/** Below this message width, the action wraps to the next line. */
 const MIN_MESSAGE_WIDTH = 110;
 
 export function Notice({

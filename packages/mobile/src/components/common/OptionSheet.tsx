@@ -1,4 +1,4 @@
-// A sheet of actions or choices. Choosing one closes the sheet.
+// A Sheet that lists `options`. Pressing an option closes it.
 
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';

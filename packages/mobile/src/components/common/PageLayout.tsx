@@ -1,4 +1,4 @@
-// A scrolling page of sections, clear of the home bar.
+// A ScrollView for a page of sections, padded by the bottom safe-area inset.
 
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -1,4 +1,5 @@
-// The end of a paged list: a spinner while a page loads, or a button if it failed.
+// A paged list's footer: a spinner while a page loads, or a retry button after
+// an error.
 
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';

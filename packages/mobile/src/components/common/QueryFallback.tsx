@@ -1,4 +1,4 @@
-// What stands in for a query without data: a skeleton, offline, or an error.
+// Renders the skeleton, offline or error state of a query without data.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';

@@ -25,7 +25,7 @@ interface QueryListProps<Item> extends Pick<
   emptyState: ReactElement;
   skeleton?: ReactElement;
   header?: ReactNode;
-  /** What a pull runs, where that is more than the query's own refetch. */
+  /** The pull-to-refresh handler. Defaults to `query.refetch`. */
   onRefresh?: () => Promise<unknown>;
 }
 

@@ -12,7 +12,7 @@ interface RowProps {
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
-  /** Beside the title, or under it where large text needs the width. */
+  /** Rendered beside the title. Wraps below it at large font scales. */
   badge?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;

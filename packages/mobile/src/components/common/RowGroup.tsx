@@ -1,4 +1,4 @@
-// A card of rows with a divider between each two.
+// A Card that renders a divider between its children.
 
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// The background of a screen, clear of the status bar.
+// A screen's root view, with the background color and the top and side insets.
 
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 interface ScreenHeaderProps {
   title: string;
-  /** A modal has Cancel where a pushed screen has Back. */
+  /** Replaces the Back button with Cancel. */
   isModal?: boolean;
   trailing?: ReactNode;
 }

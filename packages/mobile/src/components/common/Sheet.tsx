@@ -18,13 +18,14 @@ import { WindowOverlay } from './WindowOverlay';
 interface SheetProps {
   title: string;
   message?: string;
-  /** False for content with vertical gestures of its own. The handle still drags. */
+  /** False if `children` handle vertical gestures. The handle stays draggable. */
   isContentDraggable?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-// A screen reader would tap the backdrop's centre, which can lie under the sheet.
+// Not accessible: a screen reader taps the backdrop's center, which the sheet
+// can cover.
 function renderBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop

@@ -1,4 +1,4 @@
-// Pulsing placeholder cards in the shape of the content that is loading.
+// Animated placeholder cards for content that is loading.
 
 import { useEffect } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';

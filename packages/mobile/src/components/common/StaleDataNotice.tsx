@@ -1,4 +1,4 @@
-// Says that the content under it is not current: offline, a failed refetch, or saved.
+// A Notice for stale data: offline, after a refetch error, or restored from storage.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,7 +15,7 @@ interface StaleDataNoticeProps {
     isFetchNextPageError?: boolean;
     refetch: () => Promise<unknown>;
   };
-  /** When saved content was last current. Null if the content is not saved. */
+  /** The time of the saved content's last update. Null if the content is current. */
   savedAtMs?: number | null;
   style?: StyleProp<ViewStyle>;
 }

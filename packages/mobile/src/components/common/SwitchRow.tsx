@@ -10,7 +10,7 @@ interface SwitchRowProps {
   subtitle?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  /** The text stays readable, because it gives the reason for the lock. */
+  /** Disables the switch but does not dim `subtitle`, which gives the reason. */
   isLocked?: boolean;
 }
 

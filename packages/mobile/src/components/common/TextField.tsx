@@ -1,4 +1,4 @@
-// A labelled, boxed text input that is bound to a react-hook-form field.
+// A labeled text input that is bound to a react-hook-form field.
 
 import {
   useController,
@@ -19,7 +19,7 @@ interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
-  /** Shows a counter up to this many characters. */
+  /** Shows a CharacterCounter with this `maxLength`. */
   counterLimit?: number;
 }
 

@@ -1,4 +1,4 @@
-// A short message at the top of the window, where the keyboard cannot cover it.
+// Renders a toast at the top of the window, where the keyboard cannot cover it.
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

@@ -1,4 +1,4 @@
-// The base of every control: a button with pressed and disabled states.
+// A Pressable with the button role and pressed and disabled styles.
 
 import {
   Pressable,

@@ -1,4 +1,4 @@
-// Draws its children over every screen. Touches beside them pass through.
+// Renders `children` in a portal above every screen. Touches outside them pass through.
 
 import { Portal } from '@gorhom/portal';
 import { useId, type ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { useHiddenScreens } from '../../context/ModalOverlayContext';
 
 interface WindowOverlayProps {
-  /** Keeps a screen reader inside the overlay. */
+  /** Restricts screen reader focus to the overlay. */
   isModal: boolean;
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function WindowOverlay({ isModal, children }: WindowOverlayProps) {
     </View>
   );
 
-  // On iOS a native modal screen lies above the root view and its portal host.
+  // On iOS a native modal screen covers the root view and its portal host.
   return (
     <Portal>
       {Platform.OS === 'ios' ? (

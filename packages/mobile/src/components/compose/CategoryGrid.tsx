@@ -1,4 +1,4 @@
-// The choice of a post's category. The grid collapses to one row once it is made.
+// The category radio grid. It collapses to one row after a selection.
 
 import { CATEGORIES } from '@hereabouts/shared';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-// The header and the form of a new post.
+// The Compose screen's header, form and sheets.
 
 import { StyleSheet } from 'react-native';
 import { listUnreviewedPhotos } from '../../helpers/compose/postDraft';
@@ -68,7 +68,7 @@ export function ComposeForm() {
         <DraftNotices draft={draft} />
         <CategoryGrid form={form} />
         <PostFields form={form} title="Your post">
-          {/* Below the title, so that loading them does not move that input. */}
+          {/* Below the title input, so that loading them does not shift it. */}
           {preview.similarPosts.length > 0 && (
             <Section title="Already posted nearby">
               <RowGroup>

@@ -1,4 +1,4 @@
-// One of a kind's own fields, with the control that its definition names.
+// Renders one detail field with the input that `definition.control` selects.
 
 import {
   DETAIL_TEXT_LENGTH,
@@ -56,7 +56,7 @@ export function DetailRow({ form, name, definition }: DetailRowProps) {
         />
       );
     case 'switch':
-      // Off means "not stated", which is different from "No".
+      // Off maps to null (unspecified), not to false.
       return (
         <SwitchRow
           title={label}

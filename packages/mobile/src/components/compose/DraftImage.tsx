@@ -1,5 +1,5 @@
-// A draft's photo: the server's version once its faces are blurred, otherwise the
-// file on the phone.
+// Renders a DraftPhoto: the server's blurred version if available, otherwise
+// the local file.
 
 import { Image, type ImageProps } from 'react-native';
 import type { DraftPhoto } from '../../helpers/compose/postDraft';

@@ -1,5 +1,4 @@
-// Notices at the top of Compose about fields further down: times that were
-// reset, and a pin that may not be where the author expects.
+// Compose's notices for expired draft times and for an imprecise or reset pin.
 
 import { MAX_POSITION_ACCURACY_M } from '@hereabouts/shared';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,7 +21,7 @@ export function DraftNotices({ draft }: { draft: PostDraft }) {
   const isRestored = hasDraftContent(initialDraft);
   const { startsAt, endsAt } = draft.values.times;
 
-  // The message stays after the pin moves, so that the map does not jump.
+  // Ignores later pin moves, to avoid a layout shift of the map.
   function describePinOrigin(): string | null {
     if (isRestored && initialDraft.pinPosition) return null;
     if (!fix)

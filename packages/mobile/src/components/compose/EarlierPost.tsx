@@ -1,5 +1,5 @@
-// The notice and the choice for a post that an earlier attempt stored, and that
-// has ended or differs from the draft.
+// The notice and the option sheet for a post that an earlier request stored,
+// and that has expired or differs from the draft.
 
 import type { Post } from '@hereabouts/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

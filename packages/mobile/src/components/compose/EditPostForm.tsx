@@ -1,4 +1,4 @@
-// The form that edits a post, or the reason why the post can no longer change.
+// The Edit post form, or an EmptyState once the post is no longer editable.
 
 import {
   EDIT_WINDOW_MS,
@@ -44,7 +44,7 @@ export function EditPostForm({ post }: { post: Post }) {
   const { form, isDirty, saveChanges } = useEditPost(post);
   const lockReason = findLockReason(post, now);
 
-  // With unsaved changes the form stays, so that their text can be copied.
+  // A dirty form stays mounted, so that the user can copy its text.
   if (lockReason && !isDirty)
     return (
       <EmptyState icon={Lock} title="Editing has closed" message={lockReason}>

@@ -11,7 +11,7 @@ interface FieldRowProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Takes the row's full width, under the label and the control. */
+  /** Rendered at full width, below the label and the control. */
   footer?: ReactNode;
   children?: ReactNode;
 }

@@ -1,4 +1,4 @@
-// Where the post goes, and how exactly others will see that.
+// Compose's position picker and Sensitive location switch.
 
 import { SENSITIVE_AREA_RADIUS_M, type Position } from '@hereabouts/shared';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';

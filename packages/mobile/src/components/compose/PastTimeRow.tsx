@@ -1,4 +1,4 @@
-// A time in the past, such as when a pet was last seen.
+// A form row that picks a past time, such as when a pet was last seen.
 
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';

@@ -1,5 +1,6 @@
-// A large view of a draft's photo, in which the author keeps or removes it.
-// Keeping a blurred photo marks it as reviewed, so it must have loaded first.
+// A Sheet that previews a DraftPhoto with Keep and Remove buttons. Keep sets
+// `isReviewed` on a blurred photo, so it is disabled until the image has
+// loaded.
 
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';

@@ -20,7 +20,7 @@ interface PhotoTileProps {
   upload: PhotoUpload;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
-  /** The image. */
+  /** The thumbnail image. */
   children: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-// The draft's photos, each with its own error.
+// Compose's photo tiles, with an error notice per failed or rejected upload.
 
 import { MAX_PHOTOS_PER_POST } from '@hereabouts/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  // Four tiles and their gaps fit one line of the narrowest phone.
+  // Four tiles and their gaps fit one row of a 320 pt window.
   tile: {
     width: '22.8%',
     aspectRatio: 1,

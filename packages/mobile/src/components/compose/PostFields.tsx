@@ -1,4 +1,4 @@
-// The fields that Compose and Edit share, laid out from the kind's definition.
+// The fields that Compose and Edit share, generated from POST_KINDS.
 
 import {
   BODY_LENGTH,

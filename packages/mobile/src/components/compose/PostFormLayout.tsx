@@ -1,5 +1,5 @@
-// The post form over its submit button. It ignores touches while submitting, and
-// scrolls to the topmost error afterwards.
+// The layout of the post form and its submit button. It ignores touches while
+// submitting, and then scrolls to the topmost ErrorAnchor.
 
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ interface PostFormLayoutProps {
   form: PostForm;
   submitLabel: string;
   submittingLabel: string;
-  /** Shown above the button, wherever the form is scrolled. */
+  /** Rendered in the action bar, above the submit button. */
   submitNote?: ReactNode;
   isSubmitDisabled: boolean;
   onSubmit: () => void;

@@ -1,4 +1,4 @@
-// A live post that the draft might duplicate, with the offer to confirm it.
+// A possible duplicate of the draft, with a Confirm this instead button.
 
 import type { Post } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';

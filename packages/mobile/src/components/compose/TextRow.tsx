@@ -1,4 +1,4 @@
-// A text field of the post form. It grows with its text and counts characters.
+// An auto-growing text field of the post form, with a character counter.
 
 import { countCharacters } from '@hereabouts/shared';
 import { useState } from 'react';
@@ -21,7 +21,7 @@ interface TextRowProps {
   isVerbatim?: boolean;
 }
 
-// Longer text takes the full width, with its counter below.
+// Above this length, the counter moves below the input.
 const MAX_INLINE_COUNTER_LENGTH = 20;
 
 export function TextRow({
@@ -39,7 +39,7 @@ export function TextRow({
   const [isFocused, setIsFocused] = useState(false);
   const length = countCharacters(value);
   const isCounterInline = length <= MAX_INLINE_COUNTER_LENGTH;
-  // A counter below the text stays after a blur, so that the form does not jump.
+  // The footer counter stays after a blur, to avoid a layout shift.
   const hasCounter = !isCounterInline || (isFocused && length > 0);
   const counter = hasCounter && (
     <View style={isCounterInline ? styles.inlineCounter : styles.footerCounter}>

@@ -1,4 +1,4 @@
-// Tells the author of hidden content who hid it and why.
+// A Notice that shows `hidden_by` and `reasons` to the author of hidden content.
 
 import type { ContentType, HiddenStatus } from '@hereabouts/shared';
 import EyeOff from 'lucide-react-native/icons/eye-off';

@@ -1,4 +1,4 @@
-// The entry to the moderation queue, with the number of open items.
+// The row that opens the moderation queue, with the open item count.
 
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';

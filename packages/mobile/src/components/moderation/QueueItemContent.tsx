@@ -1,4 +1,4 @@
-// All that a queue item's author wrote and attached, without truncation.
+// A queue item's title, text, facts and photos, without truncation.
 
 import { listPostFacts, type ModerationItem } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';

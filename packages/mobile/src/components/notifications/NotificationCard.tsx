@@ -1,4 +1,4 @@
-// One stored notification. It opens its post or thread.
+// A notification's card. A press opens its target.
 
 import type { NotificationKind, UserNotification } from '@hereabouts/shared';
 import type { LucideIcon } from 'lucide-react-native';

@@ -1,4 +1,4 @@
-// A category's icon on its tint.
+// A category's IconTile in the category's colors.
 
 import type { Category } from '@hereabouts/shared';
 import { POST_KINDS } from '../../config/postKinds';

@@ -1,4 +1,4 @@
-// A post in a list. It reads the store itself, so an event renders one card.
+// A post's card. It selects its post by `postId`, so an event re-renders one card.
 
 import { memo } from 'react';
 import { Card } from '../common/Card';

@@ -1,4 +1,4 @@
-// A post's summary, which opens its detail, over its vote buttons.
+// A card's PostSummary, which opens PostDetail, and its VoteButtons.
 
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';

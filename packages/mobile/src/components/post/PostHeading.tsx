@@ -1,4 +1,4 @@
-// The top line of a post: its kind, update count, latest vote and trust badge.
+// A post's heading: its kind, update count, latest vote and trust badge.
 
 import {
   describePostKind,

@@ -1,4 +1,4 @@
-// Placeholders in the shape of post cards.
+// A Skeleton with the layout of post cards.
 
 import { Skeleton, type SkeletonBar } from '../common/Skeleton';
 

@@ -1,4 +1,4 @@
-// Edit, Close, Post again and Delete, for a post's author.
+// The Edit, Close, Post again and Delete buttons for a post's author.
 
 import {
   CLOSE_REASON_LABELS,
@@ -109,6 +109,6 @@ export function AuthorActions({ post }: { post: Post }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   prompt: { width: '100%', textAlign: 'center' },
-  // The small padding fits four buttons in one row of the narrowest phone.
+  // With this padding, four buttons fit one row of a 320 pt window.
   button: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
 });

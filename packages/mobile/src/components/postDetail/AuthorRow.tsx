@@ -1,4 +1,4 @@
-// Who posted and when, with Follow for other people's posts.
+// A post's author and age, with a Follow button unless it is the viewer's post.
 
 import type { Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// Back, Share and the menu, floating over the top of a post's detail.
+// PostDetail's floating toolbar: the Back, Share and menu buttons.
 
 import type { Post } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';

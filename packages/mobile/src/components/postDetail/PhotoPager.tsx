@@ -1,4 +1,4 @@
-// Photos side by side, one per swipe, with the position among them.
+// A horizontal pager of photos with a page counter.
 
 import type { Photo } from '@hereabouts/shared';
 import { useState, type ReactElement } from 'react';

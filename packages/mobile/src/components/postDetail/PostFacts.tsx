@@ -1,4 +1,4 @@
-// The facts of a post's kind, as tiles.
+// Renders a post's `details` as a grid of labeled tiles.
 
 import { listPostFacts, type Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,4 @@
-// Where and when a post is: a small map that opens the Map tab, the times and
-// directions.
+// PostDetail's map preview, time range and Directions row.
 
 import {
   calculateTrustState,

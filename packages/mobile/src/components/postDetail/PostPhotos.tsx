@@ -1,4 +1,4 @@
-// The photos on top of a post's detail. A tap opens them full screen.
+// PostDetail's photo pager. A press opens PhotoViewer.
 
 import type { Photo } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
@@ -13,7 +13,7 @@ interface PostPhotosProps {
   height: number;
 }
 
-// A photo is shown whole if filling the frame would leave less of it visible.
+// Uses `contain` if `cover` would show less than this fraction of the photo.
 const MIN_VISIBLE_FRACTION = 0.85;
 const BACKDROP_BLUR_RADIUS = 12;
 
@@ -35,7 +35,7 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
         }
         style={[styles.photo, isWhole && { paddingTop: insets.top }]}
       >
-        {/* The thumbnail shows while the photo loads, and around a whole photo. */}
+        {/* The placeholder while loading, and the backdrop in `contain` mode. */}
         <ApiImage
           path={photo.thumbnail_url}
           blurRadius={isWhole ? BACKDROP_BLUR_RADIUS : 0}

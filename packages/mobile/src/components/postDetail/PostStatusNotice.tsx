@@ -1,4 +1,4 @@
-// Says why a post is not under Now: it is hidden, scheduled, closed or over.
+// The Notice for a hidden, scheduled, closed or expired post.
 
 import { describePostEnding, type Post } from '@hereabouts/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -20,7 +20,8 @@ export function PostStatusNotice({ post }: { post: Post }) {
     return (
       <Notice icon={Clock} tone="primary" message={describePostEnding(post)} />
     );
-  // `now` can be behind the server's clock, at which an unscheduled post starts.
+  // An unscheduled post has `starts_at` equal to `created_at`, which can be
+  // after `now` if the device clock is behind.
   const isScheduled = startsAt > now && post.starts_at !== post.created_at;
   if (!isOwnPost || !isScheduled) return null;
 

@@ -1,4 +1,4 @@
-// Explains a post's trust: who confirmed, and how far it is from verified.
+// A post's vote counts and its progress meter toward the verified state.
 
 import {
   calculateTrustState,

@@ -1,4 +1,4 @@
-// A whole photo that a pinch or a double tap enlarges, and a drag then moves.
+// A photo with pinch, double-tap and pan gestures, and loading and error states.
 
 import type { Photo } from '@hereabouts/shared';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -47,7 +47,7 @@ export function ZoomablePhoto({
   const offset = useSharedValue({ x: 0, y: 0 });
   const fitScale = Math.min(width / photo.width, height / photo.height);
 
-  // Keeps the photo's edges from moving inside the window's.
+  // Limits the offset so that the scaled photo leaves no gap at a window edge.
   function clampOffset(
     { x, y }: { x: number; y: number },
     currentScale: number

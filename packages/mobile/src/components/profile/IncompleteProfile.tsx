@@ -1,4 +1,4 @@
-// The profile of an account that left sign-in before picking a handle.
+// The Profile tab's content for an account without a handle.
 
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useMemberAction } from '../../context/MemberActionContext';

@@ -1,4 +1,4 @@
-// One of the user's answers under its question. It opens the thread.
+// A card with one of the user's answers and its question. A press opens the thread.
 
 import type { OwnAnswer } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';

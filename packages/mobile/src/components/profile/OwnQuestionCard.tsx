@@ -1,4 +1,4 @@
-// One of the user's questions, with its status. It opens the thread.
+// A card with one of the user's questions and its status. A press opens the thread.
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';

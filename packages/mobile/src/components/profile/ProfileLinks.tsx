@@ -1,4 +1,4 @@
-// The entries from Profile to Notifications, Following and the moderation queue.
+// Profile's links to Notifications, Following and the moderation queue.
 
 import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';

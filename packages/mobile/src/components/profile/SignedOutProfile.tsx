@@ -1,4 +1,4 @@
-// What an account adds, and the pages that need none.
+// The Profile tab's content while signed out: a sign-in card and public links.
 
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';

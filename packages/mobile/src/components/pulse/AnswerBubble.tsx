@@ -1,4 +1,4 @@
-// One answer. A tap on someone else's opens Report and Block.
+// An answer in a thread. Pressing another user's answer calls `onOpenMenu`.
 
 import type { PulseAnswer } from '@hereabouts/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';

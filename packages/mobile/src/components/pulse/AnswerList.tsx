@@ -1,4 +1,4 @@
-// A question over its answers, oldest first.
+// A thread's list: QuestionBanner, then the answers, oldest first.
 
 import type { PulseAnswer, PulseThread } from '@hereabouts/shared';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-// What a thread without answers says, while it is open and once it has closed.
+// The empty state of an open or a closed thread.
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import MessageCircle from 'lucide-react-native/icons/message-circle';

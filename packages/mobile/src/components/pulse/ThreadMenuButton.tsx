@@ -1,4 +1,4 @@
-// The header action of a thread: Close for the asker, the menu for others.
+// A thread's header button: Close for the author, ContentMenu for other users.
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';

@@ -1,4 +1,4 @@
-// The entries to a member's handle and blocked users.
+// The Settings links to the Change handle and Blocked users screens.
 
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';

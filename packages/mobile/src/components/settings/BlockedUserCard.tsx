@@ -1,4 +1,4 @@
-// A blocked user, with Unblock.
+// A blocked user's card with an Unblock button.
 
 import type { Author } from '@hereabouts/shared';
 import { useUnblock } from '../../hooks/moderation/useBlockedUsers';

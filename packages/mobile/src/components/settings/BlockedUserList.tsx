@@ -1,4 +1,4 @@
-// The people whom the user has blocked.
+// The list of the user's blocked users.
 
 import Ban from 'lucide-react-native/icons/ban';
 import { useBlockedUsers } from '../../hooks/moderation/useBlockedUsers';

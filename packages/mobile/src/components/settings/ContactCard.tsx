@@ -1,4 +1,4 @@
-// The operator's e-mail address, which opens the phone's mail app.
+// A row with the operator's e-mail address. A press opens a mailto: URL.
 
 import Mail from 'lucide-react-native/icons/mail';
 import { Linking } from 'react-native';

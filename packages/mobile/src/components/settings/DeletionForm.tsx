@@ -1,4 +1,4 @@
-// Explains account deletion and takes the typed confirmation.
+// The account deletion form: DELETION_EFFECTS and the confirmation field.
 
 import { DELETION_CONFIRMATION, DELETION_EFFECTS } from '@hereabouts/shared';
 import { ICONS } from '../../config/icons';

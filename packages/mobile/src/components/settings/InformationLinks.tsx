@@ -1,4 +1,4 @@
-// The entries to the guidelines, privacy and about pages.
+// The links to the Guidelines, Privacy and About screens.
 
 import { useNavigation } from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';

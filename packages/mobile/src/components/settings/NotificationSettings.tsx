@@ -1,4 +1,4 @@
-// The notification switches, under the state of the system's permission.
+// The Settings section with the permission notice and the notification switches.
 
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';

@@ -1,4 +1,4 @@
-// A switch that is stored in the user's account as soon as it changes.
+// A SwitchRow that saves a `notify_*` field of the account on each change.
 
 import {
   useNotificationSwitch,

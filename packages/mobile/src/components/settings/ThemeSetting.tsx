@@ -1,4 +1,4 @@
-// The choice between the light, the dark and the system's theme.
+// The Settings section that selects the system, light or dark theme.
 
 import { usePreferences } from '../../context/PreferencesContext';
 import { Section } from '../common/Section';

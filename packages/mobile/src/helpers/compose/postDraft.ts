@@ -1,4 +1,4 @@
-// The draft of a new post, and the pure functions on it.
+// The PostDraft type and its pure functions.
 
 import {
   CATEGORY_RULES,
@@ -32,12 +32,12 @@ export interface DraftPhoto {
   /** The server checks each id once, with or without blurring faces. */
   uploadId: string;
   upload: PhotoUpload;
-  /** The author has seen and accepted the blurred version. */
+  /** True once the author has accepted the blurred version. */
   isReviewed: boolean;
 }
 
 export interface PostDraft {
-  /** Stable across retries, so that a lost response makes no duplicate. */
+  /** Constant across retries, so that POST /posts is idempotent. */
   postId: string;
   /** Unless `unsent`, the server may have stored a post under `postId`. */
   status: 'unsent' | 'sending' | 'unconfirmed';
@@ -48,7 +48,7 @@ export interface PostDraft {
   photos: DraftPhoto[];
 }
 
-// Below the 15 minutes for which a signed URL is valid.
+// Less than the signed URL's lifetime of 15 minutes.
 const MAX_URL_AGE_MS = 10 * MINUTE_MS;
 
 export function createDraft(): PostDraft {
@@ -106,7 +106,7 @@ export function listUnreviewedPhotos({
     : [];
 }
 
-/** True when the draft holds text, details or photos. */
+/** Returns true if the draft has a title, body, detail or photo. */
 export function hasDraftContent({ values, photos }: PostDraft): boolean {
   const detailValues = Object.values(values.details).flatMap(details =>
     Object.values(details)
@@ -169,7 +169,7 @@ function hasImmutableFields(post: Post, draft: PostDraft): boolean {
   );
 }
 
-/** True if `post` equals `draft` and has not ended. */
+/** Returns true if `post` equals `draft` and has not expired. */
 export function isPublishedDraft(post: Post, draft: PostDraft): boolean {
   return (
     post.state !== 'expired' &&
@@ -178,7 +178,7 @@ export function isPublishedDraft(post: Post, draft: PostDraft): boolean {
   );
 }
 
-/** True if an edit can make `post` equal to `draft`. */
+/** Returns true if PATCH /posts/:id can make `post` equal to `draft`. */
 export function canApplyDraft(
   post: Post,
   draft: PostDraft,

@@ -28,12 +28,12 @@ export interface PostFormValues {
   category: Category | null;
   title: string;
   body: string;
-  /** By category, so that switching the category and back loses nothing. */
+  /** Keyed by category, so that a category change preserves the entered details. */
   details: Partial<Record<Category, DetailValues>>;
   times: PostTimes;
 }
 
-/** Messages by the API's field path, such as `details.pet_name`. */
+/** Error messages keyed by the API's field path, such as `details.pet_name`. */
 export type FieldErrors = Partial<Record<string, string>>;
 
 export const EMPTY_FORM_VALUES: PostFormValues = {
@@ -161,7 +161,7 @@ export function toUpdateRequest(
   };
 }
 
-/** True if `post` has the normalized content and the times of `values`. */
+/** Returns true if `post` has the normalized content and the times of `values`. */
 export function hasFormValues(post: Post, values: PostFormValues): boolean {
   // Parsing orders the keys as the schema does.
   const serializeValues = (formValues: PostFormValues) =>

@@ -1,4 +1,4 @@
-// A post's time window as the form holds it, and its conversion to timestamps.
+// The PostTimes form value and its conversion to timestamps.
 
 import {
   DEFAULT_POST_DURATION_MS,
@@ -29,7 +29,7 @@ export function resolvePostTimes(times: PostTimes, now: Date) {
   return { startsAt, endsAt };
 }
 
-/** Sends only picked timestamps, so that the device's clock has no effect. */
+/** Includes only picked timestamps, so that the device clock has no effect. */
 export function toRequestTimes({
   startsAt,
   endsAt,
@@ -46,7 +46,7 @@ export function toRequestTimes({
   };
 }
 
-/** Names the part of the feed that lists a post that starts after `now`. */
+/** Describes the feed tab of a post whose `startsAt` is after `now`. */
 export function describeFeedPlacement(startsAt: Date, now: Date): string {
   switch (differenceInCalendarDays(startsAt, now)) {
     case 0:

@@ -1,8 +1,8 @@
-// The value of a choice field after a tap on one of its options.
+// Computes a choice field's value after one option is toggled.
 
 import type { DetailField, DetailValue } from '@hereabouts/shared';
 
-/** Returns null for an empty selection. Several options keep their display order. */
+/** Returns null for an empty selection. Multiple options are in display order. */
 export function toggleOption(
   field: Extract<DetailField, { options: unknown }>,
   value: DetailValue | null,

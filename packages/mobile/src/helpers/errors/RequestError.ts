@@ -1,4 +1,4 @@
-// A failed API request or socket event.
+// The error class for failed API requests and socket events, and its predicates.
 
 import type { ErrorCode } from '@hereabouts/shared';
 
@@ -36,7 +36,7 @@ export function hasErrorCode(
   return error instanceof RequestError && codes.includes(error.code);
 }
 
-/** No response arrived, so the server may or may not have applied the write. */
+/** Returns true if no response arrived, so the outcome of a write is unknown. */
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'timeout', 'network_error');
 }

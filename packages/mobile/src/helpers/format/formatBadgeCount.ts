@@ -1,4 +1,4 @@
-// A count that fits in a badge.
+// Formats a badge count, capped at MAX_BADGE_COUNT.
 
 const MAX_BADGE_COUNT = 99;
 

@@ -1,4 +1,4 @@
-// Times as text, in the phone's time zone and 12- or 24-hour format.
+// Formats times and durations in the device's time zone and 12- or 24-hour format.
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hereabouts/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -64,7 +64,7 @@ export function formatTimeRange(
   return `${start} to ${endDay}${formatTimeOfDay(endsAt, clock)}`;
 }
 
-/** "Sun, Jun 14, 8:15 AM", for text that is read on another day. */
+/** "Sun, Jun 14, 8:15 AM". Uses no relative day, for shared text. */
 export function formatDatedTime(date: Date, clock: Clock): string {
   return `${format(date, 'EEE, MMM d')}, ${formatTimeOfDay(date, clock)}`;
 }

@@ -1,4 +1,4 @@
-// Merges the server's notifications with the phone's area alerts.
+// Merges server notifications with the locally stored area alerts.
 
 import {
   calculateDistanceM,
@@ -15,7 +15,7 @@ import {
 // The largest search radius.
 const MAX_LOCAL_DISTANCE_M = 10_000;
 
-/** True for the kinds that an area alert about the same post would duplicate. */
+/** Returns true for the kinds that an area alert for the same post would duplicate. */
 export function isNewPostNotification({ kind }: UserNotification): boolean {
   return kind === 'follow' || kind === 'safety_alert';
 }
@@ -36,7 +36,7 @@ export function addDistantTown(
     : { ...notification, title: `${notification.title} in ${location.town}` };
 }
 
-/** Newest first. An alert older than the loaded pages waits for the next page. */
+/** Sorts newest first. Omits alerts older than `pages` while another page exists. */
 export function mergeNotifications(
   pages: NotificationsResponse[],
   alerts: StoredAlert[]
@@ -62,7 +62,10 @@ export function mergeNotifications(
   };
 }
 
-/** False only if `pages` show that `targetId`, or any target without it, has nothing unread. */
+/**
+ * Returns false only if `pages` prove that `targetId` (default: every target)
+ * has no unread notification.
+ */
 export function mayHaveUnread(
   pages: NotificationsResponse[],
   targetId?: string

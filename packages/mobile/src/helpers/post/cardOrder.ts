@@ -1,10 +1,10 @@
-// The reducer that keeps cards at their index while the user reads.
+// The reducer that keeps each card's index stable between sorts.
 
 import { compareFeedSortKeys, type FeedSortKey } from '@hereabouts/shared';
 import type { FeedCard } from '../../services/stores/postLists';
 
 export interface CardList {
-  /** A new value sorts the cards. */
+  /** A changed value triggers a `sort` action. */
   sortId: string;
   /** The stored posts that match the search, in feed order. */
   cards: FeedCard[];
@@ -55,7 +55,7 @@ export function reduceCardOrder(
   }
 }
 
-/** Splits `list` into the ids to render and the cards that wait for the next `sort`. */
+/** Splits `list` into the ids to render and the cards pending until the next `sort`. */
 export function applyCardOrder(order: CardOrder, list: CardList) {
   const matchingIds = new Set(list.cards.map(card => card.id));
   const orderedIds = new Set(order.postIds);
@@ -67,7 +67,7 @@ export function applyCardOrder(order: CardOrder, list: CardList) {
   };
 }
 
-/** Returns the action that `list` requires without a tap, or null. */
+/** Returns the action that `list` triggers automatically, or null. */
 export function findRequiredAction(
   order: CardOrder,
   list: CardList

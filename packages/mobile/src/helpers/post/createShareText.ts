@@ -1,4 +1,4 @@
-// A post as a message for the share sheet, which ends with the link to its page.
+// Formats a post as share text that ends with the URL of its web page.
 
 import {
   describePostKind,

@@ -1,4 +1,4 @@
-// The summary line of a post's card.
+// Formats the summary line of a post's card.
 
 import type { Category, DetailsByCategory } from '@hereabouts/shared';
 import { POST_KINDS } from '../../config/postKinds';

@@ -1,4 +1,4 @@
-// The age of a post's latest vote, its recent disputes, and when a vote can be renewed.
+// Describes a post's latest vote and recent disputes, and checks vote renewal.
 
 import {
   isTrustState,

@@ -7,7 +7,7 @@ interface ContactPart {
 }
 
 const EMAIL_ADDRESS = /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/;
-// 7 to 15 digits, with the separators that people type between them.
+// 7 to 15 digits, with up to 3 separator characters between digits.
 const PHONE_NUMBER = /\+?\(?\d(?:[ ().–-]{0,3}\d){6,14}/;
 const LINK = new RegExp(`(${EMAIL_ADDRESS.source}|${PHONE_NUMBER.source})`);
 
@@ -19,10 +19,8 @@ function toUrl(link: string): string {
 
 export function splitContactLinks(contactText: string): ContactPart[] {
   // split() returns the captured links at the odd indexes.
-  return contactText
-    .split(LINK)
-    .map((text, index) => ({
-      text,
-      url: index % 2 === 1 ? toUrl(text) : null,
-    }));
+  return contactText.split(LINK).map((text, index) => ({
+    text,
+    url: index % 2 === 1 ? toUrl(text) : null,
+  }));
 }

@@ -9,8 +9,8 @@ export function useLocateUser(onLocated?: () => void) {
   const { centerOnDevice } = useSearchArea();
   const mutation = useMutation({ mutationFn: requestLocation });
 
-  // A callback of mutate() is skipped once the component has unmounted, so a
-  // late fix cannot replace a place that the user has chosen meanwhile.
+  // mutate() skips its callbacks after unmount, so a late fix cannot replace a
+  // manual area that was selected during the request.
   function locateUser() {
     mutation.mutate(undefined, {
       onSuccess({ fix }) {

@@ -1,4 +1,4 @@
-// Place search, and the name of the search area.
+// Queries for place search and for the search area's town name.
 
 import { normalizeText } from '@hereabouts/shared';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
@@ -26,7 +26,7 @@ export function usePlaceSearch(text: string) {
   });
 }
 
-/** Null while unknown, and far from any town. */
+/** Returns null while loading, and if no town is near the search center. */
 export function useAreaName(): string | null {
   const { center, placeName } = useSearchArea();
   const userId = useSession().user?.id ?? null;

@@ -1,5 +1,5 @@
-// The forms of sign-in: e-mail address, code and handle. A refusal appears
-// beside the field, and the typed value stays.
+// Form hooks for the e-mail, code and handle steps of sign-in. A request error
+// becomes a field error, and the input keeps its value.
 
 import {
   codeRequestSchema,
@@ -24,7 +24,7 @@ import {
   updateUser,
 } from '../../services/api/auth';
 
-// After these errors, a late mail or an earlier one can hold a valid code.
+// After these errors, a delayed or an earlier e-mail can contain a valid code.
 const CODE_POSSIBLE_ERRORS = [
   'timeout',
   'service_unavailable',
@@ -33,7 +33,7 @@ const CODE_POSSIBLE_ERRORS = [
 
 const handleFormSchema = z.object({ handle: handleSchema });
 
-/** The server's message for `fieldName` if `error` has one, otherwise that of its code. */
+/** Returns `error.fields[fieldName]` if set, otherwise the message for `error.code`. */
 function describeFieldError(error: unknown, fieldName: string): string {
   const fields = error instanceof RequestError ? error.fields : {};
   return fields[fieldName] ?? describeError(error);

@@ -26,7 +26,7 @@ export function useIsDraftLoaded(): boolean {
   return user ? user.id === ownerId : ownerId !== null;
 }
 
-/** The post that the server has stored under an unconfirmed draft's id. */
+/** Returns the post that the server stored under an unconfirmed draft's `postId`. */
 export function useEarlierPost(onFound?: (post: Post) => void): Post | null {
   const userId = useSession().user?.id;
   const postId = useStore(draftStore, ({ draft, ownerId }) =>

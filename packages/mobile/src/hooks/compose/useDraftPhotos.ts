@@ -1,4 +1,4 @@
-// The actions of Compose's photo section.
+// Exports the PhotoActions that add, remove, retry and review the draft's photos.
 
 import { MAX_PHOTOS_PER_POST } from '@hereabouts/shared';
 import { useEffect } from 'react';
@@ -21,7 +21,7 @@ export interface PhotoActions {
   removePhoto: (photo: DraftPhoto) => void;
   retryUploads: () => void;
   markReviewed: (photo: DraftPhoto) => void;
-  /** Fails the upload, because repeating it renews the signed URL. */
+  /** Sets the upload to `failed`, because a repeated upload renews the signed URL. */
   reportLoadError: (photo: DraftPhoto) => void;
 }
 

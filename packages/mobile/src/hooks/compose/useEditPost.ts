@@ -1,4 +1,4 @@
-// Edits a published post, and asks before unsaved changes are discarded.
+// Form state and submit handler of the Edit post screen, with a discard guard.
 
 import type { Post } from '@hereabouts/shared';
 import { useState } from 'react';

@@ -37,7 +37,7 @@ export function usePostAgain(post: Post): () => void {
     await updateDraft(createDraftFromPost(post));
     navigation.navigate('Compose');
 
-    // The draft gets files of its own, so it survives the deletion of `post`.
+    // Copies the photo files, so that deleting `post` does not affect the draft.
     const hasAddedAll = await addPhotos(
       post.photos.map(photo => apiBaseUrl + photo.url)
     );

@@ -13,13 +13,13 @@ import { RequestError } from '../../helpers/errors/RequestError';
 export interface PostForm {
   values: PostFormValues;
   isSubmitting: boolean;
-  /** The number of submits that have ended, valid or not. */
+  /** The number of completed submits, valid or not. */
   submitCount: number;
   setValues: (values: PostFormValues) => void;
   /** Shows the errors of `paths` before the first submit. */
   touchFields: (...paths: string[]) => void;
   getError: (path: string) => string | undefined;
-  /** Calls `send` as a member if the values are valid, and shows its error. */
+  /** Calls `send` through runAsMember if `values` are valid, and shows its error. */
   submitForm: (send: () => Promise<void>) => void;
 }
 
@@ -53,7 +53,7 @@ export function usePostForm(
     isSubmitting,
     submitCount,
     setValues(changedValues) {
-      // The keyboard that a submit closes can still commit an autocorrection.
+      // Dismissing the keyboard on submit can still commit an autocorrection.
       if (isSubmitting) return;
       setServerErrors({});
       onChange(changedValues);

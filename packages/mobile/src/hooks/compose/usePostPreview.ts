@@ -1,4 +1,4 @@
-// Where others would see the draft, and the posts that it might duplicate.
+// Queries GET /post-preview for the draft's display position and similar posts.
 
 import {
   CATEGORY_RULES,
@@ -27,7 +27,7 @@ function createPreviewOptions(query: PostPreviewQuery | null) {
   return queryOptions({
     queryKey: [QUERY_KEYS.postPreview, query],
     queryFn: query ? () => fetchPostPreview(query) : skipToken,
-    // Keeps the suggestions, so that the form does not jump while the pin moves.
+    // Keeps `similar_posts` while the pin moves, to avoid a layout shift.
     placeholderData: keepPreviousData,
   });
 }
@@ -37,7 +37,7 @@ function getSubject({ values }: PostDraft): string {
   return key ? String(getDetails(values)[key] ?? '') : '';
 }
 
-/** Without a picked start, the server suggests the posts that are running. */
+/** Without `starts_at`, the server compares with the posts that are live now. */
 function getPickedWindow({ values: { times } }: PostDraft) {
   if (!times.startsAt) return {};
   const { endsAt } = resolvePostTimes(times, new Date(times.startsAt));

@@ -12,7 +12,7 @@ export function useDeviceRegistration(): void {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    // After a failure, the next start or reconnection registers again.
+    // A failed request repeats on the next app start or reconnection.
     if (token && isOnline) registerDeviceToken(platform).catch(() => null);
   }, [isOnline, platform, token]);
 }

@@ -9,7 +9,7 @@ import {
 } from '../../services/storage/notificationPermission';
 import { useIsForeground } from '../../context/useAppStatus';
 
-/** Call the returned function after an action that leads to notifications. */
+/** Call the returned function after an action that subscribes to notifications. */
 export function useRequestNotificationPermission(): () => void {
   const { notifications } = useDeviceServices();
   return () => void requestNotificationPermission(notifications);
@@ -23,7 +23,7 @@ export function useNotificationPermission() {
     null
   );
 
-  // Also runs on the return from the system settings.
+  // `isForeground` rereads the permission after a visit to the system settings.
   useEffect(() => {
     if (isForeground)
       void readNotificationPermission(notifications).then(setPermission);

@@ -16,11 +16,11 @@ export function useNotificationSwitch(name: NotificationSwitchName) {
   const { user, setUser } = useSession();
 
   const mutation = useMutation({
-    // One at a time, because each response holds all three switches.
+    // Serializes the mutations, because each response contains every `notify_*` field.
     scope: { id: 'notification-switch' },
     mutationFn: (isOn: boolean) => updateUser({ [name]: isOn }),
     async onSuccess(changedUser) {
-      // A running GET /me may have read the previous value.
+      // A GET /me in flight may return the previous value.
       await queryClient.cancelQueries({ queryKey: [QUERY_KEYS.user] });
       setUser(changedUser);
     },

@@ -1,4 +1,4 @@
-// Opens the screen that a notification is about, and tells which target is open.
+// Navigates to a notification's target, and reads the open target from the root stack.
 
 import { useNavigation, type NavigationState } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
@@ -16,7 +16,7 @@ export function getOpenTargetId({
   return params.postId ?? params.questionId;
 }
 
-/** For screens of the root stack, not for tabs. */
+/** Call it from a screen of the root stack, not from a tab. */
 export function useNotificationTarget() {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
 
@@ -25,7 +25,7 @@ export function useNotificationTarget() {
       return getOpenTargetId(navigation.getState()) === targetId;
     }
 
-    // navigate() would replace another open thread, with the answer typed in it.
+    // Uses push(): navigate() would replace an open thread and its unsent answer.
     function openTarget({
       target_type,
       target_id,

@@ -1,4 +1,4 @@
-// The user's notifications and area alerts as one list, and marking them read.
+// Hooks that list server notifications with area alerts, and mark them read.
 
 import { useNavigationState } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -63,7 +63,7 @@ export function useUnreadCount(): number {
   return useNotifications().unreadCount;
 }
 
-/** Marks the open post or thread read, and again whenever it gets a notification. */
+/** Marks the open post's or thread's notifications read, including later ones. */
 export function useMarkOpenTargetRead(): void {
   const { notifications, markRead } = useNotifications();
   const targetId = useNavigationState(getOpenTargetId);
@@ -77,7 +77,7 @@ export function useMarkOpenTargetRead(): void {
   }, [targetId, latestUnreadId]);
 }
 
-/** Marks all read on unmount, so that pages loaded until then keep their unread marks. */
+/** Marks all read on unmount, so that later pages still load with `is_read` false. */
 export function useNotificationList() {
   const { notifications, query, paging, markRead } = useNotifications();
   const alertCenter = useAlertCenter();

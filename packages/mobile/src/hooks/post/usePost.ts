@@ -1,4 +1,4 @@
-// One post from the store, with or without a request of its own.
+// Hooks that read one post from the post store, and optionally fetch it.
 
 import { MINUTE_MS, type Post } from '@hereabouts/shared';
 import { useQuery } from '@tanstack/react-query';
@@ -31,7 +31,7 @@ export function usePost(postId: string) {
     const fields = state.entries.get(postId)?.fields;
     return {
       isRemoved: isPostRemoved(state, postId),
-      // A removed post keeps its room, which announces a restore.
+      // A removed post keeps `room_id`, to receive the event that restores it.
       roomIds: fields && isWholePost(fields) ? [fields.room_id] : undefined,
       savedAtMs: selectSavedAtMs(state, [postId]),
     };

@@ -23,7 +23,7 @@ function isDeepEqual<Value>(first: Value, second: Value): boolean {
   return replaceEqualDeep(first, second) === first;
 }
 
-/** Renders the component again only when the result of `select` changes. */
+/** Re-renders the component only when the result of `select` changes. */
 export function usePostSelector<Value>(
   select: (state: PostStoreState, now: Date) => Value,
   isEqual: (first: Value, second: Value) => boolean = isDeepEqual

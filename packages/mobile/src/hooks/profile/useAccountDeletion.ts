@@ -24,7 +24,8 @@ export function useDeletionForm() {
     try {
       await requestDeletion(request);
     } catch (error) {
-      // Without a token the session has ended, and useSessionCleanup reports a deletion.
+      // A missing token means a 401, after which useSessionCleanup reports the
+      // deletion.
       if (await tokenStorage.loadToken()) showError(error);
       return;
     }

@@ -15,7 +15,10 @@ const PROFILE_QUERY_KEYS = new Set<unknown>([
   QUERY_KEYS.moderation,
 ]);
 
-/** Returns the same refetch, for pull to refresh. */
+/**
+ * Refetches Profile's queries on focus, because a tab stays mounted. Returns
+ * the refetch function.
+ */
 export function useProfileRefresh(): () => Promise<void> {
   const queryClient = useQueryClient();
 

@@ -21,14 +21,14 @@ export function useSessionCleanup(): void {
 
   const finishDeletions = useEffectEvent(async () => {
     if (!(await clearDeletedAccounts(userId)) || userId) return;
-    // Replaces the toast that asks to sign in again.
+    // Replaces the `unauthenticated` error toast.
     showToast(DELETION_MESSAGE);
     await notifications.clearNotifications();
   });
 
   useEffect(() => {
     if (!isOnline || !isForeground) return;
-    // The next run repeats a step that fails.
+    // A rejected step repeats the next time this effect runs.
     void Promise.allSettled([
       sendQueuedSignOuts(signOutQueueStorage),
       finishDeletions(),

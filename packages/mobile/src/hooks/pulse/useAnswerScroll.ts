@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import type { Paging } from '../useNextPage';
 
-// Ends the search for a linked answer that has been removed.
+// Bounds the paging when `linkedAnswerId` has been removed.
 const MAX_SEARCHED_ANSWER_COUNT = 600;
 
 /** Returns the list's `ref` and `onLoad` props. */
@@ -40,7 +40,7 @@ export function useAnswerScroll(
     if (isLinkedAnswerListed) void scrollToLinkedAnswer();
   }, [isLinkedAnswerListed, linkedAnswerId]);
 
-  // Does not scroll if the user has scrolled up, unless the answer is theirs.
+  // Scrolls only if the list is at its end or the latest answer is the user's.
   const scrollToLatestAnswer = useEffectEvent(() => {
     const list = ref.current;
     if (!list || !isLaidOut) return;

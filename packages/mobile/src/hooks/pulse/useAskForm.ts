@@ -1,4 +1,4 @@
-// The Ask form: a question's text, lifetime and position.
+// Form state and submit handler of the Ask screen: text, lifetime and position.
 
 import {
   calculateDistanceM,
@@ -33,7 +33,7 @@ function getStoredSentId(userId: string | null) {
   return createAccountValue<string>(userId, 'sent-question-id');
 }
 
-/** The id of the last request, until its question is confirmed. It survives a restart. */
+/** Persists the id of the last POST /questions until its outcome is known. */
 function useSentId() {
   const userId = useSession().user?.id ?? null;
   const [sentId, setSentId] = useState<string | null>(null);
@@ -50,7 +50,7 @@ function useSentId() {
   return { sentId, saveSentId };
 }
 
-/** The cell center from which the server would measure the answer range. */
+/** Returns the H3 cell center that a question at `position` would be stored with. */
 export function useQuestionPosition(position: Position): Position | undefined {
   return useQuery({
     queryKey: [QUERY_KEYS.questionPreview, position],
@@ -79,7 +79,7 @@ export function useAskForm(
     return question.text === normalizeText(form.getValues('text'));
   }
 
-  /** False if `question` has closed, or was stored from other form values. */
+  /** Returns false if `question` has closed or differs from the form values. */
   function isAskedQuestion(question: PulseQuestion): boolean {
     const closesAtMs = Date.parse(question.closes_at);
     return (

@@ -1,4 +1,4 @@
-// The open questions around a position, and the socket events that update them.
+// Queries for the open questions around a position, and their socket event handlers.
 
 import { calculateDistanceM, type Position } from '@hereabouts/shared';
 import { useIsFocused } from '@react-navigation/native';
@@ -32,7 +32,7 @@ import {
 // Area rooms carry no answers, so a visible list polls for `answer_count`.
 const ANSWER_COUNT_POLLING_INTERVAL_MS = 20_000;
 
-/** `questions` is nearest first, and undefined until the area has loaded. */
+/** `questions` is sorted by distance, and undefined until the area has loaded. */
 function useOpenQuestions(
   center: Position | null,
   options: { subscribed?: boolean; refetchInterval: number | false }
@@ -70,7 +70,7 @@ export function useSearchAreaQuestions() {
   });
 }
 
-/** Other users' questions within range of the device, whatever the search area. */
+/** Returns other users' questions in range of the device. Ignores the search area. */
 export function useAnswerableQuestions() {
   const { center, fix } = useLocation();
   const { user } = useSession();
@@ -86,7 +86,7 @@ export function useAnswerableQuestions() {
   );
 }
 
-/** Mounted once, for all screens. */
+/** Applies the question:* events to the query cache. Mount it once. */
 export function useQuestionEvents(): void {
   const queryClient = useQueryClient();
 

@@ -14,7 +14,7 @@ import {
   useSocketEvent,
 } from '../useLiveUpdates';
 
-/** The first page holds the latest answers; `fetchNextPage` loads earlier ones. */
+/** The first page contains the latest answers; `fetchNextPage` loads earlier ones. */
 export function useThread(questionId: string) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({

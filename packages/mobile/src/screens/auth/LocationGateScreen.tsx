@@ -1,4 +1,4 @@
-// The first screen: explains how location is used, then asks for it.
+// The first-launch screen: explains location use and requests the permission.
 
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -21,7 +21,7 @@ import { useLocation } from '../../context/LocationContext';
 import { useLocateUser } from '../../hooks/area/useLocateUser';
 import { SPACING } from '../../theme/metrics';
 
-// The illustration takes the height that the text and buttons leave.
+// Subtracted from the window height to size GateIllustration.
 const TEXT_AND_BUTTONS_HEIGHT = 530;
 
 export function LocationGateScreen() {

@@ -1,5 +1,4 @@
-// Sign-in by e-mail code, then the handle pick. It resumes the action that
-// opened it.
+// The e-mail, code and handle steps of sign-in. Calls resumeAction when complete.
 
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';

@@ -1,4 +1,4 @@
-// The contact address, and credits for the data and models in use.
+// The About screen: the contact address and credits for data and models.
 
 import Globe from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';

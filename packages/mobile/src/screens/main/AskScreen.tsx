@@ -1,4 +1,4 @@
-// Asks people nearby a question, then opens its thread.
+// The Ask screen. Renders AskForm and opens the new question's thread.
 
 import { ScrollView, StyleSheet } from 'react-native';
 import { MissingArea } from '../../components/area/MissingArea';

@@ -1,4 +1,4 @@
-// Lists blocked users, so that they can be unblocked.
+// The Blocked users screen.
 
 import { AccountScreen } from '../../components/common/AccountScreen';
 import { BlockedUserList } from '../../components/settings/BlockedUserList';

@@ -1,4 +1,4 @@
-// Writes a new post, starting from the account's saved draft.
+// The Compose screen. Renders ComposeForm once the account's draft has loaded.
 
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';

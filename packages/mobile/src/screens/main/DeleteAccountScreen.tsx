@@ -1,4 +1,4 @@
-// Deletes the account. The screen closes when the session ends.
+// The account deletion screen. It closes when the session ends.
 
 import { useEffect } from 'react';
 import { Screen } from '../../components/common/Screen';

@@ -1,4 +1,4 @@
-// Changes the user's handle.
+// The Change handle screen.
 
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';

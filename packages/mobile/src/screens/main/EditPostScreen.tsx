@@ -1,4 +1,4 @@
-// Edits the title, body, details and times of the user's own post.
+// The Edit post screen. Loads the post and renders EditPostForm.
 
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { SPACING } from '../../theme/metrics';
 
 export function EditPostScreen({ route }: StackScreenProps<'EditPost'>) {
   const query = usePost(route.params.postId);
-  // A 401 empties the query cache, which must not unmount the form.
+  // A 401 resets the post store, which must not unmount the form.
   const [initialPost] = useState(query.data);
   const post = query.data ?? initialPost;
 

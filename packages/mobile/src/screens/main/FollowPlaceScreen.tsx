@@ -1,4 +1,4 @@
-// Follows a place: a town to start from, then the pin, radius and name.
+// The Follow a place screen: PlaceOriginPicker, then PlaceForm.
 
 import { AccountScreen } from '../../components/common/AccountScreen';
 import { PlaceForm } from '../../components/follows/PlaceForm';

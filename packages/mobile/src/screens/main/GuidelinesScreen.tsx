@@ -1,4 +1,4 @@
-// The community guidelines.
+// The community guidelines screen.
 
 import { GUIDELINES } from '@hereabouts/shared';
 import { PolicyLayout } from '../../components/settings/PolicyLayout';

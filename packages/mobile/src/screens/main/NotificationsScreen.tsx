@@ -1,4 +1,4 @@
-// Notifications and area alerts, newest first. Leaving the screen marks them read.
+// The Notifications screen. Lists notifications and area alerts, newest first.
 
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';

@@ -1,4 +1,4 @@
-// A post's photos, full screen.
+// The full-screen viewer of a post's photos.
 
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-// The privacy policy.
+// The privacy policy screen.
 
 import { PRIVACY_POLICY } from '@hereabouts/shared';
 import { PolicyLayout } from '../../components/settings/PolicyLayout';

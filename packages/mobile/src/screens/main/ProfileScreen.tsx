@@ -1,4 +1,4 @@
-// The Profile tab: a member's own content and entries, or the way to an account.
+// The Profile tab, with a variant each for no session, no handle and a member.
 
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';

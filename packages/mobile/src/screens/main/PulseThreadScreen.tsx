@@ -1,4 +1,4 @@
-// One question with its live answers.
+// The thread screen: one question, its answers and the answer input.
 
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -30,7 +30,7 @@ export function PulseThreadScreen({ route }: StackScreenProps<'PulseThread'>) {
         title="Question"
         trailing={<ThreadMenuButton question={thread} />}
       />
-      {/* The keyboard covers the home bar, so that inset is not needed above it. */}
+      {/* The offset subtracts `insets.bottom`, which the keyboard covers. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

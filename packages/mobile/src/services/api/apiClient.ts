@@ -1,4 +1,5 @@
-// The one HTTP client: bearer header, one retry, and errors as RequestError.
+// The axios instance for the API. Adds the bearer header, retries once and
+// rejects with RequestError.
 
 import {
   HTTP_STATUS_BY_ERROR_CODE,
@@ -23,7 +24,9 @@ export function setApiToken(token: string | null): void {
   apiClient.defaults.headers.common.Authorization = token && `Bearer ${token}`;
 }
 
-/** Calls `listener` when the server refuses the current token. */
+/**
+ * Calls `listener` on a 401 for the current token. Returns the unsubscribe function.
+ */
 export function subscribeToUnauthenticated(listener: () => void): () => void {
   unauthenticatedListeners.add(listener);
   return () => unauthenticatedListeners.delete(listener);
@@ -37,7 +40,7 @@ function usedCurrentToken({ config }: AxiosResponse): boolean {
   );
 }
 
-/** Keeps an account's data out of the cache once it has signed out. */
+/** Rejects a response to a previous session's token, so that it is not cached. */
 function rejectEndedSessionData(response: AxiosResponse): AxiosResponse {
   if (
     response.data &&
@@ -73,7 +76,7 @@ function toRequestError({
   });
 }
 
-// Writes are safe to repeat, so any request without a response is retried.
+// Writes are idempotent, so any request without a response is retried.
 axiosRetry(apiClient, {
   retries: 1,
   shouldResetTimeout: true,

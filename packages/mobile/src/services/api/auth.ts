@@ -18,7 +18,7 @@ export async function requestSignInCode(request: CodeRequest): Promise<void> {
 export async function createSession(
   request: SessionRequest
 ): Promise<SessionResponse> {
-  // The code is single-use, so a retry would read as a wrong code.
+  // The code is single-use, so a retry would fail with `invalid_code`.
   const response = await apiClient.post<SessionResponse>(
     '/auth/sessions',
     request,

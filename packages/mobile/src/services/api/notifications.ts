@@ -37,7 +37,7 @@ export async function markNotificationsRead(
   await apiClient.post('/me/notifications/read', request);
 }
 
-/** The token is the installation's UUID, which is created on first use. */
+/** Registers the installation's UUID as the token, and creates it on first use. */
 export async function registerDeviceToken(
   platform: DevicePlatform
 ): Promise<void> {

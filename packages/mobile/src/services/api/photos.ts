@@ -7,7 +7,7 @@ import type {
 import { apiClient } from './apiClient';
 import type { PhotoService } from '../deviceServices';
 
-// Covers the transfer on a weak connection and the server's checks.
+// Includes the transfer on a slow connection and the server's photo checks.
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 interface UploadOptions extends Required<PhotoUploadFields> {
@@ -26,7 +26,7 @@ export async function uploadPhoto(
   formData.append('category', category);
   await photoService.appendPhotoPart(formData, uri);
 
-  // postForm sets the multipart type. Android refuses FormData with any other.
+  // postForm sets multipart/form-data. Android rejects FormData with another type.
   const response = await apiClient.postForm<PhotoUploadResponse>(
     '/photos',
     formData,

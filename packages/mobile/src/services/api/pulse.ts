@@ -1,4 +1,4 @@
-// API calls for Pulse. Answering and closing use the socket when it is up.
+// API calls for Pulse. sendAnswer and closeQuestion use the socket if it is connected.
 
 import type {
   AreaQuery,
@@ -40,7 +40,7 @@ export async function fetchThread(
   return response.data;
 }
 
-/** The position that a question asked at `position` gets. */
+/** Returns the H3 cell center that a question at `position` would be stored with. */
 export async function fetchQuestionPreview(
   position: Position
 ): Promise<Position> {
@@ -61,7 +61,7 @@ export async function createQuestion(
   return response.data;
 }
 
-/** An event without an acknowledgement is repeated over HTTP, which is safe. */
+/** Falls back to POST `httpPath` without an acknowledgement. Both are idempotent. */
 async function sendEvent<Name extends ClientEventName>(
   socket: RealtimeSocket,
   name: Name,

@@ -14,10 +14,10 @@ import { describeError } from '../../helpers/errors/describeError';
 import { uploadPhoto } from '../api/photos';
 import { draftStore, getDraft, photoService, updateDraft } from './draftStore';
 
-/** By `uploadId`. */
+/** The uploads in flight, keyed by `uploadId`. */
 const runningUploads = new Map<string, Promise<void>>();
 
-/** Does nothing once the draft has no photo with `uploadId`. */
+/** Does nothing if the draft has no photo with `uploadId`. */
 export function updatePhoto(
   uploadId: string,
   changes: Partial<DraftPhoto>
@@ -67,7 +67,7 @@ async function runUpload(
   }
 }
 
-/** Starts the pending and failed uploads, and resolves when all have ended. */
+/** Starts the `pending` and `failed` uploads, and resolves when all have settled. */
 export async function uploadPendingPhotos(): Promise<void> {
   const { photos, values } = getDraft();
   // The category decides whether faces are blurred.
@@ -79,7 +79,7 @@ export async function uploadPendingPhotos(): Promise<void> {
   for (const photo of photos) await runningUploads.get(photo.uploadId);
 }
 
-/** Replaces the uploads when the category starts or stops blurring faces. */
+/** Sets `values`, and restarts the uploads if the category changes face blurring. */
 export function setDraftValues(values: PostFormValues): void {
   const { photos, values: previousValues } = getDraft();
   const hasSameFaceRule =

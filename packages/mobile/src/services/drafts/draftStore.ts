@@ -29,7 +29,7 @@ function createState(
 
 export const draftStore = createStore(() => createState(null));
 
-/** Holds the files of the draft's photos. */
+/** Imports and deletes the drafts' photo files. Set by initializeDraftStore. */
 export let photoService: PhotoService;
 
 export function initializeDraftStore(devicePhotoService: PhotoService): void {
@@ -42,13 +42,13 @@ export function getDraft(): PostDraft {
 }
 
 export async function loadDraft(ownerId: string): Promise<void> {
-  // An unreadable draft must not block every later post.
+  // A read error yields an empty draft, so that Compose still opens.
   const storedDraft = await readDraft(ownerId).catch(() => null);
   if (draftStore.getState().ownerId !== ownerId)
     draftStore.setState(createState(ownerId, storedDraft));
 }
 
-/** Changes the store synchronously, and resolves once the write has ended. */
+/** Updates the store synchronously, and resolves when the storage write settles. */
 export async function updateDraft(changes: Partial<PostDraft>): Promise<void> {
   const { ownerId, draft } = draftStore.getState();
   if (!ownerId) return;

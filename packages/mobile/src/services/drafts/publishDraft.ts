@@ -82,7 +82,7 @@ export async function publishDraftAsNew(
   return publishDraft(getDraft(), signal);
 }
 
-/** Resolves a conflict by editing the earlier post. Requires canApplyDraft. */
+/** Resolves a conflict by editing the earlier post. canApplyDraft must be true. */
 export async function publishDraftAsEdit(
   draft: PostDraft
 ): Promise<PublishResult> {

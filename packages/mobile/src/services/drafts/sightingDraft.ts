@@ -1,4 +1,5 @@
-// The draft of a sighting. Its photo stays on the phone until the sighting is stored.
+// The schema, submission and cleanup of a sighting draft. Its photo file is
+// deleted only after the server has stored the sighting.
 
 import {
   createTextSchema,
@@ -24,7 +25,7 @@ export const sightingDraftSchema = z.object({
 });
 export type SightingDraft = z.infer<typeof sightingDraftSchema>;
 
-/** Resolves with the reason, and sends no sighting, if the photo is rejected. */
+/** Resolves with `reject_reason`, and sends no sighting, if the photo is rejected. */
 export async function sendSighting(
   postId: string,
   {

@@ -1,5 +1,5 @@
-// Shows server notifications and area alerts on the device: once per post, and a
-// burst of area alerts as one notification.
+// Displays server notifications and area alerts as local notifications.
+// Deduplicates by post id, and groups the area alerts within BURST_DURATION_MS.
 
 import type { AlertPost, UserNotification } from '@hereabouts/shared';
 import { joinParts } from '../../helpers/format/formatText';
@@ -10,7 +10,7 @@ import { createAlertedPosts } from '../storage/alertedPosts';
 
 export interface NotificationPresenter {
   presentNotification: (notification: UserNotification) => Promise<void>;
-  /** Presents those of `posts` that have not raised an alert before. */
+  /** Displays the `posts` whose ids have not been alerted before. */
   presentAlerts: (posts: AlertPost[]) => Promise<void>;
 }
 
@@ -24,7 +24,7 @@ interface PresenterOptions {
 interface Burst {
   startTimeMs: number;
   firstPost: AlertPost;
-  /** The latest arrivals first. */
+  /** In reverse order of arrival. */
   posts: AlertPost[];
 }
 
@@ -60,7 +60,7 @@ export function createNotificationPresenter({
   showWarning,
 }: PresenterOptions): NotificationPresenter {
   const alertedPosts = createAlertedPosts(userId);
-  // Separate bursts, so that topic posts never displace a safety alert's text.
+  // Separate bursts, so that topic posts never replace a safety alert's text.
   const bursts: { safety?: Burst; topic?: Burst } = {};
 
   async function showNotification(
@@ -69,7 +69,7 @@ export function createNotificationPresenter({
   ) {
     if (await notifications.hasPermission())
       await notifications.showNotification(notification);
-    // Safety alerts are on by default, before any permission prompt.
+    // Falls back to a toast: safety alerts are enabled before any permission prompt.
     else if (isSafetyAlert)
       showWarning(`${notification.title}: ${notification.body}`);
   }

@@ -12,8 +12,9 @@ import {
 } from '../stores/postStore';
 
 /**
- * Events carry the signed-out view. A lower count may be the viewer's vote, changed
- * on another phone or deleted by an edit, and a hidden post needs `hidden_status`.
+ * Events omit the viewer's fields. A lower count can mean that `viewer_vote`
+ * was changed on another device or reset by an edit. A hidden post needs
+ * `hidden_status`.
  */
 function mayHaveNewViewerFields(previousPost: Post, post: Post): boolean {
   const countName = post.viewer_vote && (`${post.viewer_vote}_count` as const);
@@ -56,7 +57,7 @@ export function applyRemovalEvent({
   revision,
 }: ServerEventPayloads['post:removed']): void {
   const entry = postStore.getState().entries.get(post_id);
-  // An ended post arrives as expired at the same revision, and stays readable.
+  // An expired post has already arrived at this `revision`, and stays readable.
   if (entry?.fields.revision === revision) return;
   applyPostEvent({ id: post_id, revision, state: 'hidden' }, entry?.status);
 }

@@ -1,12 +1,12 @@
-// Keeps one socket connected and in its rooms, and refetches the socket-fed
-// queries after a gap in which events were lost.
+// Manages the socket's connection and rooms, and refetches the subscribed
+// queries after a disconnection.
 
 import type { RealtimeSocket } from '../deviceServices';
 import { createRoomMembership, type RoomMembership } from './roomMembership';
 
 interface ConnectionListeners {
   onConnectionChange: (isConnected: boolean) => void;
-  /** Refetches what the user's own room feeds, which has no subscriber. */
+  /** Refetches the data of the user's own room, which has no subscription. */
   onMissedEvents: () => void;
   onUnauthenticated: () => void;
 }
@@ -18,14 +18,14 @@ export interface RealtimeClient {
   openConnection: (listeners: ConnectionListeners) => () => void;
 }
 
-// Socket.IO backs off by itself after a network failure, but gives up after a
-// refusal by the server.
+// Socket.IO reconnects after a network failure, but not after the server
+// rejects the handshake.
 const REFUSAL_RETRY_INTERVAL_MS = 5_000;
 const MIN_REFETCH_DELAY_MS = 1_000;
 const REFETCH_JITTER_MS = 9_000;
 
 export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
-  // A socket that is connected but not in its rooms would stop the polling.
+  // Disconnects after a failed join, because polling runs only while disconnected.
   const rooms = createRoomMembership(socket, () => socket.disconnect());
   let hasMissedEvents = false;
 
@@ -33,7 +33,7 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
     let hasConnectionFailed = false;
     let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
-    // A server restart drops every client at once, so each waits a random time.
+    // Adds jitter, because a server restart disconnects every client at once.
     function scheduleRefetch(): void {
       const delayMs = hasConnectionFailed
         ? MIN_REFETCH_DELAY_MS + Math.random() * REFETCH_JITTER_MS
@@ -56,7 +56,7 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
       hasMissedEvents = true;
       hasConnectionFailed = reason !== 'io client disconnect';
       listeners.onConnectionChange(false);
-      // A query polls relative to its last fetch, so this also spreads the polls.
+      // A query polls relative to its last fetch, so this also jitters the polling.
       if (hasConnectionFailed) scheduleRefetch();
     }
     function handleConnectError(error: Error): void {

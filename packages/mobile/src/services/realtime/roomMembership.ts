@@ -1,4 +1,4 @@
-// Keeps the socket in the union of the rooms that its subscribers need.
+// Joins and leaves rooms so that the socket is in the union of all subscriptions.
 
 import type { RealtimeSocket } from '../deviceServices';
 
@@ -9,12 +9,12 @@ interface RoomSubscription {
 }
 
 export interface RoomMembership {
-  /** Replaces the subscription of `subscriberId`. Null ends it. */
+  /** Replaces the subscription of `subscriberId`. Null removes it. */
   setSubscription: (
     subscriberId: string,
     subscription: RoomSubscription | null
   ) => void;
-  /** Joins on a new connection. Resolves with whether there was any room. */
+  /** Joins every room after a connect. Resolves with true if there is at least one. */
   rejoinRooms: () => Promise<boolean>;
   refetchSubscribers: () => void;
 }
@@ -24,7 +24,7 @@ export function createRoomMembership(
   onJoinFailure: () => void
 ): RoomMembership {
   const subscriptions = new Map<string, RoomSubscription>();
-  /** By subscriber, the rooms that the socket was in after its last change. */
+  /** The socket's room ids at each subscriber's last change, keyed by subscriber id. */
   const coveredRoomIds = new Map<string, string[]>();
   let pendingJoins: Promise<unknown> = Promise.resolve();
 
@@ -43,7 +43,7 @@ export function createRoomMembership(
   }
 
   function leaveRoom(roomId: string): void {
-    // A failed leave only costs events that nothing listens to.
+    // A failed leave is harmless: the room's events have no subscriber.
     socket.emitWithAck('room:leave', { room_id: roomId }).catch(() => null);
   }
 

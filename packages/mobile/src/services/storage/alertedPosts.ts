@@ -1,5 +1,5 @@
-// The ids of the posts that have raised an alert on this phone. One post can
-// arrive in GET /alerts, as post:created and as notification:created.
+// Persists the ids of alerted posts for deduplication. One post can arrive in
+// GET /alerts, as post:created and as notification:created.
 
 import { createAccountValue } from './storedValue';
 
@@ -22,14 +22,14 @@ async function loadIds(userId: string | null): Promise<Set<string>> {
 }
 
 export function createAlertedPosts(userId: string | null): AlertedPosts {
-  // Loaded once, so that concurrent calls see each other's ids.
+  // Loaded once, so that concurrent calls share one Set.
   const idsPromise = loadIds(userId);
 
   return {
     async recordPostIds(postIds) {
       const ids = await idsPromise;
       const newIds = postIds.filter(id => !ids.has(id));
-      // Moves each id to the end, so that the least recently seen is evicted.
+      // Reinserts each id, so that slice() evicts the least recently seen.
       for (const id of postIds) {
         ids.delete(id);
         ids.add(id);

@@ -1,5 +1,5 @@
-// The system's notification permission. Android reports an undecided permission
-// as denied, so the app records whether it has prompted.
+// Reads and requests the notification permission. Android reports an undecided
+// permission as denied, so the app stores whether it has prompted.
 
 import type { NotificationService } from '../deviceServices';
 import { createStoredValue } from './storedValue';

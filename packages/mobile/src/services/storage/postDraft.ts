@@ -8,7 +8,7 @@ import {
 } from '../../helpers/compose/postDraft';
 import { createAccountValue } from './storedValue';
 
-/** Version 1.0 stored one upload id per face rule, and no upload state. */
+/** Version 1.0 stored a blurred and an unblurred upload id, and no upload state. */
 interface LegacyPhoto {
   uri: string;
   unblurredId: string;
@@ -38,7 +38,10 @@ function restorePhoto(
     : photo;
 }
 
-/** No request survives a restart, so the result is never `sending` or `uploading`. */
+/**
+ * Maps `sending` to `unconfirmed` and `uploading` to `pending`: a restart ends
+ * requests.
+ */
 export async function readDraft(userId: string): Promise<PostDraft | null> {
   const draft = await getStoredDraft(userId).load();
   if (!draft) return null;

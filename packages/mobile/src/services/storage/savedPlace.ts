@@ -1,4 +1,4 @@
-// The town of the last search area, which names the saved posts without a connection.
+// Persists the search area's last geocoded town, for the header while offline.
 
 import {
   calculateDistanceM,
@@ -13,7 +13,7 @@ export function getSavedPlace(userId: string | null) {
   return createAccountValue<Place>(userId, 'place');
 }
 
-/** Resolves with null if `center` has moved away from the saved town. */
+/** Resolves with null if `center` is over MAX_PLACE_DISTANCE_M from the saved town. */
 export async function loadSavedPlace(
   userId: string | null,
   center: Position | null

@@ -1,4 +1,4 @@
-// Saves the store's nearest posts for a start without a connection, and restores them.
+// Persists the post store's nearest posts, and restores them at app start.
 
 import { FEED_TABS, type Position, type Post } from '@hereabouts/shared';
 import { getNow } from '../stores/clock';
@@ -31,7 +31,10 @@ function getSavedPosts(userId: string | null) {
   return createAccountValue<SavedPost[]>(userId, 'posts');
 }
 
-/** Version 1.0 saved one list a tab, undated. Its newest timestamp bounds its age. */
+/**
+ * Version 1.0 saved one list per tab, without `reportedAtMs`. The list's newest
+ * timestamp is a lower bound for it.
+ */
 async function migrateTabLists(userId: string | null): Promise<SavedPost[]> {
   const tabValues = FEED_TABS.map(tab =>
     createAccountValue<Post[]>(userId, `feed/${tab}`)
@@ -66,7 +69,7 @@ export async function restorePosts(userId: string | null): Promise<void> {
     mergePosts([post], {
       userId,
       status: 'saved',
-      // Every response must count as later, also if the clock was set back.
+      // Must precede every response, even if the device clock was set back.
       reportedAtMs: Math.min(reportedAtMs, Date.now() - 1),
     });
 }

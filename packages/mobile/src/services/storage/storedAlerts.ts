@@ -1,4 +1,4 @@
-// The area alerts that the Notifications screen lists. Only the phone stores them.
+// Persists the area alerts that the Notifications screen lists. The server has no copy.
 
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { StoredAlert } from '../../helpers/notifications/areaAlerts';

@@ -1,5 +1,5 @@
-// Keeps the session across restarts: the token in the keychain, and the user
-// beside it so that an offline start knows who is signed in.
+// Persists the session: the token in the keychain, and the User in AsyncStorage
+// for an offline start.
 
 import type { SessionResponse, User } from '@hereabouts/shared';
 import { setApiToken } from '../api/apiClient';
@@ -16,7 +16,7 @@ export async function restoreSession(
   try {
     const token = await tokenStorage.loadToken();
     setApiToken(token);
-    // The iOS keychain outlives a reinstall; the stored user does not.
+    // After a reinstall, the iOS keychain has the token but `storedUser` is empty.
     return token === null
       ? null
       : { token, user: (await storedUser.load()) ?? (await fetchUser()) };
@@ -26,13 +26,13 @@ export async function restoreSession(
   }
 }
 
-/** Requests use the new session at once, before it is stored. */
+/** Sets the API token synchronously, then persists `session`. */
 export async function activateSession(
   tokenStorage: TokenStorage,
   session: SessionResponse | null
 ): Promise<void> {
   setApiToken(session?.token ?? null);
-  // Signing in keeps the signed-out posts, and with them the scroll position.
+  // Sign-in keeps the stored posts, which preserves the feed's scroll position.
   if (session) postStore.setState({ userId: session.user.id });
   else resetPostStore(null);
   await Promise.all([

@@ -1,5 +1,4 @@
-// JSON values that survive a restart. A changed format needs a migration from
-// the old one.
+// Typed JSON values in AsyncStorage. A format change needs a migration.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -9,7 +8,7 @@ export interface StoredValue<Value> {
   save: (value: Value | null) => Promise<void>;
 }
 
-/** A corrupt value counts as missing, so that it cannot keep the app from starting. */
+/** Returns null for invalid JSON, so that a corrupt value cannot fail app start. */
 function parseJson(json: string): unknown {
   try {
     return JSON.parse(json);
@@ -35,7 +34,7 @@ function getAccountKeyPrefix(userId: string | null): string {
   return `account/${userId ?? 'signed-out'}/`;
 }
 
-/** A value that only one account sees, and that signing out removes. */
+/** Creates a value under the key prefix of `userId`. Sign-out removes it. */
 export function createAccountValue<Value>(
   userId: string | null,
   key: string

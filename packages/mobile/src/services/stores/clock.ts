@@ -1,4 +1,4 @@
-// The one clock that lists, the map and time labels read.
+// The shared clock of lists, the map and time labels.
 
 import { focusManager } from '@tanstack/react-query';
 
@@ -10,8 +10,8 @@ export function getNow(): Date {
 }
 
 /**
- * Records that the server's clock has passed `timestamp`. Otherwise a phone whose
- * clock is behind would treat a new post as one that has not started.
+ * Sets a lower bound for getNow(). Otherwise a device whose clock is behind the
+ * server's would treat a new post as not started.
  */
 export function recordServerTime(timestamp: string): void {
   latestServerTimeMs = Math.max(latestServerTimeMs, Date.parse(timestamp));
@@ -29,8 +29,9 @@ export function resetClock(): void {
 }
 
 /**
- * Calls `listener` at every multiple of `intervalMs`, so all listeners tick
- * together and on the full minute. Returns the function that unsubscribes.
+ * Calls `listener` at every multiple of `intervalMs`, so that all listeners are
+ * aligned with each other and with the minute. Returns the unsubscribe
+ * function.
  */
 export function subscribeToClock(
   intervalMs: number,

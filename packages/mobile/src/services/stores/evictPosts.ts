@@ -1,4 +1,4 @@
-// Bounds the post store's memory in an app that stays open.
+// Evicts post store entries above MAX_ENTRY_COUNT, to bound memory use.
 
 import { MAX_MAP_PINS, type Position } from '@hereabouts/shared';
 import type { QueryClient } from '@tanstack/react-query';
@@ -11,8 +11,9 @@ const MAX_ENTRY_COUNT = 2.5 * MAX_MAP_PINS;
 const RETAINED_ENTRY_COUNT = 2 * MAX_MAP_PINS;
 
 /**
- * Above MAX_ENTRY_COUNT, retains in this order: open and own posts, the live posts
- * nearest to `center`, and the latest other entries, which reject late responses.
+ * Retains, in this order: open and own posts, the live posts nearest to
+ * `center`, and the latest other entries, whose revisions reject stale
+ * responses.
  */
 export function evictPosts(
   queryClient: QueryClient,

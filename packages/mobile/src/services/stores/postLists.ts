@@ -1,4 +1,5 @@
-// What the feed and the map show: pure functions of the store, the search and the time.
+// Pure selectors that derive cards and pins from the post store, the search and
+// the time.
 
 import {
   calculateDistanceM,
@@ -29,7 +30,7 @@ export interface FeedCard extends FeedSortKey {
   isOwnPost: boolean;
 }
 
-/** Gives saved posts some fixed order while there is no center. */
+/** Makes the order of saved posts deterministic while `center` is null. */
 const FALLBACK_CENTER: Position = { lat: 0, lng: 0 };
 
 export function resolveSearch(search: PostSearch, now: Date): FeedSearch {
@@ -40,7 +41,7 @@ export function resolveSearch(search: PostSearch, now: Date): FeedSearch {
   };
 }
 
-/** The pins that some search can match at `now`. `isWholePost` narrows them to posts. */
+/** Returns the listed pins that have not ended. `isWholePost` narrows them to posts. */
 export function selectLivePosts(state: PostStoreState, now: Date): MapPin[] {
   const nowTimestamp = now.toISOString();
   return [...state.entries.values()]
@@ -82,7 +83,7 @@ export function selectPins(
   );
 }
 
-/** In feed order. */
+/** Returns the matching cards in feed order. */
 export function selectCards(
   state: PostStoreState,
   search: PostSearch,
@@ -99,7 +100,7 @@ export function selectCards(
     .sort(compareFeedSortKeys);
 }
 
-/** "Nearest to you", as far as the store's posts go. */
+/** Returns the ids of the stored posts for the "Nearest to you" section. */
 export function selectNearestPostIds(
   state: PostStoreState,
   search: PostSearch,
@@ -113,7 +114,7 @@ export function selectNearestPostIds(
   ).map(post => post.id);
 }
 
-/** When the oldest saved post of `postIds` was last current. Null if none is saved. */
+/** Returns the minimum `reportedAtMs` of the `saved` posts in `postIds`, or null. */
 export function selectSavedAtMs(
   state: PostStoreState,
   postIds: string[]

@@ -1,5 +1,5 @@
-// The requests that fill the post store. Each merges its response into the store,
-// and leaves react-query only the cursor and the rooms.
+// Queries that merge their responses into the post store. react-query caches
+// only their cursors and room ids.
 
 import {
   calculateDistanceM,
@@ -95,7 +95,7 @@ async function loadFeedPage(
       : null;
   const hasNearestPosts = response.nearest_posts.length > 0;
 
-  // A stored post that the page lacks changed while no events arrived.
+  // A stored post that the page omits changed without an event being received.
   const state = postStore.getState();
   const expectedPosts = hasNearestPosts
     ? selectLivePosts(state, now).filter(post =>
@@ -150,7 +150,7 @@ export async function loadPost(postId: string): Promise<boolean> {
   return post !== null;
 }
 
-/** Ignores a failure, because the next response that holds the post corrects it too. */
+/** Ignores errors, because any later response that contains the post updates it too. */
 export function reloadPost(postId: string): void {
   loadPost(postId).catch(() => null);
 }
@@ -175,7 +175,7 @@ export function getFeedQueryOptions(search: PostSearch, searchId: string) {
     meta: { searchId },
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.meta?.searchId === searchId ? previousData : undefined,
-    // The store is the cache.
+    // postStore caches the posts.
     gcTime: 0,
   });
 }
@@ -202,7 +202,7 @@ export function getPostQueryOptions(postId: string) {
   });
 }
 
-/** For a change that no event announces, such as a new follow. */
+/** Refetches the feed and the map after a change without an event, such as a follow. */
 export function invalidatePostLists(queryClient: QueryClient): void {
   for (const key of [QUERY_KEYS.feed, QUERY_KEYS.map])
     void queryClient.invalidateQueries({ queryKey: [key] });

@@ -10,7 +10,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../api/queryKeys';
 import { updateQueries } from './updateQueries';
 
-/** The question of the latest page, with the answers of all pages, oldest first. */
+/** Returns the first page's question with the answers of all pages, oldest first. */
 export function mergeThreadPages({
   pages,
 }: InfiniteData<PulseThread>): PulseThread {
@@ -47,7 +47,7 @@ function hasAnswer(pages: PulseThread[], answerId: string): boolean {
   return pages.some(page => page.answers.some(({ id }) => id === answerId));
 }
 
-/** An answer arrives both as an event and as a response; it is stored once. */
+/** Deduplicates by id, because an answer arrives as an event and as a response. */
 export function storeAnswer(
   queryClient: QueryClient,
   answer: PulseAnswer
@@ -97,7 +97,7 @@ function replaceListedQuestion(
   );
 }
 
-/** Adds `question` to the list of every area; useQuestions applies the radius. */
+/** Adds `question` to the list of every area; useOpenQuestions filters by radius. */
 export function addListedQuestion(
   queryClient: QueryClient,
   question: PulseQuestion

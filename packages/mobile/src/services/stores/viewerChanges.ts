@@ -1,4 +1,4 @@
-// Updates the post store and the query cache when what the viewer may see changes.
+// Updates the post store and the query cache after a block or a sign-in.
 
 import type { QueryClient } from '@tanstack/react-query';
 import { fetchBlockedUsers } from '../api/blocks';
@@ -26,12 +26,14 @@ async function removeAlertsByAuthor(
 }
 
 async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
-  // An invalidation alone would wait for a query's first request, and use its response.
+  // invalidateQueries() alone would reuse a query's first request if it is in flight.
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries();
 }
 
-/** Leaves nothing of `authorId` in a cache, so that it cannot return while offline. */
+/**
+ * Removes the content of `authorId` from every cache, so that it stays hidden offline.
+ */
 export async function applyBlock(
   queryClient: QueryClient,
   authorId: string
@@ -45,10 +47,10 @@ export async function applyBlock(
   await removeAlertsByAuthor(queryClient, authorId);
 }
 
-/** Posts that loaded while signed out lack the account's votes and ignore its blocks. */
+/** Refetches all queries: signed-out responses lack `viewer_vote` and ignore blocks. */
 export async function applySignIn(queryClient: QueryClient): Promise<void> {
   void refetchAllQueries(queryClient);
-  // After a failure, each list still drops these posts with its next response.
+  // If this fails, each list's next response still removes these posts.
   const blockedUsers = await fetchBlockedUsers().catch(() => []);
   removePostsByAuthors(blockedUsers.map(user => user.id));
 }
