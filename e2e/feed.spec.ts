@@ -123,7 +123,7 @@ test.describe('after a restart offline', () => {
   });
 
   test('the vote buttons are disabled', async () => {
-    await expect(getButton(getCard(page, post), 'Confirm, 0')).toBeDisabled();
-    await expect(getButton(getCard(page, post), 'Dispute, 0')).toBeDisabled();
+    await expect(getButton(getCard(page, post), /^Confirm, 0,/)).toBeDisabled();
+    await expect(getButton(getCard(page, post), /^Dispute, 0,/)).toBeDisabled();
   });
 });

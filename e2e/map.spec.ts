@@ -17,7 +17,7 @@ test('the third confirmation turns the pin Verified on another phone', async ({
   await openTab(voterPage, 'Map');
 
   await getButton(voterPage, 'Food truck, Unverified').click();
-  await getButton(voterPage.getByTestId('map-card'), 'Confirm, 2').click();
+  await getButton(voterPage.getByTestId('map-card'), /^Confirm, 2,/).click();
 
   await expect(getButton(watcherPage, 'Food truck, Verified')).toBeVisible();
 });

@@ -19,10 +19,10 @@ test('a confirmation from 1 km away counts and leaves the post unverified', asyn
     position: offsetNorth(area, 1_000),
   });
 
-  const storedPost = await pressVoteButton(page, 'Confirm, 0');
+  const storedPost = await pressVoteButton(page, /^Confirm, 0,/);
 
   expect(storedPost.confirm_count).toBe(1);
-  await expect(getButton(page, 'Confirmed, 1')).toBeVisible();
+  await expect(getButton(page, /^Confirmed, 1,/)).toBeVisible();
   await expect(getText(getCard(page, post), 'Unverified')).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('a new post turns Verified live on card and pin after three logins confirm 
 
   for (const confirmCount of [0, 1, 2]) {
     const voterPage = await openApp({ user: await api.createUser() });
-    await pressVoteButton(voterPage, `Confirm, ${confirmCount}`);
+    await pressVoteButton(voterPage, new RegExp(`^Confirm, ${confirmCount},`));
   }
 
   await expect(getText(authorPage, 'Verified')).toBeVisible();
@@ -65,7 +65,7 @@ test('the fourth dispute turns a post with 3 confirmations Disputed', async ({
 
   await pressVoteButton(
     await openApp({ user: await api.createUser() }),
-    'Dispute, 3'
+    /^Dispute, 3,/
   );
 
   await expect(getText(watcherPage, 'Disputed')).toBeVisible();
@@ -82,7 +82,7 @@ test('a confirmation from 5 km away is refused and not stored', async ({
     position: offsetNorth(area, 5_000),
   });
 
-  await pressVoteButton(page, 'Confirm, 0');
+  await pressVoteButton(page, /^Confirm, 0,/);
 
   await expect(getText(page, 'Too far to verify')).toBeVisible();
   expect(await api.sendRequest('GET', `/posts/${post.id}`)).toMatchObject({

@@ -80,6 +80,11 @@ export async function pressControl(name, role = 'button') {
   await advanceTime();
 }
 
+export async function pressPostCard(title) {
+  fireEvent.press(screen.getByText(title));
+  await advanceTime();
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();

@@ -14,6 +14,7 @@ import { Touchable } from '../common/Touchable';
 interface VoteButtonProps {
   kind: VoteKind;
   count: number;
+  postTitle: string;
   isChosen: boolean;
   /** The label of the chosen button while the vote can be renewed. */
   renewalLabel: string | null;
@@ -41,6 +42,7 @@ const VOTE_KINDS = {
 export function VoteButton({
   kind,
   count,
+  postTitle,
   isChosen,
   renewalLabel,
   isPending,
@@ -55,7 +57,7 @@ export function VoteButton({
 
   return (
     <Touchable
-      aria-label={`${label}, ${count}`}
+      aria-label={`${label}, ${count}, ${postTitle}`}
       aria-selected={isChosen}
       aria-busy={isPending}
       disabled={isDisabled || isPending}

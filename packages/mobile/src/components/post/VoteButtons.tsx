@@ -49,6 +49,7 @@ export function VoteButtons({ post }: { post: Post }) {
           key={kind}
           kind={kind}
           count={post[`${kind}_count`]}
+          postTitle={post.title}
           isChosen={post.viewer_vote === kind}
           renewalLabel={kind === renewableKind ? renewalLabels[kind] : null}
           isPending={pendingVote === kind}

@@ -13,6 +13,7 @@ import {
   api,
   listRequests,
   pressControl,
+  pressPostCard,
   renderApp,
   setOnline,
   typeText,
@@ -35,7 +36,7 @@ beforeEach(async () => {
       { ...post, ...JSON.parse(data), confirm_count: 0, revision: 1 },
     ]);
   await renderApp({ user: createUser({ id: post.author.id }) });
-  await pressControl(/Tacos on Damen/);
+  await pressPostCard('Tacos on Damen');
   await pressControl('Edit');
 });
 

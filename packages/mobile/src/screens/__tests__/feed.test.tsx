@@ -96,7 +96,7 @@ describe('a card', () => {
     const post = createPost({ confirm_count: 1 });
     api.onPut(`/posts/${post.id}/vote`).reply(withholdResponse);
     await renderFeed({ posts: [post, ...createPosts(29)] });
-    await pressControl('Confirm, 1');
+    await pressControl(/^Confirm, 1,/);
 
     await scrollFeed(2_100);
 

@@ -21,6 +21,7 @@ import {
   advanceTime,
   api,
   pressControl,
+  pressPostCard,
   renderApp,
   restartApp,
 } from '../../__tests__/support/testApp';
@@ -55,7 +56,7 @@ describe('live events', () => {
     );
 
     expect(
-      screen.getByRole('button', { name: 'Confirm, 2' })
+      screen.getByRole('button', { name: /^Confirm, 2,/ })
     ).toBeOnTheScreen();
   });
 
@@ -180,7 +181,7 @@ describe('a card that turned Disputed', () => {
   });
 
   it('keeps its index after the user opens a post and goes back', async () => {
-    await pressControl(/Second post/);
+    await pressPostCard('Second post');
     await pressControl('Back');
 
     expect(listTitles()).toEqual(['First post', 'Second post']);

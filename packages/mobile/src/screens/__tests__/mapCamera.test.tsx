@@ -13,6 +13,7 @@ import {
   listRequests,
   moveDevice,
   pressControl,
+  pressPostCard,
   renderApp,
 } from '../../__tests__/support/testApp';
 import {
@@ -176,7 +177,7 @@ describe('“Search this area”', () => {
     await pressControl('Search this area');
     await pressMarker(PIN_LABEL);
 
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
 
     expect(listRequests('put', voteUrl)).toMatchObject([{ body: CITY_CENTER }]);
   });
@@ -232,7 +233,7 @@ describe('the locate button', () => {
 
 describe('opened from a post that the filters exclude', () => {
   async function openMapFromDetail() {
-    await pressControl(/Tacos on Damen/);
+    await pressPostCard('Tacos on Damen');
     await pressControl('Show on the map');
     await fireMapEvent('mapReady');
   }

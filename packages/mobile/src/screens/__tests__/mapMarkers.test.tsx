@@ -252,7 +252,7 @@ describe('a vote from the sheet', () => {
     await openMap();
     await pressMarker(PIN_LABEL);
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
@@ -261,7 +261,7 @@ describe('a vote from the sheet', () => {
     api.onPut(voteUrl).reply(200, { ...post, state: 'verified', revision: 3 });
     await openMap();
     await pressMarker(PIN_LABEL);
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     await publishEvent('post:state', createStateEvent(post, { revision: 2 }));
 
@@ -273,7 +273,7 @@ describe('a vote from the sheet', () => {
     await openMap();
     await pressMarker(PIN_LABEL);
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });

@@ -34,7 +34,7 @@ describe('a mocked position', () => {
     api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
     await renderApp();
 
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
 
     expect(screen.getByText(WARNING)).toBeOnTheScreen();
     expect(listRequests('put', `/posts/${post.id}/vote`)).toEqual([]);

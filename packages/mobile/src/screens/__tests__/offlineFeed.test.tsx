@@ -21,6 +21,7 @@ import {
   device,
   moveDevice,
   pressControl,
+  pressPostCard,
   renderApp,
   restartApp,
   setAppState,
@@ -79,7 +80,7 @@ describe('offline', () => {
   it('opens a saved card after a restart', async () => {
     await restartOffline();
 
-    await pressControl(/First post/);
+    await pressPostCard('First post');
 
     expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
   });
@@ -160,7 +161,7 @@ describe('saved cards', () => {
       revision: 1,
     });
     await pressControl('Deal', 'checkbox');
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
 
     await restartOffline();
 

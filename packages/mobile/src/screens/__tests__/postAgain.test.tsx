@@ -20,6 +20,7 @@ import {
   device,
   listRequests,
   pressControl,
+  pressPostCard,
   renderApp,
 } from '../../__tests__/support/testApp';
 
@@ -39,7 +40,7 @@ async function openOwnPost(fields = {}) {
       { ...post, ...JSON.parse(data), state: 'expired', revision: 2 },
     ]);
   await renderApp({ user });
-  await pressControl(/Tacos on Damen/);
+  await pressPostCard('Tacos on Damen');
 }
 
 beforeEach(() => {
@@ -124,7 +125,7 @@ describe('Post again', () => {
       storedPosts.set(listedPost.id, listedPost);
       await startPost('Deal', { user });
       await pressControl('Cancel');
-      await pressControl(/Tacos on Damen/);
+      await pressPostCard('Tacos on Damen');
 
       await pressControl('Post again');
       await pressControl(buttonName);

@@ -14,6 +14,7 @@ import {
   device,
   listRequests,
   pressControl,
+  pressPostCard,
   renderApp,
 } from '../../__tests__/support/testApp';
 
@@ -30,7 +31,7 @@ async function openPost(fields = {}) {
     .reply(200, createFeed({ posts: [{ ...post, state: 'unverified' }] }));
   api.onGet(`/posts/${post.id}`).reply(200, post);
   await renderApp({ user });
-  await pressControl(/Tacos on Damen/);
+  await pressPostCard('Tacos on Damen');
   return post;
 }
 

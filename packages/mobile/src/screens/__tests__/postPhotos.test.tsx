@@ -7,6 +7,7 @@ import {
 import {
   api,
   pressControl,
+  pressPostCard,
   renderApp,
   triggerEvent,
 } from '../../__tests__/support/testApp';
@@ -16,7 +17,7 @@ async function openPostWithPhoto(size = {}) {
   api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
   api.onGet(`/posts/${post.id}`).reply(200, post);
   await renderApp();
-  await pressControl(/Tacos on Damen/);
+  await pressPostCard('Tacos on Damen');
 }
 
 it.each([

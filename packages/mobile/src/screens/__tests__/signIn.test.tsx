@@ -40,7 +40,7 @@ function acceptCodeAs(user) {
 
 async function submitEmail(email = 'resident@example.org') {
   await renderApp({ user: null });
-  await pressControl('Confirm, 0');
+  await pressControl(/^Confirm, 0,/);
   await typeText('E-mail address', email);
   await pressControl('Send code');
 }
@@ -208,7 +208,7 @@ describe('the handle step', () => {
     await submitHandle();
 
     expect(
-      screen.getByRole('button', { name: 'Confirmed, 1' })
+      screen.getByRole('button', { name: /^Confirmed, 1,/ })
     ).toBeOnTheScreen();
   });
 });
@@ -217,7 +217,7 @@ describe('a 401', () => {
   beforeEach(async () => {
     api.onPut(voteUrl).reply(401, createErrorBody('unauthenticated'));
     await renderApp();
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
   });
 
   it('removes the token from the keychain', async () => {
@@ -225,7 +225,7 @@ describe('a 401', () => {
   });
 
   it('makes the next action ask for sign-in', async () => {
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
   });
@@ -243,7 +243,7 @@ describe('the end of a session', () => {
   it('discards a response to the account that arrives later', async () => {
     const respond = deferResponses(api.onPut(voteUrl));
     await renderApp();
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
     await expireSession();
 
     await respond(200, votedPost);

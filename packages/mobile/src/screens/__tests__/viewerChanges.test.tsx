@@ -21,6 +21,7 @@ import {
   api,
   deferResponses,
   pressControl,
+  pressPostCard,
   renderApp,
   restartApp,
   setOnline,
@@ -30,7 +31,7 @@ import {
 
 describe('signing in from a tap on Confirm', () => {
   async function confirmAndSignIn() {
-    await pressControl('Confirm, 0');
+    await pressControl(/^Confirm, 0,/);
     await typeText('E-mail address', 'resident@example.org');
     await pressControl('Send code');
     await typeText('Code', '123456');
@@ -58,7 +59,9 @@ describe('signing in from a tap on Confirm', () => {
 
     await respond(200, createFeed({ posts: [firstPost] }));
 
-    expect(screen.getByRole('button', { name: 'Confirmed, 1' })).toBeSelected();
+    expect(
+      screen.getByRole('button', { name: /^Confirmed, 1,/ })
+    ).toBeSelected();
   });
 
   it('keeps the list mounted, and with it the scroll position', async () => {
@@ -92,7 +95,7 @@ describe('blocking an author while no response arrives', () => {
     await renderApp();
     api.onGet('/feed').reply(withholdResponse);
     api.onGet('/map').reply(withholdResponse);
-    await pressControl(/First post/);
+    await pressPostCard('First post');
     await pressControl('Report or block');
     await pressControl('Block @north_ave');
     await pressControl('Block');

@@ -21,6 +21,7 @@ import {
   listRequests,
   moveDevice,
   pressControl,
+  pressPostCard,
   renderApp,
   restartApp,
   setOnline,
@@ -58,7 +59,7 @@ describe('casting a vote', () => {
   it('turns the badge to Verified on the third confirmation', async () => {
     await renderApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(getCard().getByText('Verified')).toBeOnTheScreen();
   });
@@ -67,9 +68,9 @@ describe('casting a vote', () => {
     const respond = deferResponses(api.onPut(voteUrl));
     respondWithPosts([post]);
     await renderApp();
-    await pressControl('Confirm, 2');
-    await pressControl('Dispute, 0');
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
+    await pressControl(/^Dispute, 0,/);
+    await pressControl(/^Confirm, 2,/);
 
     await respond(200, verifiedPost);
     await respond(200, { ...post, viewer_vote: 'dispute', revision: 2 });
@@ -86,7 +87,7 @@ describe('casting a vote', () => {
     api.onGet('/feed').reply(withholdResponse);
     await restartApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(getCard().getByText('Confirmed')).toBeOnTheScreen();
   });
@@ -95,7 +96,7 @@ describe('casting a vote', () => {
     await renderApp();
     const summarizePost = jest.spyOn(describePost, 'summarizePost');
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(
       new Set(summarizePost.mock.calls.map(([{ title }]) => title))
@@ -105,7 +106,7 @@ describe('casting a vote', () => {
   it('sends the device position, not the manual area', async () => {
     await renderApp({ preferences: { manualPlace: CHICAGO, radiusKm: 10 } });
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(listRequests('put', voteUrl)).toMatchObject([
       { body: { kind: 'confirm', ...CITY_CENTER } },
@@ -117,11 +118,11 @@ describe('a vote that waits for a position fix', () => {
   beforeEach(async () => {
     device.location.requestPosition.mockImplementation(withholdResponse);
     await renderApp();
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
   });
 
   it('marks its button as busy', () => {
-    expect(screen.getByRole('button', { name: 'Confirm, 2' })).toBeBusy();
+    expect(screen.getByRole('button', { name: /^Confirm, 2,/ })).toBeBusy();
   });
 
   it('leaves the badge Unverified', () => {
@@ -129,13 +130,13 @@ describe('a vote that waits for a position fix', () => {
   });
 
   it('is not called counted on a second tap', async () => {
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.queryByText(/Your vote is counted/)).toBeNull();
   });
 
   it('leaves the shared text Unverified', async () => {
-    await pressControl(/Tacos on Damen/);
+    await pressPostCard('Tacos on Damen');
 
     await pressControl('Share');
 
@@ -160,9 +161,11 @@ describe('a stored vote that differs from the card', () => {
   it('shows after its response was lost', async () => {
     api.onPut(voteUrl).networkError();
 
-    await pressControl('Dispute, 0');
+    await pressControl(/^Dispute, 0,/);
 
-    expect(screen.getByRole('button', { name: 'Disputed, 1' })).toBeSelected();
+    expect(
+      screen.getByRole('button', { name: /^Disputed, 1,/ })
+    ).toBeSelected();
   });
 
   it('shows after the event of a change on a second phone', async () => {
@@ -171,11 +174,13 @@ describe('a stored vote that differs from the card', () => {
       createStateEvent(disputedPost, { revision: 2 })
     );
 
-    expect(screen.getByRole('button', { name: 'Disputed, 1' })).toBeSelected();
+    expect(
+      screen.getByRole('button', { name: /^Disputed, 1,/ })
+    ).toBeSelected();
   });
 
   it('is replaced by a tap on the chosen button', async () => {
-    await pressControl('Confirmed, 3');
+    await pressControl(/^Confirmed, 3,/);
 
     expect(listRequests('put', voteUrl)).toMatchObject([
       { body: { kind: 'confirm' } },
@@ -191,13 +196,13 @@ describe('a refused vote', () => {
   it('ends the busy state and keeps the count', async () => {
     const respond = deferResponses(api.onPut(voteUrl));
     await renderApp();
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
     const button = screen.getByRole('button', { busy: true });
 
     await respond(403, createErrorBody('vote_distance_exceeded'));
 
     expect(button).not.toBeBusy();
-    expect(button).toHaveAccessibleName('Confirm, 2');
+    expect(button).toHaveAccessibleName('Confirm, 2, Tacos on Damen');
   });
 
   it.each([
@@ -215,7 +220,7 @@ describe('a refused vote', () => {
       await renderApp({ preferences: { radiusKm: 10 } });
       await moveDevice(offsetNorth(CITY_CENTER, distanceM));
 
-      await pressControl('Confirm, 2');
+      await pressControl(/^Confirm, 2,/);
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     }
@@ -224,7 +229,7 @@ describe('a refused vote', () => {
   it('shows its reason', async () => {
     await renderApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByText('Too far to verify')).toBeOnTheScreen();
   });
@@ -237,7 +242,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByText('Turn on location')).toBeOnTheScreen();
   });
@@ -248,7 +253,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByText('Turn on precise location')).toBeOnTheScreen();
   });
@@ -259,7 +264,7 @@ describe('when voting is not possible', () => {
     );
     await renderApp();
 
-    await pressControl('Confirm, 2');
+    await pressControl(/^Confirm, 2,/);
 
     expect(screen.getByText('Near you')).toBeOnTheScreen();
   });
@@ -277,6 +282,6 @@ describe('when voting is not possible', () => {
 
     await setOnline(false);
 
-    expect(screen.getByRole('button', { name: 'Confirm, 2' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Confirm, 2,/ })).toBeDisabled();
   });
 });
