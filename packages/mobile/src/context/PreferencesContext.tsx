@@ -1,4 +1,4 @@
-// The phone's stored preferences.
+// Context for the device's Preferences. Saves each change to storage.
 
 import {
   useCallback,

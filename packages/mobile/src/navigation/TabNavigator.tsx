@@ -1,4 +1,4 @@
-// The five tabs. It also mounts the listeners that serve every screen.
+// The bottom tab navigator. It also mounts the app-wide listener hooks.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';

@@ -1,4 +1,4 @@
-// A titled part of a form or a settings list.
+// A form or settings section with a title and an optional footnote.
 
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-// Notes on the pin beside the Post button, because a post can be sent without
-// scrolling to the map: its distance if it is far, and how exactly others see it.
+// The pin's distance warning and visibility label. They render above the Post
+// button, because the map can be outside the viewport on submit.
 
 import { calculateDistanceM, type Position } from '@hereabouts/shared';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';

@@ -1,4 +1,4 @@
-// The bar of Account review that bans or reinstates the account.
+// The Account review screen's bottom bar with the Ban and Reinstate buttons.
 
 import type { AccountReview } from '@hereabouts/shared';
 import Ban from 'lucide-react-native/icons/ban';

@@ -1,4 +1,4 @@
-// A reporter or confirmer with the age of their account. It opens Account review.
+// A row with an account's handle and age. A press opens Account review.
 
 import type { AccountSummary } from '@hereabouts/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -27,7 +27,7 @@ export function AccountLink({ account, detail, style }: AccountLinkProps) {
   return (
     <Touchable
       accessibilityHint="Reviews the account"
-      // navigate() would replace the review that is open.
+      // Uses push(): navigate() would replace an open AccountReview route.
       onPress={() =>
         navigation.dispatch(
           StackActions.push('AccountReview', { userId: account.id })

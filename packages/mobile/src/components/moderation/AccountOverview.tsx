@@ -1,4 +1,4 @@
-// The top of Account review: the account's handle, age, status and totals.
+// The Account review card with the account's handle, age, status and report totals.
 
 import type { AccountReview } from '@hereabouts/shared';
 import Ban from 'lucide-react-native/icons/ban';

@@ -1,4 +1,4 @@
-// The menu on another user's content: Report and Block, and for a moderator
+// The Report and Block menu for another user's content. Moderators also get
 // Hide and Review.
 
 import {

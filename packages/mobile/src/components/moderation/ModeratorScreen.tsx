@@ -1,4 +1,4 @@
-// A screen for moderators. It replaces its content once the user loses access.
+// A screen that renders `children` only while the user has moderator access.
 
 import { useNavigation } from '@react-navigation/native';
 import ShieldOff from 'lucide-react-native/icons/shield-off';

@@ -1,4 +1,4 @@
-// The decisions that apply to an item, and in the queue the actions on its author.
+// The action buttons of a queue item. The queue adds Review author and Suspend author.
 
 import type { ContentAction, ModerationItem } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   // The height of the text buttons replaces the card's bottom padding.
   authorRow: { marginTop: SPACING.xs, marginBottom: -10 },
-  // Two columns, or one where large text needs the width.
+  // Two columns, or one at large font scales.
   cell: {
     flexGrow: 1,
     minWidth: '48%',

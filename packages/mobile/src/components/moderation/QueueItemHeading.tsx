@@ -1,4 +1,4 @@
-// The top of a queue item: its kind, author and age, and whether it is hidden.
+// A queue item's heading: its kind, author, age and Hidden badge.
 
 import { describePostKind, type ModerationItem } from '@hereabouts/shared';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';

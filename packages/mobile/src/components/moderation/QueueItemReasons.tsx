@@ -1,4 +1,4 @@
-// Why an item is in the queue: its reports, auto-flags and reporters, and who hid it.
+// A queue item's report and auto-flag reasons, reporters and `hidden_by` label.
 
 import {
   REPORT_REASONS,

@@ -40,7 +40,9 @@ export function RestrictionNotice() {
   return restriction && <ContactNotice {...restriction} />;
 }
 
-/** Renders the restriction in place of a form that the server would refuse. */
+/**
+ * Renders the ban or suspension instead of `children`, whose request would be rejected.
+ */
 export function RestrictionGate({ children }: { children: ReactNode }) {
   const restriction = useRestriction();
   if (!restriction) return children;

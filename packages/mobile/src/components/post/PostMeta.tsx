@@ -1,5 +1,5 @@
-// A post's distance and time window. The distance is computed on the phone, so
-// that saved posts show the right one at a new position.
+// A post's distance and time window. The distance is computed from the search
+// center, so that it is also correct for saved posts.
 
 import { calculateDisplayDistanceM, type Post } from '@hereabouts/shared';
 import Clock from 'lucide-react-native/icons/clock';

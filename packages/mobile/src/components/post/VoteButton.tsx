@@ -1,4 +1,4 @@
-// Confirm or Dispute, with its count. The chosen one renews the vote when it may.
+// A Confirm or Dispute button with its count and an optional renewal label.
 
 import type { VoteKind } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';
@@ -18,7 +18,7 @@ interface VoteButtonProps {
   isChosen: boolean;
   /** The label of the chosen button while the vote can be renewed. */
   renewalLabel: string | null;
-  /** The vote is not stored yet. */
+  /** True while the vote's request is in flight. */
   isPending: boolean;
   isDisabled: boolean;
   onPress: () => void;

@@ -1,4 +1,4 @@
-// The vote buttons of a post, or only its counts where the viewer cannot vote.
+// A post's vote buttons, or only its counts if the viewer cannot vote.
 
 import { getKindTexts, isTrustState, type Post } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
@@ -54,7 +54,8 @@ export function VoteButtons({ post }: { post: Post }) {
           renewalLabel={kind === renewableKind ? renewalLabels[kind] : null}
           isPending={pendingVote === kind}
           isDisabled={!isOnline}
-          // The chosen kind is sent too: another phone may have changed the vote.
+          // Sends even if `kind` equals `viewer_vote`, which another device may
+          // have changed.
           onPress={() => castVote(post, kind)}
         />
       ))}

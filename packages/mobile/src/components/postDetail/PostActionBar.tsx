@@ -1,4 +1,4 @@
-// The bar under a post's detail: the vote, or the author's own actions.
+// PostDetail's bottom bar: VoteButtons, or AuthorActions for the author.
 
 import { getKindTexts, isTrustState, type Post } from '@hereabouts/shared';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-// A member's profile: who they are, their entries, and their own content.
+// The Profile tab's content for a member: IdentityCard, links and own content.
 
 import type { OwnAnswer, Post, PulseQuestion, User } from '@hereabouts/shared';
 import { useScrollToTop } from '@react-navigation/native';

@@ -1,4 +1,4 @@
-// A question's text, how long it stays open, and where it is asked.
+// The Ask form: question text, lifetime and position picker.
 
 import {
   QUESTION_LENGTH,

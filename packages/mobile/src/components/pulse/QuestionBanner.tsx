@@ -1,4 +1,4 @@
-// The question on top of its thread, with its status.
+// A thread's header: the question's text, status, author and radius.
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// The composer, or the reason why the user cannot answer.
+// Renders AnswerComposer, or the unmet requirement for answering.
 
 import {
   MAX_POSITION_ACCURACY_M,

@@ -1,4 +1,4 @@
-// The choice between kilometers and miles for displayed distances.
+// The Settings section that selects kilometers or miles for displayed distances.
 
 import { usePreferences } from '../../context/PreferencesContext';
 import { Section } from '../common/Section';

@@ -1,4 +1,4 @@
-// Every error in the user's words.
+// Maps each error code to its user-facing message.
 
 import {
   EDIT_WINDOW_MS,

@@ -1,4 +1,4 @@
-// Distances as text, in kilometers or miles. Every argument is in meters.
+// Formats distances in kilometers or miles. Every argument is in meters.
 
 export type DistanceUnit = 'km' | 'mi';
 
@@ -10,7 +10,7 @@ const UNITS = {
 export function createDistanceFormat(unit: DistanceUnit) {
   const { lengthM, shortUnit, shortLengthM } = UNITS[unit];
 
-  /** "0.4 km", or "1,250 km" from 100 on. */
+  /** "0.4 km", or without decimals from 100 units: "1,250 km". */
   function formatDistance(distanceM: number): string {
     const value = distanceM / lengthM;
     return `${value < 100 ? value.toFixed(1) : Math.round(value).toLocaleString('en-US')} ${unit}`;

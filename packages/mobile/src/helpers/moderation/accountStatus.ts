@@ -1,4 +1,4 @@
-// An account's age, and its suspension or ban in the user's words.
+// Checks an account's age, and formats its suspension or ban as user-facing text.
 
 import { NEW_ACCOUNT_AGE_MS, type User } from '@hereabouts/shared';
 import { formatDateTime, type Clock } from '../format/formatTime';

@@ -1,4 +1,5 @@
-// Which decisions apply to an item or an account, and what each action tells a moderator.
+// Lists the actions that apply to a queue item or an account, and their
+// user-facing text.
 
 import {
   SUSPENSION_DAYS,
@@ -20,7 +21,7 @@ export interface ActionText {
   isDestructive?: boolean;
 }
 
-/** Omits actions that would change nothing or equal another one. */
+/** Omits actions that are no-ops or equivalent to another action. */
 export function listReviewActions(
   { hidden_by, reasons }: ModerationItem,
   isInOpenQueue: boolean

@@ -1,4 +1,4 @@
-// A post's trust in plain words.
+// Formats a post's confirmation counts and vote range as user-facing text.
 
 import {
   calculateDisplayDistanceM,
@@ -18,7 +18,7 @@ export function describeConfirmations({ confirm_count }: VoteCounts): string {
     : `${formatCount(confirm_count, 'person', 'people')} nearby confirmed`;
 }
 
-/** What it would take to verify the post; null once it is verified. */
+/** Describes the confirmations needed to verify the post. Null if it is verified. */
 export function describeMissingConfirmations(
   counts: VoteCounts
 ): string | null {
@@ -33,7 +33,7 @@ export function describeMissingConfirmations(
     : requirement;
 }
 
-/** How far `position` is from `post`, rounded as on its card, and how close to get. */
+/** Describes the display distance from `position` to `post`, and the vote range. */
 export function describeVoteRange(
   post: Post,
   position: Position,

@@ -1,4 +1,4 @@
-// Whether a question is still open, and whether the device is within its range.
+// Computes a question's remaining time and its distance from the device.
 
 import {
   calculateDistanceM,

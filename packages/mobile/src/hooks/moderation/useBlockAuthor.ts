@@ -6,7 +6,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { blockUser } from '../../services/api/blocks';
 import { applyBlock } from '../../services/stores/viewerChanges';
 
-/** The returned function asks before it blocks. */
+/** The returned function shows a confirmation dialog before it blocks `author`. */
 export function useBlockAuthor(onBlocked?: () => void) {
   const queryClient = useQueryClient();
   const { askConfirmation, showError, showToast } = useFeedback();

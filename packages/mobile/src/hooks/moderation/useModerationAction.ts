@@ -36,7 +36,7 @@ export function useModerationAction(targetId: string) {
     if (isConfirmed) mutate({ request, text });
   }
 
-  // A recycled list row keeps the mutation of the item that it showed before.
+  // A recycled list row keeps the mutation state of its previous `targetId`.
   const isTargetPending = isPending && variables.request.target_id === targetId;
   return {
     confirmAndApply,

@@ -1,5 +1,5 @@
-// Voting. A pending vote is the state of its mutation, and only the server's
-// response changes the post.
+// Hooks that send a vote and read the pending one. Only the server's response
+// updates the post; a pending vote is mutation state.
 
 import type { Position, Post, VoteKind } from '@hereabouts/shared';
 import {
@@ -60,7 +60,7 @@ export function useVote(onVoted?: (post: Post) => void) {
         );
       } else {
         showError(error);
-        // The post may have ended, or the vote is stored and its response lost.
+        // The post may have expired, or the vote was stored and its response lost.
         reloadPost(post.id);
       }
     }
@@ -68,7 +68,7 @@ export function useVote(onVoted?: (post: Post) => void) {
 
   const { mutate } = useMutation({
     mutationKey: VOTE_MUTATION_KEY,
-    // One at a time, so that the last tap is also the last vote stored.
+    // Serializes the mutations, so that the server stores votes in tap order.
     scope: { id: 'vote' },
     async mutationFn(vote: Vote) {
       const position = await readPosition();

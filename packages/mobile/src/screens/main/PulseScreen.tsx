@@ -1,4 +1,4 @@
-// The open questions in the search area.
+// The Pulse tab. Lists the open questions in the search area.
 
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';

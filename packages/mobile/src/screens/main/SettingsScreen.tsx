@@ -1,4 +1,4 @@
-// The account's and the phone's settings. Signed out, only the phone's remain.
+// The Settings screen. The account sections render only while signed in.
 
 import { PageLayout } from '../../components/common/PageLayout';
 import { Screen } from '../../components/common/Screen';

@@ -1,4 +1,4 @@
-// One account's age, record and content, with Ban and Reinstate, for moderators.
+// The Account review screen: an account's overview, history, content and actions.
 
 import { useQuery } from '@tanstack/react-query';
 import CircleOff from 'lucide-react-native/icons/circle-off';

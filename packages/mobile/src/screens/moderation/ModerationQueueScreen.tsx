@@ -1,4 +1,4 @@
-// Reported, auto-flagged and hidden content, for moderators.
+// The moderation queue screen. Lists reported, auto-flagged and hidden content.
 
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-// The settings that belong to the phone and not to an account.
+// The type, defaults and storage of the per-device preferences.
 
 import {
   DEFAULT_RADIUS_KM,
@@ -18,7 +18,7 @@ export interface Preferences {
   manualPlace: Place | null;
   hasRequestedLocation: boolean;
   hasPassedLocationGate: boolean;
-  /** Takes the place of the account's `notify_safety` while signed out. */
+  /** Used instead of the account's `notify_safety` while signed out. */
   hasSignedOutSafetyAlerts: boolean;
 }
 

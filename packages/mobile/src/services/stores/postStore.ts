@@ -1,5 +1,6 @@
-// Holds each post and pin once, by id. Responses, events and saved posts all enter
-// through mergePosts, in which each field keeps the value of the highest revision.
+// The normalized store of posts and pins, keyed by id. mergePosts applies
+// responses, events and saved posts; each field keeps the value of the highest
+// revision.
 
 import type { MapPin, Post } from '@hereabouts/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -19,10 +20,10 @@ export type PostStatus = 'current' | 'saved' | 'unlisted' | 'not_found';
 
 export interface PostEntry {
   fields: PostFields;
-  /** The revision from which each field has its value. */
+  /** The revision that last set each field. */
   fieldRevisions: Partial<Record<string, number>>;
   status: PostStatus;
-  /** When the server last reported on the post. An earlier report cannot set `status`. */
+  /** The time of the last response or event. An older source cannot set `status`. */
   reportedAtMs: number;
 }
 
@@ -32,7 +33,7 @@ export interface PostStoreState {
 }
 
 export interface PostSource extends Pick<PostEntry, 'status' | 'reportedAtMs'> {
-  /** The account whose VIEWER_FIELDS the source holds. Null for the signed-out view. */
+  /** The account whose VIEWER_FIELDS the source contains. Null if it has none. */
   userId: string | null;
 }
 
@@ -54,7 +55,7 @@ export function resetPostStore(userId: string | null): void {
   postStore.setState({ userId, entries: new Map() });
 }
 
-/** Call it before sending a request: the response may be as old as that. */
+/** Call it before sending the request, because the response can be that old. */
 export function createResponseSource(): PostSource {
   const { userId } = postStore.getState();
   return { userId, status: 'current', reportedAtMs: takeTimestampMs() };
@@ -67,7 +68,7 @@ function mergeEntry(
 ): PostEntry {
   const hasViewerFields =
     userId !== null && userId === postStore.getState().userId;
-  // Only the author's response holds hidden_status, and any later change outdates it.
+  // Only the author's response has `hidden_status`, so any later revision clears it.
   const fields = { ...VIEWER_FIELDS, hidden_status: undefined, ...update };
   const newFields = Object.entries(fields).filter(
     ([name]) =>
@@ -79,13 +80,13 @@ function mergeEntry(
     ...(entry && entry.reportedAtMs > reportedAtMs
       ? entry
       : { status, reportedAtMs }),
-    // An unchanged post keeps its identity, so its card does not render again.
+    // An unchanged post keeps its reference, so its card does not re-render.
     fields: replaceEqualDeep(entry?.fields, {
       ...(entry?.fields ?? { ...update, ...VIEWER_FIELDS }),
       ...Object.fromEntries(newFields),
       // Cards derive the distance from the search center.
       distance_m: null,
-      // A whole post also serves as its pin.
+      // Adds the MapPin field that a Post lacks.
       ...(isWholePost(update) && { author_id: update.author.id }),
     }),
     fieldRevisions: {
@@ -120,7 +121,7 @@ function updateEntries(
   postStore.setState({ entries });
 }
 
-/** Records that the server did not return these posts, unless it has reported them since. */
+/** Sets `status` on the `posts` that have no report later than `reportedAtMs`. */
 export function markPostsMissing(
   posts: Pick<Post, 'id'>[],
   status: 'unlisted' | 'not_found',
@@ -134,7 +135,7 @@ export function markPostsMissing(
   );
 }
 
-/** Call it when events stop arriving. */
+/** Changes `current` entries to `saved`. Call it when the socket closes. */
 export function markPostsSaved(): void {
   updateEntries(entry => entry.status === 'current' && { status: 'saved' });
 }
