@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { useSession } from '../context/SessionContext';
 import { createAccountValue } from '../services/storage/storedValue';
 
@@ -65,4 +65,8 @@ export function useDraftForm<Values extends FieldValues>(
   }
 
   return { form, submitDraft, clearDraft };
+}
+
+export function useTextDraftForm(storageKey: string, textSchema: z.ZodString) {
+  return useDraftForm(storageKey, z.object({ text: textSchema }), { text: '' });
 }

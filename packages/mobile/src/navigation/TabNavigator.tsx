@@ -11,13 +11,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { formatBadgeCount } from '../helpers/format/formatBadgeCount';
+import { useSessionCleanup } from '../hooks/auth/useSignOut';
 import { useDraftRecovery } from '../hooks/compose/useDraft';
-import { useDeviceRegistration } from '../hooks/notifications/useDeviceRegistration';
-import { useModerationEvents } from '../hooks/moderation/useModerationEvents';
+import { useModerationEvents } from '../hooks/moderation/useModeration';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
+import { useDeviceRegistration } from '../hooks/notifications/useNotificationSettings';
 import { usePostSync } from '../hooks/post/usePostSync';
-import { useDeletionCleanup } from '../hooks/profile/useAccountDeletion';
 import {
   useAnswerableQuestions,
   useQuestionEvents,
@@ -51,7 +51,7 @@ export function TabNavigator() {
   useNotificationEvents();
   useModerationEvents();
   useDeviceRegistration();
-  useDeletionCleanup();
+  useSessionCleanup();
   useDraftRecovery();
 
   function createBadgeOptions(

@@ -11,7 +11,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { POST_KINDS } from '../../config/postKinds';
 import { formatCount } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
-import { useEditPost } from '../../hooks/compose/useEditPost';
+import { useEditPost } from '../../hooks/post/useOwnPost';
 import { useClock } from '../../hooks/useClock';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';

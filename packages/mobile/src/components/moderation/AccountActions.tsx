@@ -9,7 +9,7 @@ import {
   describeAccountAction,
   listAccountActions,
 } from '../../helpers/moderation/moderationActions';
-import { useModerationAction } from '../../hooks/moderation/useModerationAction';
+import { useModerationAction } from '../../hooks/moderation/useModeration';
 import { SPACING } from '../../theme/metrics';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';

@@ -16,9 +16,11 @@ import { FLAG_REASON_LABELS } from '../../config/flagReasons';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
 import { describeAction } from '../../helpers/moderation/moderationActions';
-import { useBlockAuthor } from '../../hooks/moderation/useBlockAuthor';
-import { useModerationAction } from '../../hooks/moderation/useModerationAction';
-import { useReport } from '../../hooks/moderation/useReport';
+import { useBlockAuthor } from '../../hooks/moderation/useBlocks';
+import {
+  useModerationAction,
+  useReport,
+} from '../../hooks/moderation/useModeration';
 import { OptionSheet } from '../common/OptionSheet';
 
 interface ContentMenuProps {

@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
+import { useModerationQueue } from '../../hooks/moderation/useModeration';
 import { LinkRow } from '../common/LinkRow';
 
 export function ModerationLink() {

@@ -13,7 +13,7 @@ import {
   listReviewActions,
   type QueueStatus,
 } from '../../helpers/moderation/moderationActions';
-import { useModerationAction } from '../../hooks/moderation/useModerationAction';
+import { useModerationAction } from '../../hooks/moderation/useModeration';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { IconLabel } from '../common/IconLabel';

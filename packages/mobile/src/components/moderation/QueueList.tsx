@@ -3,7 +3,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { QueueStatus } from '../../helpers/moderation/moderationActions';
-import type { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
+import type { useModerationQueue } from '../../hooks/moderation/useModeration';
 import { EmptyState } from '../common/EmptyState';
 import { QueryList } from '../common/QueryList';
 import { PostSkeleton } from '../post/PostSkeleton';

@@ -7,7 +7,7 @@ import {
   describeRestriction,
   type Restriction,
 } from '../../helpers/moderation/accountStatus';
-import { useContactEmail } from '../../hooks/profile/useContactEmail';
+import { useContactEmail } from '../../hooks/profile/useProfile';
 import { useClock } from '../../hooks/useClock';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';

@@ -1,8 +1,8 @@
 // The Edit, Close, Post again and Delete buttons for a post's author.
 
 import {
-  CLOSE_REASON_LABELS,
   CATEGORY_RULES,
+  CLOSE_REASON_LABELS,
   getPrivateUpdateType,
   isEditWindowOpen,
   type Post,
@@ -11,8 +11,8 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePostAgain } from '../../hooks/compose/usePostAgain';
-import { useClosePost, useDeletePost } from '../../hooks/post/useEndPost';
+import { usePostAgain } from '../../hooks/post/useOpenCompose';
+import { useClosePost, useDeletePost } from '../../hooks/post/useOwnPost';
 import { useClock } from '../../hooks/useClock';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';

@@ -6,7 +6,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
-import type { OwnContentType } from '../../hooks/profile/useOwnContent';
+import type { OwnContentType } from '../../hooks/profile/useProfile';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 

@@ -7,9 +7,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   useOwnContent,
+  useProfileRefresh,
   type OwnContentType,
-} from '../../hooks/profile/useOwnContent';
-import { useProfileRefresh } from '../../hooks/profile/useProfileRefresh';
+} from '../../hooks/profile/useProfile';
 import { SPACING } from '../../theme/metrics';
 import { QueryList } from '../common/QueryList';
 import { SegmentedControl } from '../common/SegmentedControl';

@@ -1,7 +1,7 @@
 // The input for an answer, with its Send button.
 
 import { ANSWER_LENGTH } from '@hereabouts/shared';
-import { useAnswerForm } from '../../hooks/pulse/useAnswerForm';
+import { useAnswerForm } from '../../hooks/pulse/useThread';
 import { MessageComposer } from '../common/MessageComposer';
 
 export function AnswerComposer({ questionId }: { questionId: string }) {

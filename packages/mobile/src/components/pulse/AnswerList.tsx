@@ -1,11 +1,13 @@
 // A thread's list: QuestionBanner, then the answers, oldest first.
 
 import type { PulseAnswer, PulseThread } from '@hereabouts/shared';
-import { useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
 import { formatCount } from '../../helpers/format/formatText';
-import { useAnswerScroll } from '../../hooks/pulse/useAnswerScroll';
 import type { useThread } from '../../hooks/pulse/useThread';
+import type { Paging } from '../../hooks/useNextPage';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -16,6 +18,56 @@ import { ContentMenu } from '../moderation/ContentMenu';
 import { AnswerBubble } from './AnswerBubble';
 import { EmptyThread } from './EmptyThread';
 import { QuestionBanner } from './QuestionBanner';
+
+// Bounds the paging when `linkedAnswerId` has been removed.
+const MAX_SEARCHED_ANSWER_COUNT = 600;
+
+/** Returns the list props that scroll to `linkedAnswerId` and to each new answer. */
+function useAnswerScroll(
+  answers: PulseAnswer[],
+  paging: Paging,
+  linkedAnswerId: string | undefined
+) {
+  const userId = useSession().user?.id;
+  const ref = useRef<FlashListRef<PulseAnswer>>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  const linkedIndex = answers.findIndex(({ id }) => id === linkedAnswerId);
+  const shouldFetchEarlierPage =
+    linkedAnswerId !== undefined &&
+    linkedIndex === -1 &&
+    answers.length < MAX_SEARCHED_ANSWER_COUNT &&
+    paging.hasNextPage &&
+    paging.fetchStatus === 'idle' &&
+    !paging.isFetchNextPageError;
+  const { fetchNextPage } = paging;
+  useEffect(() => {
+    if (shouldFetchEarlierPage) void fetchNextPage();
+  }, [answers.length, fetchNextPage, shouldFetchEarlierPage]);
+
+  const scrollToLinkedAnswer = useEffectEvent(() =>
+    ref.current?.scrollToIndex({ index: linkedIndex, viewPosition: 0.5 })
+  );
+  const isLinkedAnswerListed = isLaidOut && linkedIndex !== -1;
+  useEffect(() => {
+    if (isLinkedAnswerListed) void scrollToLinkedAnswer();
+  }, [isLinkedAnswerListed, linkedAnswerId]);
+
+  // Scrolls only if the list is at its end or the latest answer is the user's.
+  const scrollToLatestAnswer = useEffectEvent(() => {
+    const list = ref.current;
+    if (!list || !isLaidOut) return;
+    const isAtEnd = list.computeVisibleIndices().endIndex >= answers.length - 2;
+    if (isAtEnd || answers.at(-1)?.author.id === userId)
+      list.scrollToEnd({ animated: true });
+  });
+  const latestAnswerId = answers.at(-1)?.id;
+  useEffect(() => {
+    if (latestAnswerId) scrollToLatestAnswer();
+  }, [latestAnswerId]);
+
+  return { ref, onLoad: () => setIsLaidOut(true) };
+}
 
 interface AnswerListProps {
   thread: PulseThread;

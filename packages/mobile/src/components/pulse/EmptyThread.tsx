@@ -2,7 +2,7 @@
 
 import type { PulseQuestion } from '@hereabouts/shared';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { useRemainingMs } from '../../hooks/pulse/useThread';
 import { EmptyState } from '../common/EmptyState';
 
 export function EmptyThread({ question }: { question: PulseQuestion }) {

@@ -6,7 +6,7 @@ import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
 import { formatAge } from '../../helpers/format/formatTime';
-import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { useRemainingMs } from '../../hooks/pulse/useThread';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

@@ -4,7 +4,7 @@ import type { PulseQuestion } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
 import { POST_STATES } from '../../config/postStates';
 import { formatAge, formatDuration } from '../../helpers/format/formatTime';
-import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { useRemainingMs } from '../../hooks/pulse/useThread';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';

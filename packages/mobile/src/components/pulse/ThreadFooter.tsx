@@ -13,7 +13,7 @@ import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
 import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
 import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
-import { useRemainingMs } from '../../hooks/pulse/useRemainingMs';
+import { useRemainingMs } from '../../hooks/pulse/useThread';
 import { Button } from '../common/Button';
 import { FeatureRow } from '../common/FeatureRow';
 import { HiddenNotice } from '../moderation/HiddenNotice';

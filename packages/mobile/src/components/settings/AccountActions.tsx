@@ -5,7 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator } from 'react-native';
-import { useSignOut } from '../../hooks/profile/useSignOut';
+import { useSignOut } from '../../hooks/auth/useSignOut';
 import { IconTile } from '../common/IconTile';
 import { LinkRow } from '../common/LinkRow';
 import { Row } from '../common/Row';

@@ -1,7 +1,7 @@
 // A blocked user's card with an Unblock button.
 
 import type { Author } from '@hereabouts/shared';
-import { useUnblock } from '../../hooks/moderation/useBlockedUsers';
+import { useUnblock } from '../../hooks/moderation/useBlocks';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';

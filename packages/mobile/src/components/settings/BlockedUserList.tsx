@@ -1,7 +1,7 @@
 // The list of the user's blocked users.
 
 import Ban from 'lucide-react-native/icons/ban';
-import { useBlockedUsers } from '../../hooks/moderation/useBlockedUsers';
+import { useBlockedUsers } from '../../hooks/moderation/useBlocks';
 import { EmptyState } from '../common/EmptyState';
 import { ListCaption } from '../common/ListCaption';
 import { QueryList } from '../common/QueryList';

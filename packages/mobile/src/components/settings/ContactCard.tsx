@@ -3,7 +3,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { Linking } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useContactEmail } from '../../hooks/profile/useContactEmail';
+import { useContactEmail } from '../../hooks/profile/useProfile';
 import { LinkRow } from '../common/LinkRow';
 import { QueryFallback } from '../common/QueryFallback';
 import { RowGroup } from '../common/RowGroup';

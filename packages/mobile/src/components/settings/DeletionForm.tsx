@@ -2,7 +2,7 @@
 
 import { DELETION_CONFIRMATION, DELETION_EFFECTS } from '@hereabouts/shared';
 import { ICONS } from '../../config/icons';
-import { useDeletionForm } from '../../hooks/profile/useAccountDeletion';
+import { useDeletionForm } from '../../hooks/auth/useSignOut';
 import { Button } from '../common/Button';
 import { FeatureRow } from '../common/FeatureRow';
 import { FormLayout } from '../common/FormLayout';

@@ -5,7 +5,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
-import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationSettings';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';

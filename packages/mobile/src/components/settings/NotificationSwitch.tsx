@@ -3,7 +3,7 @@
 import {
   useNotificationSwitch,
   type NotificationSwitchName,
-} from '../../hooks/notifications/useNotificationSwitch';
+} from '../../hooks/notifications/useNotificationSettings';
 import { SwitchRow } from '../common/SwitchRow';
 
 interface NotificationSwitchProps {

@@ -1,9 +1,21 @@
 // Connects the Compose screen to the draft store and to publishDraft.
 
-import type { Post } from '@hereabouts/shared';
-import { useLayoutEffect, useRef, useState } from 'react';
+import {
+  MAX_POSITION_AGE_MS,
+  type Position,
+  type Post,
+} from '@hereabouts/shared';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useStore } from 'zustand';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLocation, useRequestLocation } from '../../context/LocationContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
 import {
   hasDraftContent,
   resetExpiredFields,
@@ -25,8 +37,39 @@ import {
 import { useVote } from '../post/useVote';
 import { useLeaveScreen } from '../useLeaveScreen';
 import { useComposeNavigation } from './useDraft';
-import { usePinPosition } from './usePinPosition';
 import { usePostForm } from './usePostForm';
+
+/** Sets `pinPosition` once, on the draft's first change. It does not follow the device. */
+function usePinPosition() {
+  const { fix } = useLocation();
+  const { center } = useSearchArea();
+  const requestLocation = useRequestLocation();
+  const { draft, saveStatus } = useStore(draftStore);
+  const defaultPosition = fix?.position ?? center;
+  const isPinMissing = saveStatus !== 'empty' && !draft.pinPosition;
+
+  /** Renews a stale fix, which can date from before the app was suspended. */
+  async function readDefaultPosition(): Promise<Position | null> {
+    if (!fix || Date.now() - fix.timestampMs <= MAX_POSITION_AGE_MS)
+      return defaultPosition;
+    return (await requestLocation()).fix?.position ?? null;
+  }
+
+  async function initializePin() {
+    if (getDraft().pinPosition) return;
+    const position = await readDefaultPosition();
+    const { postId, pinPosition } = getDraft();
+    if (position && !pinPosition && postId === draft.postId)
+      await updateDraft({ pinPosition: position });
+  }
+
+  const handlePinMissing = useEffectEvent(initializePin);
+  useEffect(() => {
+    if (isPinMissing && defaultPosition) void handlePinMissing();
+  }, [isPinMissing, defaultPosition]);
+
+  return { position: draft.pinPosition ?? defaultPosition, initializePin };
+}
 
 export function useCompose() {
   const leaveScreen = useLeaveScreen();

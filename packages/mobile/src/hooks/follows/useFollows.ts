@@ -5,12 +5,12 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { createFollow, deleteFollow } from '../../services/api/follows';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
   followsQueryOptions,
   invalidatePostLists,
 } from '../../services/stores/postQueries';
-import { QUERY_KEYS } from '../../services/api/queryKeys';
-import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
+import { useRequestNotificationPermission } from '../notifications/useNotificationSettings';
 
 export function useFollows() {
   const { user } = useSession();

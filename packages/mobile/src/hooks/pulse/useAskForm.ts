@@ -22,9 +22,9 @@ import {
 } from '../../services/api/pulse';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { createAccountValue } from '../../services/storage/storedValue';
-import { useRequestNotificationPermission } from '../notifications/useNotificationPermission';
+import { useRequestNotificationPermission } from '../notifications/useNotificationSettings';
+import { useTextDraftForm } from '../useDraftForm';
 import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
-import { useTextDraftForm } from './useTextDraftForm';
 
 // The server stores the center of a resolution-9 H3 cell, at most this far away.
 const MAX_CELL_OFFSET_M = 250;

@@ -1,6 +1,5 @@
 // The Account review screen: an account's overview, history, content and actions.
 
-import { useQuery } from '@tanstack/react-query';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -17,28 +16,15 @@ import { AccountOverview } from '../../components/moderation/AccountOverview';
 import { ModeratorScreen } from '../../components/moderation/ModeratorScreen';
 import { QueueItemCard } from '../../components/moderation/QueueItemCard';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useAccountReview } from '../../hooks/moderation/useModeration';
 import type { StackScreenProps } from '../../navigation/types';
-import {
-  fetchAccountContent,
-  fetchAccountReview,
-} from '../../services/api/moderation';
-import { QUERY_KEYS } from '../../services/api/queryKeys';
 
 const TITLE = 'Account review';
 
 export function AccountReviewScreen({
   route,
 }: StackScreenProps<'AccountReview'>) {
-  const { userId } = route.params;
-  const accountQuery = useQuery({
-    queryKey: [QUERY_KEYS.moderation, 'account', userId],
-    queryFn: () => fetchAccountReview(userId),
-  });
-  const contentQuery = usePagedQuery({
-    queryKey: [QUERY_KEYS.moderation, 'content', userId],
-    fetchPage: page => fetchAccountContent(userId, page),
-  });
+  const { accountQuery, contentQuery } = useAccountReview(route.params.userId);
   const { data: account, error } = accountQuery;
   const isDeleted = hasErrorCode(error, 'not_found');
 

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { ModeratorScreen } from '../../components/moderation/ModeratorScreen';
 import { QueueList } from '../../components/moderation/QueueList';
 import type { QueueStatus } from '../../helpers/moderation/moderationActions';
-import { useModerationQueue } from '../../hooks/moderation/useModerationQueue';
+import { useModerationQueue } from '../../hooks/moderation/useModeration';
 import { SPACING } from '../../theme/metrics';
 
 const STATUS_OPTIONS = [

@@ -1,6 +1,7 @@
-// Form state and submit handler of the Edit post screen, with a discard guard.
+// Hooks that edit, close and delete one of the user's own posts.
 
-import type { Post } from '@hereabouts/shared';
+import type { CloseReason, Post } from '@hereabouts/shared';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import {
@@ -8,11 +9,16 @@ import {
   toFormValues,
   toUpdateRequest,
 } from '../../helpers/compose/postForm';
-import { findPost, updatePost } from '../../services/api/posts';
-import { storePost } from '../../services/stores/postStore';
+import {
+  closePost,
+  deletePost,
+  findPost,
+  updatePost,
+} from '../../services/api/posts';
+import { markPostsMissing, storePost } from '../../services/stores/postStore';
+import { usePostForm } from '../compose/usePostForm';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useUnconfirmedWrite } from '../useUnconfirmedWrite';
-import { usePostForm } from './usePostForm';
 
 export function useEditPost(post: Post) {
   const { showToast } = useFeedback();
@@ -56,4 +62,40 @@ export function useEditPost(post: Post) {
   }
 
   return { form, isDirty, saveChanges: () => form.submitForm(sendChanges) };
+}
+
+export function useClosePost(postId: string) {
+  const { showError } = useFeedback();
+
+  return useMutation({
+    mutationFn: (closeReason: CloseReason) => closePost(postId, closeReason),
+    onSuccess: storePost,
+    onError: showError,
+  });
+}
+
+export function useDeletePost(postId: string, onDeleted: () => void) {
+  const { askConfirmation, showError, showToast } = useFeedback();
+
+  const mutation = useMutation({
+    mutationFn: () => deletePost(postId),
+    onSuccess() {
+      showToast('Post deleted.');
+      onDeleted();
+      markPostsMissing([{ id: postId }], 'not_found');
+    },
+    onError: showError,
+  });
+
+  async function confirmAndDelete() {
+    const isConfirmed = await askConfirmation({
+      title: 'Delete this post?',
+      message: 'Its photos and votes are deleted too. This can’t be undone.',
+      confirmLabel: 'Delete post',
+      isDestructive: true,
+    });
+    if (isConfirmed) mutation.mutate();
+  }
+
+  return { confirmAndDelete, isDeleting: mutation.isPending };
 }

@@ -1,10 +1,39 @@
-// Blocks an author, whose content then leaves every list.
+// Hooks that list, block and unblock users.
 
 import type { Author } from '@hereabouts/shared';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { blockUser } from '../../services/api/blocks';
+import {
+  blockUser,
+  fetchBlockedUsers,
+  unblockUser,
+} from '../../services/api/blocks';
+import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { applyBlock } from '../../services/stores/viewerChanges';
+
+export function useBlockedUsers() {
+  return useQuery({
+    queryKey: [QUERY_KEYS.blocks],
+    queryFn: fetchBlockedUsers,
+  });
+}
+
+export function useUnblock() {
+  const queryClient = useQueryClient();
+  const { showError, showToast } = useFeedback();
+
+  return useMutation({
+    mutationFn: (author: Author) => unblockUser(author.id),
+    onSuccess(_result, author) {
+      showToast(`Unblocked @${author.handle}.`);
+      queryClient.setQueryData<Author[]>([QUERY_KEYS.blocks], users =>
+        users?.filter(({ id }) => id !== author.id)
+      );
+      void queryClient.invalidateQueries();
+    },
+    onError: showError,
+  });
+}
 
 /** The returned function shows a confirmation dialog before it blocks `author`. */
 export function useBlockAuthor(onBlocked?: () => void) {

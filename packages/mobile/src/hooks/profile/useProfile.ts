@@ -1,6 +1,13 @@
-// The user's own posts, questions and answers, newest first.
+// Queries for the user's own content and the operator's contact address.
 
-import { fetchOwnAnswers, fetchOwnQuestions } from '../../services/api/profile';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import {
+  fetchContactEmail,
+  fetchOwnAnswers,
+  fetchOwnQuestions,
+} from '../../services/api/profile';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { loadOwnPostsPage } from '../../services/stores/postQueries';
 import { selectPost } from '../../services/stores/postStore';
@@ -42,4 +49,38 @@ export function useOwnContent(userId: string, contentType: OwnContentType) {
       items: answers.data?.pages.flatMap(page => page.answers),
     },
   }[contentType];
+}
+
+const PROFILE_QUERY_KEYS = new Set<unknown>([
+  QUERY_KEYS.user,
+  QUERY_KEYS.ownPosts,
+  QUERY_KEYS.ownQuestions,
+  QUERY_KEYS.ownAnswers,
+  QUERY_KEYS.notifications,
+  QUERY_KEYS.follows,
+  QUERY_KEYS.moderation,
+]);
+
+/**
+ * Refetches Profile's queries on focus, because a tab stays mounted. Returns
+ * the refetch function.
+ */
+export function useProfileRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  const refreshProfile = useCallback(
+    () =>
+      queryClient.invalidateQueries(
+        { predicate: ({ queryKey }) => PROFILE_QUERY_KEYS.has(queryKey[0]) },
+        { cancelRefetch: false }
+      ),
+    [queryClient]
+  );
+  useFocusEffect(useCallback(() => void refreshProfile(), [refreshProfile]));
+
+  return refreshProfile;
+}
+
+export function useContactEmail() {
+  return useQuery({ queryKey: [QUERY_KEYS.about], queryFn: fetchContactEmail });
 }
