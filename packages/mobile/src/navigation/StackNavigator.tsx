@@ -21,8 +21,10 @@ import { PhotoViewerScreen } from '../screens/main/PhotoViewerScreen';
 import { PlaceSearchScreen } from '../screens/main/PlaceSearchScreen';
 import { PostDetailScreen } from '../screens/main/PostDetailScreen';
 import { PrivacyScreen } from '../screens/main/PrivacyScreen';
+import { PrivateUpdateScreen } from '../screens/main/PrivateUpdateScreen';
 import { PulseThreadScreen } from '../screens/main/PulseThreadScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
+import { SightingsScreen } from '../screens/main/SightingsScreen';
 import { AccountReviewScreen } from '../screens/moderation/AccountReviewScreen';
 import { ModerationQueueScreen } from '../screens/moderation/ModerationQueueScreen';
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +38,7 @@ const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>([
   'Guidelines',
   'Compose',
   'EditPost',
+  'PrivateUpdate',
   'Ask',
   'FollowPlace',
   'EditHandle',
@@ -80,6 +83,7 @@ export function StackNavigator() {
       )}
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="PulseThread" component={PulseThreadScreen} />
+      <Stack.Screen name="Sightings" component={SightingsScreen} />
       <Stack.Screen name="Following" component={FollowingScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -100,6 +104,11 @@ export function StackNavigator() {
       <Stack.Screen
         name="EditPost"
         component={EditPostScreen}
+        layout={renderRestrictionGate}
+      />
+      <Stack.Screen
+        name="PrivateUpdate"
+        component={PrivateUpdateScreen}
         layout={renderRestrictionGate}
       />
       <Stack.Screen

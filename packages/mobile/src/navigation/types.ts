@@ -1,6 +1,6 @@
 // Every route and its parameters.
 
-import type { Photo } from '@hereabouts/shared';
+import type { Photo, Post } from '@hereabouts/shared';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -20,6 +20,8 @@ export type StackRoutes = {
   PlaceSearch: undefined;
   SignIn: undefined;
   PostDetail: { postId: string };
+  PrivateUpdate: { post: Post };
+  Sightings: { post: Post };
   PhotoViewer: { photos: Photo[]; initialIndex: number };
   Compose: undefined;
   EditPost: { postId: string };

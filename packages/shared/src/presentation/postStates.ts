@@ -40,7 +40,9 @@ export function describePostState({ state, close_reason }: Post): string {
 }
 
 /** For a post whose `state` is `expired`. */
-export function describePostEnding({ close_reason }: Post): string {
+export function describePostEnding({
+  close_reason,
+}: Pick<Post, 'close_reason'>): string {
   return close_reason
     ? `Closed by the author: ${CLOSE_REASON_LABELS[close_reason]}`
     : 'This post has ended.';

@@ -2,18 +2,17 @@
 
 import { resolvePostState, type Post } from '@hereabouts/shared';
 import { useState, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
+import { DisputeWarning } from '../post/DisputeWarning';
 import { PostHeading } from '../post/PostHeading';
 import { PostMeta } from '../post/PostMeta';
+import { PetActions } from '../updates/PetActions';
+import { UpdateTimeline } from '../updates/UpdateTimeline';
 import { AuthorRow } from './AuthorRow';
 import { DetailToolbar, TOOLBAR_HEIGHT } from './DetailToolbar';
 import { PostActionBar } from './PostActionBar';
@@ -51,7 +50,9 @@ export function PostDetail({ post: storedPost, notice }: PostDetailProps) {
         post={post}
         isOverPhoto={hasPhotos && !isPhotoScrolledAway}
       />
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={SPACING.xxl}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={event =>
           setIsPhotoScrolledAway(
@@ -74,13 +75,16 @@ export function PostDetail({ post: storedPost, notice }: PostDetailProps) {
             </AppText>
             <PostMeta post={post} />
           </View>
+          <DisputeWarning post={post} />
           {post.body !== '' && <AppText selectable>{post.body}</AppText>}
           <PostFacts post={post} />
+          <PetActions post={post} />
           <TrustCard post={post} />
+          <UpdateTimeline post={post} />
           <PostLocation post={post} />
           <AuthorRow post={post} />
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
       <PostActionBar post={post} />
     </View>
   );

@@ -10,6 +10,7 @@ export const QUERY_KEYS = {
   postPreview: 'post-preview',
   ownPosts: 'own-posts',
   ownAnswers: 'own-answers',
+  updates: 'updates',
   places: 'places',
   geocode: 'geocode',
   questions: 'questions',

@@ -2,6 +2,7 @@
 // kind takes one entry here and one call of enqueueNotification.
 
 import {
+  describePostEnding,
   REDACTED_UPDATE_TEXTS,
   type NotificationKind,
   type UserNotification,
@@ -26,12 +27,14 @@ interface KindDefinition {
 }
 
 /** A kind that reports a change of a post's state, with the post's title as its body. */
-function createPostStateKind(title: string): KindDefinition {
+function createPostStateKind(
+  getTitle: (row: NotificationRow) => string
+): KindDefinition {
   return {
     switchColumn: 'notify_updates',
     priority: 'normal',
     isVisibleTo: isPostReadableBy,
-    createText: row => ({ title, body: row.content_text }),
+    createText: row => ({ title: getTitle(row), body: row.content_text }),
   };
 }
 
@@ -71,10 +74,10 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
             body: update_text ?? '',
           },
   },
-  post_verified: createPostStateKind('Your post is Verified'),
-  post_disputed: createPostStateKind('Your post is Disputed'),
-  post_closed: createPostStateKind('A post you updated was closed'),
-  still_missing: createPostStateKind('Still missing?'),
+  post_verified: createPostStateKind(() => 'Your post is Verified'),
+  post_disputed: createPostStateKind(() => 'Your post is Disputed'),
+  post_closed: createPostStateKind(describePostEnding),
+  still_missing: createPostStateKind(() => 'Still missing?'),
   pulse_answer: {
     switchColumn: 'notify_pulse',
     priority: 'normal',

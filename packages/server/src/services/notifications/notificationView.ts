@@ -22,6 +22,7 @@ function selectNotifications(database: Database) {
     .select([
       'posts.display_lat',
       'posts.display_lng',
+      'posts.close_reason',
       'updates.type as update_type',
       'updates.text as update_text',
       sql<string>`coalesce(answers.text, questions.text, posts.title, '')`.as(
