@@ -19,7 +19,7 @@ import {
 // VIEWER_POSITION to about 10 m, so that a rounded copy matches too.
 const VIEWER_COORDINATES = /41\.9091|87\.6785/g;
 
-/** Resolves with the session tokens that it used. */
+/** Resolves with the session tokens of the requests. */
 async function callEveryRouteAndEvent() {
   // A job that fails keeps its payload in the queue, and logs its error.
   const { send } = dependencies.pushGateway;
@@ -49,7 +49,7 @@ async function callEveryRouteAndEvent() {
   return tokens;
 }
 
-/** Every value but the timestamps, whose seconds can look like a coordinate. */
+/** Serializes every column except timestamps, whose seconds can match VIEWER_COORDINATES. */
 async function dumpTables() {
   const { rows: columns } = await dependencies.pool.query(`
     select format(
@@ -74,8 +74,8 @@ function readLogWithoutNumbers() {
   return logLines.join('').replace(/"(time|pid)":\d+/g, '');
 }
 
-describe('a run through every route and event', () => {
-  it('leaves no viewer position or token in a table', async () => {
+describe('calling every route and socket event', () => {
+  it('stores no viewer position or token in any table', async () => {
     const tokens = await callEveryRouteAndEvent();
 
     const tables = await dumpTables();
@@ -84,7 +84,7 @@ describe('a run through every route and event', () => {
     expect(tokens.filter(token => tables.includes(token))).toEqual([]);
   });
 
-  it('leaves no viewer position or secret in the log', async () => {
+  it('logs no viewer position or secret', async () => {
     const tokens = await callEveryRouteAndEvent();
 
     const log = readLogWithoutNumbers();
@@ -100,14 +100,14 @@ describe('a run through every route and event', () => {
 });
 
 describe('the log', () => {
-  it('does not quote the path of an unknown route', async () => {
+  it('omits the path of an unknown route', async () => {
     await requestAs().get('/feed&lat=41.9091234').expect(404);
 
     expect(logLines.join('')).toContain('"status":404');
     expect(logLines.join('').match(VIEWER_COORDINATES)).toBeNull();
   });
 
-  it('does not quote a value that the database refused', async () => {
+  it('omits a parameter value that PostgreSQL rejected', async () => {
     vi.spyOn(dependencies.gazetteer, 'reverseGeocode').mockImplementation(
       ({ lat }) => dependencies.pool.query('select $1::integer', [lat])
     );

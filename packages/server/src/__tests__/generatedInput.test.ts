@@ -4,9 +4,9 @@ import { createApp } from '../createApp';
 import { CLIENT_EVENT_HANDLERS } from '../realtime/clientEventHandlers';
 import { createDatabaseGazetteer } from '../services/places/gazetteer';
 import {
+  anyValue,
   applyChanges,
   createChangesArbitrary,
-  junk,
 } from './support/inputArbitraries';
 import { sendRequest } from './support/sendRequest';
 import { baseUrl, dependencies, logLines } from './support/testServer';
@@ -17,8 +17,8 @@ import {
   ROUTE_REQUESTS,
 } from './support/validRequests';
 
-const JUNK_RUNS = { seed: 20_260_615, numRuns: 10, endOnFailure: true };
-const CHANGE_RUNS = { ...JUNK_RUNS, numRuns: 50 };
+const ANY_VALUE_RUNS = { seed: 20_260_615, numRuns: 10, endOnFailure: true };
+const CHANGE_RUNS = { ...ANY_VALUE_RUNS, numRuns: 50 };
 
 function listKnownIds({ user, neighbor, ownPost, post, question, photo }) {
   return [user, neighbor, ownPost, post, question, photo].map(row => row.id);
@@ -29,7 +29,8 @@ function getErrorLog() {
 }
 
 beforeEach(() => {
-  // Otherwise input would stop at a rate limit, or at the fixed list of towns.
+  // Disables rate limits and uses the database gazetteer, so that input reaches every
+  // query.
   vi.spyOn(dependencies.rateLimiter, 'consume').mockResolvedValue();
   const gazetteer = createDatabaseGazetteer(dependencies.database);
   for (const [name, method] of Object.entries(gazetteer))
@@ -56,9 +57,9 @@ describe('the valid requests', () => {
   });
 });
 
-describe('junk and nearly valid input', () => {
+describe('arbitrary and mutated input', () => {
   it.each(Object.entries(ROUTE_REQUESTS))(
-    'gets no server error from %s',
+    'causes no 5xx response from %s',
     async (route, createRequest) => {
       const scenario = await createScenario();
       const validRequest = createRequest(scenario);
@@ -68,10 +69,10 @@ describe('junk and nearly valid input', () => {
       }
 
       await fc.assert(
-        fc.asyncProperty(junk, fc.object(), (body, query) =>
+        fc.asyncProperty(anyValue, fc.object(), (body, query) =>
           checkRequest({ params: validRequest.params, body, query })
         ),
-        JUNK_RUNS
+        ANY_VALUE_RUNS
       );
       await fc.assert(
         fc.asyncProperty(
@@ -85,7 +86,7 @@ describe('junk and nearly valid input', () => {
   );
 
   it.each(Object.entries(EVENT_PAYLOADS))(
-    'gets no server error from %s',
+    'causes no server error from %s',
     async (eventName, createPayload) => {
       const scenario = await createScenario();
       const { socket } = await connectSocket(baseUrl, { user: scenario.user });
@@ -98,8 +99,8 @@ describe('junk and nearly valid input', () => {
       }
 
       await fc.assert(
-        fc.asyncProperty(fc.oneof(junk, fc.uint8Array()), checkPayload),
-        JUNK_RUNS
+        fc.asyncProperty(fc.oneof(anyValue, fc.uint8Array()), checkPayload),
+        ANY_VALUE_RUNS
       );
       await fc.assert(
         fc.asyncProperty(

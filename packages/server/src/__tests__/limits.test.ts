@@ -12,7 +12,7 @@ function setUseCount(limitName, useCount) {
     .execute();
 }
 
-/** Runs `insertStatement` over 499 new users, with the id of `user` as $1. */
+/** Runs `insertStatement` for each of 499 new users, with `user.id` as $1. */
 function insertFor499Users(user, insertStatement) {
   return dependencies.pool.query(
     `with new_users as (
@@ -37,7 +37,7 @@ describe.each([
   ['update', 60, 'POST /posts/:postId/updates'],
   ['report', 30, 'POST /reports'],
 ])('the %s limit of %i per hour', (limitName, limit, route) => {
-  /** Resolves with the response to the hour's request number `ordinal`. */
+  /** Resolves with the response to the `ordinal`th request of the hour. */
   async function sendNthRequest(ordinal) {
     const scenario = await createScenario();
     const sendNextRequest = () =>
@@ -61,7 +61,7 @@ describe.each([
 });
 
 describe('an hourly limit', () => {
-  it('sets the Retry-After header to the rest of the hour', async () => {
+  it('sets the Retry-After header to the remaining seconds of the window', async () => {
     const author = await createUser();
     await sendPost(author);
     await setUseCount('post', 30);
@@ -72,7 +72,7 @@ describe('an hourly limit', () => {
     expect(Number(response.get('Retry-After'))).toBeLessThanOrEqual(3_600);
   });
 
-  it('refuses a photo before checking it', async () => {
+  it('rejects a photo without calling checkPhoto', async () => {
     const owner = await createUser();
     await sendPhoto(owner);
     await setUseCount('photo', 120);
@@ -117,19 +117,22 @@ describe('size limits', () => {
   it.each([
     [32_768, 200],
     [32_769, 413],
-  ])('answers a JSON body of %i bytes with %i', async (byteCount, status) => {
-    const response = await requestAs(await createUser())
-      .patch('/me')
-      .type('json')
-      .send('{"notify_pulse":false}'.padEnd(byteCount));
+  ])(
+    'responds to a JSON body of %i bytes with %i',
+    async (byteCount, status) => {
+      const response = await requestAs(await createUser())
+        .patch('/me')
+        .type('json')
+        .send('{"notify_pulse":false}'.padEnd(byteCount));
 
-    expect(response.status).toBe(status);
-  });
+      expect(response.status).toBe(status);
+    }
+  );
 
   it.each([
     [10 * 1024 * 1024, 201],
     [10 * 1024 * 1024 + 1, 413],
-  ])('answers a photo of %i bytes with %i', async (byteCount, status) => {
+  ])('responds to a photo of %i bytes with %i', async (byteCount, status) => {
     const bytes = Buffer.alloc(byteCount);
 
     const response = await sendPhoto(await createUser(), { bytes });
@@ -139,7 +142,7 @@ describe('size limits', () => {
 });
 
 describe('list limits', () => {
-  it('refuses the 501st follow', async () => {
+  it('rejects the 501st follow', async () => {
     const user = await createUser();
     await insertFor499Users(
       user,
@@ -155,7 +158,7 @@ describe('list limits', () => {
     expect(response.body.error.code).toBe('follow_limit_exceeded');
   });
 
-  it('refuses the 501st block', async () => {
+  it('rejects the 501st block', async () => {
     const user = await createUser();
     await insertFor499Users(
       user,

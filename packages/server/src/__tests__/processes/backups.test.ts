@@ -22,7 +22,7 @@ const [BACKUP_SCRIPT, RESTORE_SCRIPT] = MANUAL.split('## Backups')[1].match(
   /(?<=```sh\n).*?(?=```)/gs
 );
 
-/** The variables of an installation whose role is no superuser. */
+/** Creates a database owned by a non-superuser role, and a photo directory. */
 async function createInstallation() {
   const database = await createTestDatabase();
   await database.runQuery('create extension postgis');
@@ -39,7 +39,7 @@ async function startOriginalServer() {
   await migrateDatabase(variables.DATABASE_URL);
   const server = await startServer(variables);
 
-  /** Backs this installation up, and restores it into `target`. */
+  /** Backs up this installation and restores it into `target`. */
   async function copyTo(target) {
     const cwd = await createTemporaryDirectory();
     const runScript = (script, environment) =>
@@ -61,7 +61,7 @@ async function startOriginalServer() {
 }
 
 describe('a restore by the database owner', { timeout: 180_000 }, () => {
-  it('gives a server that accepts a vote on a stored post', async () => {
+  it('accepts a vote on a restored post', async () => {
     const { database, server, startRestoredServer } =
       await startOriginalServer();
     const post = await createPost(server, await database.createUser());
@@ -75,7 +75,7 @@ describe('a restore by the database owner', { timeout: 180_000 }, () => {
     });
   });
 
-  it('gives a server that serves a stored photo', async () => {
+  it('serves the same bytes for a restored photo', async () => {
     const { database, server, startRestoredServer } =
       await startOriginalServer();
     const { url } = (await sendPhoto(server, await database.createUser())).body;

@@ -10,7 +10,7 @@ function toFailure(sentence) {
 }
 
 describe('starting the server', () => {
-  it('names every missing variable', async () => {
+  it('fails with a list of all missing variables', async () => {
     const result = await runCommand('main.js', {});
 
     expect(result).toMatchObject(
@@ -20,7 +20,7 @@ describe('starting the server', () => {
     );
   });
 
-  it('names the command that applies pending migrations', async () => {
+  it('fails with "npm run migrate" if migrations are pending', async () => {
     const { database, environment } = await createDeployment();
     await database.runQuery('drop table kysely_migration');
 
@@ -33,7 +33,7 @@ describe('starting the server', () => {
     );
   });
 
-  it('names a table that a partial restore left out', async () => {
+  it('fails with the name of a missing table', async () => {
     const { database, environment } = await createDeployment();
     await database.runQuery('alter table posts rename to other');
 
@@ -46,7 +46,7 @@ describe('starting the server', () => {
     );
   });
 
-  it('names a port that is in use', async () => {
+  it('fails with EADDRINUSE if PORT is in use', async () => {
     const { environment } = await createDeployment();
     const port = await startTcpServer();
 
@@ -62,7 +62,7 @@ describe('starting the server', () => {
 
 describe('an unreachable database', () => {
   it.each(['main.js', 'scripts/migrate.js'])(
-    'is named by %s without the password',
+    'makes %s fail with the address but not the password',
     async fileName => {
       const { environment } = await createDeployment();
       const address = `127.0.0.1:${await reserveClosedPort()}`;
@@ -83,7 +83,7 @@ describe('an unreachable database', () => {
 });
 
 describe('migrate', () => {
-  it('names the remedy when it cannot enable PostGIS', async () => {
+  it('fails with "CREATE EXTENSION postgis" if the role cannot enable PostGIS', async () => {
     const database = await createTestDatabase();
     // A built-in role that may not create extensions.
     await database.runQuery(
@@ -106,7 +106,7 @@ describe('set-role', () => {
   const setRole = (database, ...args) =>
     runCommand('scripts/setRole.js', { DATABASE_URL: database.url }, args);
 
-  it('gives an existing session the moderation queue', async () => {
+  it('grants an existing session access to GET /moderation/queue', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
     const user = await database.createUser();
@@ -144,10 +144,10 @@ describe('the build', () => {
     return (await Promise.all(bundles)).join('\n');
   }
 
-  it('holds nothing from dev/ or the tests', async () => {
+  it('contains no module from dev/ or __tests__', async () => {
     const code = await readBundles();
 
-    // esbuild heads each module with its path.
+    // esbuild precedes each module with a comment that contains its path.
     expect(code).toContain('// src/main.ts');
     expect(
       code.match(/\.\.\/dev\/|@hereabouts\/dev|__tests__|"tsx\b/g)

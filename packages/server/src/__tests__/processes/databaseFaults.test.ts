@@ -90,7 +90,7 @@ describe('a killed server', () => {
 });
 
 describe('terminated database connections', () => {
-  it('give a write in flight a 503', async () => {
+  it('cause a 503 response to an in-flight write', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
     await database.lockTable('posts');
@@ -104,7 +104,7 @@ describe('terminated database connections', () => {
     expect(response.body.error.code).toBe('service_unavailable');
   });
 
-  it('give concurrent writes only 201 or 503', async () => {
+  it('cause no status but 201 or 503 for concurrent writes', async () => {
     const { writes } = await sendPostsDuringFault(terminateConnections);
 
     for (const { status } of writes) expect(status).toBeOneOf([201, 503]);
@@ -142,7 +142,7 @@ describe('a database outage', () => {
     ['GET /health', server => server.requestAs().get('/health'), 200],
     ['POST /posts', sendPost, 201],
   ])('with %s', (_route, sendRequest, status) => {
-    it('gives 503', async () => {
+    it('responds with 503', async () => {
       const { database, proxy, server } = await startProxiedServer();
 
       proxy.startOutage();
@@ -150,7 +150,7 @@ describe('a database outage', () => {
       await sendRequest(server, await database.createUser()).expect(503);
     });
 
-    it(`gives ${status} after it ends`, async () => {
+    it(`responds with ${status} after it ends`, async () => {
       const { database, proxy, server } = await startProxiedServer();
       const user = await database.createUser();
       proxy.startOutage();
@@ -171,7 +171,7 @@ describe('a database outage', () => {
     expect(response.get('Retry-After')).toBe('5');
   });
 
-  it('is not reported to a connecting socket as an invalid token', async () => {
+  it('rejects an authenticated handshake with service_unavailable', async () => {
     const { database, proxy, server } = await startProxiedServer();
     const user = await database.createUser();
 
@@ -182,26 +182,42 @@ describe('a database outage', () => {
     );
   });
 
-  it('makes listeners that missed events reconnect, then relays again', async () => {
-    const { database, startServer } = await createDeployment();
-    const proxy = await database.startProxy();
-    const [server, isolatedServer] = await Promise.all([
-      startServer(),
-      startServer({ DATABASE_URL: proxy.url }),
-    ]);
-    const post = await createPost(server, await database.createUser());
-    const connectListener = () =>
-      connectSocket(isolatedServer.url, { roomIds: [post.room_id] });
-    const disconnection = once((await connectListener()).socket, 'disconnect');
+  describe('on one of two servers', () => {
+    /** Sends a vote during the outage, and waits for the listener's disconnection. */
+    async function voteDuringOutage() {
+      const { database, proxy, server, startServer } =
+        await startProxiedServer();
+      const otherServer = await startServer();
+      const post = await createPost(otherServer, await database.createUser());
+      const connectListener = () =>
+        connectSocket(server.url, { roomIds: [post.room_id] });
+      const createVote = async () =>
+        sendVote(otherServer, await database.createUser(), post);
+      const disconnection = once(
+        (await connectListener()).socket,
+        'disconnect'
+      );
 
-    proxy.startOutage();
-    await sendVote(server, await database.createUser(), post);
-    proxy.endOutage();
-    const [reason] = await disconnection;
-    const listener = await connectListener();
-    await sendVote(server, await database.createUser(), post);
+      proxy.startOutage();
+      await createVote();
+      proxy.endOutage();
+      const [reason] = await disconnection;
+      return { reason, connectListener, createVote };
+    }
 
-    expect(reason).toBe('transport close');
-    expect((await listener.waitForEvent('post:state')).confirm_count).toBe(2);
+    it('disconnects its sockets with "transport close"', async () => {
+      const { reason } = await voteDuringOutage();
+
+      expect(reason).toBe('transport close');
+    });
+
+    it('relays post:state to a new socket after it ends', async () => {
+      const { connectListener, createVote } = await voteDuringOutage();
+      const listener = await connectListener();
+
+      await createVote();
+
+      expect((await listener.waitForEvent('post:state')).confirm_count).toBe(2);
+    });
   });
 });

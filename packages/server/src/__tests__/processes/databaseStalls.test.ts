@@ -9,7 +9,7 @@ import {
 } from '../support/deployment';
 import { connectSocket } from '../support/testSocket';
 
-// A quarter of the default, so every stall ends four times as soon.
+// A quarter of the default timeout, to shorten the tests.
 const SHORT_TIMEOUTS = { DATABASE_TIMEOUT_MS: 2_000 };
 
 const fetchHealth = server => server.requestAs().get('/health');
@@ -34,7 +34,7 @@ describe('twelve votes on a locked post', () => {
     return { server, statuses };
   }
 
-  it('get 503', async () => {
+  it('each receive a 503 response', async () => {
     const { statuses } = await startBlockedVotes();
 
     expect(await statuses).toEqual(Array(12).fill(503));
@@ -61,7 +61,7 @@ describe('twelve votes on a locked post', () => {
 });
 
 describe('a statement that exceeds DATABASE_TIMEOUT_MS', () => {
-  it('gives its request a 503', async () => {
+  it('causes a 503 response', async () => {
     const { database, server } = await startProxiedServer(SHORT_TIMEOUTS);
     await database.runQuery(
       'alter table posts add check (pg_sleep(600) is not null)'
@@ -99,19 +99,19 @@ describe('a stall of every open database connection', () => {
 
   async function startStalledServer() {
     const deployment = await startProxiedServer(SHORT_TIMEOUTS);
-    // Fills the pool.
+    // Opens every connection of the pool.
     await fetchHealthStatuses(deployment.server);
     deployment.proxy.stallConnections();
     return deployment;
   }
 
-  it('gives a request a 503', async () => {
+  it('causes a 503 response to GET /feed', async () => {
     const { server } = await startStalledServer();
 
     await fetchFeed(server).expect(503);
   });
 
-  it('ends without intervention', async () => {
+  it('recovers until 12 concurrent requests respond with 200', async () => {
     const { server } = await startStalledServer();
 
     await expect
@@ -133,7 +133,7 @@ describe('a stall of every open database connection', () => {
     await server.waitForLog('terminated after 2500 ms without a reply');
   });
 
-  it('does not prevent a clean exit', async () => {
+  it('does not prevent exit code 0 on SIGTERM', async () => {
     const { server } = await startStalledServer();
 
     expect(await server.sendSignal('SIGTERM')).toBe(0);
@@ -141,7 +141,7 @@ describe('a stall of every open database connection', () => {
 });
 
 describe('a connection that stalls inside a transaction', () => {
-  it('loses its row locks', async () => {
+  it('releases its row locks', async () => {
     const { database, proxy, server } =
       await startProxiedServer(SHORT_TIMEOUTS);
     const post = await createPost(server, await database.createUser());

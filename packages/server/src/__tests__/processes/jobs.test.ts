@@ -7,10 +7,10 @@ import {
 } from '../support/deployment';
 import { getPreloadOption, runCommand } from '../support/serverProcess';
 
-// A server that misses the start of one minute runs the job at the next.
+// Longer than a minute, in case the server starts after a scheduled run.
 const SCHEDULE_POLL_OPTIONS = { timeout: 1.5 * MINUTE_MS };
 
-/** The variables that make a server's next minute start after `delayMs`. */
+/** Returns variables that shift a server's clock to `delayMs` before a full minute. */
 function createClockVariables(delayMs) {
   return {
     NODE_OPTIONS: getPreloadOption('shiftClock.js'),
@@ -24,7 +24,7 @@ function countCompletedJobs(servers, taskName) {
   return [...log.matchAll(pattern)].length;
 }
 
-/** Resolves, once a job is stalled, with the function that lets it continue. */
+/** Blocks a job on a table lock, and resolves with the function that releases the lock. */
 async function startStalledJob(database, server) {
   await followPlace(server, await database.createUser());
   const unlockTable = await database.lockTable('notifications');
@@ -57,7 +57,7 @@ describe('queued jobs', () => {
     expect(countCompletedJobs(servers, 'notify_followers')).toBe(20);
   });
 
-  it('stay with a running server when another one starts', async () => {
+  it('remain locked by their server when a second server starts', async () => {
     const { database, startServer } = await createDeployment();
     await startStalledJob(database, await startServer());
 
@@ -88,7 +88,7 @@ describe('queued jobs', () => {
 });
 
 describe('a server that cannot read the job queue at start', () => {
-  it('exits instead of running without jobs', async () => {
+  it('exits with code 1', async () => {
     const { database, environment } = await createDeployment();
     await database.lockTable('graphile_worker._private_tasks');
 

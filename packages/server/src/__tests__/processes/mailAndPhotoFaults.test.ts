@@ -11,7 +11,7 @@ function requestCode(server) {
 }
 
 describe('an SMTP outage', () => {
-  it('gives a 503, and sign-in works once it ends', async () => {
+  it('causes a 503 response, and allows sign-in after it ends', async () => {
     const { smtp, startServer } = await createDeployment();
     const server = await startServer();
 
@@ -39,7 +39,7 @@ describe('an SMTP outage', () => {
     expect(server.output.stdout).not.toContain(EMAIL);
   });
 
-  it('does not use up the codes of an address', async () => {
+  it('does not count against the code limit of an address', async () => {
     const { smtp, startServer } = await createDeployment();
     const server = await startServer();
 
@@ -52,9 +52,9 @@ describe('an SMTP outage', () => {
   });
 });
 
-// These load the real model.
+// These tests load the real models.
 describe('a photo upload', { timeout: 180_000 }, () => {
-  it('gets a 503 until the photo directory is writable again', async () => {
+  it('responds with 503 until the photo directory is writable again', async () => {
     const { database, photoDirectory, startServer } = await createDeployment();
     const server = await startServer();
     const owner = await database.createUser();
@@ -73,7 +73,7 @@ describe('a photo upload', { timeout: 180_000 }, () => {
     expect(await database.countRows('photos')).toBe(1);
   });
 
-  it('gets a 503 when the photo worker crashes, and passes on a retry', async () => {
+  it('responds with 503 when the photo worker crashes, and passes on a retry', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer({
       NODE_OPTIONS: getPreloadOption('crashFirstWorker.js'),

@@ -43,7 +43,7 @@ function waitForBacklog(database) {
 }
 
 describe('a backlog of 20,000 follower notifications', () => {
-  it('ends after a safety alert that was posted later', async () => {
+  it('is delivered after a safety alert that was posted later', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
     await followPlace(server, await database.createUser());
@@ -62,7 +62,7 @@ describe('a backlog of 20,000 follower notifications', () => {
     ).toEqual([{ kind: 'safety_alert' }, { kind: 'follow' }]);
   });
 
-  it('ends after an expire_posts job that was queued later', async () => {
+  it('completes after an expire_posts job that was queued later', async () => {
     const { database, startServer } = await createDeployment();
     const server = await startServer();
     const { unlockTable } = await createBacklog(database, server);

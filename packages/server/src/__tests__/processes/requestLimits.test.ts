@@ -5,7 +5,7 @@ import { openTcpConnection } from '../support/loopback';
 
 const SHORT_TIMEOUT = { CLIENT_TIMEOUT_MS: 1_000 };
 
-// Each declares a longer body than it holds.
+// Each `body` is shorter than the Content-Length that openStalledRequests sends.
 const PARTIAL_UPLOAD = {
   route: 'POST /photos',
   contentType: 'multipart/form-data; boundary=b',
@@ -48,7 +48,7 @@ async function fetchAboutStatus(server, user) {
 }
 
 describe('stalled uploads', () => {
-  it('get 429 beyond the 16th of one user', async () => {
+  it('receive 429 after the 16th of one user', async () => {
     const { server, user } = await startServerWithUser();
 
     const { statuses } = await openStalledRequests(
@@ -61,7 +61,7 @@ describe('stalled uploads', () => {
     await expect.poll(() => statuses).toEqual(Array(84).fill(429));
   });
 
-  it('get 429 before the file has arrived if the user is at the hourly limit', async () => {
+  it('receive 429 before the body ends if the user is at the hourly limit', async () => {
     const { database, server, user } = await startServerWithUser();
     await database.runQuery('insert into rate_limits values ($1, 120, $2)', [
       `photo:${user.id}`,
@@ -91,7 +91,7 @@ describe('stalled uploads', () => {
 });
 
 describe('stalled requests', () => {
-  it('get 429 beyond the 32nd of one user', async () => {
+  it('receive 429 after the 32nd of one user', async () => {
     const { server, user } = await startServerWithUser();
 
     const { statuses } = await openStalledRequests(
@@ -104,7 +104,7 @@ describe('stalled requests', () => {
     await expect.poll(() => statuses).toEqual(Array(8).fill(429));
   });
 
-  it('get 429 beyond the 256th of one signed-out address', async () => {
+  it('receive 429 after the 256th of one signed-out IP address', async () => {
     const { server } = await startServerWithUser();
 
     const { statuses } = await openStalledRequests(
@@ -142,7 +142,7 @@ describe('stalled requests', () => {
 });
 
 describe('40 pipelined requests on a connection that closes', () => {
-  it('keep no slot', async () => {
+  it('release their slots', async () => {
     const { server, user } = await startServerWithUser();
     const socket = await openTcpConnection(server.port);
 

@@ -3,7 +3,7 @@ import { startServerWithUser } from '../support/deployment';
 import { openRawWebSocket } from '../support/loopback';
 import { connectSocket } from '../support/testSocket';
 
-/** A client's WebSocket frame with a zero mask. `text` is under 126 bytes. */
+/** Encodes a client WebSocket frame with a zero mask. `text` must be under 126 bytes. */
 function encodeTextFrame(text) {
   const header = [0x81, 0x80 | text.length, 0, 0, 0, 0];
   return Buffer.concat([Buffer.from(header), Buffer.from(text)]);
@@ -25,7 +25,7 @@ function getHandshakeResult(server, user = null) {
 }
 
 describe('a user with 32 sockets', () => {
-  it('gets rate_limited for another one', async () => {
+  it('receives rate_limited for the 33rd', async () => {
     const { server, user } = await startServerWithUser();
     await connectSockets(server, user, 32);
 
@@ -45,7 +45,7 @@ describe('a user with 32 sockets', () => {
 describe('an address at SOCKET_LIMIT_PER_ADDRESS', () => {
   const variables = { SOCKET_LIMIT_PER_ADDRESS: 2 };
 
-  it('gets rate_limited for another signed-out socket', async () => {
+  it('receives rate_limited for another signed-out socket', async () => {
     const { server } = await startServerWithUser(variables);
     await connectSockets(server, null, 2);
 
@@ -61,7 +61,7 @@ describe('an address at SOCKET_LIMIT_PER_ADDRESS', () => {
 });
 
 describe('260 events that wait for the database', () => {
-  it('get rate_limited beyond the 256th', async () => {
+  it('receive rate_limited after the 256th', async () => {
     const { database, server, user } = await startServerWithUser();
     const { socket } = await connectSocket(server.url, { user });
     const codes = [];

@@ -1,5 +1,5 @@
-// What the server processes of one test share: a database, a photo directory
-// and an SMTP server. All of it is removed after the test.
+// The resources that one test's server processes share: a database, a photo directory
+// and an SMTP server. All are deleted after the test.
 
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';

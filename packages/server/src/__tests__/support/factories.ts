@@ -63,7 +63,7 @@ export function sendVote(
     .send({ kind, ...position });
 }
 
-/** Casts `count` votes from new users who stand at the post. */
+/** Casts `count` votes from new users at the display position of `post`. */
 export async function createVotes(post, kind, count) {
   const position = { lat: post.display_lat, lng: post.display_lng };
   for (let index = 0; index < count; index++) {
@@ -188,11 +188,11 @@ export function sendPostDeletion(author, post) {
 export function fetchPostPreview({
   viewer = null,
   position = CITY_CENTER,
-  category = 'food_truck',
+  ...query
 } = {}) {
   return requestAs(viewer)
     .get('/post-preview')
-    .query({ ...position, category });
+    .query({ category: 'food_truck', ...position, ...query });
 }
 
 export function fetchQuestions({ viewer = null, position = CITY_CENTER } = {}) {
@@ -235,7 +235,7 @@ export function sendPlaceFollow(
     });
 }
 
-/** The user's notifications, once every queued delivery has run. */
+/** Lists the notifications of `user` after all pending jobs have run. */
 export async function listNotifications(user) {
   await waitForJobs();
   const response = await requestAs(user).get('/me/notifications').expect(200);

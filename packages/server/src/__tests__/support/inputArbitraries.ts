@@ -1,4 +1,4 @@
-// Generators of junk, and of values that nearly fit a field of a valid request.
+// Arbitraries for values of any type, and for mutations of a valid request's fields.
 
 import {
   CATEGORIES,
@@ -65,7 +65,7 @@ const ARBITRARIES_BY_FIELD = {
   time_zone: fc.constantFrom('UTC', 'Etc/GMT-14', '+05:30', 'local', 'Factory'),
 };
 
-export const junk = fc.oneof(text, number, fc.jsonValue({ maxDepth: 2 }));
+export const anyValue = fc.oneof(text, number, fc.jsonValue({ maxDepth: 2 }));
 
 function createSimilarValueArbitrary(field, validValue, knownIds) {
   if (field in ARBITRARIES_BY_FIELD) return ARBITRARIES_BY_FIELD[field];
@@ -87,7 +87,7 @@ function listFieldChanges(input, knownIds, parentPath = []) {
     return fc
       .oneof(
         { arbitrary: similarValue, weight: 4 },
-        junk,
+        anyValue,
         fc.constant(undefined)
       )
       .map(newValue => ({ parentPath, field, newValue }));

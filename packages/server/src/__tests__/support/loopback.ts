@@ -37,13 +37,13 @@ export async function openRawWebSocket(port) {
   return socket;
 }
 
-/** The local port of an open connection is taken, but nothing listens on it. */
+/** Resolves with the local port of an open connection, which has no listener. */
 export async function reserveClosedPort() {
   const socket = await openTcpConnection(await startTcpServer());
   return socket.localPort;
 }
 
-/** Neither end receives the other's data or its disconnection any more. */
+/** Stops forwarding data and FIN packets between `client` and `upstream`. */
 function stallConnection({ client, upstream }) {
   client.unpipe();
   upstream.unpipe();

@@ -1,4 +1,4 @@
-// Sends a request that is described as data, whatever its values are.
+// Sends a request described by a plain object, without validating its values.
 
 import { requestAs } from './testServer';
 
@@ -15,7 +15,7 @@ function listTextEntries(values = {}) {
     .flatMap(([key, value]) => [value].flat().map(item => [key, toText(item)]));
 }
 
-/** `route` is like "GET /posts/:postId". `fields` make a multipart upload. */
+/** `route` has the form "GET /posts/:postId". With `fields`, the body is multipart. */
 export function sendRequest(user, route, { params, query, body, fields }) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_match, name) =>

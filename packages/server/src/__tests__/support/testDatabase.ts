@@ -1,4 +1,5 @@
-// A database for one test, with the means to stall and disconnect its clients.
+// Creates a database for one test, with functions that block and disconnect its
+// clients.
 
 import { randomBytes } from 'node:crypto';
 import {
@@ -65,11 +66,11 @@ export async function createTestDatabase(templateUrl = undefined) {
     countRows,
     createUser: () => insertUser(createDatabase(pool)),
 
-    /** Stalls writes to `table`. Resolves with a function that resumes them. */
+    /** Blocks writes to `table`. Resolves with the function that releases the lock. */
     lockTable: (table, mode = 'share') =>
       holdLocks(`lock table ${table} in ${mode} mode`),
 
-    /** As lockTable, for the existing rows only. */
+    /** Locks the existing rows of `table`. Resolves with the function that releases them. */
     lockRows: table => holdLocks(`select from ${table} for update`),
 
     waitForStalledWrite: () =>
@@ -82,7 +83,7 @@ export async function createTestDatabase(templateUrl = undefined) {
     terminateConnections: () =>
       runQuery(`select pg_terminate_backend(pid) from ${SERVER_CONNECTIONS}`),
 
-    /** Resolves with the URL for a new owner, which is no superuser. */
+    /** Makes a new non-superuser role the owner, and resolves with its database URL. */
     async createOwnerRole() {
       await runQuery(`
         create role ${name} login password '${name}';

@@ -52,7 +52,7 @@ const server = await startServer(dependencies);
 
 export const baseUrl = `http://127.0.0.1:${server.port}`;
 
-/** Sends requests as `user`, or signed out without one. */
+/** Returns an agent authenticated as `user`, or a signed-out one if `user` is null. */
 export function requestAs(user = null) {
   const agent = supertest.agent(baseUrl);
   return user ? agent.auth(user.token, { type: 'bearer' }) : agent;

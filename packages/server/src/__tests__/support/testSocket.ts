@@ -1,4 +1,4 @@
-// A Socket.IO client that records what it receives and closes after the test.
+// A Socket.IO client that records received events and disconnects after the test.
 
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';

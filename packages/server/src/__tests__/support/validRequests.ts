@@ -13,7 +13,7 @@ import {
 import { getTimestamp, requestAs, sentMails } from './testServer';
 import { createUpdate } from './updateFactories';
 
-/** Where the user stands, as opposed to where they put a post or a place. */
+/** The user's own position, which must never be stored, unlike a post's or a place's. */
 export const VIEWER_POSITION = { lat: 41.9091234, lng: -87.6785432 };
 
 const AREA = { ...VIEWER_POSITION, radius_km: 3 };
@@ -26,7 +26,7 @@ const PLACE_FOLLOW = {
   place_radius_m: 1_000,
 };
 
-/** The rows that the requests refer to. `user` may send every one of them. */
+/** Creates the rows that the requests refer to. `user` is authorized for all requests. */
 export async function createScenario() {
   const user = await createUser({ role: 'moderator' });
   const neighbor = await createUser();

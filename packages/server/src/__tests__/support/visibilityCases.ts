@@ -1,5 +1,5 @@
-// The ways in which content stops being visible. Each function takes
-// `{ viewer, author, type, content }`.
+// Test cases that make content invisible. Each function takes `{ viewer, author, type,
+// content }`.
 
 import {
   createReports,

@@ -64,15 +64,18 @@ describe('parseConfig', () => {
       'must be comma-separated SHA-256 fingerprints of 32 colon-separated bytes',
     ],
     ['LOG_LEVEL', 'all', 'must be one of debug, info, warn, error, silent'],
-  ])('refuses %s=%s without quoting it', (name, value, problem) => {
-    expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
-      new StartupError(`Invalid environment: ${name} ${problem}.`)
-    );
-  });
+  ])(
+    'rejects %s=%s with a message that omits the value',
+    (name, value, problem) => {
+      expect(() =>
+        parseConfig({ ...REQUIRED_VARIABLES, [name]: value })
+      ).toThrow(new StartupError(`Invalid environment: ${name} ${problem}.`));
+    }
+  );
 });
 
 describe('parseDatabaseUrl', () => {
-  it('accepts the address of a Unix socket', () => {
+  it('accepts the URL of a Unix socket', () => {
     const url = 'postgresql://app@/hereabouts?host=/run/postgresql';
 
     expect(parseDatabaseUrl({ DATABASE_URL: url })).toBe(url);

@@ -6,7 +6,7 @@ import { migrateDatabase } from '../migrate';
 
 const ID = '00000000-0000-4000-8000-000000000001';
 
-/** A user, a post, a question and an answer, which all have the id ID. */
+/** Inserts a user, a post, a question and an answer, each with ID as its id. */
 async function createDatabaseWithContent() {
   const database = await createReleasedDatabase();
   await database.runQuery(`

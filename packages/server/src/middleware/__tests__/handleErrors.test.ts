@@ -4,7 +4,7 @@ import { reserveClosedPort } from '../../__tests__/support/loopback';
 import { dependencies, requestAs } from '../../__tests__/support/testServer';
 import { createPool } from '../../db/database';
 
-/** Requests a route whose service is replaced by `runService`. */
+/** Sends GET /geocode with reverseGeocode replaced by `runService`. */
 function fetchWithService(runService) {
   vi.spyOn(dependencies.gazetteer, 'reverseGeocode').mockImplementation(
     runService
@@ -42,7 +42,7 @@ describe('a malformed request', () => {
 });
 
 describe('a failing service', () => {
-  it('gives a defect a 500 without its details', async () => {
+  it('responds to a TypeError with 500 and a generic message', async () => {
     const response = await fetchWithService(() => {
       throw new TypeError('secret detail');
     });
@@ -60,7 +60,7 @@ describe('a failing service', () => {
     ['read_only_sql_transaction', 503],
     ['unique_violation', 500],
     ['syntax_error', 500],
-  ])('gives the database error %s a %i', async (condition, status) => {
+  ])('responds to the database error %s with %i', async (condition, status) => {
     const response = await fetchWithService(() =>
       dependencies.pool.query(`do $$ begin raise ${condition}; end $$`)
     );
@@ -68,7 +68,7 @@ describe('a failing service', () => {
     expect(response.status).toBe(status);
   });
 
-  it('gives a refused database connection a 503', async () => {
+  it('responds to ECONNREFUSED from the database with 503', async () => {
     const databaseUrl = `postgres://app@127.0.0.1:${await reserveClosedPort()}`;
 
     const response = await fetchWithService(() =>

@@ -8,7 +8,7 @@ import { createDatabaseDependencies } from '../../createDependencies';
 import { issueSessionToken } from '../../services/auth/sessions';
 import { startServer } from '../../startServer';
 
-/** Resolves with the address of a server that allows one request a minute. */
+/** Resolves with the URL of a new server whose readLimitPerMinute is 1. */
 async function startLimitedServer(trustedProxyCount = 0) {
   const { config, logger, clock } = dependencies;
   const server = await startServer({
@@ -85,7 +85,7 @@ describe.each([
     expect(await sendFrom(url, '192.0.2.2')).toBe('rate_limited');
   });
 
-  it('separates the clients of a trusted proxy', async () => {
+  it('counts each client of a trusted proxy separately', async () => {
     const url = await startLimitedServer(1);
     await sendFrom(url, '192.0.2.1');
 
@@ -116,7 +116,7 @@ describe.each([
     );
   });
 
-  it('separates a user from other traffic at the same IP address', async () => {
+  it('counts a user separately from other clients at the same IP address', async () => {
     const url = await startLimitedServer();
     await sendAs(url, await createUser());
     await sendAs(url, { token: 'unknown' });

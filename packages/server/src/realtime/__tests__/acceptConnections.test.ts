@@ -25,7 +25,7 @@ function countRoomMembers(roomId) {
 }
 
 describe('the handshake', () => {
-  it('refuses an invalid token with the error code as the message', async () => {
+  it('rejects an invalid token with the error code as the message', async () => {
     const connection = connectSocket(baseUrl, { user: { token: 'unknown' } });
 
     await expect(connection).rejects.toMatchObject({
@@ -47,7 +47,7 @@ describe('a malformed event', () => {
   );
 
   it.each(['room:jion', 'post:state', 'constructor', 'error', 7])(
-    'gets not_found for the name %s',
+    'returns not_found for the event name %s',
     async eventName => {
       const { socket } = await connectSocket(baseUrl);
 
@@ -55,7 +55,7 @@ describe('a malformed event', () => {
     }
   );
 
-  it('gets an error that does not quote an unknown name', async () => {
+  it('omits an unknown event name from the error message', async () => {
     const { socket } = await connectSocket(baseUrl);
 
     const { error } = await socket.emitWithAck('x'.repeat(30_000));
@@ -63,7 +63,7 @@ describe('a malformed event', () => {
     expect(error.message).toBe('No handler for this event name');
   });
 
-  it('leaves the socket usable when it asks for no acknowledgement', async () => {
+  it('does not break the socket if it has no acknowledgment callback', async () => {
     const { socket } = await connectSocket(baseUrl);
 
     socket.emit('room:join', null, 'surplus');
@@ -90,7 +90,7 @@ describe('an unauthorized event', () => {
     ['unauthenticated', () => null],
     ['handle_required', () => createUser({ handle: null })],
     ['account_suspended', () => createUser({ suspended_until: '2026-07-01' })],
-  ])('gets %s and stores no answer', async (code, createSender) => {
+  ])('returns %s and stores no answer', async (code, createSender) => {
     const answer = EVENT_PAYLOADS['answer:new'](await createScenario());
     const user = await createSender();
     const { socket } = await connectSocket(baseUrl, { user });
@@ -99,7 +99,7 @@ describe('an unauthorized event', () => {
     expect(await selectRows('answers')).toEqual([]);
   });
 
-  it('cannot close the question of another user', async () => {
+  it('returns forbidden for question:close from another user', async () => {
     const { neighbor, question } = await createScenario();
     const { socket } = await connectSocket(baseUrl, { user: neighbor });
 
@@ -113,7 +113,7 @@ describe('an unauthorized event', () => {
     ]);
   });
 
-  it('cannot use a session that ended after the handshake', async () => {
+  it('returns unauthenticated if the session was deleted after the handshake', async () => {
     const scenario = await createScenario();
     const answer = EVENT_PAYLOADS['answer:new'](scenario);
     const { socket } = await connectSocket(baseUrl, { user: scenario.user });
@@ -131,7 +131,7 @@ describe('rooms', () => {
     ['a user', user => getUserRoomId(user.id)],
     ['a session', user => getSessionRoomId(hashToken(user.token))],
     ['a socket', (_user, socket) => socket.id],
-  ])('refuses the private room of %s', async (_name, getRoomId) => {
+  ])('rejects the private room of %s', async (_name, getRoomId) => {
     const user = await createUser();
     const owner = await connectSocket(baseUrl, { user });
     const roomId = getRoomId(user, owner.socket);
@@ -143,7 +143,7 @@ describe('rooms', () => {
     expect(countRoomMembers(roomId)).toBe(1);
   });
 
-  it('refuses the 101st room until the socket leaves one', async () => {
+  it('rejects the 101st room until the socket leaves one', async () => {
     const roomIds = Array.from(
       { length: 100 },
       (_, index) => `area:${String(index).padStart(15, '0')}`

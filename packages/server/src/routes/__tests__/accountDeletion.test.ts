@@ -23,7 +23,7 @@ describe('requesting deletion', () => {
     user = await createUser();
   });
 
-  it('needs the typed confirmation', async () => {
+  it('rejects a confirmation other than DELETE', async () => {
     await sendAccountDeletion(user, 'yes').expect(400);
 
     expect((await requestAs(user).get('/me')).status).toBe(200);
@@ -60,7 +60,7 @@ describe('requesting deletion', () => {
     });
   });
 
-  it('sends the recalculated trust to listeners', async () => {
+  it('publishes post:state with the recalculated confirm_count', async () => {
     const post = await createPost();
     await sendVote(user, post);
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
@@ -73,7 +73,7 @@ describe('requesting deletion', () => {
     });
   });
 
-  it('leaves no vote that was sent concurrently', async () => {
+  it('deletes or rejects every concurrent vote', async () => {
     const posts = await Promise.all(
       Array.from({ length: 6 }, () => createPost())
     );

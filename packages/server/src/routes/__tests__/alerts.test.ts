@@ -60,7 +60,7 @@ describe('GET /alerts', () => {
     ]);
   });
 
-  it('returns 30 of 31 safety posts and names the truncated category', async () => {
+  it('returns 30 of 31 safety posts, with safety in truncated_categories', async () => {
     for (let count = 0; count < 31; count++)
       await createPost({ category: 'safety' });
 
@@ -128,7 +128,7 @@ describe('GET /alerts', () => {
     expect(text).not.toMatch(/41\.9091|87\.6785/);
   });
 
-  it('names rooms that receive post:created', async () => {
+  it('returns room_ids that receive post:created', async () => {
     const { room_ids } = (await fetchAlerts()).body;
     const listener = await connectSocket(baseUrl, { roomIds: room_ids });
 

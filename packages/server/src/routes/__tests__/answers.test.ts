@@ -65,7 +65,7 @@ beforeEach(async () => {
 });
 
 describe.each(TRANSPORTS)('answering over $name', ({ answerQuestion }) => {
-  it('sends the room the answer, without a position or a distance', async () => {
+  it('publishes answer:created without a position or distance', async () => {
     const listener = await connectSocket(baseUrl, {
       roomIds: [question.room_id],
     });
@@ -94,7 +94,7 @@ describe.each(TRANSPORTS)('answering over $name', ({ answerQuestion }) => {
     );
   });
 
-  it('accepts an answer from just under 1 km away', async () => {
+  it('accepts an answer from 999 m away', async () => {
     const { data } = await answerQuestion(answerer, question, {
       position: offsetNorth(question, 999),
     });
@@ -102,7 +102,7 @@ describe.each(TRANSPORTS)('answering over $name', ({ answerQuestion }) => {
     expect(data.question_id).toBe(question.id);
   });
 
-  it('refuses an answer from just over 1 km away', async () => {
+  it('rejects an answer from 1,001 m away', async () => {
     const { error } = await answerQuestion(answerer, question, {
       position: offsetNorth(question, 1_001),
     });
@@ -110,7 +110,7 @@ describe.each(TRANSPORTS)('answering over $name', ({ answerQuestion }) => {
     expect(error.code).toBe('answer_distance_exceeded');
   });
 
-  it('refuses an answer from closes_at on', async () => {
+  it('rejects an answer at closes_at', async () => {
     setClock(question.closes_at);
 
     const { error } = await answerQuestion(answerer, question);
@@ -121,25 +121,25 @@ describe.each(TRANSPORTS)('answering over $name', ({ answerQuestion }) => {
   it.each([
     ['a blank answer', ' ', 'This can’t be empty'],
     ['281 characters', 'a'.repeat(281), 'Use at most 280 characters'],
-  ])('refuses %s', async (_name, text, message) => {
+  ])('rejects %s', async (_name, text, message) => {
     const { error } = await answerQuestion(answerer, question, { text });
 
     expect(error.fields).toEqual({ text: message });
   });
 
-  it('refuses an unknown question', async () => {
+  it('rejects an unknown question', async () => {
     const { error } = await answerQuestion(answerer, { id: randomUUID() });
 
     expect(error.code).toBe('not_found');
   });
 
-  it('refuses a signed-out user', async () => {
+  it('rejects a signed-out user', async () => {
     const { error } = await answerQuestion(null, question);
 
     expect(error.code).toBe('unauthenticated');
   });
 
-  it('refuses a user without a handle', async () => {
+  it('rejects a user without a handle', async () => {
     const { error } = await answerQuestion(
       await createUser({ handle: null }),
       question
@@ -171,7 +171,7 @@ describe.each(TRANSPORTS)('closing over $name', ({ closeQuestion }) => {
     );
   });
 
-  it('sends the room the new closes_at', async () => {
+  it('publishes question:closed with the new closes_at', async () => {
     const listener = await connectSocket(baseUrl, {
       roomIds: [question.room_id],
     });
@@ -184,7 +184,7 @@ describe.each(TRANSPORTS)('closing over $name', ({ closeQuestion }) => {
     });
   });
 
-  it('refuses anyone but the asker', async () => {
+  it('rejects a user other than the asker', async () => {
     const { error } = await closeQuestion(answerer, question);
 
     expect(error.code).toBe('forbidden');

@@ -34,13 +34,13 @@ beforeEach(async () => {
 const banUser = () => moderateContent('ban', 'account', user);
 const reinstateUser = () => moderateContent('reinstate', 'account', user);
 
-/** Hides `content` with the reports of `user` and two others. */
+/** Hides `content` with reports from `user` and 2 new users. */
 async function hideWithReports(type, content) {
   await sendReport(user, type, content).expect(204);
   await createReports(type, content, 2);
 }
 
-/** A post that `user` and two others confirmed. */
+/** Creates a post with confirmations from `user` and 2 new users. */
 async function createVerifiedPost() {
   const post = await createPost();
   await sendVote(user, post).expect(200);
@@ -102,7 +102,7 @@ describe('ban', () => {
     ['answer', async () => createAnswer(await createQuestion())],
     ['update', async () => createUpdate(await createPost())],
   ])(
-    'clears hidden_by of the %s that the account helped to hide',
+    'clears hidden_by of a %s if the account filed 1 of its 3 reports',
     async (type, createContent) => {
       await hideWithReports(type, await createContent());
 
@@ -114,7 +114,7 @@ describe('ban', () => {
     }
   );
 
-  it('publishes post:created for a safety alert with 50 confirmations that the account helped to hide', async () => {
+  it('publishes post:created for a verified safety alert if the account filed 1 of its 3 reports', async () => {
     const post = await createPost({ category: 'safety' });
     await createVotes(post, 'confirm', 50);
     await hideWithReports('post', post);

@@ -41,7 +41,7 @@ describe('blocking a user', () => {
     expect(await selectRows('follows')).toEqual([]);
   });
 
-  it('leaves their posts visible to other users', async () => {
+  it('does not hide their posts from other users', async () => {
     const post = await createPost({ author: blockedUser });
 
     await sendBlock(blocker, blockedUser).expect(204);
@@ -49,7 +49,7 @@ describe('blocking a user', () => {
     expect((await fetchPost(await createUser(), post)).status).toBe(200);
   });
 
-  it('leaves the posts of the blocker visible to them', async () => {
+  it("does not hide the blocker's posts from them", async () => {
     const post = await createPost({ author: blocker });
 
     await sendBlock(blocker, blockedUser).expect(204);
@@ -57,7 +57,7 @@ describe('blocking a user', () => {
     expect((await fetchPost(blockedUser, post)).status).toBe(200);
   });
 
-  it('does not let an author suppress their dispute', async () => {
+  it('still counts their dispute on a post of the blocker', async () => {
     const post = await createPost({ author: blocker });
     await sendBlock(blocker, blockedUser).expect(204);
 
@@ -66,7 +66,7 @@ describe('blocking a user', () => {
     expect(response.body.dispute_count).toBe(1);
   });
 
-  it('refuses the user themselves', async () => {
+  it("rejects the caller's own id", async () => {
     const response = await sendBlock(blocker, blocker);
 
     expect(response.body.error.fields).toEqual({
@@ -74,7 +74,7 @@ describe('blocking a user', () => {
     });
   });
 
-  it('refuses an unknown id', async () => {
+  it('rejects an unknown id', async () => {
     const response = await sendBlock(blocker, { id: randomUUID() });
 
     expect(response.body.error.code).toBe('not_found');

@@ -6,6 +6,8 @@ import {
   createUser,
   moderateContent,
   offsetNorth,
+  sendAccountDeletion,
+  sendPostDeletion,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
@@ -50,7 +52,7 @@ describe('counts', () => {
     expect(await listPostCounts()).toEqual([1]);
   });
 
-  it('drops a post after 24 hours', async () => {
+  it('does not count a post 24 hours after its creation', async () => {
     await createPost();
 
     advanceClock(DAY_MS);
@@ -68,7 +70,7 @@ describe('counts', () => {
     const author = await createUser();
     const post = await createPost({ author });
 
-    await requestAs(author).delete(`/posts/${post.id}`);
+    await sendPostDeletion(author, post);
 
     expect(await listPostCounts()).toEqual([]);
   });
@@ -77,32 +79,30 @@ describe('counts', () => {
     const author = await createUser();
     await createPost({ author });
 
-    await requestAs(author)
-      .post('/me/deletion')
-      .send({ confirmation: 'DELETE' });
+    await sendAccountDeletion(author);
 
     expect(await listPostCounts()).toEqual([]);
   });
 });
 
 describe('area', () => {
-  it('counts the whole of a cell whose centre lies within 20 km', async () => {
+  it('counts a post beyond 20 km if its cell center is within 20 km', async () => {
     await createPost({ position: offsetNorth(CELL_CENTER, -300) });
 
     expect(await listPostCounts(offsetNorth(CELL_CENTER, 19_990))).toEqual([1]);
   });
 
-  it('leaves out a cell whose centre lies beyond 20 km', async () => {
+  it('omits a cell whose center is beyond 20 km', async () => {
     await createPost({ position: offsetNorth(CELL_CENTER, 300) });
 
     expect(await listPostCounts(offsetNorth(CELL_CENTER, 20_010))).toEqual([]);
   });
 
-  it('names the city', async () => {
+  it('returns Chicago as place.name for CITY_CENTER', async () => {
     expect((await getCity()).place.name).toBe('Chicago');
   });
 
-  it('has cells but no place far from any town', async () => {
+  it('returns cells and a null place for a position at sea', async () => {
     const position = { lat: -40, lng: -130 };
     await createPost({ position });
 
@@ -112,13 +112,13 @@ describe('area', () => {
     });
   });
 
-  it('reaches across the antimeridian', async () => {
+  it('counts a post across the antimeridian', async () => {
     await createPost({ position: { lat: -16.8, lng: -179.95 } });
 
     expect(await listPostCounts({ lat: -16.8, lng: 179.95 })).toEqual([1]);
   });
 
-  it('outlines a cell on the antimeridian with six vertices around its post', async () => {
+  it('returns 6 boundary vertices within 1.2 km of a post on the antimeridian', async () => {
     const position = { lat: -16.8, lng: 180 };
     await createPost({ position });
 
@@ -131,7 +131,7 @@ describe('area', () => {
     ).toHaveLength(6);
   });
 
-  it('refuses an empty latitude', async () => {
+  it('rejects an empty latitude', async () => {
     const response = await requestAs().get('/city?lat=&lng=0');
 
     expect(response.body.error.fields).toHaveProperty('lat');
@@ -139,7 +139,7 @@ describe('area', () => {
 });
 
 describe('city:cell', () => {
-  it('carries the new count after a post', async () => {
+  it('has post_count 2 after a second post', async () => {
     await createPost();
     const listener = await connectCityListener();
 
@@ -151,7 +151,7 @@ describe('city:cell', () => {
     });
   });
 
-  it('carries a cell near the edge exactly as GET /city does', async () => {
+  it('equals the cell of GET /city for a post 19 km away', async () => {
     const listener = await connectCityListener();
 
     await createPost({ position: offsetNorth(CITY_CENTER, 19_000) });
@@ -161,7 +161,7 @@ describe('city:cell', () => {
     );
   });
 
-  it('carries 0 after the only post of a cell is hidden', async () => {
+  it('has post_count 0 after the only post of a cell is hidden', async () => {
     const post = await createPost();
     const listener = await connectCityListener();
 

@@ -11,7 +11,7 @@ import { baseUrl, getTimestamp } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
 
 describe('creating a post', () => {
-  it('publishes it unverified at the position of the author', async () => {
+  it('returns an unverified post at the given position', async () => {
     const author = await createUser({ handle: 'maple' });
 
     const response = await sendPost(author);
@@ -33,7 +33,7 @@ describe('creating a post', () => {
     expect(post).toMatchObject({ state: 'unverified', confirm_count: 0 });
   });
 
-  it('sends listeners in the area the post as a signed-out viewer sees it', async () => {
+  it('publishes post:created with the signed-out view of the post', async () => {
     const listener = await connectSocket(baseUrl, {
       roomIds: (await fetchFeed()).body.room_ids,
     });
@@ -45,7 +45,7 @@ describe('creating a post', () => {
     );
   });
 
-  it('names every invalid field', async () => {
+  it('returns an error for every invalid field', async () => {
     const response = await sendPost(await createUser(), {
       title: 'ab',
       body: 'a'.repeat(501),
@@ -77,7 +77,7 @@ describe('the time window of a new post', () => {
   it.each([
     ['start in the past', -HOUR_MS, HOUR_MS],
     ['last exactly 7 days', 0, 7 * DAY_MS],
-  ])('may %s', async (_name, startMs, endMs) => {
+  ])('accepts times that %s', async (_name, startMs, endMs) => {
     const response = await sendPost(await createUser(), {
       starts_at: getTimestamp(startMs),
       ends_at: getTimestamp(endMs),
@@ -91,7 +91,7 @@ describe('the time window of a new post', () => {
     ['last more than 7 days', 0, 7 * DAY_MS + 1, 'ends_at'],
     ['end before it starts', 2 * HOUR_MS, HOUR_MS, 'ends_at'],
     ['end in the past', -2 * HOUR_MS, -HOUR_MS, 'ends_at'],
-  ])('may not %s', async (_name, startMs, endMs, field) => {
+  ])('rejects times that %s', async (_name, startMs, endMs, field) => {
     const response = await sendPost(await createUser(), {
       starts_at: getTimestamp(startMs),
       ends_at: getTimestamp(endMs),

@@ -49,7 +49,7 @@ describe('deleting a post', () => {
     expect((await sendPostDeletion(author, post)).status).toBe(204);
   });
 
-  it('is possible after the post has expired', async () => {
+  it('succeeds after the post has expired', async () => {
     advanceClock(DAY_MS);
 
     await sendPostDeletion(author, post);
@@ -57,7 +57,7 @@ describe('deleting a post', () => {
     expect(await selectRows('posts')).toEqual([]);
   });
 
-  it('refuses another user, even a moderator', async () => {
+  it('rejects another user, even a moderator', async () => {
     const response = await sendPostDeletion(
       await createUser({ role: 'moderator' }),
       post

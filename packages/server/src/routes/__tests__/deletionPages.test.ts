@@ -42,7 +42,7 @@ describe('the e-mail form', () => {
     );
   });
 
-  it('mails a code whose subject names the deletion', async () => {
+  it('mails a code with an account deletion subject', async () => {
     await submitEmail();
 
     expect(sentMails).toMatchObject([
@@ -57,7 +57,7 @@ describe('the e-mail form', () => {
     expect(response.text).toContain('Enter an e-mail address like');
   });
 
-  it('leads to the confirmation form with an error when the mail fails', async () => {
+  it('renders the confirmation form with an error when sendMail fails', async () => {
     vi.spyOn(dependencies.mailer, 'sendMail').mockRejectedValue(new Error());
 
     const response = await submitEmail().expect(503);

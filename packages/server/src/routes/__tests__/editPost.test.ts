@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 describe('editing a post', () => {
-  it('changes only the given fields', async () => {
+  it('changes only the fields in the request', async () => {
     const response = await sendPostEdit(author, post, { title: 'Tamales' });
 
     expect(response.body).toMatchObject({
@@ -72,7 +72,7 @@ describe('editing a post', () => {
     });
   });
 
-  it('sends the edited post to listeners in the area', async () => {
+  it('publishes post:updated with the new title', async () => {
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
 
     await sendPostEdit(author, post, { title: 'Tamales' });
@@ -98,7 +98,7 @@ describe('the votes of an edited post', () => {
     });
   });
 
-  it('are reset for listeners in the area', async () => {
+  it('are reset in post:state', async () => {
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
 
     await sendPostEdit(author, post, { title: 'Tamales' });
@@ -136,7 +136,7 @@ describe('the limits of an edit', () => {
     ).toBe(200);
   });
 
-  it('refuses an edit after 30 minutes, even after an earlier edit', async () => {
+  it('rejects an edit after 30 minutes, even after an earlier edit', async () => {
     advanceClock(30 * MINUTE_MS);
     await sendPostEdit(author, post, { title: 'Tamales' });
     advanceClock(1);
@@ -146,7 +146,7 @@ describe('the limits of an edit', () => {
     expect(response.body.error.code).toBe('edit_window_closed');
   });
 
-  it('refuses another user', async () => {
+  it('rejects another user', async () => {
     const response = await sendPostEdit(await createUser(), post, {
       title: 'Tamales',
     });
@@ -154,7 +154,7 @@ describe('the limits of an edit', () => {
     expect(response.body.error.code).toBe('forbidden');
   });
 
-  it('refuses a closed post', async () => {
+  it('rejects a closed post', async () => {
     await sendPostClose(author, post);
 
     const response = await sendPostEdit(author, post, { title: 'Tamales' });
@@ -162,7 +162,7 @@ describe('the limits of an edit', () => {
     expect(response.body.error.code).toBe('post_expired');
   });
 
-  it('checks a new start against the stored end', async () => {
+  it('rejects a starts_at after the stored ends_at', async () => {
     const response = await sendPostEdit(author, post, {
       starts_at: getTimestamp(4 * HOUR_MS),
     });
@@ -172,7 +172,7 @@ describe('the limits of an edit', () => {
     });
   });
 
-  it('refuses the details of another category', async () => {
+  it('rejects the details of another category', async () => {
     const response = await sendPostEdit(author, post, {
       details: { pet_name: 'Biscuit' },
     });

@@ -43,7 +43,7 @@ describe('closing a post', () => {
     expect(response.body).toMatchObject({ state: 'expired', confirm_count: 3 });
   });
 
-  it('ends voting', async () => {
+  it('rejects a later vote with post_expired', async () => {
     await sendPostClose(author, post);
 
     const response = await sendVote(await createUser(), post);
@@ -51,7 +51,7 @@ describe('closing a post', () => {
     expect(response.body.error.code).toBe('post_expired');
   });
 
-  it('is possible before starts_at', async () => {
+  it('succeeds before starts_at', async () => {
     const futurePost = await createPost({
       author,
       starts_at: getTimestamp(DAY_MS),
@@ -62,7 +62,7 @@ describe('closing a post', () => {
     );
   });
 
-  it('is possible after ends_at', async () => {
+  it('succeeds after ends_at', async () => {
     advanceClock(DAY_MS);
 
     const response = await sendPostClose(author, post, 'sold_out');
@@ -70,7 +70,7 @@ describe('closing a post', () => {
     expect(response.body.close_reason).toBe('sold_out');
   });
 
-  it('refuses a second, different reason', async () => {
+  it('rejects a second, different reason', async () => {
     await sendPostClose(author, post, 'departed');
 
     const response = await sendPostClose(author, post, 'sold_out');
@@ -78,13 +78,13 @@ describe('closing a post', () => {
     expect(response.body.error.code).toBe('post_expired');
   });
 
-  it('refuses another user', async () => {
+  it('rejects another user', async () => {
     const response = await sendPostClose(await createUser(), post);
 
     expect(response.body.error.code).toBe('forbidden');
   });
 
-  it('tells listeners in the area', async () => {
+  it('publishes post:state with state expired', async () => {
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
 
     await sendPostClose(author, post);
@@ -92,6 +92,13 @@ describe('closing a post', () => {
     expect(await listener.waitForEvent('post:state')).toMatchObject({
       state: 'expired',
     });
+  });
+
+  it('publishes post:removed', async () => {
+    const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
+
+    await sendPostClose(author, post);
+
     expect(await listener.waitForEvent('post:removed')).toEqual({
       post_id: post.id,
       revision: 1,
@@ -106,18 +113,18 @@ describe('expiry', () => {
     expect(await listFeedTitles()).toEqual([]);
   });
 
-  it('stores the state when the job runs', async () => {
+  it('sets state to expired when expirePosts runs', async () => {
     setClock(post.ends_at);
 
     await expirePosts(dependencies);
 
-    // The scheduled run of the job can be the one that holds the row.
+    // Polls because a scheduled run of expirePosts may hold the row lock.
     await expect
       .poll(() => selectRows('posts'))
       .toMatchObject([{ state: 'expired' }]);
   });
 
-  it('leaves a post alone before ends_at', async () => {
+  it('does not expire a post before ends_at', async () => {
     advanceClock(3 * HOUR_MS - 1);
 
     await expirePosts(dependencies);
@@ -138,7 +145,7 @@ describe('expiry', () => {
     });
   });
 
-  it('tells listeners in the area', async () => {
+  it('publishes post:removed', async () => {
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
     setClock(post.ends_at);
 

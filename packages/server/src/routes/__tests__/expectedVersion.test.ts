@@ -37,7 +37,7 @@ function sendAction(action, expected_version) {
 }
 
 describe('an outdated expected_version', () => {
-  it('refuses restore after an edit of the hidden post', async () => {
+  it('rejects restore after an edit of the hidden post', async () => {
     const version = await queuePost(3);
     await sendPostEdit(author, post, { title: 'Cheap pills' }).expect(200);
 
@@ -47,21 +47,21 @@ describe('an outdated expected_version', () => {
     expect((await fetchPost(null, post)).status).toBe(404);
   });
 
-  it('refuses dismiss after another report', async () => {
+  it('rejects dismiss after another report', async () => {
     const version = await queuePost(1);
     await createReports('post', post, 1);
 
     expect((await sendAction('dismiss', version)).status).toBe(409);
   });
 
-  it("refuses dismiss after another moderator's hide", async () => {
+  it("rejects dismiss after another moderator's hide", async () => {
     const version = await queuePost(1);
     await moderateContent('hide', 'post', post);
 
     expect((await sendAction('dismiss', version)).status).toBe(409);
   });
 
-  it("refuses reinstate of a suspended account after another moderator's ban", async () => {
+  it("rejects reinstate of a suspended account after another moderator's ban", async () => {
     await moderateContent('suspend_author', 'post', post);
     const { body } = await requestAs(moderator).get(
       `/moderation/accounts/${author.id}`

@@ -51,22 +51,25 @@ describe('order', () => {
   });
 });
 
-describe('radius', () => {
+describe('radius_km', () => {
   it.each([
     [1, 'At 999 m'],
     [3, 'At 2999 m'],
     [5, 'At 4999 m'],
     [10, 'At 9999 m'],
-  ])('ends at %i km', async (radiusKm, expectedTitle) => {
-    await createPostAt(radiusKm * 1_000 - 1);
-    await createPostAt(radiusKm * 1_000 + 1);
+  ])(
+    'of %i includes a post 1 m inside and excludes one 1 m outside',
+    async (radiusKm, expectedTitle) => {
+      await createPostAt(radiusKm * 1_000 - 1);
+      await createPostAt(radiusKm * 1_000 + 1);
 
-    expect(await listFeedTitles({ radius_km: radiusKm })).toEqual([
-      expectedTitle,
-    ]);
-  });
+      expect(await listFeedTitles({ radius_km: radiusKm })).toEqual([
+        expectedTitle,
+      ]);
+    }
+  );
 
-  it('reaches across the antimeridian', async () => {
+  it('includes a post across the antimeridian', async () => {
     await createPost({ position: { lat: 0, lng: -179.999 } });
 
     const response = await fetchFeed({ position: { lat: 0, lng: 179.999 } });
@@ -74,7 +77,7 @@ describe('radius', () => {
     expect(response.body.posts).toMatchObject([{ distance_m: 222 }]);
   });
 
-  it('reaches across a pole', async () => {
+  it('includes a post across the North Pole', async () => {
     await createPost({ position: { lat: 89.999, lng: 0 } });
 
     const response = await fetchFeed({ position: { lat: 89.999, lng: 180 } });
@@ -90,7 +93,7 @@ describe('radius', () => {
     expect(response.body.posts).toMatchObject([{ distance_m: 0 }]);
   });
 
-  it('measures a sensitive post from its cell centre, not its true position', async () => {
+  it('filters a sensitive post by its cell center, not its exact position', async () => {
     const post = await createPost({ category: 'lost_pet' });
     const cellCenter = { lat: post.display_lat, lng: post.display_lng };
     await createPost({
@@ -108,7 +111,7 @@ describe('radius', () => {
 });
 
 describe('response', () => {
-  it('shows a post exactly as GET /posts/:id does', async () => {
+  it('returns the same fields for a post as GET /posts/:id', async () => {
     const author = await createUser();
     const photo = await createPhoto(author);
     const post = await createPostAt(500, { author, photo_ids: [photo.id] });
@@ -125,7 +128,7 @@ describe('response', () => {
     ['gzip', 'gzip'],
     ['identity', undefined],
   ])(
-    'has for Accept-Encoding %s the Content-Encoding %s',
+    'to Accept-Encoding %s has Content-Encoding %s',
     async (acceptedEncoding, expectedEncoding) => {
       await Promise.all([createPost(), createPost()]);
 
@@ -139,7 +142,7 @@ describe('response', () => {
   );
 
   it.each([3, 10])(
-    'returns room_ids that carry each post on the edge of %i km once',
+    'has room_ids that receive one post:created per post at the edge of %i km',
     async radius_km => {
       const { body } = await fetchFeed({ radius_km });
       const listener = await connectSocket(baseUrl, { roomIds: body.room_ids });
@@ -160,7 +163,7 @@ describe('response', () => {
   );
 });
 
-describe('bad input', () => {
+describe('invalid input', () => {
   it.each([
     ['lat', ''],
     ['lat', 'NaN'],
@@ -176,7 +179,7 @@ describe('bad input', () => {
     ['h3_cell', 'fffffffffffffff'],
     ['h3_cell', '852664cbfffffff'],
     ['cursor', 'abcd'],
-  ])('refuses %s=%j and names the field', async (field, value) => {
+  ])('rejects %s=%j with an error for that field', async (field, value) => {
     const response = await fetchFeed({ [field]: value });
 
     expect(response.body.error).toMatchObject({

@@ -35,7 +35,7 @@ async function createFollower(...targets) {
   return user;
 }
 
-/** The deals lie 1 m apart, from 100 m north of the centre on. */
+/** Inserts `count` deals 1 m apart, starting 100 m north of CITY_CENTER. */
 function insertDeals(count, columns = {}) {
   return insertPosts(
     Array.from({ length: count }, (_, index) => ({
@@ -100,7 +100,7 @@ describe('followed', () => {
     expect(await listFollowedTitles(viewer)).toEqual(['Espresso']);
   });
 
-  it('matches a place whose centre lies beyond a full page of topic matches', async () => {
+  it('matches a place whose center is farther than 31 topic matches', async () => {
     const viewer = await createFollower(DEAL_TOPIC, createPlaceTarget(450));
     await insertDeals(31);
     await createPost({ title: 'In the place', position: CITY_CENTER });
@@ -130,7 +130,7 @@ describe('followed', () => {
     expect(await listFollowedTitles(await createUser())).toEqual([]);
   });
 
-  it('orders by distance alone', async () => {
+  it('orders by distance and ignores the trust state', async () => {
     const viewer = await createFollower(CENTRAL_PLACE);
     const farPost = await createPost({
       title: 'Far',
@@ -142,7 +142,7 @@ describe('followed', () => {
     expect(await listFollowedTitles(viewer)).toEqual(['Near', 'Far']);
   });
 
-  it('lists nothing outside the radius, not even as a nearest post', async () => {
+  it('omits a match outside the radius from posts and nearest_posts', async () => {
     const viewer = await createFollower(DEAL_TOPIC);
     await createPost({ category: 'deal', position: SUBURB });
 
@@ -151,7 +151,7 @@ describe('followed', () => {
     expect(response.body).toMatchObject({ posts: [], nearest_posts: [] });
   });
 
-  it('refuses a signed-out viewer', async () => {
+  it('rejects a signed-out viewer', async () => {
     const response = await fetchFeed({ followed: true });
 
     expect(response.body.error.code).toBe('unauthenticated');
@@ -159,7 +159,7 @@ describe('followed', () => {
 });
 
 describe('h3_cell', () => {
-  it('replaces the radius', async () => {
+  it('lists the posts in the cell and ignores radius_km', async () => {
     await createPost({ title: 'In the cell', position: SUBURB });
     await createPost({ title: 'In the radius', position: CITY_CENTER });
 
@@ -176,7 +176,7 @@ describe('h3_cell', () => {
     expect(response.body.posts).toMatchObject([{ distance_m: 18_000 }]);
   });
 
-  it('names the room of the cell', async () => {
+  it('returns the room_id of a post in the cell', async () => {
     const post = await createPost({ position: SUBURB });
 
     const response = await fetchFeed({ h3_cell: SUBURB_CELL });
@@ -184,7 +184,7 @@ describe('h3_cell', () => {
     expect(response.body.room_ids).toContain(post.room_id);
   });
 
-  it('adds no nearest posts to an empty cell', async () => {
+  it('returns no nearest_posts for an empty cell', async () => {
     await createPost({ position: CITY_CENTER });
 
     const response = await fetchFeed({ h3_cell: SUBURB_CELL });

@@ -25,7 +25,7 @@ async function listNearestDistances(options = {}) {
   return response.body.nearest_posts.map(post => post.distance_m);
 }
 
-it('finds a post on another continent', async () => {
+it('returns a post on another continent in nearest_posts', async () => {
   const post = await createPost({ position: SYDNEY });
 
   const response = await fetchFeed();
@@ -33,7 +33,7 @@ it('finds a post on another continent', async () => {
   expect(response.body.nearest_posts).toMatchObject([{ id: post.id }]);
 });
 
-it('names the rooms of the nearest posts', async () => {
+it('includes the room_id of a nearest post in room_ids', async () => {
   const post = await createPost({ position: SYDNEY });
 
   const response = await fetchFeed();
@@ -41,38 +41,38 @@ it('names the rooms of the nearest posts', async () => {
   expect(response.body.room_ids).toContain(post.room_id);
 });
 
-it('adds nearest posts when 4 posts lie within 10 km, less those listed', async () => {
+it('returns the unlisted posts in nearest_posts if 4 posts are within 10 km', async () => {
   await createPostsAt([1_000, 2_000, 4_000, 9_999, 10_001]);
 
   expect(await listNearestDistances()).toEqual([4_000, 9_999, 10_001]);
 });
 
-it('adds none when 5 posts lie within 10 km, even outside the radius', async () => {
+it('returns no nearest_posts if 5 posts are within 10 km but outside radius_km', async () => {
   await createPostsAt([4_000, 5_000, 6_000, 7_000, 9_999, 50_000]);
 
   expect(await listNearestDistances()).toEqual([]);
 });
 
-it('counts the listed posts among the 20 nearest', async () => {
+it('returns 19 nearest_posts if posts has 1 entry', async () => {
   await createPostsAt([1_000, ...Array(20).fill(50_000)]);
 
   expect(await listNearestDistances()).toHaveLength(19);
 });
 
-it('orders by distance alone', async () => {
+it('orders nearest_posts by distance and ignores the trust state', async () => {
   const [farPost] = await createPostsAt([90_000, 50_000]);
   await createVotes(farPost, 'confirm', 3);
 
   expect(await listNearestDistances()).toEqual([50_000, 90_000]);
 });
 
-it('keeps the category filter', async () => {
+it('filters nearest_posts by category', async () => {
   await createPost({ position: SYDNEY, category: 'food_truck' });
 
   expect(await listNearestDistances({ category: 'deal' })).toEqual([]);
 });
 
-it('keeps the tab', async () => {
+it('filters nearest_posts by tab', async () => {
   await createPost({ position: SYDNEY, starts_at: getTimestamp(DAY_MS) });
 
   expect(await listNearestDistances({ tab: 'now' })).toEqual([]);

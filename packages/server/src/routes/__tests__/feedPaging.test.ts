@@ -7,7 +7,7 @@ import {
 } from '../../__tests__/support/factories';
 import { insertPosts } from '../../__tests__/support/insertPosts';
 
-it('gives no cursor when exactly 30 posts match', async () => {
+it('returns a null next_cursor when exactly 30 posts match', async () => {
   await insertPosts(Array(30).fill({}));
 
   const response = await fetchFeed();
@@ -15,7 +15,7 @@ it('gives no cursor when exactly 30 posts match', async () => {
   expect(response.body.next_cursor).toBeNull();
 });
 
-it('puts the 31st post on the second page', async () => {
+it('returns the 31st post on the second page', async () => {
   await insertPosts(Array(31).fill({}));
   const firstPage = await fetchFeed();
 
@@ -24,7 +24,7 @@ it('puts the 31st post on the second page', async () => {
   expect(response.body.posts).toHaveLength(1);
 });
 
-it('adds no nearest posts to a short last page', async () => {
+it('returns no nearest_posts on a second page of 1 post', async () => {
   await insertPosts(Array(31).fill({}));
   const firstPage = await fetchFeed();
 
@@ -33,7 +33,7 @@ it('adds no nearest posts to a short last page', async () => {
   expect(response.body.nearest_posts).toEqual([]);
 });
 
-it('repeats no post when a nearer one appears between two pages', async () => {
+it('returns no duplicate when a nearer post is created between two pages', async () => {
   await insertPosts(
     Array(31).fill({ position: offsetNorth(CITY_CENTER, 500) })
   );

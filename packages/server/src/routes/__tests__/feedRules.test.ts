@@ -38,7 +38,7 @@ const AUTHOR_IDS = [randomUUID(), randomUUID(), randomUUID()];
 const categoryArbitrary = fc.constantFrom('deal', 'event', 'lost_pet');
 const authorArbitrary = fc.constantFrom(...AUTHOR_IDS);
 
-// The offsets lie on and beside the bounds of the tabs at noon.
+// The offsets are at or next to the tab window boundaries for START_TIME.
 const timesArbitrary = fc
   .tuple(
     fc.constantFrom(-HOUR_MS, -1, 0, 1, 12 * HOUR_MS, 36 * HOUR_MS),

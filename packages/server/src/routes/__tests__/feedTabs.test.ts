@@ -17,7 +17,7 @@ async function listNonEmptyTabs(timeZone = 'America/Chicago') {
 }
 
 describe('tabs at noon in Chicago', () => {
-  it('lists a post that starts at this moment in Now and Today', async () => {
+  it('lists a post that starts at the current time in Now and Today', async () => {
     await createPost({ starts_at: getTimestamp() });
 
     expect(await listNonEmptyTabs()).toEqual(['now', 'today']);
@@ -35,7 +35,7 @@ describe('tabs at noon in Chicago', () => {
     expect(await listNonEmptyTabs()).toEqual(['today']);
   });
 
-  it('lists a post that runs past midnight in Today and Tomorrow', async () => {
+  it('lists a post that ends after midnight in Today and Tomorrow', async () => {
     await createPost({ starts_at: '2026-06-15T23:59:00-05:00' });
 
     expect(await listNonEmptyTabs()).toEqual(['today', 'tomorrow']);
@@ -53,7 +53,7 @@ describe('tabs at noon in Chicago', () => {
     expect(await listNonEmptyTabs()).toEqual([]);
   });
 
-  it('drops a post at ends_at, before the expiry job has run', async () => {
+  it('omits a post at ends_at, before the expiry job has run', async () => {
     await createPost({ ends_at: getTimestamp(HOUR_MS) });
 
     advanceClock(HOUR_MS);
@@ -66,7 +66,7 @@ describe('tab=later and tab=all', () => {
   it.each([
     ['later', ['Wednesday']],
     ['all', ['Monday', 'Tuesday night', 'Wednesday']],
-  ])('lists for tab=%s on Monday %j', async (tab, expectedTitles) => {
+  ])('tab=%s on Monday lists %j', async (tab, expectedTitles) => {
     await createPost({ title: 'Monday' });
     await createPost({
       title: 'Tuesday night',
@@ -87,7 +87,7 @@ describe('time zones', () => {
     ['america/chicago', ['today']],
     ['UTC', ['tomorrow']],
   ])(
-    'puts 20:00 in Chicago, seen from %s, in %j',
+    'lists a post at 20:00 Chicago time for time_zone %s in %j',
     async (timeZone, expectedTabs) => {
       await createPost({ starts_at: '2026-06-15T20:00:00-05:00' });
 
@@ -101,7 +101,7 @@ describe('time zones', () => {
     ['2026-09-07T02:59:00Z', ['tomorrow']],
     ['2026-09-07T03:00:00Z', []],
   ])(
-    'before the 23-hour day of America/Santiago, which has no midnight, puts %s in %j',
+    'before the 23-hour day of America/Santiago, lists starts_at %s in %j',
     async (startsAt, expectedTabs) => {
       setClock('2026-09-05T12:00:00Z');
       await createPost({ starts_at: startsAt });
@@ -115,7 +115,7 @@ describe('time zones', () => {
     ['2026-11-02T05:59:00Z', ['tomorrow']],
     ['2026-11-02T06:00:00Z', []],
   ])(
-    'before the 25-hour day of America/Chicago, puts %s in %j',
+    'before the 25-hour day of America/Chicago, lists starts_at %s in %j',
     async (startsAt, expectedTabs) => {
       setClock('2026-10-31T12:00:00Z');
       await createPost({ starts_at: startsAt });
@@ -124,7 +124,7 @@ describe('time zones', () => {
     }
   );
 
-  it('starts the day of America/Havana that has two midnights at the first', async () => {
+  it('starts Tomorrow at the first of two midnights in America/Havana', async () => {
     setClock('2026-10-31T12:00:00Z');
     await createPost({ starts_at: '2026-11-01T00:30:00-04:00' });
 

@@ -27,7 +27,7 @@ describe('GET /feed with q', () => {
     ['%', 0],
     ['t_cos', 0],
     ['?! \\ \'"', 0],
-  ])('returns for %j %i posts', async (q, expectedCount) => {
+  ])('of %j returns %i posts', async (q, expectedCount) => {
     await createPost({
       title: 'Tacos on Damen',
       body: 'With jalapeños',
@@ -66,7 +66,7 @@ describe('GET /feed with q', () => {
     ]);
   });
 
-  it('indexes posts whose bodies hold 500 distinct characters', async () => {
+  it('indexes posts whose bodies contain 500 distinct characters', async () => {
     for (const firstCodePoint of [0x4e00, 0x5e00, 0xac00, 0xbc00, 0x3200]) {
       const body = String.fromCodePoint(
         ...Array.from({ length: 500 }, (_, offset) => firstCodePoint + offset)

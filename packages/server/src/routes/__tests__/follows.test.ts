@@ -63,7 +63,7 @@ describe('listing follows', () => {
 });
 
 describe('following a place', () => {
-  it('keeps two places that share a name', async () => {
+  it('stores two places with the same place_name', async () => {
     await sendPlaceFollow(user);
     await sendPlaceFollow(user, { position: offsetNorth(CITY_CENTER, 500) });
 
@@ -80,7 +80,7 @@ describe('following a place', () => {
   });
 
   it.each([99, 10_001, 500.5])(
-    'refuses a radius of %d m',
+    'rejects a radius of %d m',
     async place_radius_m => {
       const response = await sendPlaceFollow(user, { place_radius_m });
 
@@ -92,7 +92,7 @@ describe('following a place', () => {
 });
 
 describe('following a person', () => {
-  it('refuses the user themselves', async () => {
+  it("rejects the caller's own id", async () => {
     const response = await sendPersonFollow(user, user);
 
     expect(response.body.error.fields).toEqual({
@@ -100,13 +100,13 @@ describe('following a person', () => {
     });
   });
 
-  it('refuses an unknown id', async () => {
+  it('rejects an unknown id', async () => {
     const response = await sendPersonFollow(user, { id: randomUUID() });
 
     expect(response.body.error.code).toBe('not_found');
   });
 
-  it('refuses a blocked user', async () => {
+  it('rejects a blocked user', async () => {
     const person = await createUser();
     await sendBlock(user, person);
 
@@ -126,7 +126,7 @@ describe('unfollowing', () => {
     expect(await listFollows()).toMatchObject([{ topic: 'event' }]);
   });
 
-  it('leaves the follow of another user', async () => {
+  it('does not delete the follow of another user', async () => {
     const { body: follow } = await sendTopicFollow(user);
 
     await requestAs(await createUser()).delete(`/follows/${follow.id}`);

@@ -24,7 +24,7 @@ describe('a hidden question', () => {
     });
   });
 
-  it('does not count among the 3 open questions', async () => {
+  it('does not count against the limit of 3 open questions', async () => {
     const author = await createUser();
     await createQuestion({ author });
     await createQuestion({ author });

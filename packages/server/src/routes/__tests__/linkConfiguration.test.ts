@@ -13,7 +13,7 @@ function fetchWithConfig(path, changes = {}) {
 }
 
 it.each([APPLE_PATH, ANDROID_PATH])(
-  'answers %s with 404 without its variable',
+  'responds to %s with 404 if its variable is unset',
   async path => {
     expect((await fetchWithConfig(path)).status).toBe(404);
   }

@@ -50,12 +50,12 @@ describe('existing accounts of one Gmail mailbox', () => {
     return users;
   }
 
-  it('are each reached by their own address', async () => {
+  it('each sign in with their exact address', async () => {
     for (const user of await createAccounts())
       expect(await signInForUserId(user.email)).toBe(user.id);
   });
 
-  it('give the oldest one for a new spelling', async () => {
+  it('resolve a new spelling to the oldest account', async () => {
     const [oldestUser] = await createAccounts();
 
     expect(await signInForUserId('a.n.n@gmail.com')).toBe(oldestUser.id);
@@ -64,7 +64,7 @@ describe('existing accounts of one Gmail mailbox', () => {
 
 describe('disposable-mail domains', () => {
   it.each(['ann@mailinator.com', 'ann@inbox.mailinator.com'])(
-    'refuses a new account for %s',
+    'rejects a new account for %s',
     async email => {
       const response = await signIn(email);
 

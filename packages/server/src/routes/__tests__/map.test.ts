@@ -38,7 +38,7 @@ describe('pins', () => {
     ]);
   });
 
-  it('shows a sensitive post at its cell center, even to its author', async () => {
+  it('returns the cell center for a sensitive post, also to its author', async () => {
     const author = await createUser();
     const post = await createPost({ author, category: 'lost_pet' });
 
@@ -51,7 +51,7 @@ describe('pins', () => {
     ]);
   });
 
-  it('names the room of a pin', async () => {
+  it('includes the room_id of a post in room_ids', async () => {
     const post = await createPost();
 
     const response = await fetchMap();
@@ -61,7 +61,7 @@ describe('pins', () => {
 });
 
 describe('filters', () => {
-  it('ends at the radius', async () => {
+  it('includes a post at 2,999 m and excludes one at 3,001 m for radius_km 3', async () => {
     const post = await createPost({
       position: offsetNorth(CITY_CENTER, 2_999),
     });
@@ -70,7 +70,7 @@ describe('filters', () => {
     expect(await listPins({ radius_km: 3 })).toMatchObject([{ id: post.id }]);
   });
 
-  it('follows the tab', async () => {
+  it('returns only the pins that match tab', async () => {
     const post = await createPost({ starts_at: getTimestamp(DAY_MS) });
     await createPost();
 
@@ -79,7 +79,7 @@ describe('filters', () => {
     ]);
   });
 
-  it('follows the category', async () => {
+  it('returns only the pins that match category', async () => {
     const post = await createPost({ category: 'deal' });
     await createPost({ category: 'event' });
 
@@ -88,7 +88,7 @@ describe('filters', () => {
     ]);
   });
 
-  it('refuses an unknown time zone', async () => {
+  it('rejects an unknown time zone', async () => {
     const response = await fetchMap({ time_zone: 'Mars/Base' });
 
     expect(response.body.error.fields).toHaveProperty('time_zone');
@@ -112,7 +112,7 @@ describe('truncation', () => {
     expect([body.is_truncated, body.pins.length]).toEqual([true, 2_000]);
   });
 
-  it('drops the farthest pin, whatever its trust state', async () => {
+  it('omits the farthest of 2,001 pins, even if it is verified', async () => {
     await insertPosts([
       { state: 'verified', position: offsetNorth(CITY_CENTER, 100) },
       ...Array(2_000).fill({ state: 'disputed', position: CITY_CENTER }),

@@ -11,7 +11,7 @@ function sendUserUpdate(user, changes) {
   return requestAs(user).patch('/me').send(changes);
 }
 
-describe('reading the account', () => {
+describe('GET /me', () => {
   it('returns the settings and no e-mail address', async () => {
     const user = await createUser({ handle: 'maple' });
 
@@ -31,7 +31,7 @@ describe('reading the account', () => {
   });
 });
 
-describe('picking a handle', () => {
+describe('setting a handle', () => {
   it('keeps the letter case as typed', async () => {
     const user = await createUser({ handle: null });
 
@@ -40,7 +40,7 @@ describe('picking a handle', () => {
     expect(response.body.handle).toBe('Maple_42');
   });
 
-  it('refuses a handle that differs from a taken one only in letter case', async () => {
+  it('rejects a handle that differs from a taken one only in letter case', async () => {
     await createUser({ handle: 'maple' });
 
     const response = await sendUserUpdate(await createUser(), {
@@ -50,7 +50,7 @@ describe('picking a handle', () => {
     expect(response.body.error.code).toBe('handle_taken');
   });
 
-  it('refuses a handle that poses as staff', async () => {
+  it('rejects a handle that impersonates staff', async () => {
     const response = await sendUserUpdate(await createUser(), {
       handle: 'Hereabouts_Moderator',
     });
@@ -69,7 +69,7 @@ describe('picking a handle', () => {
     expect((await sendUserUpdate(user, { handle: 'admin' })).status).toBe(200);
   });
 
-  it('gives a handle to one of two concurrent users', async () => {
+  it('responds with 200 and 409 to two concurrent requests for one handle', async () => {
     const users = await createUsers(2, { handle: null });
 
     const responses = await Promise.all(
@@ -81,7 +81,7 @@ describe('picking a handle', () => {
     ]);
   });
 
-  it('names the field of an invalid handle', async () => {
+  it('returns a field error for a handle with a space', async () => {
     const response = await sendUserUpdate(await createUser(), {
       handle: 'maple street',
     });
@@ -102,7 +102,7 @@ describe('picking a handle', () => {
 });
 
 describe('changing settings', () => {
-  it('changes only the given switch', async () => {
+  it('changes only the setting in the request', async () => {
     const response = await sendUserUpdate(await createUser(), {
       notify_pulse: false,
     });

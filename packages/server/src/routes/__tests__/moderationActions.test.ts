@@ -40,7 +40,7 @@ describe.each([
     [1, ['hide', 'dismiss'], 'moderator', 'actioned'],
     [1, ['suspend_author'], null, 'open'],
   ])(
-    'with %i reports by %j leaves hidden_by %s and the reports %s',
+    'with %i reports and the actions %j sets hidden_by to %s and the report status to %s',
     async (reportCount, actions, hidden_by, status) => {
       const content = await createContent();
       await createReports(type, content, reportCount);
@@ -72,7 +72,7 @@ describe.each([
     ]);
   });
 
-  it('refuses an unknown id', async () => {
+  it('rejects an unknown id', async () => {
     const moderator = await createUser({ role: 'moderator' });
 
     const response = await sendModerationAction(moderator, 'hide', type, {
@@ -96,7 +96,7 @@ describe('a hidden post', () => {
     await createReports('post', post, 3);
   });
 
-  it('tells its author why it is hidden', async () => {
+  it('is returned to its author with hidden_status', async () => {
     expect((await fetchPost(author, post)).body).toMatchObject({
       state: 'hidden',
       hidden_status: { hidden_by: 'reports', reasons: ['spam'] },
@@ -129,7 +129,7 @@ describe('a hidden post', () => {
     expect((await fetchPost(author, post)).body.state).toBe('hidden');
   });
 
-  it('regains its trust state when restored', async () => {
+  it('is verified again when restored', async () => {
     await moderateContent('restore', 'post', post);
 
     expect((await fetchPost(null, post)).body.state).toBe('verified');
@@ -143,7 +143,7 @@ describe('a hidden post', () => {
     expect((await fetchPost(null, post)).body.state).toBe('expired');
   });
 
-  it('is announced to its area again when restored', async () => {
+  it('is published as post:created when restored', async () => {
     const listener = await connectSocket(baseUrl, { roomIds: [post.room_id] });
 
     await moderateContent('restore', 'post', post);
@@ -156,7 +156,7 @@ describe('a hidden post', () => {
 
 describe("a moderator's own content and account", () => {
   it.each(['hide', 'restore', 'dismiss', 'suspend_author'])(
-    'refuses %s with forbidden',
+    'rejects %s with forbidden',
     async action => {
       const moderator = await createUser({ role: 'moderator' });
       const post = await createPost({ author: moderator });
@@ -172,7 +172,7 @@ describe("a moderator's own content and account", () => {
     }
   );
 
-  it('refuses ban with forbidden', async () => {
+  it('rejects ban with forbidden', async () => {
     const moderator = await createUser({ role: 'moderator' });
 
     const response = await sendModerationAction(

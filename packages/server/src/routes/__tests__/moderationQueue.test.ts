@@ -19,7 +19,7 @@ import { advanceClock, requestAs } from '../../__tests__/support/testServer';
 import { insertPosts } from '../../__tests__/support/insertPosts';
 
 describe('a queue item', () => {
-  it('shows a post with its details and its reasons, most frequent first', async () => {
+  it('contains the details and reasons of a post, most frequent reason first', async () => {
     const post = await createPost({
       body: 'By the park',
       details: { cuisine: 'Tacos' },
@@ -56,7 +56,7 @@ describe('a queue item', () => {
     ]);
   });
 
-  it('shows an answer with its question', async () => {
+  it('of an answer has the question text as its title', async () => {
     await createReports(
       'answer',
       await createAnswer(await createQuestion()),
@@ -168,7 +168,7 @@ describe('the queue', () => {
 });
 
 describe('the content_hidden notification', () => {
-  it('reaches a moderator once when reports hide a post', async () => {
+  it('is sent to a moderator once when reports hide a post', async () => {
     const moderator = await createUser({ role: 'moderator' });
 
     await createReports('post', await createPost(), 4);

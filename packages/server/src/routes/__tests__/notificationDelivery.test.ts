@@ -73,7 +73,7 @@ describe('a new post', () => {
     expect(await listKinds(follower)).toEqual([]);
   });
 
-  it('gives a follower of its author the town and display position', async () => {
+  it('includes post_location in the notification for a follower of its author', async () => {
     const [author, follower] = await createUsers(2);
     await sendPersonFollow(follower, author);
 
@@ -134,7 +134,7 @@ describe('a new post', () => {
     expect(send).toHaveBeenCalledOnce();
   });
 
-  it('obeys notify_follows', async () => {
+  it('does not notify a follower whose notify_follows is false', async () => {
     const follower = await createUser({ notify_follows: false });
     await sendPlaceFollow(follower);
 
@@ -176,7 +176,7 @@ describe('a safety post', () => {
     [['place', 'person'], true, true, ['safety_alert']],
     [['place', 'person'], false, true, ['follow']],
   ])(
-    'matched by %j with notify_safety %s and notify_follows %s gives %j',
+    'matched by %j with notify_safety %s and notify_follows %s sends %j',
     async (matches, notify_safety, notify_follows, expectedKinds) => {
       const author = await createUser();
       const follower = await createUser({ notify_safety, notify_follows });
@@ -210,7 +210,7 @@ describe('a new answer', () => {
     ]);
   });
 
-  it('obeys notify_pulse', async () => {
+  it('does not notify an asker whose notify_pulse is false', async () => {
     const asker = await createUser({ notify_pulse: false });
 
     await createAnswer(await createQuestion({ author: asker }));
@@ -231,7 +231,8 @@ describe('a new answer', () => {
     async (_name, createBlock) => {
       const [author, asker] = await createUsers(2);
       const question = await createQuestion({ author: asker });
-      // A blocker cannot answer, so the block falls between answer and delivery.
+      // A block rejects the answer, so it is created between the answer and its
+      // delivery.
       const answer = await createAnswer(question, { author });
       await waitForJobs();
       await dependencies.database.deleteFrom('notifications').execute();

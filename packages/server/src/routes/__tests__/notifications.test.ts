@@ -40,7 +40,7 @@ async function markAllRead(user) {
 }
 
 describe('a notification', () => {
-  it('reaches the open socket of its recipient', async () => {
+  it('is published to the socket of its recipient', async () => {
     const listener = await connectSocket(baseUrl, { user: follower });
 
     await createPost();
@@ -50,7 +50,7 @@ describe('a notification', () => {
     );
   });
 
-  it('does not reach the socket of another user', async () => {
+  it('is not published to the socket of another user', async () => {
     const [author, otherUser] = await createUsers(2);
     await sendPersonFollow(otherUser, author);
     const listener = await connectSocket(baseUrl, { user: otherUser });
@@ -64,7 +64,7 @@ describe('a notification', () => {
     });
   });
 
-  it('quotes the current title after an edit', async () => {
+  it('has the edited title of its post as body', async () => {
     const author = await createUser();
     const post = await createPost({ author, title: 'Call 555 0100' });
     await waitForJobs();
@@ -76,7 +76,7 @@ describe('a notification', () => {
     ]);
   });
 
-  it('names the current handle of the author', async () => {
+  it('has the changed handle of the author in its title', async () => {
     const author = await createUser({ handle: 'maple' });
     await sendPersonFollow(follower, author);
     await createPost({ author });
@@ -95,7 +95,7 @@ describe('a notification', () => {
     [90 * DAY_MS, 1],
     [90 * DAY_MS + 1, 0],
   ])(
-    'at the age of %i ms leaves %i rows after the cleanup',
+    'aged %i ms has %i rows after deleteExpiredNotifications',
     async (ageMs, expectedRowCount) => {
       await createPost();
       await waitForJobs();
@@ -121,7 +121,7 @@ describe('the notification list', () => {
     ]);
   });
 
-  it('counts as unread what arrived since it was marked read', async () => {
+  it('has unread_count 1 for a notification created after markAllRead', async () => {
     await createPost();
     await markAllRead(follower);
     await createPost();

@@ -99,13 +99,16 @@ describe('a suspended user', () => {
     }
   );
 
-  it.each(AUTHOR_ROUTES)('is not refused %s %s', async (method, path) => {
-    const user = await createUser({ suspended_until: getTimestamp(DAY_MS) });
+  it.each(AUTHOR_ROUTES)(
+    'does not receive account_suspended for %s %s',
+    async (method, path) => {
+      const user = await createUser({ suspended_until: getTimestamp(DAY_MS) });
 
-    expect(await fetchErrorCode(user, method, path)).not.toBe(
-      'account_suspended'
-    );
-  });
+      expect(await fetchErrorCode(user, method, path)).not.toBe(
+        'account_suspended'
+      );
+    }
+  );
 });
 
 describe('a banned user', () => {
@@ -125,11 +128,14 @@ describe('a banned user', () => {
     }
   );
 
-  it.each(allowedRoutes)('is not refused %s %s', async (method, path) => {
-    expect(
-      await fetchErrorCode(await createBannedUser(), method, path)
-    ).not.toBe('account_banned');
-  });
+  it.each(allowedRoutes)(
+    'does not receive account_banned for %s %s',
+    async (method, path) => {
+      expect(
+        await fetchErrorCode(await createBannedUser(), method, path)
+      ).not.toBe('account_banned');
+    }
+  );
 });
 
 describe('a member', () => {
@@ -141,7 +147,7 @@ describe('a member', () => {
 });
 
 describe('setUserRole', () => {
-  it('opens the queue to the existing session of a new moderator', async () => {
+  it('grants the existing session of a new moderator access to the queue', async () => {
     const user = await createUser();
 
     await setUserRole(dependencies.database, user.handle, 'moderator');
@@ -149,7 +155,7 @@ describe('setUserRole', () => {
     expect((await requestAs(user).get('/moderation/queue')).status).toBe(200);
   });
 
-  it('closes the queue to the existing session of a former moderator', async () => {
+  it('revokes access to the queue from the existing session of a former moderator', async () => {
     const user = await createUser({ role: 'moderator' });
 
     await setUserRole(dependencies.database, user.handle, 'member');

@@ -1,4 +1,4 @@
-// Which photos a post may attach, and when photos are deleted.
+// Tests attaching photos to posts, and deleting photos.
 
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
@@ -9,6 +9,7 @@ import {
   createPost,
   createUser,
   sendPost,
+  sendPostDeletion,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
@@ -46,18 +47,21 @@ describe('attaching', () => {
     ['an unknown photo', () => ({ id: randomUUID() })],
     ['a rejected photo', () => createPhoto(author, { fileName: 'reject.jpg' })],
     ["another user's photo", async () => createPhoto(await createUser())],
-  ])('publishes nothing with %s', async (_, createInvalidPhoto) => {
-    const { id } = await createInvalidPhoto();
+  ])(
+    'rejects a post with %s and stores no row',
+    async (_, createInvalidPhoto) => {
+      const { id } = await createInvalidPhoto();
 
-    const response = await sendPost(author, {
-      photo_ids: [photo.id, id],
-    }).expect(422);
+      const response = await sendPost(author, {
+        photo_ids: [photo.id, id],
+      }).expect(422);
 
-    expect(response.body.error.code).toBe('photo_not_passed');
-    expect(await selectRows('posts')).toEqual([]);
-  });
+      expect(response.body.error.code).toBe('photo_not_passed');
+      expect(await selectRows('posts')).toEqual([]);
+    }
+  );
 
-  it('leaves the passed photos of a refused post available', async () => {
+  it('accepts a passed photo that a rejected request also listed', async () => {
     await sendPost(author, { photo_ids: [photo.id, randomUUID()] }).expect(422);
 
     const post = await createPost({ author, photo_ids: [photo.id] });
@@ -65,7 +69,7 @@ describe('attaching', () => {
     expect(post.photos).toHaveLength(1);
   });
 
-  it('refuses a photo that another post has attached', async () => {
+  it('rejects a photo that another post has attached', async () => {
     await createPost({ author, photo_ids: [photo.id] });
 
     const response = await sendPost(author, { photo_ids: [photo.id] });
@@ -74,7 +78,7 @@ describe('attaching', () => {
   });
 
   it.each(['safety', 'lost_pet'])(
-    'refuses a photo without a face check on a %s post',
+    'rejects a photo without a face check on a %s post',
     async category => {
       const response = await sendPost(author, {
         category,
@@ -101,17 +105,17 @@ describe('deleting a post', () => {
   it('deletes its photos and their files', async () => {
     const post = await createPost({ author, photo_ids: [photo.id] });
 
-    await requestAs(author).delete(`/posts/${post.id}`).expect(204);
+    await sendPostDeletion(author, post).expect(204);
 
     expect(await countStoredData()).toEqual({ rowCount: 0, fileCount: 0 });
   });
 
-  it('leaves files that it cannot delete to the job', async () => {
+  it('defers to deleteUnattachedPhotos if deletePhoto fails', async () => {
     const post = await createPost({ author, photo_ids: [photo.id] });
     vi.spyOn(dependencies.photoStorage, 'deletePhoto').mockRejectedValueOnce(
       new Error('EROFS')
     );
-    await requestAs(author).delete(`/posts/${post.id}`).expect(204);
+    await sendPostDeletion(author, post).expect(204);
     await requestAs().get(post.photos[0].url).expect(404);
     advanceClock(DAY_MS);
 
@@ -121,7 +125,7 @@ describe('deleting a post', () => {
   });
 });
 
-describe('the unattached-photo job', () => {
+describe('deleteUnattachedPhotos', () => {
   it.each([
     [
       'keeps a photo younger than 24 hours',

@@ -1,4 +1,4 @@
-// Who can load a photo: public URLs and signed URLs.
+// Tests access to photos through public URLs and signed URLs.
 
 import { rm } from 'node:fs/promises';
 import { MINUTE_MS } from '@hereabouts/shared';
@@ -9,6 +9,8 @@ import {
   createUser,
   fetchPost,
   moderateContent,
+  sendAccountDeletion,
+  sendPostDeletion,
 } from '../../__tests__/support/factories';
 import {
   advanceClock,
@@ -29,15 +31,19 @@ async function fetchStatus(url) {
 }
 
 describe('an unattached photo', () => {
-  it('loads from its signed URL for 15 minutes', async () => {
-    advanceClock(15 * MINUTE_MS - 1);
-    expect(await fetchStatus(upload.url)).toBe(200);
+  it.each([
+    [15 * MINUTE_MS - 1, 200],
+    [15 * MINUTE_MS, 404],
+  ])(
+    'responds to its signed URL after %i ms with %i',
+    async (ageMs, status) => {
+      advanceClock(ageMs);
 
-    advanceClock(1);
-    expect(await fetchStatus(upload.url)).toBe(404);
-  });
+      expect(await fetchStatus(upload.url)).toBe(status);
+    }
+  );
 
-  it('gets a fresh URL from a repeated upload', async () => {
+  it('has a new signed URL in the response to a repeated upload', async () => {
     advanceClock(15 * MINUTE_MS);
 
     const { url } = await createPhoto(author, { id: upload.id });
@@ -80,7 +86,7 @@ describe("a post's photo", () => {
     return Promise.all([photo.url, photo.thumbnail_url].map(fetchStatus));
   }
 
-  it('loads signed out, as a JPEG that no shared cache may store', async () => {
+  it('is served signed out as image/jpeg with Cache-Control: private', async () => {
     const response = await requestAs().get(post.photos[0].url).expect(200);
 
     expect(response.headers).toMatchObject({
@@ -89,11 +95,17 @@ describe("a post's photo", () => {
     });
   });
 
-  it('stops loading while the post is hidden', async () => {
+  it('responds with 404 while the post is hidden', async () => {
     await moderateContent('hide', 'post', post);
+
     expect(await fetchStatuses(post)).toEqual([404, 404]);
+  });
+
+  it('responds with 200 after a hidden post is restored', async () => {
+    await moderateContent('hide', 'post', post);
 
     await moderateContent('restore', 'post', post);
+
     expect(await fetchStatuses(post)).toEqual([200, 200]);
   });
 
@@ -116,18 +128,15 @@ describe("a post's photo", () => {
     expect(await fetchStatuses(response.body.items[0])).toEqual([200, 200]);
   });
 
-  it('stops loading, also from a signed URL, when the post is deleted', async () => {
-    await requestAs(author).delete(`/posts/${post.id}`).expect(204);
+  it('responds with 404, also to a signed URL, when the post is deleted', async () => {
+    await sendPostDeletion(author, post).expect(204);
 
     expect(await fetchStatuses(post)).toEqual([404, 404]);
     expect(await fetchStatus(upload.url)).toBe(404);
   });
 
-  it('stops loading, also from a signed URL, when the author requests deletion', async () => {
-    await requestAs(author)
-      .post('/me/deletion')
-      .send({ confirmation: 'DELETE' })
-      .expect(202);
+  it('responds with 404, also to a signed URL, when the author requests deletion', async () => {
+    await sendAccountDeletion(author).expect(202);
 
     expect(await fetchStatuses(post)).toEqual([404, 404]);
     expect(await fetchStatus(upload.url)).toBe(404);

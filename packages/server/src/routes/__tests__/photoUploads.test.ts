@@ -166,7 +166,7 @@ describe('repeats', () => {
     expect(savePhoto).toHaveBeenCalledOnce();
   });
 
-  it("refuses the id of another user's photo", async () => {
+  it("rejects the id of another user's photo", async () => {
     const { id } = await createPhoto(await createUser());
 
     const response = await sendPhoto(await createUser(), { id }).expect(409);
@@ -182,7 +182,7 @@ describe('limits', () => {
     expect(response.status).toBe(401);
   });
 
-  it('refuses the 121st photo of an hour but not a repeat of the 120th', async () => {
+  it('rejects the 121st photo of an hour but not a repeat of the 120th', async () => {
     const owner = await createUser();
     for (let count = 0; count < 119; count++) {
       await dependencies.rateLimiter.consume('photo', owner.id);
@@ -220,25 +220,31 @@ describe('malformed requests', () => {
       request =>
         request.type('multipart/form-data; boundary=x').send(unterminatedBody),
     ],
-  ])('names the photo field for %s', async (_, addBody) => {
-    const request = requestAs(await createUser()).post('/photos');
+  ])(
+    'returns an error for the photo field if the request has %s',
+    async (_, addBody) => {
+      const request = requestAs(await createUser()).post('/photos');
 
-    const response = await addBody(request).expect(400);
+      const response = await addBody(request).expect(400);
 
-    expect(Object.keys(response.body.error.fields)).toEqual(['photo']);
-  });
+      expect(Object.keys(response.body.error.fields)).toEqual(['photo']);
+    }
+  );
 
-  it.each(['category', 'id'])('names an invalid %s', async field => {
-    const response = await sendPhoto(await createUser(), {
-      [field]: 'invalid',
-    }).expect(400);
+  it.each(['category', 'id'])(
+    'returns a field error for an invalid %s',
+    async field => {
+      const response = await sendPhoto(await createUser(), {
+        [field]: 'invalid',
+      }).expect(400);
 
-    expect(Object.keys(response.body.error.fields)).toEqual([field]);
-  });
+      expect(Object.keys(response.body.error.fields)).toEqual([field]);
+    }
+  );
 });
 
 describe('faults', () => {
-  it('never passes a photo whose check failed to run', async () => {
+  it('does not pass a photo if checkPhoto rejects', async () => {
     spyOnChecker().mockRejectedValueOnce(new Error('Inference failed'));
     const owner = await createUser();
     const id = randomUUID();
@@ -250,7 +256,7 @@ describe('faults', () => {
     expect(existsSync(directory)).toBe(false);
   });
 
-  it('logs the cause of a failure and keeps it from the client', async () => {
+  it('logs the error message and omits it from the response', async () => {
     spyOnChecker().mockRejectedValueOnce(new Error('Inference failed'));
 
     const response = await sendPhoto(await createUser());
@@ -259,10 +265,10 @@ describe('faults', () => {
     expect(response.text).not.toContain('Inference failed');
   });
 
-  it('answers 503 while the directory is unwritable, then accepts the retry', async () => {
+  it('responds with 503 while the directory is unwritable, then accepts the retry', async () => {
     const owner = await createUser();
     const id = randomUUID();
-    // Unlike permission bits, a file at this path also stops the root user.
+    // Unlike permission bits, a file at `directory` also fails the writes of root.
     await writeFile(directory, '');
     await sendPhoto(owner, { id }).expect(503);
     await rm(directory);

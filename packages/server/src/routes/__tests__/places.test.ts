@@ -93,7 +93,7 @@ describe('place search', () => {
   });
 
   it(
-    'ranks each US town of over 10,000 people first for "Town, ST", or second behind a namesake',
+    'ranks each US town of over 10,000 people first for "Town, ST", or second after one of the same name',
     async () => {
       const towns = await selectTowns()
         .where('country_code', '=', 'US')
@@ -121,7 +121,7 @@ describe('place search', () => {
     WHOLE_GAZETTEER_TIMEOUT_MS
   );
 
-  it('prefers the namesake near the viewer', async () => {
+  it('ranks Portland, Maine first for an origin in Maine', async () => {
     const [firstPlace] = await searchPlaces('portland', {
       lat: 43.7,
       lng: -70.3,
@@ -144,11 +144,11 @@ describe('place search', () => {
     'zzzzqqq',
     'Main Street',
     '60622',
-  ])('finds nothing for %j', async query => {
+  ])('returns no places for %j', async query => {
     expect(await searchPlaces(query)).toEqual([]);
   });
 
-  it.each(['', '   ', 'a\0b', 'a'.repeat(101)])('refuses q=%j', async q => {
+  it.each(['', '   ', 'a\0b', 'a'.repeat(101)])('rejects q=%j', async q => {
     const response = await requestAs().get('/places').query({ q });
 
     expect(response.body.error.fields).toHaveProperty('q');

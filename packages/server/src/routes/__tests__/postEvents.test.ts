@@ -34,7 +34,7 @@ async function fetchSignedOutView(post) {
 }
 
 describe('post:state', () => {
-  it('holds only the vote counts after a confirmation that keeps the state', async () => {
+  it('contains only the vote counts after a confirmation that does not change the state', async () => {
     const post = await createPost();
 
     await createVotes(post, 'confirm', 1);
@@ -68,7 +68,7 @@ describe('post:state', () => {
       ]);
   });
 
-  it('holds the whole signed-out post, once, after the vote that verifies it', async () => {
+  it('contains the complete signed-out post, once, after the third confirmation', async () => {
     const post = await createPost();
 
     await createVotes(post, 'confirm', 3);
@@ -78,7 +78,7 @@ describe('post:state', () => {
       .toEqual([{ post_id: post.id, ...(await fetchSignedOutView(post)) }]);
   });
 
-  it('holds close_reason after the author closes the post', async () => {
+  it('contains close_reason after the author closes the post', async () => {
     const post = await createPost({ author });
 
     await sendPostClose(author, post, 'sold_out');
@@ -102,7 +102,7 @@ describe('a restore', () => {
       .toMatchObject([{ revision: 0 }, { revision: 2 }]);
   });
 
-  it('publishes a closed post whole in post:state', async () => {
+  it('publishes post:state with all fields of a closed post', async () => {
     const post = await createPost({ author });
     await sendPostClose(author, post);
     await moderateContent('hide', 'post', post);
@@ -130,7 +130,7 @@ describe('post:started', () => {
     return rows.map(row => row.run_at.toISOString());
   }
 
-  it('holds the whole signed-out post', async () => {
+  it('contains the complete signed-out post', async () => {
     const post = await createPost({ starts_at: getTimestamp(100) });
 
     expect(await listener.waitForEvent('post:started')).toEqual(

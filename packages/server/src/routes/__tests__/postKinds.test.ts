@@ -85,17 +85,17 @@ it('has a test case for every category', () => {
 describe.each(KINDS)(
   'a $category post',
   ({ category, details, closeReasons, isSensitive = false }) => {
-    it('needs only a title', async () => {
+    it('is accepted without details', async () => {
       expect((await createPost({ category })).details).toEqual({});
     });
 
-    it('shows its details to other viewers', async () => {
+    it('returns its details to other viewers', async () => {
       const post = await createPost({ category, details });
 
       expect((await fetchPost(null, post)).body.details).toEqual(details);
     });
 
-    it(`has is_sensitive ${isSensitive} when the request says false`, async () => {
+    it(`has is_sensitive ${isSensitive} when the request has false`, async () => {
       const post = await createPost({ category, is_sensitive: false });
 
       expect(post.is_sensitive).toBe(isSensitive);
@@ -122,7 +122,7 @@ describe.each(KINDS)(
       });
     });
 
-    it('refuses the close reason of another category', async () => {
+    it('rejects the close reason of another category', async () => {
       const author = await createUser();
       const post = await createPost({ author, category });
 

@@ -16,6 +16,7 @@ import {
   getTimestamp,
   requestAs,
 } from '../../__tests__/support/testServer';
+import { createUpdate } from '../../__tests__/support/updateFactories';
 
 const LOST_PET = {
   category: 'lost_pet',
@@ -27,17 +28,10 @@ function fetchPage(post, viewer = null) {
   return requestAs(viewer).get(`/p/${post.id}`);
 }
 
-/** The page's HTML with each run of whitespace as one space. */
+/** Resolves with the page's HTML, with consecutive whitespace collapsed to one space. */
 async function fetchHtml(post, viewer = null) {
   const response = await fetchPage(post, viewer).expect(200);
   return response.text.replace(/\s+/g, ' ');
-}
-
-function createUpdate(author, post, fields) {
-  return requestAs(author)
-    .post(`/posts/${post.id}/updates`)
-    .send({ id: randomUUID(), ...fields })
-    .expect(201);
 }
 
 describe('GET /p/:id', () => {
@@ -47,7 +41,7 @@ describe('GET /p/:id', () => {
     expect(page).toContain('<h1 dir="auto">Tacos on Damen</h1>');
   });
 
-  it('labels the details of the kind', async () => {
+  it('shows a detail with its label', async () => {
     const page = await fetchHtml(await createPost(LOST_PET));
 
     expect(page).toContain('<dt>Species</dt> <dd dir="auto">Dog</dd>');
@@ -68,7 +62,7 @@ describe('GET /p/:id', () => {
     );
   });
 
-  it('shows the ending of an expired post', async () => {
+  it('shows "This post has ended." for an expired post', async () => {
     const post = await createPost();
     advanceClock(3 * HOUR_MS);
 
@@ -89,14 +83,16 @@ describe('GET /p/:id', () => {
   it('shows a public update', async () => {
     const author = await createUser();
     const post = await createPost({ author });
-    await createUpdate(author, post, { text: 'Out of al pastor' });
+    await createUpdate(post, { writer: author, text: 'Out of al pastor' });
 
     expect(await fetchHtml(post)).toContain('Out of al pastor');
   });
 
   it('redacts a sighting', async () => {
     const post = await createPost(LOST_PET);
-    await createUpdate(await createUser({ handle: 'finder' }), post, {
+    await createUpdate(post, {
+      writer: await createUser({ handle: 'finder' }),
+      position: null,
       text: 'In my yard',
       sighting: { ...LOST_PET.position, seen_at: getTimestamp() },
     });
@@ -148,13 +144,13 @@ describe('the 404 page', () => {
   const NOT_FOUND = { status: 404, type: 'text/html' };
 
   it.each([randomUUID(), 'truncated', '%zz'])(
-    'answers an unknown id (%#)',
+    'is returned for an unknown id (%#)',
     async id => {
       expect(await fetchPage({ id })).toMatchObject(NOT_FOUND);
     }
   );
 
-  it('answers a hidden post, also for its author', async () => {
+  it('is returned for a hidden post, also to its author', async () => {
     const author = await createUser();
     const post = await createPost({ author });
     await createReports('post', post, 3);
@@ -162,7 +158,7 @@ describe('the 404 page', () => {
     expect(await fetchPage(post, author)).toMatchObject(NOT_FOUND);
   });
 
-  it('answers the post of a deleted account', async () => {
+  it('is returned for the post of a deleted account', async () => {
     const author = await createUser();
     const post = await createPost({ author });
     await sendAccountDeletion(author);

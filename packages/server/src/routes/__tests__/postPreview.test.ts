@@ -3,32 +3,23 @@ import { describe, expect, it } from 'vitest';
 import {
   CITY_CENTER,
   createPost,
+  fetchPostPreview,
   offsetNorth,
 } from '../../__tests__/support/factories';
 import { insertPosts } from '../../__tests__/support/insertPosts';
-import {
-  advanceClock,
-  getTimestamp,
-  requestAs,
-} from '../../__tests__/support/testServer';
+import { advanceClock, getTimestamp } from '../../__tests__/support/testServer';
 import { findCell, getCellCenter } from '../../services/places/cells';
 
 const CELL_CENTER = getCellCenter(findCell(CITY_CENTER, 8));
 
-function fetchPreview({ position = CITY_CENTER, ...query } = {}) {
-  return requestAs()
-    .get('/post-preview')
-    .query({ category: 'food_truck', ...position, ...query });
-}
-
 async function listSimilarTitles(options = {}) {
-  const response = await fetchPreview(options).expect(200);
+  const response = await fetchPostPreview(options).expect(200);
   return response.body.similar_posts.map(post => post.title);
 }
 
 describe('display position', () => {
   it('is the exact position of a post that is not sensitive', async () => {
-    const response = await fetchPreview({ position: CITY_CENTER });
+    const response = await fetchPostPreview({ position: CITY_CENTER });
 
     expect(response.body.display_position).toEqual(CITY_CENTER);
   });
@@ -36,7 +27,7 @@ describe('display position', () => {
   it.each([{ is_sensitive: true }, { category: 'safety' }])(
     'is the cell center for %j',
     async query => {
-      const response = await fetchPreview(query);
+      const response = await fetchPostPreview(query);
 
       expect(response.body.display_position).toEqual(CELL_CENTER);
     }
@@ -44,7 +35,7 @@ describe('display position', () => {
 });
 
 describe('similar posts', () => {
-  it('lie within 300 m', async () => {
+  it('are within 300 m', async () => {
     await createPost({
       title: 'Inside',
       position: offsetNorth(CELL_CENTER, 299),
@@ -107,7 +98,7 @@ describe('similar posts', () => {
     ['taqueria el', ['Tacos']],
     ['', ['Tacos']],
   ])(
-    'of the truck "Taquería El Rey" are, for the subject %j, %j',
+    'for vendor_name "Taquería El Rey" and subject %j are %j',
     async (subject, expected) => {
       await createPost({
         title: 'Tacos',
@@ -132,7 +123,7 @@ describe('similar posts', () => {
     }
   );
 
-  it('exclude a sensitive post of the next cell', async () => {
+  it('exclude a sensitive post of an adjacent cell', async () => {
     await createPost({ category: 'safety' });
 
     const titles = await listSimilarTitles({
@@ -151,7 +142,7 @@ describe('similar posts', () => {
 });
 
 it('rejects an unknown category', async () => {
-  const response = await fetchPreview({ category: 'tacos' });
+  const response = await fetchPostPreview({ category: 'tacos' });
 
   expect(response.body.error.fields).toHaveProperty('category');
 });

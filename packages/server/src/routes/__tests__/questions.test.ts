@@ -40,7 +40,7 @@ describe('asking a question', () => {
     [3, '2026-06-15T20:00:00.000Z'],
     [6, '2026-06-15T23:00:00.000Z'],
   ])(
-    'opens it for %i h with a radius of 1 km',
+    'sets closes_at %i h ahead and radius_m to 1,000',
     async (lifetime_hours, closes_at) => {
       expect(await createQuestion({ lifetime_hours })).toMatchObject({
         closes_at,
@@ -54,7 +54,7 @@ describe('asking a question', () => {
     ['a lifetime of 2 hours', { lifetime_hours: 2 }],
     ['4 characters', { text: 'Why?' }],
     ['141 characters', { text: 'a'.repeat(141) }],
-  ])('refuses %s', async (_name, fields) => {
+  ])('rejects %s', async (_name, fields) => {
     const response = await sendQuestion(await createUser(), fields);
 
     expect(Object.keys(response.body.error.fields)).toEqual(
@@ -62,7 +62,7 @@ describe('asking a question', () => {
     );
   });
 
-  it('stores and sends the centre of the resolution-9 cell, not the position', async () => {
+  it('stores and returns the center of the resolution-9 cell, not the position', async () => {
     const cellCenter = getCellCenter(findCell(CITY_CENTER, 9));
 
     const question = await createQuestion({ position: CITY_CENTER });
@@ -83,7 +83,7 @@ describe('the limit of 3 open questions', () => {
     };
   }
 
-  it('refuses a fourth', async () => {
+  it('rejects a fourth', async () => {
     const { author } = await createAskerAtLimit();
 
     const response = await sendQuestion(author);
@@ -91,9 +91,9 @@ describe('the limit of 3 open questions', () => {
     expect(response.body.error.code).toBe('open_question_limit_exceeded');
   });
 
-  it('holds under concurrent requests', async () => {
+  it('stores 3 of 5 concurrent questions', async () => {
     const author = await createUser();
-    // The table lock holds the requests back until their transactions overlap.
+    // The table lock blocks the requests until their transactions overlap.
     const client = await dependencies.pool.connect();
     onTestFinished(() => client.release(true));
     await client.query('begin; lock table questions in share mode');
@@ -146,7 +146,7 @@ describe('listing questions', () => {
     expect(await listQuestionTexts()).toEqual(['At 0 km?', 'At 2 km?']);
   });
 
-  it('omits a question from closes_at on', async () => {
+  it('omits a question at closes_at', async () => {
     const question = await createQuestion();
 
     setClock(question.closes_at);
@@ -154,7 +154,7 @@ describe('listing questions', () => {
     expect(await listQuestionTexts()).toEqual([]);
   });
 
-  it('counts the answers', async () => {
+  it('returns answer_count', async () => {
     await createAnswer(await createQuestion());
 
     expect((await fetchQuestions()).body.questions).toMatchObject([
@@ -178,7 +178,7 @@ describe('reading a thread', () => {
     ]);
   });
 
-  it('is possible after closes_at', async () => {
+  it('succeeds after closes_at', async () => {
     const question = await createQuestion();
     const answer = await createAnswer(question);
 
@@ -189,7 +189,7 @@ describe('reading a thread', () => {
 });
 
 describe('listing own answers', () => {
-  it('gives only the answers of the user, each with its question', async () => {
+  it('returns only the answers of the user, each with question_text', async () => {
     const author = await createUser();
     const question = await createQuestion();
     await createAnswer(question, { author, text: 'Mine' });
@@ -202,7 +202,7 @@ describe('listing own answers', () => {
     ]);
   });
 
-  it('marks a hidden answer', async () => {
+  it('sets is_hidden for a hidden answer', async () => {
     const author = await createUser();
     await moderateContent(
       'hide',

@@ -33,13 +33,13 @@ describe('reading one post', () => {
     expect(response.body.distance_m).toBeNull();
   });
 
-  it('gives not_found for an unknown id', async () => {
+  it('returns not_found for an unknown id', async () => {
     const response = await fetchPost(null, { id: randomUUID() });
 
     expect(response.body.error.code).toBe('not_found');
   });
 
-  it('gives validation_failed for an id that is no UUID', async () => {
+  it('returns validation_failed for an id that is not a UUID', async () => {
     const response = await fetchPost(null, { id: '42' });
 
     expect(response.body.error.code).toBe('validation_failed');
@@ -72,7 +72,7 @@ describe('listing own posts', () => {
     expect(response.body).toEqual({ posts: [], next_cursor: null });
   });
 
-  it('refuses a cursor that no response gave', async () => {
+  it('rejects a malformed cursor', async () => {
     const response = await fetchOwnPosts(await createUser(), {
       cursor: 'abcd',
     });

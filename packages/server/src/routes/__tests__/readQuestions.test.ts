@@ -21,7 +21,7 @@ describe('a thread of 32 answers', () => {
     return (await fetchThread(null, question)).body;
   }
 
-  it('returns the latest 30, oldest first, and counts all', async () => {
+  it('returns the latest 30, oldest first, with answer_count 32', async () => {
     const thread = await createThread();
 
     expect(thread.answer_count).toBe(32);
@@ -90,7 +90,7 @@ describe('GET /me/questions', () => {
 });
 
 describe('GET /question-preview', () => {
-  it('returns the lat and lng that a question asked there gets', async () => {
+  it('returns the same lat and lng as POST /questions for a position', async () => {
     const { lat, lng } = await createQuestion({ position: CITY_CENTER });
 
     const response = await requestAs()

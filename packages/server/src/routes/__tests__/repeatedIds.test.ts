@@ -19,7 +19,7 @@ import {
 } from '../../__tests__/support/testServer';
 import { sendUpdate } from '../../__tests__/support/updateFactories';
 
-// `prepare` returns a function that sends the write as a user, with given fields.
+// `prepare` returns a function that sends the write and takes `(author, fields)`.
 const WRITES_WITH_ID = [
   { type: 'post', table: 'posts', prepare: () => sendPost },
   { type: 'question', table: 'questions', prepare: () => sendQuestion },
@@ -103,7 +103,7 @@ describe.each(WRITES_WITH_ID)(
       );
     });
 
-    it('gives another user id_conflict', async () => {
+    it('returns id_conflict to another user', async () => {
       await sendWrite(author, { id });
 
       const response = await sendWrite(await createUser(), { id });
@@ -111,7 +111,7 @@ describe.each(WRITES_WITH_ID)(
       expect(response.body.error.code).toBe('id_conflict');
     });
 
-    it('gives another user id_conflict when the content is hidden', async () => {
+    it('returns id_conflict to another user when the content is hidden', async () => {
       await sendWrite(author, { id });
       await moderateContent('hide', type, { id });
 
@@ -120,7 +120,7 @@ describe.each(WRITES_WITH_ID)(
       expect(response.body.error.code).toBe('id_conflict');
     });
 
-    it('gives the id to one of two concurrent users', async () => {
+    it('responds with 201 and 409 to two concurrent users', async () => {
       const users = await createUsers(2);
 
       const responses = await Promise.all(

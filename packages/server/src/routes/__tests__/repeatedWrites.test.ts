@@ -39,7 +39,7 @@ describe('repeating a write', () => {
     user = await createUser();
   });
 
-  it('announces a post once', async () => {
+  it('publishes post:created once', async () => {
     const listener = await connectSocket(baseUrl, {
       roomIds: (await fetchFeed()).body.room_ids,
     });
@@ -52,7 +52,7 @@ describe('repeating a write', () => {
     expect(listener.listPayloads('post:created')).toHaveLength(1);
   });
 
-  it('announces an answer once', async () => {
+  it('publishes answer:created once', async () => {
     const question = await createQuestion({ author: user });
     const listener = await connectSocket(baseUrl, {
       roomIds: [question.room_id],
@@ -125,7 +125,7 @@ describe('repeating a write', () => {
     expect(await selectRows('posts')).toEqual([]);
   });
 
-  it('keeps the closing time of a question', async () => {
+  it('does not change closes_at of a closed question', async () => {
     const question = await createQuestion({ author: user });
     await sendQuestionClose(user, question);
     advanceClock(MINUTE_MS);

@@ -38,7 +38,7 @@ async function createReportedPosts(count) {
 }
 
 describe("an account's first 24 hours", () => {
-  it('lets 3 accounts hide only 5 of 30 posts', async () => {
+  it('hides only 5 of 30 posts that 3 accounts report', async () => {
     const reporters = await createUsers(3);
 
     for (const post of await createPosts(30))
@@ -92,7 +92,7 @@ describe.each([
   ['frozen', () => sendAccountDeletion(reporter).expect(202)],
   ['banned', () => moderateContent('ban', 'account', reporter)],
 ])('the report of a %s account', (_name, deactivateReporter) => {
-  it('does not count towards the 3 that hide a post', async () => {
+  it('does not count toward the threshold of 3 reports', async () => {
     const [post] = await createReportedPosts(1);
     await deactivateReporter();
 

@@ -83,7 +83,7 @@ describe.each(CONTENT_TYPES)('a %s', (type, createContent) => {
 });
 
 describe('counting reports', () => {
-  it('counts one user once, whatever the reasons', async () => {
+  it('counts 4 reports from one user as 1', async () => {
     const post = await createPost();
     const reporter = await createUser();
 
@@ -103,7 +103,7 @@ describe('counting reports', () => {
     expect((await fetchPost(null, post)).status).toBe(200);
   });
 
-  it('does not let the same users hide a restored post again', async () => {
+  it('does not hide a restored post after reports from the same 3 users', async () => {
     const post = await createPost();
     const reporters = await createReports('post', post, 3);
     await moderateContent('restore', 'post', post);
@@ -114,7 +114,7 @@ describe('counting reports', () => {
     expect((await fetchPost(null, post)).status).toBe(200);
   });
 
-  it('lets 3 other users hide a restored post again', async () => {
+  it('hides a restored post after reports from 3 other users', async () => {
     const post = await createPost();
     await createReports('post', post, 3);
     await moderateContent('restore', 'post', post);

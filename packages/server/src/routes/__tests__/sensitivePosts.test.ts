@@ -47,7 +47,7 @@ function createOffsetArbitrary(maxDistanceM) {
 }
 
 describe('a sensitive post', () => {
-  it('is displayed at the centre of its resolution-8 cell', async () => {
+  it('is displayed at the center of its resolution-8 cell', async () => {
     const post = await createPost({ is_sensitive: true });
 
     expect(getDisplayPosition(post)).toEqual(
@@ -67,14 +67,14 @@ describe('a sensitive post', () => {
     expect(response.body.distance_m).toBe(1_500);
   });
 
-  it('gives the true position to its author', async () => {
+  it('has its exact position in the response to its author', async () => {
     const author = await createUser();
     const post = await createPost({ author, is_sensitive: true });
 
     expect((await fetchPost(author, post)).body).toMatchObject(CITY_CENTER);
   });
 
-  it('withholds the true position from moderators', async () => {
+  it('has no exact position in responses to moderators', async () => {
     const post = await createPost({ is_sensitive: true });
     await createReports('post', post, 1);
 
@@ -88,7 +88,7 @@ describe('a sensitive post', () => {
     expect(queueItem).not.toHaveProperty('lat');
   });
 
-  it('has a shaded circle that covers its whole cell', () => {
+  it('has a cell whose vertices are all within SENSITIVE_AREA_RADIUS_M', () => {
     fc.assert(
       fc.property(cellArbitrary, cell => {
         for (const vertex of getCellVertices(cell))
@@ -117,9 +117,9 @@ it.each([0, 30, 90, 200])(
   }
 );
 
-/** Users at `positions`, each of whom follows the place there. */
+/** Creates one user for each of `positions`, with a place follow at that position. */
 async function createViewers(positions) {
-  // With 29 posts before it and one after, the observed post makes the cursor.
+  // The observed post is the 30th of 31, so next_cursor encodes its sort key.
   await insertPosts(
     [...Array(29).fill('verified'), 'disputed'].map(state => ({
       state,
@@ -158,7 +158,7 @@ async function readAllPaths({ viewer, position }, post) {
   };
 }
 
-/** Publishes a post, records all that `viewers` can learn, and deletes it. */
+/** Creates a post, records every response and event for `viewers`, and deletes it. */
 async function observePost(viewers, fields) {
   const { position } = viewers[0];
   const feed = await fetchFeed({ position, radius_km: 10 });
@@ -201,12 +201,13 @@ describe('two posts at different points of one cell', () => {
     await fc.assert(
       fc.asyncProperty(
         fc.noBias(cellArbitrary),
-        // Every resolution-8 hexagon contains the 300 m around its centre.
+        // Every resolution-8 hexagon contains the 300 m around its center.
         fc.array(createOffsetArbitrary(300), { minLength: 2, maxLength: 2 }),
         fc.array(createOffsetArbitrary(100), { minLength: 4, maxLength: 4 }),
         async (cell, postOffsets, viewerOffsets) => {
           const center = getCellCenter(cell);
-          // A leak shows where a radius or a rounding step separates the posts.
+          // Each distance is near a radius or rounding boundary, where a leak changes
+          // a result.
           const viewerPositions = [250, 950, 1_450, 1_950].map(
             (distanceM, index) => {
               const [extraDistanceM, bearingDegrees] = viewerOffsets[index];

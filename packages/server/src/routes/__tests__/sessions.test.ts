@@ -29,7 +29,7 @@ function sendSignOut(user) {
 
 describe('bearer tokens', () => {
   it.each(['Bearer unknown', 'Bearer', 'Basic dXNlcg=='])(
-    'refuses the header %j even on a public route',
+    'rejects the header %j even on a public route',
     async header => {
       const response = await fetchFeed().set('Authorization', header);
 
@@ -99,7 +99,7 @@ describe('signing out everywhere', () => {
 });
 
 describe('session expiry', () => {
-  it('refuses a token after 180 days without use', async () => {
+  it('rejects a token after 180 days without use', async () => {
     const user = await createUser();
 
     advanceClock(180 * DAY_MS);
@@ -135,21 +135,21 @@ describe('GET /auth/accounts/:id', () => {
     return (await requestAs().get(`/auth/accounts/${user.id}`)).body;
   }
 
-  it('gives is_deleted: false after a sign-out', async () => {
+  it('returns is_deleted: false after a sign-out', async () => {
     const user = await createUser();
     await sendSignOut(user);
 
     expect(await fetchStatus(user)).toEqual({ is_deleted: false });
   });
 
-  it('gives is_deleted: true after a deletion request', async () => {
+  it('returns is_deleted: true after a deletion request', async () => {
     const user = await createUser();
     await sendAccountDeletion(user);
 
     expect(await fetchStatus(user)).toEqual({ is_deleted: true });
   });
 
-  it('gives is_deleted: true after the purge', async () => {
+  it('returns is_deleted: true after the purge', async () => {
     const user = await createUser();
     await sendAccountDeletion(user);
     advanceClock(HOUR_MS);

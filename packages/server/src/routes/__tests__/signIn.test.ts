@@ -31,7 +31,7 @@ describe('requesting a code', () => {
     ]);
   });
 
-  it('responds alike whether or not the address has an account', async () => {
+  it('responds with 204 whether or not the address has an account', async () => {
     const user = await createUser();
 
     const responses = [
@@ -75,7 +75,7 @@ describe('signing in', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses an account that awaits deletion', async () => {
+  it('rejects an account with a pending deletion', async () => {
     const user = await createUser();
     await sendAccountDeletion(user);
 
@@ -94,8 +94,8 @@ describe('signing in', () => {
   });
 });
 
-describe('the validity of a code', () => {
-  it('ends with its first use', async () => {
+describe('a sign-in code', () => {
+  it('is rejected after its first use', async () => {
     const code = await requestCode();
     await sendCode(code).expect(200);
 
@@ -104,7 +104,7 @@ describe('the validity of a code', () => {
     expect(response.body.error.code).toBe('invalid_code');
   });
 
-  it('covers one of two concurrent uses', async () => {
+  it('is accepted for one of two concurrent requests', async () => {
     const code = await requestCode();
 
     const responses = await Promise.all([sendCode(code), sendCode(code)]);
@@ -114,7 +114,7 @@ describe('the validity of a code', () => {
     ]);
   });
 
-  it('does not cover another address', async () => {
+  it('is rejected for another address', async () => {
     const response = await sendCode(await requestCode(), {
       email: 'other@example.org',
     });
@@ -122,35 +122,35 @@ describe('the validity of a code', () => {
     expect(response.body.error.code).toBe('invalid_code');
   });
 
-  it('continues after a newer code is requested', async () => {
+  it('is accepted after a newer code is requested', async () => {
     const firstCode = await requestCode();
     await requestCode();
 
     expect((await sendCode(firstCode)).status).toBe(200);
   });
 
-  it('lasts until just under 10 minutes', async () => {
+  it('is accepted 1 ms before 10 minutes', async () => {
     const code = await requestCode();
     advanceClock(10 * MINUTE_MS - 1);
 
     expect((await sendCode(code)).status).toBe(200);
   });
 
-  it('ends after 10 minutes', async () => {
+  it('is rejected after 10 minutes', async () => {
     const code = await requestCode();
     advanceClock(10 * MINUTE_MS);
 
     expect((await sendCode(code)).body.error.code).toBe('invalid_code');
   });
 
-  it('continues after 4 wrong attempts', async () => {
+  it('is accepted after 4 wrong attempts', async () => {
     const code = await requestCode();
     await sendWrongCodes(code, 4);
 
     expect((await sendCode(code)).status).toBe(200);
   });
 
-  it('ends after 5 wrong attempts, even concurrent ones', async () => {
+  it('is rejected after 5 concurrent wrong attempts', async () => {
     const code = await requestCode();
     await sendWrongCodes(code, 5);
 

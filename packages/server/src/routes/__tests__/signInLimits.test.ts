@@ -14,7 +14,7 @@ import { sendSignInCode } from '../../services/auth/signInCodes';
 import { MailError } from '../../services/mail/mailer';
 
 const OTHER_CLIENTS = [1, 2, 3].map(host => ({ ip: `198.51.100.${host}` }));
-const [STRANGER, SECOND_STRANGER, THIRD_STRANGER] = OTHER_CLIENTS;
+const [FIRST_CLIENT, SECOND_CLIENT, THIRD_CLIENT] = OTHER_CLIENTS;
 
 describe('code requests', () => {
   it('counts every spelling of a mailbox against one limit', async () => {
@@ -34,18 +34,18 @@ describe('code requests', () => {
   });
 
   it('allows a sign-in after 20 requests from another IP address', async () => {
-    await requestCodes(20, STRANGER);
+    await requestCodes(20, FIRST_CLIENT);
 
     expect((await signIn()).status).toBe(200);
   });
 
-  it('refuses the 16th code of a mailbox within an hour', async () => {
+  it('rejects the 16th code of a mailbox within an hour', async () => {
     for (const client of OTHER_CLIENTS) await requestCodes(5, client);
 
     expect((await sendCodeRequest()).body.error.code).toBe('rate_limited');
   });
 
-  it('does not count a refused request', async () => {
+  it('does not count a rejected request', async () => {
     await requestCodes(7);
 
     const counters = await selectRows('rate_limits');
@@ -55,24 +55,24 @@ describe('code requests', () => {
 });
 
 describe('wrong guesses from other IP addresses', () => {
-  it('leave a code valid on a new network after 20 from one address', async () => {
+  it('do not invalidate a code for a new network after 20 from one address', async () => {
     const code = await requestCode();
-    await sendWrongCodes(code, 20, STRANGER);
+    await sendWrongCodes(code, 20, FIRST_CLIENT);
 
     expect((await sendCode(code, { ip: '203.0.113.9' })).status).toBe(200);
   });
 
   it('invalidate a code for new networks after 10 in total', async () => {
     const code = await requestCode();
-    await sendWrongCodes(code, 5, STRANGER);
-    await sendWrongCodes(code, 5, SECOND_STRANGER);
+    await sendWrongCodes(code, 5, FIRST_CLIENT);
+    await sendWrongCodes(code, 5, SECOND_CLIENT);
 
-    const response = await sendCode(code, THIRD_STRANGER);
+    const response = await sendCode(code, THIRD_CLIENT);
 
     expect(response.body.error.code).toBe('invalid_code');
   });
 
-  it('leave a code valid on the network that requested it', async () => {
+  it('do not invalidate a code for the network that requested it', async () => {
     const code = await requestCode();
     for (const client of OTHER_CLIENTS) await sendWrongCodes(code, 5, client);
 
@@ -87,7 +87,7 @@ function mockMailFailure({ isDeliveryUnknown }) {
 }
 
 describe('a mail that the SMTP server did not receive', () => {
-  it('gives service_unavailable', async () => {
+  it('returns service_unavailable', async () => {
     mockMailFailure({ isDeliveryUnknown: false });
 
     const response = await sendCodeRequest();

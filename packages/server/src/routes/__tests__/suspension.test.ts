@@ -34,7 +34,7 @@ describe('a suspension', () => {
 
   const suspendAuthor = () => moderateContent('suspend_author', 'post', post);
 
-  it('refuses writes for 30 days', async () => {
+  it('rejects writes for 30 days', async () => {
     await suspendAuthor();
     advanceClock(30 * DAY_MS - 1);
 
@@ -59,7 +59,7 @@ describe('a suspension', () => {
     );
   });
 
-  it('can follow one that has ended', async () => {
+  it('applies again after an earlier one has ended', async () => {
     await suspendAuthor();
     advanceClock(30 * DAY_MS);
 
@@ -106,7 +106,7 @@ describe('a suspension', () => {
     ).toBe(200);
   });
 
-  it('refuses a change of handle', async () => {
+  it('rejects a change of handle', async () => {
     await suspendAuthor();
 
     const response = await requestAs(author)
@@ -119,7 +119,7 @@ describe('a suspension', () => {
   it.each([
     ['reading the feed', () => fetchFeed({ viewer: author })],
     [
-      'changing a switch',
+      'changing a setting',
       () => requestAs(author).patch('/me').send({ notify_pulse: false }),
     ],
     ['closing a post', () => sendPostClose(author, post)],
@@ -132,7 +132,7 @@ describe('a suspension', () => {
     expect((await sendRequest()).ok).toBe(true);
   });
 
-  it('shows in the moderation queue', async () => {
+  it('sets is_author_suspended in the moderation queue', async () => {
     await createReports('post', post, 1);
 
     await suspendAuthor();

@@ -16,7 +16,7 @@ import {
 } from '../../__tests__/support/factories';
 
 describe('a title', () => {
-  it('may have 80 emoji', async () => {
+  it('is accepted with 80 emoji', async () => {
     const title = '🌮'.repeat(80);
 
     expect((await createPost({ title })).title).toBe(title);
@@ -36,7 +36,7 @@ describe('a title', () => {
       '\u200B\u200B\u200B',
       'Use at least 3 characters',
     ],
-  ])('may not be %s', async (_name, title, message) => {
+  ])('is rejected if it is %s', async (_name, title, message) => {
     const response = await sendPost(await createUser(), { title });
 
     expect(response.body.error.fields).toEqual({ title: message });
@@ -84,7 +84,7 @@ describe.each([
   it.each([
     ['a NUL character', 'Tacos\0here'],
     ['half an emoji', 'Tacos \uD83C'],
-  ])('may not contain %s', async (_name, text) => {
+  ])('is rejected if it contains %s', async (_name, text) => {
     const response = await sendText(await createUser(), text);
 
     expect(response.body.error.fields).toEqual({
@@ -94,7 +94,7 @@ describe.each([
 });
 
 describe('a position', () => {
-  it('may be latitude 0, longitude 0', async () => {
+  it('is accepted with latitude 0 and longitude 0', async () => {
     const position = { lat: 0, lng: 0 };
 
     const response = await fetchPost(
@@ -111,7 +111,7 @@ describe('a position', () => {
   });
 
   it.each([null, '', '41.9', 91])(
-    'may not have lat %j in a body',
+    'is rejected with lat %j in a body',
     async lat => {
       const response = await sendPost(await createUser(), { lat });
 
@@ -127,7 +127,7 @@ describe('a position', () => {
     ['the post preview', position => fetchPostPreview({ position })],
     ['the Pulse list', position => fetchQuestions({ position })],
   ])('in the query of %s', (_name, fetchAt) => {
-    it.each(['', 'NaN', '91'])('may not have lat=%s', async lat => {
+    it.each(['', 'NaN', '91'])('is rejected with lat=%s', async lat => {
       const response = await fetchAt({ lat, lng: 0 });
 
       expect(Object.keys(response.body.error.fields)).toEqual(['lat']);

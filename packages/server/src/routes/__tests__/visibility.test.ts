@@ -57,7 +57,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE, BLOCK_CASE])(
       ['the post preview', () => fetchPostPreview({ viewer })],
       ['the response to a vote', post => sendVote(viewer, post)],
       ['notifications', fetchNotifications],
-    ])('disappears from %s', async (_path, fetchPath) => {
+    ])('is omitted from %s', async (_path, fetchPath) => {
       await sendPlaceFollow(viewer);
       const post = await createPost({ author });
       expect((await fetchPath(post)).text).toContain(`"${post.id}"`);
@@ -81,7 +81,7 @@ describe.each([...REMOVAL_CASES, BLOCK_CASE])(
         'the own answers of the viewer',
         () => requestAs(viewer).get('/me/answers'),
       ],
-    ])('disappears from %s', async (_path, fetchPath) => {
+    ])('is omitted from %s', async (_path, fetchPath) => {
       const question = await createQuestion({ author, text: MARKER });
       await createAnswer(question, { author: viewer });
       expect((await fetchPath(question)).text).toContain(MARKER);
@@ -98,7 +98,7 @@ describe.each([...REMOVAL_CASES, BLOCK_CASE])(
       expect(response.text).not.toContain(MARKER);
     });
 
-    it('accepts no answer', async () => {
+    it('responds to an answer with 404', async () => {
       const question = await createQuestion({ author });
 
       await removeContent({
@@ -127,20 +127,20 @@ describe.each([...REMOVAL_CASES, BLOCK_CASE])(
       await removeContent({ viewer, author, type: 'answer', content: answer });
     });
 
-    it('disappears from its thread', async () => {
+    it('is omitted from its thread', async () => {
       expect((await fetchThread(viewer, question)).body).toMatchObject({
         answers: [otherAnswer],
         answer_count: 1,
       });
     });
 
-    it('disappears from the count in the Pulse list', async () => {
+    it('is omitted from answer_count in GET /questions', async () => {
       expect((await fetchQuestions({ viewer })).body.questions).toMatchObject([
         { answer_count: 1 },
       ]);
     });
 
-    it('disappears from notifications', async () => {
+    it('is omitted from notifications', async () => {
       expect((await fetchNotifications()).body).toMatchObject({
         notifications: [{ body: 'Other answer' }],
         unread_count: 1,

@@ -59,7 +59,7 @@ describe.each([...REMOVAL_CASES, DELETION_CASE])(
 describe.each(REMOVAL_CASES)(
   'Pulse content that is %s',
   (_name, removeContent) => {
-    it('is announced as question:removed', async () => {
+    it('is published as question:removed', async () => {
       const question = await createQuestion({ author });
       const listener = await connectViewer(question);
 
@@ -70,7 +70,7 @@ describe.each(REMOVAL_CASES)(
       });
     });
 
-    it('is announced as answer:removed', async () => {
+    it('is published as answer:removed', async () => {
       const question = await createQuestion();
       const answer = await createAnswer(question, { author });
       const listener = await connectViewer(question);
@@ -148,7 +148,7 @@ describe.each([...REMOVAL_CASES, BLOCK_CASE])(
 );
 
 describe('a block made while the socket is open', () => {
-  it('withholds the next post of the blocked author', async () => {
+  it('suppresses post:created for the next post of the blocked author', async () => {
     const listener = await connectViewer(await createPost());
     await sendBlock(viewer, author);
 

@@ -76,7 +76,7 @@ describe('calculateDisplayDistanceM', () => {
     });
   }
 
-  it('rounds to the metre for a post that is not sensitive', () => {
+  it('rounds to the meter for a post that is not sensitive', () => {
     expect(measureFrom(412.4, { is_sensitive: false })).toBe(412);
   });
 

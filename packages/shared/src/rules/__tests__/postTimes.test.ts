@@ -28,7 +28,7 @@ describe('findTimeWindowError', () => {
     ['ends_at', 'The end must be after the start', HOUR_MS, HOUR_MS],
     ['ends_at', 'The end time has already passed', -HOUR_MS, 0],
     ['ends_at', 'A post can last up to 7 days', 0, 7 * DAY_MS + 1],
-  ])('refuses %s with "%s"', (field, message, startMs, endMs) => {
+  ])('rejects %s with "%s"', (field, message, startMs, endMs) => {
     expect(findTimeWindowError(getTime(startMs), getTime(endMs), NOW)).toEqual({
       field,
       message,

@@ -12,7 +12,7 @@ it.each([
   // Two midnights.
   ['America/Havana', '2026-10-31', '2026-11-01T04:00Z', '2026-11-02T05:00Z'],
 ])(
-  'bounds tomorrow in the system zone %s on %s by %s and %s',
+  'returns for tomorrow in the system zone %s on %s the window %s to %s',
   (timeZone, date, start, end) => {
     vi.stubEnv('TZ', timeZone);
 

@@ -49,7 +49,7 @@ describe('normalizeText', () => {
     expect(normalizeText('👩\u200D🍳')).toBe('👩\u200D🍳');
   });
 
-  it('is idempotent, so the app and the server agree', () => {
+  it('is idempotent', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'binary' }), text => {
         const normalizedText = normalizeText(text);

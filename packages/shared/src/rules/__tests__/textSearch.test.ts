@@ -32,14 +32,17 @@ describe('matchesText', () => {
     ['maria', false],
     ['dog', false],
     ['2026', false],
-  ])('returns for %j in the details of a lost pet %s', (q, expected) => {
-    const details = {
-      pet_name: 'Rex',
-      contact_text: 'Call Maria',
-      species: 'dog',
-      last_seen_at: '2026-06-15T17:00:00Z',
-    };
+  ])(
+    'searches the details of a lost pet for %j and returns %s',
+    (q, expected) => {
+      const details = {
+        pet_name: 'Rex',
+        contact_text: 'Call Maria',
+        species: 'dog',
+        last_seen_at: '2026-06-15T17:00:00Z',
+      };
 
-    expect(matchesText({ title: 'Missing', details }, q)).toBe(expected);
-  });
+      expect(matchesText({ title: 'Missing', details }, q)).toBe(expected);
+    }
+  );
 });

@@ -29,7 +29,7 @@ describe('e-mail addresses', () => {
     ['two addresses', 'a@example.org, b@example.org'],
     ['a line break', 'a@example.org\r\nBcc: b@example.org'],
     ['more than 254 characters', `${'a'.repeat(250)}@example.org`],
-  ])('refuses input with %s', (_name, email) => {
+  ])('rejects input with %s', (_name, email) => {
     expect(codeRequestSchema.safeParse({ email }).success).toBe(false);
   });
 });
@@ -38,13 +38,13 @@ describe('sign-in codes', () => {
   const codeSchema = sessionRequestSchema.shape.code;
 
   it.each(['123456', '123 456', ' 123-456\n', '１２３４５６'])(
-    'reads %j as 123456',
+    'parses %j as 123456',
     code => {
       expect(codeSchema.parse(code)).toBe('123456');
     }
   );
 
-  it.each(['12345', '1234567', '12345a'])('refuses %j', code => {
+  it.each(['12345', '1234567', '12345a'])('rejects %j', code => {
     expect(codeSchema.safeParse(code).success).toBe(false);
   });
 });
@@ -59,7 +59,7 @@ describe('handles', () => {
   });
 
   it.each(['ab', 'a'.repeat(21), 'maple street', 'maple-st', 'josé'])(
-    'refuses %j',
+    'rejects %j',
     handle => {
       expect(handleSchema.safeParse(handle).success).toBe(false);
     }
@@ -67,13 +67,13 @@ describe('handles', () => {
 });
 
 describe('the deletion confirmation', () => {
-  it('accepts the trailing space that a keyboard adds', () => {
+  it('accepts a trailing space', () => {
     expect(deletionRequestSchema.parse({ confirmation: 'DELETE ' })).toEqual({
       confirmation: 'DELETE',
     });
   });
 
-  it('refuses another letter case', () => {
+  it('rejects lowercase "delete"', () => {
     const result = deletionRequestSchema.safeParse({ confirmation: 'delete' });
 
     expect(result.error.issues[0].message).toBe('Type DELETE to confirm');

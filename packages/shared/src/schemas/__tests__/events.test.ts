@@ -12,7 +12,7 @@ describe('roomRequestSchema', () => {
   );
 
   it.each([`user:${ID}`, 'session:abc'])(
-    'refuses the private room %s',
+    'rejects the private room %s',
     room_id => {
       expect(roomRequestSchema.safeParse({ room_id }).success).toBe(false);
     }

@@ -13,12 +13,12 @@ describe('positionQuerySchema', () => {
     });
   });
 
-  it('accepts the exponent notation of a tiny number', () => {
+  it('accepts the exponent notation 1e-7', () => {
     expect(positionQuerySchema.parse({ lat: '1e-7', lng: '0' }).lat).toBe(1e-7);
   });
 
   it.each(['', ' ', 'NaN', 'Infinity', '91', '41,9', undefined])(
-    'refuses lat=%s',
+    'rejects lat=%s',
     lat => {
       const result = positionQuerySchema.safeParse({ lat, lng: '0' });
 
@@ -32,7 +32,7 @@ describe('optionalPositionQuerySchema', () => {
     expect(optionalPositionQuerySchema.parse({})).toBeNull();
   });
 
-  it('refuses lat without lng', () => {
+  it('rejects lat without lng', () => {
     const result = optionalPositionQuerySchema.safeParse({ lat: '41.9' });
 
     expect(result.error.issues[0].path).toEqual(['lng']);
@@ -40,7 +40,7 @@ describe('optionalPositionQuerySchema', () => {
 });
 
 describe('areaQuerySchema', () => {
-  it('refuses a radius other than 1, 3, 5 or 10 km', () => {
+  it('rejects a radius other than 1, 3, 5 or 10 km', () => {
     const result = areaQuerySchema.safeParse({
       lat: '0',
       lng: '0',

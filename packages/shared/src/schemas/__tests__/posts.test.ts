@@ -14,7 +14,7 @@ function parseRequest(fields = {}) {
 }
 
 describe('createPostRequestSchema', () => {
-  it('fills in the optional fields', () => {
+  it('sets defaults for the optional fields', () => {
     expect(parseRequest().data).toMatchObject({
       body: '',
       details: {},
@@ -29,7 +29,7 @@ describe('createPostRequestSchema', () => {
     );
   });
 
-  it('refuses an unknown category', () => {
+  it('rejects an unknown category', () => {
     expect(parseRequest({ category: 'weather' }).error.issues[0].path).toEqual([
       'category',
     ]);
@@ -43,7 +43,7 @@ describe('createPostRequestSchema', () => {
     ).toEqual([photoId]);
   });
 
-  it('refuses a fifth photo', () => {
+  it('rejects a fifth photo', () => {
     const result = parseRequest({
       photo_ids: Array.from({ length: 5 }, () => randomUUID()),
     });
@@ -53,13 +53,13 @@ describe('createPostRequestSchema', () => {
 });
 
 describe('details', () => {
-  it('refuses a field of another category', () => {
+  it('rejects a field of another category', () => {
     const result = parseRequest({ details: { pet_name: 'Biscuit' } });
 
     expect(result.error.issues[0].path).toEqual(['details']);
   });
 
-  it('refuses text of more than 60 characters', () => {
+  it('rejects text of more than 60 characters', () => {
     const result = parseRequest({ details: { cuisine: 'a'.repeat(61) } });
 
     expect(result.error.issues[0].path).toEqual(['details', 'cuisine']);
@@ -82,7 +82,7 @@ describe('details', () => {
     expect(result.data.details).toEqual({});
   });
 
-  it('keeps false', () => {
+  it('preserves the value false', () => {
     const details = { is_wheelchair_accessible: false };
 
     expect(parseRequest({ category: 'event', details }).data.details).toEqual(

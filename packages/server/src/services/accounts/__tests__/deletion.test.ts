@@ -27,7 +27,7 @@ import { createUpdate } from '../../../__tests__/support/updateFactories';
 import { calculateEmailHmac } from '../../auth/emailAddresses';
 import { purgeFrozenAccounts } from '../deletion';
 
-// Every other table must get a row in createUserWithData.
+// createUserWithData must insert a row into every other table.
 const TABLES_WITHOUT_USER_DATA = [
   'kysely_migration',
   'kysely_migration_lock',
@@ -109,7 +109,7 @@ async function deleteAndPurge(...users) {
 }
 
 describe('purgeFrozenAccounts', () => {
-  it('leaves no trace of the user in any table', async () => {
+  it('deletes every identifier of the user from all tables', async () => {
     const { user } = await createUserWithData();
     expect(await listTablesMentioning(user)).toEqual(
       await listUserDataTables()
@@ -150,7 +150,7 @@ describe('purgeFrozenAccounts', () => {
     ]);
   });
 
-  it('waits an hour, so that requests in flight finish', async () => {
+  it('does not purge an account 1 ms before one hour', async () => {
     await sendAccountDeletion(await createUser()).expect(202);
     advanceClock(HOUR_MS - 1);
 

@@ -60,7 +60,7 @@ it.each([
   });
 });
 
-it('covers the edge of a city anywhere on Earth', () => {
+it('includes the room of a position 20 km away in listCityRoomIds anywhere on Earth', () => {
   assertWorldwide((center, bearing) => {
     const edge = offsetPosition(center, 20_000, bearing);
 

@@ -10,7 +10,7 @@ const MAIL = {
   text: 'Near the park gate',
 };
 
-/** Returns a mailer for a new SMTP server on loopback, and what that receives. */
+/** Starts an SMTP server on loopback. Resolves with its mailer and received `messages`. */
 async function startSmtpServer({
   password = 'p@ss word',
   timeoutMs = undefined,

@@ -1,4 +1,4 @@
-// Which detections count as human faces, and where close-ups run.
+// Tests the classification of detections as human faces, and the choice of close-ups.
 
 import { describe, expect, it } from 'vitest';
 import { selectCloseUps } from '../closeUps';
@@ -13,7 +13,11 @@ describe('people and pets', () => {
   const subject = createDetection(50, 50, 400, 0.5);
 
   it.each([
-    { rule: 'accepts a weak small face', scores: [0.2, 0.19], expected: [0.2] },
+    {
+      rule: 'accepts a small face with score 0.2 but not 0.19',
+      scores: [0.2, 0.19],
+      expected: [0.2],
+    },
     {
       rule: 'ignores a large face without a person',
       edgePx: 150,
@@ -21,7 +25,7 @@ describe('people and pets', () => {
       expected: [],
     },
     {
-      rule: 'accepts a weak large face on a person',
+      rule: 'accepts a large face with score 0.2 on a person',
       people: [subject],
       edgePx: 150,
       scores: [0.2],
@@ -34,7 +38,7 @@ describe('people and pets', () => {
       expected: [],
     },
     {
-      rule: 'accepts a near-certain face in front of an animal',
+      rule: 'accepts a face with score 0.985 in front of an animal',
       animals: [subject],
       scores: [0.985],
       expected: [0.985],
@@ -47,7 +51,7 @@ describe('people and pets', () => {
       expected: [0.7],
     },
     {
-      rule: 'accepts a second clear face beside a held pet',
+      rule: 'accepts a second face with score 0.8 beside a held pet',
       animals: [subject],
       people: [subject],
       scores: [0.9, 0.8],
@@ -97,13 +101,13 @@ describe('coordinates', () => {
 describe('close-ups', () => {
   const image = { width: 1000, height: 1000 };
 
-  it('runs none when every face is large', () => {
+  it('selects none when every face is large', () => {
     expect(
       selectCloseUps(image, 1000, [createDetection(0, 0, 200)], [])
     ).toEqual([]);
   });
 
-  it('zooms twice on a distant person with no detected face', () => {
+  it('selects two zoom levels for a small person with no detected face', () => {
     expect(
       selectCloseUps(image, 1000, [], [createDetection(20, 20, 60)])
     ).toEqual([
@@ -112,7 +116,7 @@ describe('close-ups', () => {
     ]);
   });
 
-  it('runs at most two, on the highest scores', () => {
+  it('selects the two highest scores of three small faces', () => {
     const faces = [
       createDetection(0, 0, 20, 0.1),
       createDetection(980, 0, 20, 0.3),

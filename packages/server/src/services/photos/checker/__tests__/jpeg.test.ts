@@ -1,4 +1,4 @@
-// What the pipeline makes of each kind of uploaded file.
+// Tests the photo pipeline's result for each kind of uploaded file.
 
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -16,7 +16,7 @@ import { createStubModels } from './support/stubModels';
 const PRIVATE_TEXT = '12 Private Lane';
 const checker = createPhotoPipeline(createStubModels());
 
-/** The APPn and COM markers, which are where a JPEG holds metadata. */
+/** Lists the APPn and COM markers of `jpeg`, whose segments contain metadata. */
 function listMetadataMarkers(jpeg) {
   const markers = [];
   for (let offset = 2; jpeg[offset + 1] !== 0xda;) {
@@ -121,7 +121,7 @@ describe('pixels', () => {
     ]);
   });
 
-  it('converts a greyscale file to sRGB', async () => {
+  it('converts a grayscale file to sRGB', async () => {
     const bytes = await drawQuadrants().toColourspace('b-w').jpeg().toBuffer();
 
     const { image } = await checkBytes(checker, bytes);

@@ -19,7 +19,7 @@ const checker = createModelPhotoChecker();
 
 afterAll(() => checker.close());
 
-/** The detail of each region after blurring, as a fraction of that before. */
+/** Resolves with the ratio of measureDetail after and before blurring, for each region. */
 async function measureRemainingDetail(bytes, regions) {
   const { image } = await checkBytes(checker, bytes, { shouldBlurFaces: true });
 

@@ -1,4 +1,4 @@
-// Blurring and queueing, with given model results.
+// Tests blurring and queueing with stubbed model results.
 
 import { describe, expect, it, vi } from 'vitest';
 import { createPhotoPipeline } from '../photoPipeline';
@@ -22,7 +22,7 @@ describe('blurring', () => {
     return checkBytes(checker, bytes, { shouldBlurFaces });
   }
 
-  it('removes the detail of a face and of nothing else', async () => {
+  it('blurs a face and not an adjacent region', async () => {
     const face = createDetection(100, 100, 80);
 
     const { image } = await checkWithFace(face);
@@ -48,7 +48,7 @@ describe('blurring', () => {
     expect(await measureDetail(thumbnail, region)).toBeLessThan(1);
   });
 
-  it('keeps faces sharp when shouldBlurFaces is false', async () => {
+  it('does not blur a face when shouldBlurFaces is false', async () => {
     const face = createDetection(100, 100, 80);
 
     const { image } = await checkWithFace(face, { shouldBlurFaces: false });
@@ -77,7 +77,7 @@ describe('queue', () => {
     expect(result.reason).toBe('corrupt_image');
   });
 
-  it('refuses a 13th pending photo, and accepts it once the queue drains', async () => {
+  it('rejects a 13th pending photo, and accepts it once the queue drains', async () => {
     const { checker, resolveScore } = createBlockedChecker();
     const pendingChecks = Array.from({ length: 12 }, () =>
       checkBytes(checker, jpeg)

@@ -1,4 +1,4 @@
-// The worker's life cycle and its recovery from faults.
+// Tests the photo worker's life cycle and its recovery from faults.
 
 import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -12,7 +12,7 @@ function createModels(workerPath = './support/faultyWorker.js') {
   return models;
 }
 
-it('keeps one worker between tasks', async () => {
+it('reuses one worker for consecutive tasks', async () => {
   const models = createModels();
 
   const threadId = await models.scoreExplicitContent({});

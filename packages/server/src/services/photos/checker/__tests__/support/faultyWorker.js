@@ -1,4 +1,4 @@
-// A photo worker that fails as its input says, or else returns its thread id.
+// A photo worker that fails according to `fault`, and otherwise returns its threadId.
 
 import { threadId } from 'node:worker_threads';
 

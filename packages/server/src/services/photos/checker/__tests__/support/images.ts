@@ -10,7 +10,7 @@ const COLOR_NAMES = {
   '111': 'white',
 };
 
-/** Red and green above blue and white. */
+/** Draws four quadrants: red and green at the top, blue and white at the bottom. */
 export function drawQuadrants(width = 120, height = 80) {
   return sharp(
     Buffer.from(`
@@ -32,7 +32,7 @@ export function createGpsJpeg() {
   return drawQuadrants().withExif({ IFD3: gps }).jpeg().toBuffer();
 }
 
-/** Has fine detail everywhere, which a blur turns into flat grey. */
+/** Creates a checkerboard of 8 px squares, which blurs to a uniform gray. */
 export function createCheckerboardJpeg(width, height) {
   const pixels = new Uint8Array(width * height).map((_, index) =>
     ((index % width) ^ Math.floor(index / width)) & 8 ? 255 : 0
