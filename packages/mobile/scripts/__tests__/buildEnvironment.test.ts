@@ -28,7 +28,7 @@ describe('readApiUrl', () => {
     expect(readApiUrl(environment, DEBUG)).toBe('http://192.0.2.7:8000');
   });
 
-  it('needs no URL in a debug build', () => {
+  it('returns null without a URL in a debug build', () => {
     expect(readApiUrl({}, DEBUG)).toBeNull();
   });
 });
@@ -40,7 +40,7 @@ describe('checkReleaseEnvironment', () => {
     APPLE_TEAM_ID: 'team',
   };
 
-  it('names every missing variable', () => {
+  it('throws an error that lists every missing variable', () => {
     expect(() => checkReleaseEnvironment({}, 'ios')).toThrow(
       'A release build requires HEREABOUTS_API_URL, GOOGLE_MAPS_IOS_KEY, APPLE_TEAM_ID.'
     );

@@ -31,7 +31,7 @@ export async function openCompose() {
   await advanceTime();
 }
 
-/** Starts the app and fills in the two required fields. */
+/** Renders the app, opens Compose and sets the category and title. */
 export async function startPost(categoryLabel = 'Deal', appOptions) {
   await renderApp(appOptions);
   await openCompose();

@@ -1,4 +1,4 @@
-// Steps that render and scroll the feed.
+// Helpers that render and scroll the feed.
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CITY_CENTER, createFeed, createPost, offsetNorth } from './factories';

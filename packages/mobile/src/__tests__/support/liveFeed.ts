@@ -27,7 +27,7 @@ function getRowIndex(element) {
   return element.props.index ?? getRowIndex(element.parent);
 }
 
-/** In screen order, which differs from the order of FlashList's recycled rows. */
+/** Lists the titles by row index, since FlashList's recycled rows are unordered. */
 export function listTitles() {
   return screen
     .queryAllByText(/^(\w+ post|Nearest to .*)$/)

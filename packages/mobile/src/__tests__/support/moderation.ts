@@ -30,7 +30,7 @@ export function createQueueItem(fields = {}) {
   };
 }
 
-/** Mocks the review and the content `items` of a new account, and returns it. */
+/** Mocks the review and content routes of a new account, and returns the account. */
 export function mockAccount({ items = [], ...fields } = {}) {
   const account = {
     id: createUuid(),

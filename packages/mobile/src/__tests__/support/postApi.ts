@@ -22,7 +22,7 @@ function toStoredPost({ photo_ids, duration_minutes = 180, ...fields }) {
   });
 }
 
-/** Answers a repeated id with the stored post. */
+/** Stores the post of a request. A repeated id returns the stored post. */
 export function storePostRequest({ data }) {
   const request = JSON.parse(data);
   if (!storedPosts.has(request.id))
@@ -30,7 +30,7 @@ export function storePostRequest({ data }) {
   return [201, storedPosts.get(request.id)];
 }
 
-/** Stores the post, and answers as a proxy that timed out. */
+/** Stores the post of `request`, but responds with 504. */
 export function losePostResponse(request) {
   storePostRequest(request);
   return [504];

@@ -1,4 +1,4 @@
-// Factories and navigation for tests of Profile and the screens behind it.
+// Factories and navigation for tests of Profile and its subscreens.
 
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
@@ -42,7 +42,7 @@ export async function openProfile(appOptions) {
   await pressControl(/^Profile/);
 }
 
-/** Presses a button of the open sheet, whose name the screen under it may share. */
+/** Presses `buttonName` inside the sheet `title`, since the screen may have one too. */
 export async function confirmSheet(title, buttonName) {
   fireEvent.press(
     within(screen.getByLabelText(title)).getByRole('button', {

@@ -1,4 +1,4 @@
-// One question with one answer, and the steps that open them.
+// A question and an answer, with helpers that open Pulse and the thread.
 
 import { HOUR_MS } from '@hereabouts/shared';
 import { v4 as createUuid } from 'uuid';

@@ -1,5 +1,5 @@
-// Runs the whole app on a mocked API, socket server and device, with fake timers.
-// Importing this file renews all of them before each test.
+// Renders the whole app with a mocked API, socket server and device, and fake timers.
+// Importing this file resets all of them before each test.
 
 import { InMemorySocketServer } from '@hereabouts/dev/standIns/inMemorySocketServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -39,7 +39,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.clearAllTimers());
 
-/** Advances the clock, then lets chains of requests and renders finish. */
+/** Advances the fake timers by `durationMs`, then flushes chained requests and renders. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   for (let round = 0; round < 5; round++)
@@ -51,7 +51,7 @@ async function mountApp() {
   await advanceTime();
 }
 
-/** Starts past the location gate, as `user` or signed out with null. */
+/** Renders the app after the location gate, as `user`, or signed out if it is null. */
 export async function renderApp({
   user = createUser(),
   preferences = {},
@@ -69,7 +69,7 @@ export async function renderApp({
   await mountApp();
 }
 
-/** Kills the app and starts it again with what it has stored. */
+/** Unmounts the app and mounts it again with its stored data. */
 export async function restartApp() {
   screen.unmount();
   await mountApp();
@@ -90,7 +90,7 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-/** Runs something that the app reacts to, such as a scripted socket event. */
+/** Calls `trigger` inside act(), then flushes the resulting requests and renders. */
 export async function triggerEvent(trigger) {
   await act(async () => trigger());
   await advanceTime();
@@ -129,12 +129,12 @@ export function listRequests(method, url) {
     }));
 }
 
-/** A reply for a request that stays pending. */
+/** Returns a promise that never settles, for a request that stays pending. */
 export function withholdResponse() {
   return new Promise(() => {});
 }
 
-/** Makes `handler` hold its responses. The returned function sends the oldest. */
+/** Defers the responses of `handler`. The returned function resolves the oldest. */
 export function deferResponses(handler) {
   const resolvers = [];
   handler.reply(() => new Promise(resolve => resolvers.push(resolve)));

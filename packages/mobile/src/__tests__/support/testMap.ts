@@ -1,4 +1,4 @@
-// Drives the Map tab as the native map would.
+// Helpers that open the Map tab and fire the native map's events.
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toLatLng } from '../../helpers/map/mapRegion';
@@ -41,7 +41,7 @@ export function panMap(center) {
   return reportRegion(center, { isGesture: true });
 }
 
-/** On a phone the press also bubbles up to the map. */
+/** Fires `press` on the marker and then on the map, as the native map does. */
 export async function pressMarker(label) {
   const event = { nativeEvent: { action: 'marker-press' } };
   fireEvent.press(screen.getByLabelText(label), event);

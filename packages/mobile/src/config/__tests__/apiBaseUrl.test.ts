@@ -27,7 +27,7 @@ it.each([
   expect(resolveApiBaseUrl(null)).toBe(expected);
 });
 
-it('names the remedy when a debug build did not reach Metro', () => {
+it('throws an error with "npm run dev" for a file:// bundle URL', () => {
   setBundleUrl('file:///Hereabouts.app/main.jsbundle');
 
   expect(() => resolveApiBaseUrl(null)).toThrow('Run `npm run dev`');

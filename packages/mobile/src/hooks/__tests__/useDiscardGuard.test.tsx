@@ -36,7 +36,7 @@ describe('a saved form below another screen', () => {
     );
   });
 
-  it('does not pop that screen', () => {
+  it('does not pop the screen above it', () => {
     expect(listRouteNames()).toEqual(['Home', 'Form', 'Thread']);
   });
 

@@ -62,7 +62,7 @@ it('confirms only after the time dialog', () => {
 it.each([
   ['minimumDate', new Date('2026-06-02T08:00')],
   ['maximumDate', TUESDAY_EVENING],
-])('limits the chosen time to %s', (limitName, chosenTime) => {
+])('clamps the chosen time to %s', (limitName, chosenTime) => {
   const { onConfirm } = renderPicker({ [limitName]: TUESDAY_NOON });
 
   chooseValue(TUESDAY_NOON);

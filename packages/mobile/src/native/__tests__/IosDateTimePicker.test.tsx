@@ -5,7 +5,7 @@ import { IosDateTimePicker } from '../IosDateTimePicker';
 const MONDAY_NOON = new Date('2026-06-01T12:00');
 const TUESDAY_EVENING = new Date('2026-06-02T19:30');
 
-// Stops the sheet's opening animation from rendering between assertions.
+// Fake timers prevent the sheet's animation from rendering between assertions.
 jest.useFakeTimers();
 
 async function renderPicker(range = {}) {
@@ -59,7 +59,7 @@ it('confirms minimumDate when the initial value is earlier', async () => {
   expect(onConfirm).toHaveBeenCalledWith(TUESDAY_EVENING);
 });
 
-it('leaves vertical drags to the wheels', async () => {
+it('disables enableContentPanningGesture on its sheet', async () => {
   await renderPicker();
 
   expect(

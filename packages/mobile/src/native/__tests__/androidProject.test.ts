@@ -28,17 +28,17 @@ it('removes background location if a library declares it', () => {
   expect(manifest).toMatch(/ACCESS_BACKGROUND_LOCATION"\s+tools:node="remove"/);
 });
 
-it('lets the build type decide on http://, which a release blocks', () => {
+it('sets usesCleartextTraffic from a manifest placeholder', () => {
   expect(manifest).toContain('usesCleartextTraffic="${usesCleartextTraffic}"');
 });
 
-it('takes the Maps key from the build', () => {
+it('sets the Maps key from the googleMapsKey placeholder', () => {
   expect(findAll(manifest, /geo\.API_KEY"\s+android:value="(.*)"/g)).toEqual([
     '${googleMapsKey}',
   ]);
 });
 
-it('delivers the keyboard insets that react-native-keyboard-controller needs', () => {
+it('sets adjustResize and edgeToEdgeEnabled for the keyboard insets', () => {
   expect(manifest).toContain('windowSoftInputMode="adjustResize"');
   expect(readProjectFile('gradle.properties')).toContain(
     'edgeToEdgeEnabled=true'
@@ -51,7 +51,7 @@ it("declares notifee's local Maven repository", () => {
   );
 });
 
-it('refers to packages where npm installed them', () => {
+it('references only node_modules paths that exist', () => {
   const scripts = ['settings.gradle', 'build.gradle', 'app/build.gradle']
     .map(readProjectFile)
     .join('');

@@ -59,7 +59,7 @@ it.each([
   expect(reportedStates).toEqual([expected]);
 });
 
-it('checks again 5 s after a network error', async () => {
+it('repeats the /health request 5 s after a network error', async () => {
   onHealthCheck().networkError();
   await emitNetworkState({ isConnected: true });
   onHealthCheck().reply(200);

@@ -26,11 +26,11 @@ jest.mock('../../config/apiBaseUrl', () => ({
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index');
 
-it('registers the name that both native projects start', () => {
+it('registers the root component as "Hereabouts"', () => {
   expect(registerComponent.mock.lastCall[0]).toBe('Hereabouts');
 });
 
-it('hands the native adapters to the app', () => {
+it('passes nativeDeviceServices to App', () => {
   const [, getRoot] = registerComponent.mock.lastCall;
   const Root = getRoot();
 

@@ -61,7 +61,7 @@ it('allows http:// only on the local network', () => {
   });
 });
 
-it('takes the Maps key from the build', () => {
+it('sets GMSApiKey from GOOGLE_MAPS_IOS_KEY', () => {
   expect(info.GMSApiKey).toBe('$(GOOGLE_MAPS_IOS_KEY)');
 });
 
@@ -77,7 +77,7 @@ it('registers the hereabouts URL scheme', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['hereabouts']);
 });
 
-it('takes the associated domain from the build', () => {
+it('sets the associated domain from HEREABOUTS_LINK_HOST', () => {
   expect(
     plist.parse(readProjectFile('Hereabouts/Hereabouts.entitlements'))
   ).toEqual({

@@ -18,7 +18,7 @@ const nativeWatches = new Set();
 let Geolocation, Platform, location;
 let checkLocationAccuracy, checkMultiple, requestMultiple;
 
-/** Lets the adapter finish its permission check first. */
+/** Emits a fix after the adapter's permission check has resolved. */
 async function emitFix({ ageMs = 0, accuracy = 30, mocked = false } = {}) {
   await jest.advanceTimersByTimeAsync(0);
   const coords = { latitude: POSITION.lat, longitude: POSITION.lng, accuracy };
@@ -46,7 +46,7 @@ async function startWatch() {
   return { ...listeners, stopWatch };
 }
 
-// The adapter keeps module state, so each test loads it again.
+// The adapter has module state, so each test reloads it.
 beforeEach(() => {
   jest.resetModules();
   Geolocation = require('@react-native-community/geolocation');
@@ -86,7 +86,7 @@ describe('permission', () => {
     });
   });
 
-  it('does not count the time spent at the prompt', async () => {
+  it('excludes the duration of the prompt from the 10 s timeout', async () => {
     checkMultiple.mockResolvedValue({ whenInUse: 'denied' });
     requestMultiple.mockReturnValue(
       new Promise(resolve =>
@@ -115,7 +115,7 @@ describe('permission', () => {
     expect(requestMultiple).not.toHaveBeenCalled();
   });
 
-  it('fails a read at once when the permission is revoked', async () => {
+  it('rejects a pending read with blocked on PERMISSION_DENIED', async () => {
     const failure = getFailure(location.getPosition());
 
     await emitError('PERMISSION_DENIED');
@@ -208,7 +208,7 @@ describe('a read', () => {
     expect(await read).toMatchObject({ accuracyM: 1_500, isSignalWeak: true });
   });
 
-  it('accepts a 15-minute-old coarse fix at once with approximate access on iOS', async () => {
+  it('resolves immediately with a 15-minute-old coarse fix under reduced accuracy on iOS', async () => {
     checkLocationAccuracy.mockResolvedValue('reduced');
     const read = location.getPosition();
 
@@ -217,7 +217,7 @@ describe('a read', () => {
     expect((await read).accuracyM).toBe(5_000);
   });
 
-  it('keeps waiting after a temporary error', async () => {
+  it('resolves with a fix that follows POSITION_UNAVAILABLE', async () => {
     const read = location.getPosition();
 
     await emitError('POSITION_UNAVAILABLE');
@@ -226,7 +226,7 @@ describe('a read', () => {
     expect((await read).position).toEqual(POSITION);
   });
 
-  it('reports unavailable when no fix follows the error', async () => {
+  it('rejects with unavailable when no fix follows POSITION_UNAVAILABLE', async () => {
     const failure = getFailure(location.getPosition());
 
     await emitError('POSITION_UNAVAILABLE');
@@ -246,7 +246,7 @@ describe('a read', () => {
 });
 
 describe('a watch', () => {
-  it('restarts for a read, so that a stationary phone reports again', async () => {
+  it('restarts the native watch when getPosition is called', async () => {
     await startWatch();
     await emitFix();
 
@@ -265,7 +265,7 @@ describe('a watch', () => {
     expect(onFix).toHaveBeenCalledTimes(2);
   });
 
-  it('stops the native watch', async () => {
+  it('clears the native watch when stopped', async () => {
     const { stopWatch } = await startWatch();
 
     stopWatch();

@@ -41,7 +41,7 @@ function createSettings(statusName) {
   return { authorizationStatus: notifee.AuthorizationStatus[statusName] };
 }
 
-// The adapter keeps presses in module state, so each test loads it again.
+// The adapter stores presses in module state, so each test reloads it.
 beforeEach(() => {
   jest.resetModules();
   ({ Platform } = require('react-native'));
@@ -57,7 +57,7 @@ describe('permission', () => {
     ['DENIED', false],
     ['AUTHORIZED', true],
     ['PROVISIONAL', true],
-  ])('reads %s as %s', async (statusName, expected) => {
+  ])('maps the status %s to hasPermission %s', async (statusName, expected) => {
     notifee.getNotificationSettings.mockResolvedValue(
       createSettings(statusName)
     );
@@ -87,21 +87,24 @@ describe('display', () => {
   it.each([
     ['android', '&lt;b>Fish &amp; chips'],
     ['ios', '<b>Fish & chips'],
-  ])('keeps markup as text on %s', async (platform, expected) => {
-    Platform.OS = platform;
-    const text = '<b>Fish & chips';
+  ])(
+    'on %s passes the text "<b>Fish & chips" as %j',
+    async (platform, expected) => {
+      Platform.OS = platform;
+      const text = '<b>Fish & chips';
 
-    await notifications.showNotification({
-      ...NOTIFICATION,
-      title: text,
-      body: text,
-    });
+      await notifications.showNotification({
+        ...NOTIFICATION,
+        title: text,
+        body: text,
+      });
 
-    expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
-      title: expected,
-      body: expected,
-    });
-  });
+      expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+        title: expected,
+        body: expected,
+      });
+    }
+  );
 
   it.each([
     [null, TARGET],

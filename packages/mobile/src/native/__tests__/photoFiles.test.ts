@@ -37,7 +37,7 @@ beforeEach(() => {
 });
 
 describe('importPhoto', () => {
-  it('re-encodes a file named .jpg too, since it can hold HEIC bytes', async () => {
+  it('re-encodes a .jpg file as a JPEG of at most 2,048 px', async () => {
     await importPhoto(PICKED_URI);
 
     expect(ImageResizer.createResizedImage.mock.lastCall.slice(0, 4)).toEqual([
@@ -59,7 +59,7 @@ describe('importPhoto', () => {
     await expect(result).rejects.toThrow('importPhoto exceeded 60000 ms');
   });
 
-  it('drops the metadata', async () => {
+  it('passes keepMeta: false to the resizer', async () => {
     await importPhoto(PICKED_URI);
 
     const keepMeta = ImageResizer.createResizedImage.mock.lastCall[7];
@@ -112,7 +112,7 @@ describe('the picker’s temporary copy', () => {
     expect([...filePaths]).toEqual([]);
   });
 
-  it('is not confused with a library file that the picker returns as it is', async () => {
+  it('is distinguished from a library file, which importPhoto does not delete', async () => {
     filePaths.add('/sdcard/DCIM/dog.jpg');
 
     await importPhoto('file:///sdcard/DCIM/dog.jpg');
@@ -130,7 +130,7 @@ describe('deletePhoto', () => {
     expect([...filePaths]).toEqual([]);
   });
 
-  it('accepts a photo that is already deleted', async () => {
+  it('resolves for a file that does not exist', async () => {
     await expect(
       deletePhoto('file:///files/photo-id.jpeg')
     ).resolves.toBeUndefined();

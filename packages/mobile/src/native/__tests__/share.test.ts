@@ -3,7 +3,7 @@ import { shareText } from '../share';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
-it('shares the text without treating a dismissal as an error', async () => {
+it('calls Share.open with the text and failOnCancel: false', async () => {
   await shareText('Tacos on Damen');
 
   expect(Share.open).toHaveBeenCalledWith({

@@ -28,7 +28,7 @@ it('loads null once the token is cleared', async () => {
   expect(await tokenStorage.loadToken()).toBeNull();
 });
 
-it('keeps the token on this device, readable without a biometric prompt', async () => {
+it('saves the token as device-only, without biometric authentication', async () => {
   await tokenStorage.saveToken('token');
 
   expect(setGenericPassword.mock.lastCall[2]).toMatchObject({

@@ -150,7 +150,7 @@ describe('the menu of a post', () => {
     expect(screen.getByText(/This also unfollows them/)).toBeOnTheScreen();
   });
 
-  it('confirms a report without promising a review', async () => {
+  it('shows "Thanks for your report." after a report', async () => {
     api.onPost('/reports').reply(204);
     await openPostMenu(createUser(), createPost());
 

@@ -207,7 +207,7 @@ describe('a safety post whose event was missed', () => {
 });
 
 describe('a post that has raised an alert', () => {
-  it('raises none after a restart', async () => {
+  it('raises no second alert after a restart', async () => {
     mockAlerts([post]);
     await renderApp();
 
@@ -217,7 +217,7 @@ describe('a post that has raised an alert', () => {
   });
 
   it.each(['user-1', 'signed-out'])(
-    'raises none if account/%s/alerted-post-ids holds its id',
+    'raises no alert if account/%s/alerted-post-ids contains its id',
     async account => {
       await AsyncStorage.setItem(
         `account/${account}/alerted-post-ids`,

@@ -1,4 +1,4 @@
-// Ask after the response to a stored one-hour question was lost.
+// Tests Ask after the response to a stored one-hour question was lost.
 
 import { screen } from '@testing-library/react-native';
 import { openPulse, question } from '../../__tests__/support/pulse';
@@ -40,7 +40,7 @@ it('opens the thread without a second POST when the network returns', async () =
   expect(listQuestionRequests()).toHaveLength(1);
 });
 
-it('shows a notice instead of the one-hour thread when a retry asks for 6 hours', async () => {
+it('shows a notice instead of the one-hour thread when a retry has a lifetime of 6 hours', async () => {
   await pressControl('6 hours', 'tab');
 
   await pressControl('Ask people nearby');
@@ -49,7 +49,7 @@ it('shows a notice instead of the one-hour thread when a retry asks for 6 hours'
   expect(screen.getByText(EARLIER_QUESTION_NOTICE)).toBeOnTheScreen();
 });
 
-it('repeats the id after a change of the text, so that no duplicate is stored', async () => {
+it('sends the same id after the text changes', async () => {
   await typeText('Your question', 'Is the market still open?');
 
   await pressControl('Ask people nearby');

@@ -25,7 +25,7 @@ import {
 beforeEach(mockComposeApi);
 
 describe('posting', () => {
-  it('needs only a category and a title', async () => {
+  it('sends default values when only the category and title are set', async () => {
     await startPost();
 
     await pressControl('Post');
@@ -76,7 +76,7 @@ describe('posting', () => {
     });
   });
 
-  it('names the feed tab of a post that starts tomorrow', async () => {
+  it('shows "Shows under Tomorrow" for a start on the next day', async () => {
     await startPost();
 
     await pickTime(/^Change start/, '2026-06-16T14:00:00.000Z');
@@ -87,7 +87,7 @@ describe('posting', () => {
   it.each([
     ['Traffic', 'Collision'],
     ['Safety', 'Flooding'],
-  ])('takes three taps for %s, titled "%s"', async (category, option) => {
+  ])('for %s sends the option "%s" as the title', async (category, option) => {
     await renderApp();
     await openCompose();
 
@@ -139,7 +139,7 @@ describe('details', () => {
     expect(getLastPostRequest().details).toEqual({});
   });
 
-  it('keeps them when the category is switched and back', async () => {
+  it('preserves a value after the category is changed and restored', async () => {
     await startPost();
     await typeText('Shop', 'Corner Roasters');
 
@@ -149,7 +149,7 @@ describe('details', () => {
     expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Corner Roasters');
   });
 
-  it('ignores those of another category', async () => {
+  it('omits the values of another category', async () => {
     await startPost();
     await typeText('Shop', 'x'.repeat(61));
     await changeCategory('Event');

@@ -41,7 +41,7 @@ describe('the draft', () => {
     expect(await readStoredDraftJson()).toBeNull();
   });
 
-  it('survives Cancel', async () => {
+  it('is restored after Cancel', async () => {
     await startPost();
 
     await pressControl('Cancel');
@@ -52,7 +52,7 @@ describe('the draft', () => {
     );
   });
 
-  it('survives a restart with its details and photos', async () => {
+  it('is restored with its details and photos after a restart', async () => {
     await startPost();
     await typeText('Shop', 'Corner Roasters');
     await addPhoto();
@@ -67,7 +67,7 @@ describe('the draft', () => {
     });
   });
 
-  it('survives the late response to an earlier version', async () => {
+  it('is not deleted by the late response to an earlier version', async () => {
     let sendResponse;
     api.onPost('/posts').reply(
       request =>
@@ -87,7 +87,7 @@ describe('the draft', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Free espresso');
   });
 
-  it('starts now when its times have passed', async () => {
+  it('resets its times and shows a notice when they have passed', async () => {
     await startPost();
     await pickTime(/^Change start/, getTimestamp(HOUR_MS));
     jest.setSystemTime(new Date(getTimestamp(3 * DAY_MS)));
@@ -110,7 +110,7 @@ describe('deleting the draft and its photo files', () => {
       () => pressControl('Discard draft').then(() => pressControl('Discard')),
     ],
     ['signing out', () => triggerEvent(() => clearAccountData(user.id))],
-  ])('follows %s', async (_name, runAction) => {
+  ])('happens after %s', async (_name, runAction) => {
     await startPost('Deal', { user });
     await addPhoto();
 
@@ -122,7 +122,7 @@ describe('deleting the draft and its photo files', () => {
     ]);
   });
 
-  it('does not happen when the confirmation dialog is cancelled', async () => {
+  it('does not happen when the confirmation dialog is canceled', async () => {
     await startPost();
 
     await pressControl('Discard draft');
@@ -162,7 +162,7 @@ describe('after a 401', () => {
     expect(listStoredTitles()).toEqual(['Half-price espresso']);
   });
 
-  it('keeps the draft from another account', async () => {
+  it('does not post or show the draft for another account', async () => {
     await pressControl('Post');
 
     await signInAs(createUser());

@@ -24,7 +24,7 @@ import {
 
 beforeEach(mockComposeApi);
 
-/** Holds the upload's response until the returned function is called. */
+/** Defers the upload's response until the returned function is called. */
 function deferUpload() {
   let sendResponse;
   api.onPost('/photos').reply(
@@ -50,7 +50,7 @@ async function keepBlurredPhoto(buttonName) {
 }
 
 describe('picking photos', () => {
-  it('asks only for as many as still fit', async () => {
+  it('passes a limit of 3 to pickPhotos when the draft has 1 photo', async () => {
     await startPost();
     await addPhoto();
     device.photos.pickPhotos.mockResolvedValue({ status: 'cancelled' });
@@ -72,7 +72,7 @@ describe('picking photos', () => {
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
   });
 
-  it('keeps the other photos when one cannot be imported', async () => {
+  it('uploads 1 of 2 photos and shows an error when importPhoto rejects once', async () => {
     device.photos.pickPhotos.mockResolvedValue({
       status: 'picked',
       uris: ['a', 'b'],
@@ -123,7 +123,7 @@ describe('uploading a photo', () => {
     expect(headers['Content-Type']).toBe('multipart/form-data');
   });
 
-  it('waits for a category', async () => {
+  it('sends no request before a category is chosen', async () => {
     await renderApp();
     await openCompose();
 
@@ -166,7 +166,7 @@ describe('uploading a photo', () => {
     ['corrupt_image', 'Photo 1: The file is damaged or incomplete.'],
     ['too_many_pixels', 'Photo 1: It’s too large to post.'],
     ['explicit_content', 'Photo 1: It looks explicit, so it can’t be posted.'],
-  ])('explains the rejection %s', async (reason, message) => {
+  ])('for the reject_reason %s shows "%s"', async (reason, message) => {
     rejectUploads(reason);
     await startPost();
 
@@ -189,7 +189,7 @@ describe('uploading a photo', () => {
     expect(screen.getByRole('button', { name: 'Photo 1' })).toBeVisible();
   });
 
-  it('is repeated under a new id when the category starts to blur faces', async () => {
+  it('is repeated with a new id after a change from Deal to Lost pet', async () => {
     await startPost();
     await addPhoto();
 
@@ -202,7 +202,7 @@ describe('uploading a photo', () => {
     expect(getLastPostRequest().photo_ids).toEqual([blurredId]);
   });
 
-  it('is not repeated for a category with the same face rule', async () => {
+  it('is not repeated after a change from Deal to Event', async () => {
     await startPost();
     await addPhoto();
 
@@ -226,7 +226,7 @@ describe('posting with photos', () => {
     expect(getLastPostRequest().photo_ids).toEqual(listUploadIds());
   });
 
-  it('is cancelled by closing the form during the upload', async () => {
+  it('is canceled by closing the form during the upload', async () => {
     const finishUpload = deferUpload();
     await startPost();
     await addPhoto();
@@ -265,7 +265,7 @@ describe('a blurred photo', () => {
     expect(getLastPostRequest()).toBeUndefined();
   });
 
-  it('cannot be kept before it has loaded', async () => {
+  it('disables the Keep button until it has loaded', async () => {
     await pressControl('Post');
 
     expect(
@@ -273,7 +273,7 @@ describe('a blurred photo', () => {
     ).toBeDisabled();
   });
 
-  it('is followed by the next one before the post is sent', async () => {
+  it('is posted with a second one after both are reviewed', async () => {
     device.photos.pickPhotos.mockResolvedValue({
       status: 'picked',
       uris: ['b'],

@@ -35,7 +35,7 @@ import { LocationError } from '../../services/deviceServices';
 beforeEach(mockComposeApi);
 
 describe('the position', () => {
-  it('is the dragged pin’s', async () => {
+  it('is sent as the position of the dragged pin', async () => {
     await startPost();
     await dragPin({ lat: 41.91, lng: -87.68 });
 
@@ -44,7 +44,7 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 41.91, lng: -87.68 });
   });
 
-  it('is the device’s again after a reset', async () => {
+  it('is reset to the device position by "Move pin to my position"', async () => {
     await startPost();
     await dragPin({ lat: 41.91, lng: -87.68 });
     await pressControl('Move pin to my position');
@@ -54,7 +54,7 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 41.908, lng: -87.677 });
   });
 
-  it('is the manual area’s without a device position', async () => {
+  it('defaults to the manual area without a device position', async () => {
     device.location.getPosition.mockRejectedValue(new LocationError('blocked'));
     await startPost('Deal', { preferences: { manualPlace: CHICAGO } });
 
@@ -79,7 +79,7 @@ describe('the position', () => {
     });
   });
 
-  it('stays where the author wrote after a failed request, a 4.4 km trip and a restart', async () => {
+  it('is unchanged after a failed request, a 4.4 km move and a restart', async () => {
     api.onPost('/posts').networkError();
     await startPost('Traffic');
     await pressControl('Post');
@@ -94,7 +94,7 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 41.908, lng: -87.677 });
   });
 
-  it('comes with its distance once the device is 4.4 km away', async () => {
+  it('shows its distance when the device is 4.4 km away', async () => {
     await startPost();
 
     await moveDevice(offsetNorth(CITY_CENTER, 4_400));
@@ -121,7 +121,7 @@ describe('the position', () => {
     expect(getLastPostRequest()).toMatchObject({ lat: 41.85, lng: -87.65 });
   });
 
-  it('is set anew when a draft without content is reopened', async () => {
+  it('is reset to the device position when an empty draft is reopened', async () => {
     await startPost();
     await typeText('Title', '');
     await pressControl('Cancel');
@@ -142,7 +142,7 @@ describe('the position', () => {
     ).toBeVisible();
   });
 
-  it('comes with a warning when the fix is imprecise', async () => {
+  it('shows a warning for a fix with an accuracy of 2 km', async () => {
     device.location.getPosition.mockResolvedValue(
       createFix(CITY_CENTER, 2_000)
     );
@@ -152,7 +152,7 @@ describe('the position', () => {
     expect(screen.getByText(/Your position isn’t precise/)).toBeVisible();
   });
 
-  it('ignores GPS jitter', async () => {
+  it('causes no new preview request after a 10 m move', async () => {
     await startPost();
 
     await moveDevice(offsetNorth(CITY_CENTER, 10));
@@ -160,13 +160,13 @@ describe('the position', () => {
     expect(listRequests('get', '/post-preview')).toHaveLength(1);
   });
 
-  it('is said to be public unless the post is sensitive', async () => {
+  it('shows the exact-position notice for a post that is not sensitive', async () => {
     await startPost();
 
     expect(screen.getByText('Everyone will see the exact spot')).toBeVisible();
   });
 
-  it('shows as the server’s approximate area when sensitive', async () => {
+  it('is shown as a 600 m circle at display_position when sensitive', async () => {
     mockPreview({ display_position: { lat: 41.907, lng: -87.676 } });
     await startPost();
 

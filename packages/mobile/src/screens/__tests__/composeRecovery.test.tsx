@@ -1,4 +1,4 @@
-// Compose after a lost response, and with drafts that version 1.0 has stored.
+// Tests Compose after a lost response, and with drafts stored by version 1.0.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
@@ -134,7 +134,7 @@ describe('a draft that version 1.0 has stored', () => {
   }
 
   it.each(['unsent', 'sent', 'edited_after_send'])(
-    'is published whole from the status %s',
+    'is published with all its fields from the status %s',
     async status => {
       await renderWithDraft(DRAFT_JSON.replace('unsent', status));
       await openCompose();
@@ -145,7 +145,7 @@ describe('a draft that version 1.0 has stored', () => {
     }
   );
 
-  it('is deleted at the start if its post is stored', async () => {
+  it('is deleted at startup if the server has its post', async () => {
     storePostRequest({ data: JSON.stringify(DRAFT_REQUEST) });
 
     await renderWithDraft(DRAFT_JSON.replace('unsent', 'sent'));

@@ -70,7 +70,7 @@ describe('editing a post', () => {
     );
   });
 
-  it('returns to a detail that shows the change', async () => {
+  it('returns to the post detail with the edited title', async () => {
     await typeText('Title', 'Tacos on North');
 
     await pressControl('Save changes');
@@ -126,7 +126,7 @@ describe('after a lost response to a stored edit', () => {
     expect(screen.getByText(/If your last try went through/)).toBeOnTheScreen();
   });
 
-  it('sends a return to the original title', async () => {
+  it('sends a second PATCH when the title is reverted', async () => {
     await typeText('Title', 'Tacos on Damen');
 
     await pressControl('Save changes');
@@ -136,13 +136,13 @@ describe('after a lost response to a stored edit', () => {
 });
 
 describe('leaving', () => {
-  it('asks nothing without changes', async () => {
+  it('closes the form without a dialog when nothing changed', async () => {
     await pressControl('Cancel');
 
     expect(screen.queryByText('Edit post')).toBeNull();
   });
 
-  it('keeps the changes when the confirmation dialog is cancelled', async () => {
+  it('keeps the changes when the confirmation dialog is canceled', async () => {
     await typeText('Notes', 'Cash only');
 
     await pressControl('Cancel');
@@ -162,7 +162,7 @@ describe('leaving', () => {
 });
 
 describe('when the edit window closes', () => {
-  it('gives the reason', async () => {
+  it('shows the 30-minute limit notice', async () => {
     await advanceTime(2 * MINUTE_MS);
 
     expect(
@@ -170,7 +170,7 @@ describe('when the edit window closes', () => {
     ).toBeVisible();
   });
 
-  it('keeps unsaved text readable but not savable', async () => {
+  it('preserves unsaved text and disables the save button', async () => {
     await typeText('Notes', 'Cash only');
 
     await advanceTime(2 * MINUTE_MS);

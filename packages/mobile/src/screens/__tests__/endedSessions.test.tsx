@@ -43,7 +43,7 @@ describe('a sign-out while offline', () => {
     [401, 1, createErrorBody('unauthenticated')],
     [503, 2, undefined],
   ])(
-    'answered with %i makes %i requests by the next start',
+    'with the response status %i has sent %i requests after a restart',
     async (status, requestCount, body) => {
       api.onDelete('/auth/sessions/current').reply(status, body);
       await setOnline(true);
@@ -108,7 +108,7 @@ describe('the stored values of an account', () => {
     }
   );
 
-  it('stay when the status request fails', async () => {
+  it('are retained when the status request fails', async () => {
     api.onGet(statusUrl).reply(404);
 
     await expireSession();

@@ -33,7 +33,7 @@ describe('a card', () => {
     expect(screen.getByText('0.6 km')).toBeOnTheScreen();
   });
 
-  it('names the chosen town as the origin of its distance', async () => {
+  it('shows "0.6 km from Chicago" in the manual area Chicago', async () => {
     api.onGet('/feed').reply(
       200,
       createFeed({
@@ -83,7 +83,7 @@ describe('a card', () => {
     expect(screen.getByText('<b>50%</b> off')).toBeOnTheScreen();
   });
 
-  it('leaves the list when its end time passes', async () => {
+  it('is removed from the list after ends_at', async () => {
     await renderFeed({ posts: [createPost()] });
 
     jest.setSystemTime(Date.now() + 2 * HOUR_MS);
@@ -92,7 +92,7 @@ describe('a card', () => {
     expect(screen.queryByText('Tacos on Damen')).toBeNull();
   });
 
-  it('does not pass its pending vote to the post that reuses its row', async () => {
+  it('does not show its pending vote on the post that recycles its row', async () => {
     const post = createPost({ confirm_count: 1 });
     api.onPut(`/posts/${post.id}/vote`).reply(withholdResponse);
     await renderFeed({ posts: [post, ...createPosts(29)] });
@@ -106,7 +106,7 @@ describe('a card', () => {
 });
 
 describe('the request', () => {
-  it('starts at Now and 3 km, in the phone’s time zone', async () => {
+  it('defaults to tab now, radius_km 3 and the device time zone', async () => {
     await renderApp();
 
     expect(getLastFeedQuery()).toEqual({
@@ -152,7 +152,7 @@ describe('the request', () => {
 });
 
 describe('without posts', () => {
-  it('widens the radius by one step', async () => {
+  it('changes the radius from 3 km to 5 km on "Widen radius"', async () => {
     await renderApp();
 
     await pressControl('Widen radius to 5 km');
@@ -179,7 +179,7 @@ describe('without posts', () => {
     expect(screen.getByText('1,250 km')).toBeOnTheScreen();
   });
 
-  it('names the chosen town in the heading of the nearest posts', async () => {
+  it('shows the heading "Nearest to Chicago" in the manual area Chicago', async () => {
     api
       .onGet('/feed')
       .reply(200, createFeed({ nearest_posts: [createPost()] }));

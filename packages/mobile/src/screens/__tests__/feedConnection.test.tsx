@@ -53,7 +53,7 @@ describe('the connection', () => {
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
-  it('shows a change made between the first response and the join', async () => {
+  it('shows a change made between the first response and room:join', async () => {
     const responses = [firstPost, { ...firstPost, state: 'verified' }];
     api
       .onGet('/feed')
@@ -64,7 +64,7 @@ describe('the connection', () => {
     expect(screen.getByText('Verified')).toBeOnTheScreen();
   });
 
-  it('refetches only the socket-fed queries within 10 s of a reconnection', async () => {
+  it('refetches /feed but not /me within 10 s of a reconnection', async () => {
     await triggerEvent(() => socketServer.stop());
     await triggerEvent(() => socketServer.restart());
 

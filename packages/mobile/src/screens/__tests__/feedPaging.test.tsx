@@ -64,7 +64,7 @@ describe('paging', () => {
     expect(screen.queryByText(/showing last update/)).toBeNull();
   });
 
-  it('loads a failed page on request', async () => {
+  it('loads a failed page on "Load more"', async () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
     await respond(500, createErrorBody('internal_error'));
@@ -75,7 +75,7 @@ describe('paging', () => {
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
 
-  it('loads the page that was reached offline once online', async () => {
+  it('loads the next page on reconnection after scrolling to the end offline', async () => {
     await setOnline(false);
     await scrollFeed(2_100);
     api
@@ -93,7 +93,7 @@ describe('paging', () => {
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
 
-  it('keeps a page that is loading when a new post is announced', async () => {
+  it('shows a page whose response arrives after post:created', async () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
 

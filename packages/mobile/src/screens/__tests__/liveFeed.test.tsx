@@ -120,7 +120,7 @@ describe('live events', () => {
     expect(screen.queryByText('1 new post')).toBeNull();
   });
 
-  it('counts a new post on a phone whose clock is a minute behind', async () => {
+  it("counts a new post when the device clock is 1 minute behind the server's", async () => {
     const serverTime = getTimestamp(MINUTE_MS);
 
     await publishEvent('post:created', {
@@ -250,7 +250,7 @@ describe('“Nearest to you”', () => {
     expect(listTitles()).toEqual(['Nearest to you', 'Closer post', 'Far post']);
   });
 
-  it('does not refetch while another tab shows', async () => {
+  it('does not refetch while another tab is focused', async () => {
     await pressControl(/^Pulse/);
 
     await advanceTime(MINUTE_MS);

@@ -101,7 +101,7 @@ describe('the count of the Pulse tab', () => {
     }
   );
 
-  it('has its questions listed by the Show button in a manual area', async () => {
+  it('lists the counted questions on Show in a manual area', async () => {
     await openPulse({ preferences: { manualPlace: CHICAGO } });
 
     await pressControl('Show');
@@ -147,7 +147,7 @@ describe('a thread of two pages', () => {
     ).toBeOnTheScreen();
   });
 
-  it('loads the page that holds the answer_id of a notification', async () => {
+  it('loads the page that contains the answer_id of a notification', async () => {
     await renderApp();
 
     await pressNotification({

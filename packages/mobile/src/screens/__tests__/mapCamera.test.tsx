@@ -29,7 +29,7 @@ import {
 import { GoogleMapView } from '../../native/GoogleMapView';
 import { LocationError } from '../../services/deviceServices';
 
-// Like the library, it mounts its children only once the native map is ready.
+// Like react-native-maps, the mock mounts its children only after onMapReady.
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');
   class MockMapView extends Component {
@@ -67,7 +67,7 @@ describe('the camera', () => {
     });
   });
 
-  it('gets no command before the map is ready', async () => {
+  it('is not animated before onMapReady', async () => {
     await renderApp();
 
     await pressControl(/^Map/);
@@ -90,7 +90,7 @@ describe('the camera', () => {
     });
   });
 
-  it('stays where the user panned while the user walks', async () => {
+  it('is not animated when the device moves 300 m after a pan', async () => {
     await openMap();
     await panMap(PANNED_CENTER);
     device.map.animateToRegion.mockClear();
@@ -101,7 +101,7 @@ describe('the camera', () => {
     expect(device.map.animateToRegion).not.toHaveBeenCalled();
   });
 
-  it('centers a pressed pin at the same zoom through the phone’s adapter', async () => {
+  it('centers a pressed pin at the same zoom through GoogleMapView', async () => {
     device.map.MapView = GoogleMapView;
     await openMap();
     await reportRegion(CITY_CENTER, { isGesture: true, longitudeDelta: 0.05 });
@@ -141,7 +141,7 @@ describe('“Search this area”', () => {
     expect(listRequests('get', url).at(-1).params).toMatchObject(PANNED_CENTER);
   });
 
-  it('names the map center as the origin of a distance', async () => {
+  it('makes a card show its distance from the map center', async () => {
     await openMap();
     await panMap(PANNED_CENTER);
     await pressControl('Search this area');
@@ -195,7 +195,7 @@ describe('the locate button', () => {
     expect(getCameraRegion().latitude).toBe(41.908);
   });
 
-  it('is not cancelled by the late end of a pan', async () => {
+  it('is not canceled by the late end of a pan', async () => {
     await openMap();
     await panMap(PANNED_CENTER);
     device.map.animateToRegion.mockClear();
@@ -206,7 +206,7 @@ describe('the locate button', () => {
     expect(getCameraRegion().latitude).toBe(41.908);
   });
 
-  it('returns a searched area to the user', async () => {
+  it('moves the search radius back to the device position', async () => {
     await openMap();
     await panMap(PANNED_CENTER);
     await pressControl('Search this area');

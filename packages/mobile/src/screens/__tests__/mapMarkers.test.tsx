@@ -53,7 +53,7 @@ describe('a pin', () => {
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
 
-  it('grows when selected', async () => {
+  it('has scale 1.3 when selected', async () => {
     await openMap();
 
     await pressMarker(PIN_LABEL);
@@ -73,7 +73,7 @@ describe('a pin', () => {
   });
 });
 
-describe('a marker’s snapshot', () => {
+describe('tracksViewChanges of a marker', () => {
   beforeEach(async () => {
     await openMap();
     await advanceTime(500);
@@ -81,17 +81,17 @@ describe('a marker’s snapshot', () => {
 
   const getMarker = () => screen.getByTestId(`map-pin-${post.id}`);
 
-  it('stops updating once drawn', () => {
+  it('is false 500 ms after the first render', () => {
     expect(getMarker()).toHaveProp('tracksViewChanges', false);
   });
 
-  it('is taken again on selection', async () => {
+  it('is true after selection', async () => {
     await pressMarker(PIN_LABEL);
 
     expect(getMarker()).toHaveProp('tracksViewChanges', true);
   });
 
-  it('is taken again on a new trust state', async () => {
+  it('is true after the trust state changes', async () => {
     await publishEvent('post:state', verifiedEvent);
 
     expect(getMarker()).toHaveProp('tracksViewChanges', true);
@@ -155,7 +155,7 @@ describe('a sensitive post', () => {
 describe('a cluster', () => {
   const CLUSTER_LABEL = '2 posts: 2 unverified';
 
-  it('zooms in until its posts separate', async () => {
+  it('zooms in when pressed if its posts are 100 m apart', async () => {
     servePosts([post, createPost({ position: offsetNorth(CITY_CENTER, 100) })]);
     await openMap();
 
@@ -164,7 +164,7 @@ describe('a cluster', () => {
     expect(getCameraRegion().latitudeDelta).toBeCloseTo(0.0015, 4);
   });
 
-  it('opens as a list when its posts share a spot', async () => {
+  it('opens a list when pressed if its posts are 5 m apart', async () => {
     servePosts([post, createPost({ position: offsetNorth(CITY_CENTER, 5) })]);
     await openMap();
 
@@ -177,7 +177,7 @@ describe('a cluster', () => {
 });
 
 describe('live changes', () => {
-  it('give a pin its new trust state', async () => {
+  it('update the trust state of a pin', async () => {
     await openMap();
 
     await publishEvent('post:state', verifiedEvent);
@@ -185,7 +185,7 @@ describe('live changes', () => {
     expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
   });
 
-  it('are not undone by an older event', async () => {
+  it('are not reverted by an event with a lower revision', async () => {
     await openMap();
     await publishEvent('post:state', { ...verifiedEvent, revision: 2 });
 
@@ -233,7 +233,7 @@ describe('live changes', () => {
     expect(screen.getByText('2 posts within 3 km')).toBeOnTheScreen();
   });
 
-  it('are not undone by a slower response', async () => {
+  it('are not reverted by an older response that arrives later', async () => {
     const sendResponse = deferResponses(api.onGet('/map'));
     await openMap();
     await publishEvent('post:state', verifiedEvent);

@@ -38,7 +38,7 @@ const deal = createPost({
 beforeEach(() => servePosts([deal, post]));
 
 describe('the summary', () => {
-  it('is a legend of all three trust states', async () => {
+  it('shows the count of each trust state', async () => {
     await openMap();
 
     expect(screen.getByLabelText(SUMMARY_LABEL)).toHaveTextContent(
@@ -146,7 +146,7 @@ describe('the map’s padding on a screen 514 points high', () => {
     reportHeight(screen.getByTestId('map-screen'), 514);
   });
 
-  it('covers the card and its handle', async () => {
+  it('equals the height of the card plus its handle', async () => {
     await pressMarker(PIN_LABEL);
 
     reportHeight(screen.getByTestId(`post-card-${post.id}`), 200);
@@ -154,7 +154,7 @@ describe('the map’s padding on a screen 514 points high', () => {
     expect(screen.getByTestId('post-map').props.mapPadding.bottom).toBe(220);
   });
 
-  it('leaves room for the selected pin above a very tall card', async () => {
+  it('leaves 88 points uncovered above a 600-point card', async () => {
     await pressMarker(PIN_LABEL);
 
     reportHeight(screen.getByTestId(`post-card-${post.id}`), 600);
@@ -162,7 +162,7 @@ describe('the map’s padding on a screen 514 points high', () => {
     expect(getUncoveredHeight()).toBe(88);
   });
 
-  it('leaves room for Google’s logo above the expanded list', async () => {
+  it('leaves 56 points uncovered above the expanded list', async () => {
     await pressControl(SUMMARY_LABEL);
 
     expect(getUncoveredHeight()).toBe(56);
@@ -231,7 +231,7 @@ describe('states', () => {
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
-  it('does not present truncated pins as all posts in the radius', async () => {
+  it('shows "Nearest 2 posts" when is_truncated is true', async () => {
     servePosts([deal, post], { is_truncated: true });
 
     await openMap();

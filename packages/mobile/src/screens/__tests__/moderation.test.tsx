@@ -97,7 +97,7 @@ describe('a queue item', () => {
     }
   );
 
-  it('can be restored under Hidden after a moderator hid it', async () => {
+  it('offers Restore in the Hidden tab when hidden_by is moderator', async () => {
     await openQueue(createQueueItem({ hidden_by: 'moderator' }), 'hidden');
 
     await pressControl('Hidden', 'tab');
@@ -130,7 +130,7 @@ describe('a moderation action', () => {
     ]);
   });
 
-  it('is not sent when its confirmation is cancelled', async () => {
+  it('is not sent when its confirmation is canceled', async () => {
     await openQueue(createQueueItem());
 
     await pressControl('Suspend author');
@@ -172,7 +172,7 @@ describe('a moderation action', () => {
     expect(screen.getByRole('button', { name: 'Hide' })).toBeDisabled();
   });
 
-  it('closes the queue when the role has been withdrawn', async () => {
+  it('replaces the queue with an error state after a 403', async () => {
     await openQueue(createQueueItem());
     api.onPost('/moderation/actions').reply(403, createErrorBody('forbidden'));
     api.onGet('/moderation/queue').reply(403, createErrorBody('forbidden'));

@@ -69,7 +69,7 @@ describe('offline', () => {
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
-  it('shows the saved cards at a start, before any response', async () => {
+  it('shows the saved cards at startup, before any response', async () => {
     api.onGet('/feed').reply(withholdResponse);
 
     await restartApp();
@@ -85,7 +85,7 @@ describe('offline', () => {
     expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
   });
 
-  it('starts when the stored values are not valid JSON', async () => {
+  it('shows the location gate when the stored values are not valid JSON', async () => {
     for (const key of await AsyncStorage.getAllKeys())
       await AsyncStorage.setItem(key, '{"truncated');
 
@@ -106,7 +106,7 @@ describe('offline', () => {
 });
 
 describe('saved cards', () => {
-  it('apply the radius', async () => {
+  it('are filtered by the selected radius', async () => {
     await restartOffline();
 
     await pressControl('Radius, 3 km');
@@ -132,7 +132,7 @@ describe('saved cards', () => {
     ]);
   });
 
-  it('keep “Nearest to you”', async () => {
+  it('include the “Nearest to you” section', async () => {
     const farPost = createPost({
       title: 'Far post',
       position: offsetNorth(CITY_CENTER, 90_000),
@@ -145,13 +145,13 @@ describe('saved cards', () => {
     expect(listTitles()).toEqual(['Nearest to you', 'Far post']);
   });
 
-  it('keep the town’s name', async () => {
+  it('are shown with the saved town name', async () => {
     await restartOffline();
 
     expect(screen.getByText('Chicago')).toBeOnTheScreen();
   });
 
-  it('keep a vote that was cast under a filter', async () => {
+  it('include a vote that was cast under a category filter', async () => {
     const deal = createPost({ category: 'deal' });
     respondWithPosts([deal]);
     api.onPut(`/posts/${deal.id}/vote`).reply(200, {
@@ -177,7 +177,7 @@ describe('saved cards', () => {
     expect(listTitles()).toEqual(['Second post']);
   });
 
-  it('fill Today with the cards of Now', async () => {
+  it('of Now are also listed in Today', async () => {
     await restartOffline();
 
     await pressControl('Today', 'tab');
@@ -185,7 +185,7 @@ describe('saved cards', () => {
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
-  it('give the map its pins', async () => {
+  it('are shown as pins on the map', async () => {
     await restartOffline();
 
     await pressControl(/^Map/);
@@ -193,7 +193,7 @@ describe('saved cards', () => {
     expect(screen.getByTestId(`map-pin-${secondPost.id}`)).toBeOnTheScreen();
   });
 
-  it('open from the storage format of version 1.0', async () => {
+  it('are loaded from the storage format of version 1.0', async () => {
     await setOnline(false);
     await AsyncStorage.removeItem(`account/${user.id}/posts`);
     await AsyncStorage.setItem(
@@ -219,13 +219,13 @@ describe('saved cards', () => {
 describe('the age of saved cards', () => {
   beforeEach(() => jest.setSystemTime(Date.now() + HOUR_MS));
 
-  it('shows offline', async () => {
+  it('is shown offline', async () => {
     await restartOffline();
 
     expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
   });
 
-  it('shows online without a position', async () => {
+  it('is shown online without a position', async () => {
     device.location.getPosition.mockRejectedValue(new LocationError('timeout'));
 
     await restartApp();
@@ -233,7 +233,7 @@ describe('the age of saved cards', () => {
     expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
   });
 
-  it('shows until the first response of a start', async () => {
+  it('is shown until the first response after startup', async () => {
     api.onGet('/feed').reply(withholdResponse);
 
     await restartApp();
@@ -241,7 +241,7 @@ describe('the age of saved cards', () => {
     expect(screen.getByText('Saved 1 hour ago')).toBeOnTheScreen();
   });
 
-  it('shows until the first response after a return to the foreground', async () => {
+  it('is shown until the first response after a return to the foreground', async () => {
     await setAppState('background');
     api.onGet('/feed').reply(withholdResponse);
 

@@ -120,7 +120,7 @@ describe('Post again', () => {
     ['Keep draft', 'Half-price espresso'],
     ['Replace draft', 'Tacos on Damen'],
   ])(
-    'with an unsent draft and "%s" leaves the draft "%s"',
+    'with an unsent draft and "%s" stores the title "%s"',
     async (buttonName, expected) => {
       storedPosts.set(listedPost.id, listedPost);
       await startPost('Deal', { user });
@@ -162,7 +162,7 @@ describe('"Still missing?"', () => {
   });
 });
 
-it('names the feed section on the author’s detail of a post that starts in 3 days', async () => {
+it('shows "Later this week" to the author of a post that starts in 3 days', async () => {
   await openOwnPost({
     starts_at: getTimestamp(3 * DAY_MS),
     ends_at: getTimestamp(4 * DAY_MS),

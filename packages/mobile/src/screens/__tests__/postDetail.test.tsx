@@ -48,7 +48,7 @@ describe('reading a post', () => {
     expect(screen.getByText('Last confirmed 4 min ago')).toBeOnTheScreen();
   });
 
-  it('asks the vote question of its kind', async () => {
+  it('shows the vote question of its category', async () => {
     await openPost({ category: 'food_truck' });
 
     expect(screen.getByText('Is the truck there?')).toBeOnTheScreen();
@@ -172,7 +172,7 @@ describe('the author’s own post', () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
-  it('shows the reason once it is closed', async () => {
+  it('shows close_reason after it is closed', async () => {
     const post = await openPost({ author: user });
     api
       .onPost(`/posts/${post.id}/close`, { close_reason: 'sold_out' })
@@ -191,7 +191,7 @@ describe('the author’s own post', () => {
     ).toBeOnTheScreen();
   });
 
-  it('is not deleted when the confirmation is cancelled', async () => {
+  it('is not deleted when the confirmation is canceled', async () => {
     const post = await openPost({ author: user });
 
     await pressControl('Delete');
@@ -200,7 +200,7 @@ describe('the author’s own post', () => {
     expect(listRequests('delete', `/posts/${post.id}`)).toEqual([]);
   });
 
-  it('is gone from the feed after deletion', async () => {
+  it('is removed from the feed after deletion', async () => {
     const post = await openPost({ author: user });
     api.onDelete(`/posts/${post.id}`).reply(204);
 
@@ -212,7 +212,7 @@ describe('the author’s own post', () => {
     ).toBeOnTheScreen();
   });
 
-  it('loads the reason when it is hidden while open', async () => {
+  it('fetches hidden_status after post:removed', async () => {
     const post = await openPost({ author: user });
     api
       .onGet(`/posts/${post.id}`)
@@ -234,7 +234,7 @@ describe('the author’s own post', () => {
     expect(screen.queryByText(/A moderator hid this post/)).toBeNull();
   });
 
-  it('shows why it is hidden', async () => {
+  it('shows the reasons of hidden_status', async () => {
     await openPost({
       author: user,
       ...HIDDEN_FIELDS,

@@ -29,7 +29,7 @@ describe('own posts', () => {
     ['Ended', { state: 'expired' }],
     ['Sold out', { state: 'expired', close_reason: 'sold_out' }],
     ['Hidden', { state: 'hidden' }],
-  ])('include one labelled %s', async (label, fields) => {
+  ])('include one labeled %s', async (label, fields) => {
     const user = createUser();
     mockOwnPosts([createPost({ ...fields, author: user })]);
 
@@ -71,7 +71,7 @@ describe('an own answer', () => {
     ).toHaveLength(1);
   });
 
-  it('is no button once its question is not visible', async () => {
+  it('is not a button when question_text is null', async () => {
     await openAnswers(createOwnAnswer({ question_text: null }));
 
     expect(screen.getByText('About ten people')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('an own answer', () => {
     ).toBeNull();
   });
 
-  it('is labelled while hidden', async () => {
+  it('has the label "Hidden" when is_hidden is true', async () => {
     await openAnswers(createOwnAnswer({ is_hidden: true }));
 
     expect(screen.getByText('Hidden')).toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('changing the handle', () => {
     expect(screen.getByText('@oak_runs')).toBeOnTheScreen();
   });
 
-  it('keeps a taken handle in the field, with the reason', async () => {
+  it('preserves the input and shows the error after handle_taken', async () => {
     api.onPatch('/me').reply(409, createErrorBody('handle_taken'));
 
     await pressControl('Save');
@@ -116,7 +116,7 @@ describe('changing the handle', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks before discarding the typed handle', async () => {
+  it('shows the discard dialog on Cancel', async () => {
     await pressControl('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('changing the handle', () => {
 });
 
 describe('account states', () => {
-  it('tells a suspended member about the suspension', async () => {
+  it('shows the suspension notice before suspended_until', async () => {
     await openProfile({
       user: createUser({ suspended_until: getTimestamp(30 * DAY_MS) }),
     });
@@ -132,7 +132,7 @@ describe('account states', () => {
     expect(screen.getByText(/suspended your account/)).toBeOnTheScreen();
   });
 
-  it('does not mention a suspension that has ended', async () => {
+  it('shows no suspension notice after suspended_until', async () => {
     await openProfile({
       user: createUser({ suspended_until: getTimestamp(-1) }),
     });
@@ -140,13 +140,13 @@ describe('account states', () => {
     expect(screen.queryByText(/suspended your account/)).toBeNull();
   });
 
-  it('shows a member no entry to the moderation queue', async () => {
+  it('hides the Moderation queue row from a member', async () => {
     await openProfile();
 
     expect(screen.queryByText('Moderation queue')).toBeNull();
   });
 
-  it('lets an account without a handle pick one', async () => {
+  it('opens the handle form for an account without a handle', async () => {
     await openProfile({ user: createUser({ handle: null }) });
 
     await pressControl('Pick a handle');

@@ -30,13 +30,13 @@ beforeEach(() => {
 });
 
 describe('the list', () => {
-  it('marks a question that is in range', async () => {
+  it('shows "You can answer" for a question within 1 km', async () => {
     await openPulse();
 
     expect(screen.getByText('You can answer')).toBeOnTheScreen();
   });
 
-  it('marks a question that is out of range', async () => {
+  it('shows "Get closer to answer" for a question 1.1 km away', async () => {
     await openPulse();
 
     await moveDevice(offsetNorth(CITY_CENTER, 1_100));
@@ -44,7 +44,7 @@ describe('the list', () => {
     expect(screen.getByText('Get closer to answer')).toBeOnTheScreen();
   });
 
-  it('keeps its questions while the user walks on offline', async () => {
+  it('still shows its questions after a 300 m move while offline', async () => {
     await openPulse();
     await setOnline(false);
 
@@ -55,7 +55,7 @@ describe('the list', () => {
 });
 
 describe('reading a thread', () => {
-  it('shows an answer that arrives twice once', async () => {
+  it('shows an answer once after two identical answer:created events', async () => {
     await openThread();
 
     await publishEvent('answer:created', answer);
@@ -64,7 +64,7 @@ describe('reading a thread', () => {
     expect(screen.getAllByText(answer.text)).toHaveLength(1);
   });
 
-  it('shows an answer made between the first response and the join', async () => {
+  it('shows an answer created between the first response and room:join', async () => {
     const threads = [
       { ...question, answers: [] },
       { ...question, answers: [answer] },
@@ -109,7 +109,7 @@ describe('reading a thread', () => {
     expect(screen.getAllByText(answer.text)).toHaveLength(1);
   });
 
-  it('turns read-only at closes_at', async () => {
+  it('becomes read-only at closes_at', async () => {
     respondWithThread({ closes_at: getTimestamp(5_000) });
     await openThread();
 
@@ -118,7 +118,7 @@ describe('reading a thread', () => {
     expect(screen.getByText('This question has closed')).toBeOnTheScreen();
   });
 
-  it('promises no answers once it has closed', async () => {
+  it('shows "Nobody answered" for a closed question without answers', async () => {
     respondWithThread({ closes_at: getTimestamp(-HOUR_MS) });
 
     await openThread();
@@ -126,7 +126,7 @@ describe('reading a thread', () => {
     expect(screen.getByText(/Nobody answered/)).toBeOnTheScreen();
   });
 
-  it('turns read-only when the asker closes it', async () => {
+  it('removes the answer input on question:closed', async () => {
     await openThread();
 
     await publishEvent('question:closed', {
@@ -137,7 +137,7 @@ describe('reading a thread', () => {
     expect(screen.queryByLabelText('Your answer')).toBeNull();
   });
 
-  it('turns read-only on a phone whose clock is a minute behind', async () => {
+  it('removes the answer input on question:closed when the device clock is 1 minute behind', async () => {
     await openThread();
 
     await publishEvent('question:closed', {

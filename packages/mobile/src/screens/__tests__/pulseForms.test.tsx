@@ -67,7 +67,7 @@ describe('answering', () => {
     expect(screen.getByText(answer.text)).toBeOnTheScreen();
   });
 
-  it('keeps the text of a refused answer', async () => {
+  it('preserves the input after rate_limited', async () => {
     socketServer.responders.set('answer:new', () =>
       createErrorBody('rate_limited')
     );
@@ -93,7 +93,7 @@ describe('answering', () => {
     expect(ids).toEqual([ids[0], ids[0], ids[0], ids[0]]);
   });
 
-  it('tells a user 3 km away to get closer', async () => {
+  it('shows "Get closer to answer" 3 km from the question', async () => {
     await openThread();
 
     await moveDevice(offsetNorth(CITY_CENTER, 3_000));
@@ -101,7 +101,7 @@ describe('answering', () => {
     expect(screen.getByText('Get closer to answer')).toBeOnTheScreen();
   });
 
-  it('asks a signed-out user to sign in', async () => {
+  it('opens sign-in for a signed-out user', async () => {
     await openThread({ user: null });
 
     await pressControl('Sign in to answer');
@@ -146,7 +146,7 @@ describe('asking', () => {
     expect(screen.getByText('Closes in 1 hour')).toBeOnTheScreen();
   });
 
-  it('requests the notification permission for its answers', async () => {
+  it('requests the notification permission after the question is created', async () => {
     device.notifications.hasPermission.mockResolvedValue(false);
     api.onPost('/questions').reply(201, question);
     await typeQuestion();
@@ -164,7 +164,7 @@ describe('asking', () => {
     expect(screen.getByText('Use at least 5 characters')).toBeOnTheScreen();
   });
 
-  it('asks at the manual area without a device position', async () => {
+  it('sends the position of the manual area without a device position', async () => {
     device.location.getPosition.mockRejectedValue(new LocationError('blocked'));
     await typeQuestion(question.text, {
       preferences: { manualPlace: CHICAGO },
@@ -178,7 +178,7 @@ describe('asking', () => {
     });
   });
 
-  it('offers sign-in when the session has ended meanwhile', async () => {
+  it('opens sign-in on the next submit after a 401', async () => {
     api.onPost('/questions').reply(401, createErrorBody('unauthenticated'));
     await typeQuestion();
     await pressControl('Ask people nearby');

@@ -48,7 +48,7 @@ describe('a notification switch', () => {
     expect(listRequests('patch', '/me')[0].body).toEqual(body);
   });
 
-  it('changes before the server answers', async () => {
+  it('changes before the response arrives', async () => {
     api.onPatch('/me').reply(withholdResponse);
     await openSettings();
 
@@ -66,7 +66,7 @@ describe('a notification switch', () => {
     expect(screen.getByRole('switch', { name: 'Follows' })).not.toBeChecked();
   });
 
-  it('is rolled back when refused', async () => {
+  it('is rolled back after a 500', async () => {
     api.onPatch('/me').reply(500, createErrorBody('internal_error'));
     await openSettings();
 
@@ -82,7 +82,7 @@ describe('the notification permission', () => {
     await openSettings();
   });
 
-  it('is not requested without an action of the user', () => {
+  it('is not requested when Settings opens', () => {
     expect(device.notifications.requestPermission).not.toHaveBeenCalled();
   });
 
@@ -100,7 +100,7 @@ describe('the notification permission', () => {
     expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('leads to the system settings after a denial', async () => {
+  it('calls openSystemSettings on "Open settings" after a denial', async () => {
     await pressControl('Allow');
 
     await pressControl('Open settings');
@@ -155,7 +155,7 @@ describe('the theme', () => {
 });
 
 describe('blocked users', () => {
-  it('leave the list when unblocked', async () => {
+  it('are removed from the list when unblocked', async () => {
     const author = createAuthor();
     api.onGet('/me/blocks').replyOnce(200, { users: [author] });
     api.onGet('/me/blocks').reply(withholdResponse);
@@ -248,7 +248,7 @@ describe('deleting the account', () => {
     await expectFinishedDeletion();
   });
 
-  it('finishes when the socket is refused before any response', async () => {
+  it('finishes when the socket handshake is rejected before any response', async () => {
     api.onPost('/me/deletion').reply(withholdResponse);
     await requestDeletion();
 

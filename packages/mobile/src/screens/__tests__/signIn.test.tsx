@@ -52,7 +52,7 @@ async function submitCode(code = '123456') {
 }
 
 describe('the e-mail step', () => {
-  it('names a malformed address beside the field', async () => {
+  it('shows a field error for a malformed address', async () => {
     await submitEmail('resident');
 
     expect(
@@ -60,7 +60,7 @@ describe('the e-mail step', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says how long to wait when rate limited', async () => {
+  it('shows "Try again in 20 min" for a 429 with Retry-After: 1200', async () => {
     api
       .onPost('/auth/codes')
       .reply(429, createErrorBody('rate_limited'), { 'retry-after': '1200' });
@@ -70,7 +70,7 @@ describe('the e-mail step', () => {
     expect(screen.getByText(/Try again in 20 min/)).toBeOnTheScreen();
   });
 
-  it('explains an error body that is not the API’s', async () => {
+  it('shows a generic error for a 502 without an API error body', async () => {
     api.onPost('/auth/codes').reply(502, { error: 'Bad Gateway' });
 
     await submitEmail();
@@ -78,7 +78,7 @@ describe('the e-mail step', () => {
     expect(screen.getByText(/can’t do that right now/)).toBeOnTheScreen();
   });
 
-  it('retries a slow request once', async () => {
+  it('retries once after a timeout', async () => {
     api.onPost('/auth/codes').timeout();
 
     await submitEmail();
@@ -115,13 +115,13 @@ describe('the code step', () => {
     expect(listRequests('post', '/auth/sessions')[0].body.code).toBe('123456');
   });
 
-  it('names the recipient without its +tag', async () => {
+  it('shows the recipient without its +tag', async () => {
     await submitEmail('resident+app@example.org');
 
     expect(screen.getByText(/code to resident@example.org/)).toBeOnTheScreen();
   });
 
-  it('names a wrong code', async () => {
+  it('shows the error for invalid_code', async () => {
     api.onPost('/auth/sessions').reply(400, createErrorBody('invalid_code'));
 
     await submitCode();
@@ -181,7 +181,7 @@ describe('the handle step', () => {
     await pressControl('Continue');
   }
 
-  it('names a taken handle', async () => {
+  it('shows the error for handle_taken', async () => {
     api.onPatch('/me').reply(409, createErrorBody('handle_taken'));
 
     await submitHandle();
@@ -224,7 +224,7 @@ describe('a 401', () => {
     expect(await device.tokenStorage.loadToken()).toBeNull();
   });
 
-  it('makes the next action ask for sign-in', async () => {
+  it('opens sign-in on the next vote', async () => {
     await pressControl(/^Confirm, 0,/);
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
@@ -240,7 +240,7 @@ describe('the end of a session', () => {
     await setAppState('active');
   }
 
-  it('discards a response to the account that arrives later', async () => {
+  it('discards a vote response that arrives after a 401', async () => {
     const respond = deferResponses(api.onPut(voteUrl));
     await renderApp();
     await pressControl(/^Confirm, 0,/);
@@ -251,7 +251,7 @@ describe('the end of a session', () => {
     expect(screen.queryByText('Confirmed')).toBeNull();
   });
 
-  it('leaves none of the account’s votes in the signed-out feed', async () => {
+  it('stores no post with the account’s vote under account/signed-out', async () => {
     acceptCodeAs(createUser());
     await submitEmail();
     api

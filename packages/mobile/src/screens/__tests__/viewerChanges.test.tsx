@@ -64,7 +64,7 @@ describe('signing in from a tap on Confirm', () => {
     ).toBeSelected();
   });
 
-  it('keeps the list mounted, and with it the scroll position', async () => {
+  it('does not remount the feed list', async () => {
     const list = screen.getByTestId('feed-list');
 
     await confirmAndSignIn();

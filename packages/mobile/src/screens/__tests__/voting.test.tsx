@@ -56,7 +56,7 @@ function getCard() {
 }
 
 describe('casting a vote', () => {
-  it('turns the badge to Verified on the third confirmation', async () => {
+  it('changes the badge to Verified on the third confirmation', async () => {
     await renderApp();
 
     await pressControl(/^Confirm, 2,/);
@@ -125,17 +125,17 @@ describe('a vote that waits for a position fix', () => {
     expect(screen.getByRole('button', { name: /^Confirm, 2,/ })).toBeBusy();
   });
 
-  it('leaves the badge Unverified', () => {
+  it('does not change the Unverified badge', () => {
     expect(getCard().getByText('Unverified')).toBeOnTheScreen();
   });
 
-  it('is not called counted on a second tap', async () => {
+  it('does not show "Your vote is counted" on a second tap', async () => {
     await pressControl(/^Confirm, 2,/);
 
     expect(screen.queryByText(/Your vote is counted/)).toBeNull();
   });
 
-  it('leaves the shared text Unverified', async () => {
+  it('does not change the state in the shared text', async () => {
     await pressPostCard('Tacos on Damen');
 
     await pressControl('Share');
@@ -158,7 +158,7 @@ describe('a stored vote that differs from the card', () => {
     await renderApp();
   });
 
-  it('shows after its response was lost', async () => {
+  it('is shown after a network error on the vote request', async () => {
     api.onPut(voteUrl).networkError();
 
     await pressControl(/^Dispute, 0,/);
@@ -168,7 +168,7 @@ describe('a stored vote that differs from the card', () => {
     ).toBeSelected();
   });
 
-  it('shows after the event of a change on a second phone', async () => {
+  it('is shown after post:state for a vote from a second device', async () => {
     await publishEvent(
       'post:state',
       createStateEvent(disputedPost, { revision: 2 })
@@ -188,7 +188,7 @@ describe('a stored vote that differs from the card', () => {
   });
 });
 
-describe('a refused vote', () => {
+describe('a vote rejected with vote_distance_exceeded', () => {
   beforeEach(() =>
     api.onPut(voteUrl).reply(403, createErrorBody('vote_distance_exceeded'))
   );
@@ -226,7 +226,7 @@ describe('a refused vote', () => {
     }
   );
 
-  it('shows its reason', async () => {
+  it('shows "Too far to verify"', async () => {
     await renderApp();
 
     await pressControl(/^Confirm, 2,/);
@@ -236,7 +236,7 @@ describe('a refused vote', () => {
 });
 
 describe('when voting is not possible', () => {
-  it('asks to turn on location without the permission', async () => {
+  it('shows "Turn on location" when the permission is blocked', async () => {
     device.location.requestPosition.mockRejectedValue(
       new LocationError('blocked')
     );
@@ -247,7 +247,7 @@ describe('when voting is not possible', () => {
     expect(screen.getByText('Turn on location')).toBeOnTheScreen();
   });
 
-  it('asks for precise location when accuracy is worse than 1 km', async () => {
+  it('shows "Turn on precise location" for an accuracy of 1,001 m', async () => {
     device.location.requestPosition.mockResolvedValue(
       createFix(CITY_CENTER, 1_001)
     );
@@ -258,7 +258,7 @@ describe('when voting is not possible', () => {
     expect(screen.getByText('Turn on precise location')).toBeOnTheScreen();
   });
 
-  it('keeps following the device when reading the position times out', async () => {
+  it('still shows "Near you" after requestPosition times out', async () => {
     device.location.requestPosition.mockRejectedValue(
       new LocationError('timeout')
     );

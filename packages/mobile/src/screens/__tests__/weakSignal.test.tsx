@@ -12,7 +12,7 @@ import {
   renderApp,
 } from '../../__tests__/support/testApp';
 
-it('asks a voter to try again when precise access gives only a coarse fix', async () => {
+it('shows the retry error to a voter whose fix has isSignalWeak', async () => {
   device.location.requestPosition.mockResolvedValue({
     ...createFix(CITY_CENTER, 1_500),
     isSignalWeak: true,

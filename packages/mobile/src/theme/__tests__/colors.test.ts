@@ -37,8 +37,11 @@ function listTextPairs({ colors, categoryColors }) {
 it.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
-])('keeps a text contrast of 4.5 in the %s theme', (_name, theme) => {
-  expect(
-    listTextPairs(theme).filter(pair => calculateContrast(pair) < 4.5)
-  ).toEqual([]);
-});
+])(
+  'has a text contrast ratio of at least 4.5 in the %s theme',
+  (_name, theme) => {
+    expect(
+      listTextPairs(theme).filter(pair => calculateContrast(pair) < 4.5)
+    ).toEqual([]);
+  }
+);

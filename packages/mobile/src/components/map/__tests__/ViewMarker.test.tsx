@@ -13,7 +13,7 @@ function DeviceProvider({ children }) {
   );
 }
 
-it('takes a new snapshot when the theme changes', () => {
+it('sets tracksViewChanges when the theme changes', () => {
   jest.useFakeTimers();
   const useTheme = jest
     .spyOn(themeContext, 'useTheme')

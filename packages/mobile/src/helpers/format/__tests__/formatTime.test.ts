@@ -29,6 +29,6 @@ it('rounds 59.6 minutes to an hour, not to 60 minutes', () => {
   expect(formatDuration(59.6 * MINUTE_MS)).toBe('1 hour');
 });
 
-it('reads a timestamp slightly ahead of the phone’s clock as just now', () => {
+it('formats a timestamp 5 s in the future as "just now"', () => {
   expect(formatAge(getTimestamp(5_000), clock)).toBe('just now');
 });

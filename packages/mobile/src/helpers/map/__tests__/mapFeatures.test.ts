@@ -6,7 +6,7 @@ import {
 } from '../../../__tests__/support/mapFactories';
 import { chooseMapFeatures } from '../mapFeatures';
 
-/** On the largest phone. At zoom 13 a point is 14 m. */
+/** A 430 by 932 point viewport. At zoom 13 a point is 14 m. */
 function createViewport({ zoom = 13, center = CITY_CENTER } = {}) {
   const longitudeDelta = (430 * 360) / (256 * 2 ** zoom);
   return { center, longitudeDelta, width: 430, height: 932 };
@@ -28,7 +28,7 @@ describe('clusters', () => {
     expect(listMarkers(pins)).toEqual(['cluster of 3']);
   });
 
-  it('separates them at a higher zoom', () => {
+  it('returns 3 separate pins at zoom 17', () => {
     expect(listMarkers(pins, createViewport({ zoom: 17 }))).toEqual([
       'pin of 1',
       'pin of 1',
@@ -36,7 +36,7 @@ describe('clusters', () => {
     ]);
   });
 
-  it('keeps the selected pin out of its cluster', () => {
+  it('excludes the selected pin from its cluster', () => {
     expect(listMarkers(pins, createViewport(), [pins[0].id])).toEqual([
       'cluster of 2',
       'pin of 1',
@@ -87,7 +87,7 @@ describe('sensitive posts', () => {
 });
 
 describe('the viewport', () => {
-  it('leaves out a pin far off screen', () => {
+  it('omits a pin 9.5 km from its center', () => {
     const pin = createPin({ position: offsetPosition(CITY_CENTER, 9_500, 90) });
 
     expect(listMarkers([pin])).toEqual([]);
@@ -109,7 +109,7 @@ describe.each([0, 10, 50, 100])(
     const zooms = Array.from({ length: 41 }, (_, index) => 1 + index / 2);
 
     it.each([1_000, 10_000])(
-      'within %i m take at most 98 markers and circles at any zoom',
+      'within %i m produce at most 98 markers and circles at any zoom',
       radiusM => {
         const pins = createDensePins({ radiusM, sensitivePercent });
 

@@ -2,7 +2,7 @@ import { createPin } from '../../../__tests__/support/mapFactories';
 import { getPrimaryPin } from '../pinGroups';
 
 describe('a group’s primary pin', () => {
-  it('is the most trusted one', () => {
+  it('is the verified one among verified, unverified and disputed pins', () => {
     const pins = [
       createPin({ category: 'safety', state: 'disputed' }),
       createPin({ category: 'other', state: 'verified' }),
@@ -16,9 +16,12 @@ describe('a group’s primary pin', () => {
     ['safety', ['lost_pet', 'safety']],
     ['lost_pet', ['deal', 'lost_pet']],
     ['deal', ['other', 'deal', 'event']],
-  ])('is %s among the equally trusted %j', (expectedCategory, categories) => {
-    const pins = categories.map(category => createPin({ category }));
+  ])(
+    'has the category %s among the unverified pins %j',
+    (expectedCategory, categories) => {
+      const pins = categories.map(category => createPin({ category }));
 
-    expect(getPrimaryPin({ pins }).category).toBe(expectedCategory);
-  });
+      expect(getPrimaryPin({ pins }).category).toBe(expectedCategory);
+    }
+  );
 });

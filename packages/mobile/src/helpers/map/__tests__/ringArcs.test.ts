@@ -7,13 +7,13 @@ function createPins(counts) {
   );
 }
 
-it('gives a single state the whole ring', () => {
+it('returns one full-length arc for pins of one state', () => {
   expect(calculateRingArcs(createPins({ verified: 4 }), 100)).toEqual([
     { state: 'verified', start: 0, length: 100 },
   ]);
 });
 
-it('divides the ring by count, with gaps between the states', () => {
+it('returns arcs proportional to the counts, with gaps between the states', () => {
   const pins = createPins({ disputed: 1, verified: 2 });
 
   expect(calculateRingArcs(pins, 100)).toEqual([
@@ -22,7 +22,7 @@ it('divides the ring by count, with gaps between the states', () => {
   ]);
 });
 
-it('keeps one disputed post among 999 verified ones visible', () => {
+it('returns an arc of about 3% for 1 disputed pin among 1,000', () => {
   const pins = createPins({ verified: 999, disputed: 1 });
 
   expect(calculateRingArcs(pins, 100)[1].length).toBeCloseTo(3.09);

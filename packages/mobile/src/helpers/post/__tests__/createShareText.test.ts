@@ -8,7 +8,7 @@ function listLines(fields) {
   return createShareText(post, CLOCK, 'https://example.org').split('\n');
 }
 
-it('holds the text, summary, dated times and state, and ends with the link', () => {
+it('contains the text, summary, dated times and state, and ends with the link', () => {
   const lines = listLines({
     body: 'By the fountain.',
     details: { cuisine: 'Tacos', queue_length: 'none' },
@@ -35,17 +35,17 @@ it.each([
   ],
   ['lost_pet', { contact_text: '555-0142' }, 'Contact: 555-0142'],
   ['deal', { coupon_code: 'BEAN' }, 'Code: BEAN'],
-])('writes the %s details %j as %j', (category, details, expectedLine) => {
+])('formats the %s details %j as %j', (category, details, expectedLine) => {
   expect(listLines({ category, details })).toContain(expectedLine);
 });
 
-it('dates ends_at when it is on another day', () => {
+it('includes the date of ends_at when it is on another day', () => {
   expect(listLines({ ends_at: '2026-06-16T14:00:00Z' })).toContain(
     'Mon, Jun 15, 12:00 PM to Tue, Jun 16, 9:00 AM'
   );
 });
 
-it('omits the true position when an author shares a sensitive post', () => {
+it('omits the exact position when an author shares a sensitive post', () => {
   const lines = listLines({
     is_sensitive: true,
     lat: 41.90123,

@@ -45,7 +45,7 @@ describe('summarizePost', () => {
       'Free · Wheelchair accessible',
     ],
     ['other', {}, ''],
-  ])('summarises %s %j', (category, details, expected) => {
+  ])('summarizes %s %j as %j', (category, details, expected) => {
     expect(summarizePost({ category, details })).toBe(expected);
   });
 });
@@ -62,7 +62,7 @@ describe('describeMissingConfirmations', () => {
     ],
     [3, 0, null],
   ])(
-    'describes %i confirmations and %i disputes',
+    'describes %i confirmations and %i disputes as %j',
     (confirm_count, dispute_count, expected) => {
       expect(
         describeMissingConfirmations({ confirm_count, dispute_count })

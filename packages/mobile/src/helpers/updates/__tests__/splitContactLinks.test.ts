@@ -8,7 +8,7 @@ it.each([
   ['312.555.0142 / m@example.org', ['tel:3125550142', 'mailto:m@example.org']],
   ['Knock at 1420 N Hoyne, 9-5', []],
   ['@maple_walks', []],
-])('finds in %j the links %j', (contactText, expectedUrls) => {
+])('splits %j into parts with the links %j', (contactText, expectedUrls) => {
   const parts = splitContactLinks(contactText);
 
   expect(parts.flatMap(part => part.url ?? [])).toEqual(expectedUrls);

@@ -77,7 +77,7 @@ describe('an unsent draft', () => {
     expect(await readDraft(USER_ID)).toBeNull();
   });
 
-  it('would load as unconfirmed if the app were killed during the request', async () => {
+  it('is stored as unconfirmed during the request', async () => {
     let storedDraft;
     api.onPost('/posts').reply(async request => {
       storedDraft = await readDraft(USER_ID);

@@ -41,7 +41,7 @@ it('spreads the refetches of 200 clients over more than 5 s after a restart', as
   expect(Math.max(...times) - Math.min(...times)).toBeGreaterThan(5_000);
 });
 
-it('sends only the difference when a subscriber changes rooms, leaves first', async () => {
+it('emits room:leave and then room:join for the changed rooms only', async () => {
   const client = await connectClient();
   await subscribe(client, 'feed', ['area:1', 'area:2']);
 

@@ -41,7 +41,7 @@ const operationArbitrary = fc.record({
   kind: fc.constantFrom('confirm', 'confirm', 'dispute'),
 });
 
-/** Each operation changes the model and returns the deliveries that it causes. */
+/** Each operation mutates the model and returns callbacks that deliver its messages. */
 function createServerModel() {
   const rows = Object.fromEntries(
     POST_IDS.map(id => [
@@ -68,7 +68,7 @@ function createServerModel() {
     );
   }
 
-  /** Sends the request now, and returns the delivery of its response. */
+  /** Calls `sendRequest`, and returns a callback that delivers `response`. */
   function deferResponse(fetchList, response, sendRequest) {
     let respond;
     fetchList.mockReturnValueOnce(new Promise(resolve => (respond = resolve)));
@@ -139,7 +139,7 @@ it('shows the server’s cards and pins after any order of responses, events, vo
       async (operations, generate) => {
         resetPostStore('viewer');
         const server = createServerModel();
-        // The store must converge without the help of a reload.
+        // The store must converge even if every refetch fails.
         findPost.mockRejectedValue(new Error('The request failed'));
         const deliveries = [
           ...server.requestFeed(),

@@ -53,7 +53,7 @@ describe('mergePosts', () => {
     expect(getStoredPost()).toBeUndefined();
   });
 
-  it('takes the title of a late edit and keeps the state of a newer pin', () => {
+  it('merges the title of an older edit with the state of a newer pin', () => {
     storePost(post);
     mergePosts(
       [createPin({ id: post.id, state: 'verified', revision: 4 })],
@@ -68,7 +68,7 @@ describe('mergePosts', () => {
     });
   });
 
-  it('keeps viewer_vote when a newer event carries the signed-out view', () => {
+  it('preserves viewer_vote when a newer event contains the signed-out view', () => {
     storePost({ ...post, viewer_vote: 'confirm' });
 
     applyPostEvent({ ...post, revision: 1 });
@@ -76,7 +76,7 @@ describe('mergePosts', () => {
     expect(getStoredPost().viewer_vote).toBe('confirm');
   });
 
-  it('takes viewer_vote from a response at the revision of an earlier event', () => {
+  it('applies viewer_vote from a response with the same revision as an earlier event', () => {
     applyPostEvent({ ...post, revision: 1 });
 
     storePost({ ...post, viewer_vote: 'confirm', revision: 1 });
@@ -93,7 +93,7 @@ describe('mergePosts', () => {
     expect(getStoredPost().viewer_vote).toBeNull();
   });
 
-  it('keeps the identity of a post that a response leaves unchanged', () => {
+  it('preserves the object identity of a post when a response has equal values', () => {
     storePost(post);
     const storedPost = getStoredPost();
 
@@ -134,7 +134,7 @@ describe('applyBlock', () => {
   it.each([
     ['questions', { questions: [{ author }] }],
     ['thread', { author: createAuthor(), answers: [{ author }] }],
-  ])('clears a cached %s query that holds the author', async (key, data) => {
+  ])('clears a cached %s query that contains the author', async (key, data) => {
     const queryClient = new QueryClient();
     queryClient.setQueryData([key], data);
 
