@@ -61,19 +61,7 @@ export interface MapResponse {
   room_ids: string[];
 }
 
-export type AlertPost = Pick<
-  Post,
-  | 'id'
-  | 'author'
-  | 'category'
-  | 'title'
-  | 'state'
-  | 'display_lat'
-  | 'display_lng'
-  | 'starts_at'
-  | 'ends_at'
-  | 'created_at'
->;
+export type AlertPost = MapPin & Pick<Post, 'title' | 'created_at'>;
 
 /** GET /alerts */
 export interface AlertsResponse {

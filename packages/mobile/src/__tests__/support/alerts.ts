@@ -1,6 +1,7 @@
 // A safety post, and the mocks and events for tests of alerts and notifications.
 
 import { AREA_ROOM_ID, createPost } from './factories';
+import { convertToPin } from './mapFactories';
 import { api, device, socketServer, triggerEvent } from './testApp';
 
 export function createSafetyPost(fields = {}) {
@@ -15,7 +16,15 @@ export function createSafetyPost(fields = {}) {
 export function mockAlerts(posts, truncated_categories = []) {
   api
     .onGet('/alerts')
-    .reply(200, { posts, truncated_categories, room_ids: [AREA_ROOM_ID] });
+    .reply(200, {
+      posts: posts.map(post => ({
+        ...convertToPin(post),
+        title: post.title,
+        created_at: post.created_at,
+      })),
+      truncated_categories,
+      room_ids: [AREA_ROOM_ID],
+    });
 }
 
 /** Serves `notifications` in pages of `pageSize`, and marks them read as the server does. */

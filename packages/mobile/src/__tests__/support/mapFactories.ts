@@ -7,7 +7,7 @@ const GOLDEN_ANGLE_DEGREES = 137.508;
 /** The distance between the centers of neighboring resolution-8 cells. */
 const CELL_SPACING_M = 920;
 
-function convertToPin(post) {
+export function convertToPin(post) {
   return {
     id: post.id,
     author_id: post.author_id ?? post.author.id,

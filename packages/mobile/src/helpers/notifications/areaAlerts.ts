@@ -6,14 +6,15 @@ import {
   NOTIFICATION_RETENTION_MS,
   POST_KIND_DEFINITIONS,
   type AlertPost,
-  type AlertsResponse,
   type AreaQuery,
+  type Category,
   type UserNotification,
 } from '@hereabouts/shared';
 
 export interface StoredAlert extends Pick<
   AlertPost,
   | 'id'
+  | 'author_id'
   | 'category'
   | 'title'
   | 'display_lat'
@@ -21,14 +22,19 @@ export interface StoredAlert extends Pick<
   | 'ends_at'
   | 'created_at'
 > {
-  author_id: string;
   is_read: boolean;
+}
+
+export interface AlertList {
+  postIds: string[];
+  truncatedCategories: Category[];
+  roomIds: string[];
 }
 
 export interface AreaSnapshot {
   area: AreaQuery;
-  response: AlertsResponse;
-  /** The posts of `response` that raise an alert for this user. */
+  list: AlertList;
+  /** The posts of `list` that raise an alert for this user. */
   matchingPosts: AlertPost[];
   now: Date;
 }
@@ -52,35 +58,33 @@ export function compareNewestFirst(
 }
 
 function toStoredAlert(post: AlertPost, is_read: boolean): StoredAlert {
-  const { id, category, title, display_lat, display_lng, ends_at, created_at } =
-    post;
   return {
-    id,
-    category,
-    title,
-    display_lat,
-    display_lng,
-    ends_at,
-    created_at,
-    author_id: post.author.id,
+    id: post.id,
+    author_id: post.author_id,
+    category: post.category,
+    title: post.title,
+    display_lat: post.display_lat,
+    display_lng: post.display_lng,
+    ends_at: post.ends_at,
+    created_at: post.created_at,
     is_read,
   };
 }
 
-/** True if the post was deleted, hidden, closed or blocked before its `ends_at`. */
-function isWithdrawn(
+/** Returns true if `list` omits a live post of its area, whose event was missed. */
+function isMissingFromList(
   alert: StoredAlert,
-  { area, response, now }: AreaSnapshot
+  { area, list, now }: AreaSnapshot
 ): boolean {
   return (
-    !response.truncated_categories.includes(alert.category) &&
+    !list.truncatedCategories.includes(alert.category) &&
     isInArea(alert, area) &&
     new Date(alert.ends_at) > now &&
-    !response.posts.some(post => post.id === alert.id)
+    !list.postIds.includes(alert.id)
   );
 }
 
-/** Adds the new alerts of `snapshot`, updates edited ones and drops withdrawn ones. */
+/** Adds the new alerts of `snapshot`, updates edited ones and drops missing ones. */
 export function reconcileAlerts(
   alerts: StoredAlert[],
   snapshot: AreaSnapshot
@@ -96,7 +100,7 @@ export function reconcileAlerts(
     .filter(
       alert =>
         Date.parse(alert.created_at) >= minCreationTimeMs &&
-        !isWithdrawn(alert, snapshot)
+        !isMissingFromList(alert, snapshot)
     )
     .sort(compareNewestFirst)
     .slice(0, MAX_STORED_ALERT_COUNT);

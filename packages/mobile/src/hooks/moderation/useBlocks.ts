@@ -45,7 +45,7 @@ export function useBlockAuthor(onBlocked?: () => void) {
     onSuccess(_result, author) {
       showToast(`Blocked @${author.handle}.`);
       onBlocked?.();
-      void applyBlock(queryClient, author.id);
+      applyBlock(queryClient, author.id);
     },
     onError: showError,
   });

@@ -1,10 +1,11 @@
-// Area alerts: safety posts and followed topics around the user, on any screen.
+// Hooks that query, display and store area alerts for safety posts and followed topics.
 
-import type {
-  AlertPost,
-  AlertsResponse,
-  Category,
-  Position,
+import {
+  getTabWindow,
+  isInTabWindow,
+  type Category,
+  type FeedTab,
+  type Position,
 } from '@hereabouts/shared';
 import {
   keepPreviousData,
@@ -21,21 +22,30 @@ import { useSession } from '../../context/SessionContext';
 import {
   isInArea,
   reconcileAlerts,
+  type AlertList,
 } from '../../helpers/notifications/areaAlerts';
-import { fetchAlerts } from '../../services/api/notifications';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
+import {
+  loadAlertList,
+  selectAlertPosts,
+  selectWithdrawnAlertIds,
+} from '../../services/notifications/alertPosts';
 import type { NotificationPresenter } from '../../services/notifications/notificationPresenter';
-import { updateStoredAlerts } from '../../services/storage/storedAlerts';
+import {
+  createStoredAlertsOptions,
+  updateStoredAlerts,
+} from '../../services/storage/storedAlerts';
 import { getNow } from '../../services/stores/clock';
 import { updateQueries } from '../../services/stores/updateQueries';
 import { useFollows } from '../follows/useFollows';
+import { usePostSelector } from '../post/usePostSelector';
 import {
   POLLING_INTERVAL_MS,
   useRooms,
   useSocketEvent,
 } from '../useLiveUpdates';
 
-/** The device's position, or else the manual area; null during the first position read. */
+/** Returns the device position or else the manual area; null until the first read settles. */
 export function useAlertCenter(): Position | null {
   const { center, fix, failure } = useLocation();
   const searchArea = useSearchArea();
@@ -44,21 +54,40 @@ export function useAlertCenter(): Position | null {
   return hasRequestedLocation && !failure ? null : searchArea.center;
 }
 
-/** GET /alerts for the search radius around `center`. Events add posts of any area. */
-export function useAlertsQuery(center: Position | null) {
+/** Queries the AlertList around `center`. post:created adds ids from any area. */
+function useAlertsQuery(center: Position | null) {
   const { radiusKm } = useSearchArea();
   const { isConnected } = useRealtime();
   const userId = useSession().user?.id;
   const area = center && { ...center, radius_km: radiusKm };
   const query = useQuery({
     queryKey: [QUERY_KEYS.alerts, userId, area],
-    queryFn: area ? () => fetchAlerts(area) : skipToken,
+    queryFn: area ? () => loadAlertList(area) : skipToken,
     placeholderData: keepPreviousData,
     refetchInterval: !isConnected && POLLING_INTERVAL_MS,
   });
-  useRooms(area ? query.data?.room_ids : [], () => void query.refetch());
+  useRooms(area ? query.data?.roomIds : [], () => void query.refetch());
 
   return { area, query };
+}
+
+/** Counts the safety posts of `tab` in the search area. */
+export function useSafetyPostCount(tab: FeedTab) {
+  const { area, query } = useAlertsQuery(useSearchArea().center);
+  const postCount = usePostSelector((state, now) => {
+    if (!area) return 0;
+    const tabWindow = getTabWindow(tab, now);
+    return selectAlertPosts(state, query.data?.postIds).filter(
+      post =>
+        post.category === 'safety' &&
+        isInArea(post, area) &&
+        isInTabWindow(post, tabWindow)
+    ).length;
+  });
+  return {
+    postCount,
+    isTruncated: query.data?.truncatedCategories.includes('safety') ?? false,
+  };
 }
 
 function useFollowedTopics(): Category[] {
@@ -68,73 +97,63 @@ function useFollowedTopics(): Category[] {
   );
 }
 
-/** Applies post events to every cached GET /alerts. */
-function useAlertPostEvents(followedTopics: Category[]): void {
+/** Deletes a stored alert as soon as the post store reports its post as withdrawn. */
+function useWithdrawnAlertRemoval(userId: string | null): void {
   const queryClient = useQueryClient();
-
-  function updatePosts(update: (posts: AlertPost[]) => AlertPost[]): void {
-    updateQueries<AlertsResponse>(queryClient, [QUERY_KEYS.alerts], data => ({
-      ...data,
-      posts: update(data.posts),
-    }));
-  }
-  function isCached(postId: string): boolean {
-    return queryClient
-      .getQueriesData<AlertsResponse>({ queryKey: [QUERY_KEYS.alerts] })
-      .some(([, data]) => data?.posts.some(({ id }) => id === postId));
-  }
-  function replacePost(postId: string, replacements: AlertPost[]): void {
-    if (isCached(postId))
-      updatePosts(posts =>
-        posts.flatMap(post => (post.id === postId ? replacements : post))
+  const storedAlerts = useQuery(createStoredAlertsOptions(userId)).data ?? [];
+  const withdrawnIds = usePostSelector((state, now) =>
+    selectWithdrawnAlertIds(state, storedAlerts, now)
+  );
+  useEffect(() => {
+    if (withdrawnIds.length > 0)
+      void updateStoredAlerts(queryClient, userId, alerts =>
+        alerts.filter(alert => !withdrawnIds.includes(alert.id))
       );
-  }
-
-  useSocketEvent('post:created', post => {
-    if (post.category === 'safety' || followedTopics.includes(post.category))
-      updatePosts(posts => [post, ...posts.filter(({ id }) => id !== post.id)]);
-  });
-  useSocketEvent('post:updated', post => replacePost(post.id, [post]));
-  useSocketEvent('post:state', event => {
-    if ('id' in event) replacePost(event.id, [event]);
-  });
-  useSocketEvent('post:removed', event => replacePost(event.post_id, []));
+  }, [queryClient, userId, withdrawnIds]);
 }
 
-/** Stores and presents each new alert. Mounted once, for all screens. */
+/** Stores and displays each new alert. Mount it once. */
 export function useAreaAlerts(presenter: NotificationPresenter): void {
   const queryClient = useQueryClient();
   const { user } = useSession();
+  const userId = user?.id ?? null;
   const { preferences } = usePreferences();
   const followedTopics = useFollowedTopics();
   const { area, query } = useAlertsQuery(useAlertCenter());
-  useAlertPostEvents(followedTopics);
+  useWithdrawnAlertRemoval(userId);
+
+  useSocketEvent('post:created', ({ id, category }) => {
+    if (category === 'safety' || followedTopics.includes(category))
+      updateQueries<AlertList>(queryClient, [QUERY_KEYS.alerts], list => ({
+        ...list,
+        postIds: [...new Set([id, ...list.postIds])],
+      }));
+  });
 
   const categories = user?.notify_follows ? [...followedTopics] : [];
   if (user?.notify_safety ?? preferences.hasSignedOutSafetyAlerts)
     categories.push('safety');
 
-  const raiseAlerts = useEffectEvent((response: AlertsResponse) => {
-    if (!area) return;
-    const now = getNow();
-    const matchingPosts = response.posts.filter(
+  // A stale cached list would omit newer alerts, and reconcileAlerts would drop them.
+  const list = query.isFetchedAfterMount ? query.data : undefined;
+  const matchingPosts = usePostSelector((state, now) =>
+    selectAlertPosts(state, list?.postIds).filter(
       post =>
         categories.includes(post.category) &&
+        area !== null &&
         isInArea(post, area) &&
         new Date(post.ends_at) > now &&
         post.state !== 'disputed' &&
-        post.author.id !== user?.id
-    );
+        post.author_id !== userId
+    )
+  );
+
+  const raiseAlerts = useEffectEvent(() => {
+    if (!area || !list) return;
     void presenter.presentAlerts(matchingPosts);
-    void updateStoredAlerts(queryClient, user?.id ?? null, alerts =>
-      reconcileAlerts(alerts, { area, response, matchingPosts, now })
+    void updateStoredAlerts(queryClient, userId, alerts =>
+      reconcileAlerts(alerts, { area, list, matchingPosts, now: getNow() })
     );
   });
-
-  // An outdated response from the cache would make newer alerts look withdrawn.
-  const response = query.isFetchedAfterMount ? query.data : undefined;
-  const categoryList = categories.join();
-  useEffect(() => {
-    if (response) raiseAlerts(response);
-  }, [response, categoryList]);
+  useEffect(() => raiseAlerts(), [list, matchingPosts]);
 }

@@ -89,7 +89,11 @@ describe('an area alert in Notifications', () => {
     await renderApp();
     await openNotifications();
 
-    await publishAreaEvent('post:updated', { ...post, title: 'Wire down' });
+    await publishAreaEvent('post:updated', {
+      ...post,
+      title: 'Wire down',
+      revision: 1,
+    });
 
     expect(listCardLabels()).toEqual([
       'Unread, Safety alert nearby, Wire down, just now',
@@ -120,6 +124,59 @@ describe('an area alert in Notifications', () => {
 
     expect(screen.queryByText('Underpass is flooded')).toBeNull();
     expect(screen.getByText('Wire down')).toBeOnTheScreen();
+  });
+
+  it('keeps the title of revision 2 when post:updated with revision 1 arrives later', async () => {
+    mockAlerts([{ ...post, title: 'Wire down', revision: 2 }]);
+    await renderApp();
+    await openNotifications();
+
+    await publishAreaEvent('post:updated', { ...post, revision: 1 });
+
+    expect(listCardLabels()).toEqual([
+      'Unread, Safety alert nearby, Wire down, just now',
+    ]);
+  });
+
+  it('is deleted after post:removed when the response is truncated', async () => {
+    mockAlerts([post], ['safety']);
+    await renderApp();
+    await openNotifications();
+
+    await publishAreaEvent('post:removed', { post_id: post.id, revision: 1 });
+
+    expect(screen.getByText('No notifications yet')).toBeOnTheScreen();
+  });
+
+  it('is deleted when GET /posts/:id returns 404', async () => {
+    api.onGet(`/posts/${post.id}`).reply(404, { error: { code: 'not_found' } });
+    await renderApp();
+    await openNotifications();
+
+    await pressControl(/Underpass is flooded/);
+    await pressControl('Back');
+
+    expect(screen.getByText('No notifications yet')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a block of its author while GET /alerts is pending', async () => {
+    mockAlerts([
+      post,
+      createSafetyPost({ title: 'Wire down', author: post.author }),
+    ]);
+    api.onGet(`/posts/${post.id}`).reply(200, post);
+    api.onPut(`/me/blocks/${post.author.id}`).reply(204);
+    await renderApp();
+    api.onGet('/alerts').reply(() => new Promise(() => {}));
+    await restartApp();
+    await openNotifications();
+    await pressControl(/Underpass is flooded/);
+
+    await pressControl('Report or block');
+    await pressControl('Block @north_ave');
+    await pressControl('Block');
+
+    expect(screen.getByText('No notifications yet')).toBeOnTheScreen();
   });
 
   it('stays when a truncated response omits its post', async () => {

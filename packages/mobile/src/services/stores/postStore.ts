@@ -143,7 +143,7 @@ export function markPostsSaved(): void {
 export function isWholePost<Fields extends PostFields>(
   fields: Fields
 ): fields is Fields & Post {
-  return 'title' in fields;
+  return 'author' in fields;
 }
 
 /** Returns true if the post was deleted, or is hidden from the viewer. */
@@ -154,7 +154,7 @@ export function isPostRemoved(state: PostStoreState, postId: string): boolean {
   const { fields, fieldRevisions, status } = entry;
   const isOwnPost = isWholePost(fields) && fields.author.id === state.userId;
   // The server returns a hidden post whole to a moderator.
-  const isReadable = isOwnPost || fieldRevisions.title === fields.revision;
+  const isReadable = isOwnPost || fieldRevisions.author === fields.revision;
   return status === 'not_found' || (fields.state === 'hidden' && !isReadable);
 }
 

@@ -3,25 +3,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { fetchBlockedUsers } from '../api/blocks';
 import { updateStoredAlerts } from '../storage/storedAlerts';
-import { storedUser } from '../storage/storedSession';
 import { markPostsMissing, postStore } from './postStore';
 
-function removePostsByAuthors(authorIds: string[]): void {
-  const posts = [...postStore.getState().entries.values()]
+/** Removes the posts and the stored area alerts of `authorIds`. */
+function removeAuthors(queryClient: QueryClient, authorIds: string[]): void {
+  const { entries, userId } = postStore.getState();
+  const posts = [...entries.values()]
     .map(entry => entry.fields)
     .filter(post =>
       authorIds.some(id => 'author_id' in post && post.author_id === id)
     );
   markPostsMissing(posts, 'not_found');
-}
-
-async function removeAlertsByAuthor(
-  queryClient: QueryClient,
-  authorId: string
-): Promise<void> {
-  const user = await storedUser.load();
-  await updateStoredAlerts(queryClient, user?.id ?? null, alerts =>
-    alerts.filter(alert => alert.author_id !== authorId)
+  void updateStoredAlerts(queryClient, userId, alerts =>
+    alerts.filter(alert => !authorIds.includes(alert.author_id))
   );
 }
 
@@ -34,17 +28,13 @@ async function refetchAllQueries(queryClient: QueryClient): Promise<void> {
 /**
  * Removes the content of `authorId` from every cache, so that it stays hidden offline.
  */
-export async function applyBlock(
-  queryClient: QueryClient,
-  authorId: string
-): Promise<void> {
-  removePostsByAuthors([authorId]);
+export function applyBlock(queryClient: QueryClient, authorId: string): void {
   for (const query of queryClient.getQueryCache().getAll()) {
     if (JSON.stringify(query.state.data ?? null).includes(authorId))
       query.reset();
   }
-  await refetchAllQueries(queryClient);
-  await removeAlertsByAuthor(queryClient, authorId);
+  void refetchAllQueries(queryClient);
+  removeAuthors(queryClient, [authorId]);
 }
 
 /** Refetches all queries: signed-out responses lack `viewer_vote` and ignore blocks. */
@@ -52,5 +42,8 @@ export async function applySignIn(queryClient: QueryClient): Promise<void> {
   void refetchAllQueries(queryClient);
   // If this fails, each list's next response still removes these posts.
   const blockedUsers = await fetchBlockedUsers().catch(() => []);
-  removePostsByAuthors(blockedUsers.map(user => user.id));
+  removeAuthors(
+    queryClient,
+    blockedUsers.map(user => user.id)
+  );
 }

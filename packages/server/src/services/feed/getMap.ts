@@ -13,6 +13,20 @@ import { formatTimestamp } from '../posts/postView';
 import { createPostSearch } from './postSearch';
 import { selectMatches } from './selectMatches';
 
+export const PIN_COLUMNS = [
+  'id',
+  'author_id',
+  'category',
+  'state',
+  'display_lat',
+  'display_lng',
+  'is_sensitive',
+  'h3_cell',
+  formatTimestamp('starts_at').as('starts_at'),
+  formatTimestamp('ends_at').as('ends_at'),
+  'revision',
+] as const;
+
 /** A truncated response holds the nearest pins, so that it favors no state. */
 export async function getMap(
   { clock, database, pool }: Dependencies,
@@ -29,19 +43,7 @@ export async function getMap(
           limit: MAX_MAP_PINS + 1,
         })
       )
-      .select([
-        'id',
-        'author_id',
-        'category',
-        'state',
-        'display_lat',
-        'display_lng',
-        'is_sensitive',
-        'h3_cell',
-        formatTimestamp('starts_at').as('starts_at'),
-        formatTimestamp('ends_at').as('ends_at'),
-        'revision',
-      ])
+      .select(PIN_COLUMNS)
       .$narrowType<{ state: TrustState }>()
   );
 

@@ -6,13 +6,14 @@ import {
   type AlertsResponse,
   type AreaQuery,
   type Category,
+  type TrustState,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
 import { executePrepared } from '../../db/executePrepared';
 import { measureDistanceM } from '../../db/geography';
-import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsWithin } from '../events/rooms';
+import { PIN_COLUMNS } from '../feed/getMap';
 import { filterPosts } from '../feed/postSearch';
 import { formatTimestamp } from '../posts/postView';
 
@@ -34,17 +35,11 @@ export async function listAlertPosts(
     window: { startsBefore, endsAfter: now },
   })
     .select([
-      'id',
-      selectAuthor('posts.author_id'),
-      'category',
+      ...PIN_COLUMNS,
       'title',
-      'state',
-      'display_lat',
-      'display_lng',
-      formatTimestamp('starts_at').as('starts_at'),
-      formatTimestamp('ends_at').as('ends_at'),
       formatTimestamp('created_at').as('created_at'),
     ])
+    .$narrowType<{ state: TrustState }>()
     .orderBy(measureDistanceM('display_position', query))
     .limit(sql.lit(MAX_POSTS_PER_CATEGORY + 1));
 
