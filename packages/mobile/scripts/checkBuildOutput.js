@@ -13,7 +13,7 @@ function readJson(directory, fileName) {
   return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
 }
 
-function reportFaults(description, names) {
+function reportErrors(description, names) {
   if (names.length === 0) return;
   console.error([`${description}:`, ...names].join('\n  '));
   process.exitCode = 1;
@@ -24,11 +24,11 @@ const libraries = Object.values(
   readJson(outputDirectory, 'autolinking.json').dependencies
 );
 
-reportFaults(
+reportErrors(
   `Libraries that are not autolinked on ${platform}`,
   findUnlinkedLibraries(libraries, platform)
 );
-reportFaults(
+reportErrors(
   `Libraries without generated code on ${platform}`,
   findUngeneratedLibraries(
     libraries.map(library => readJson(library.root, 'package.json')),
@@ -37,7 +37,7 @@ reportFaults(
     })
   )
 );
-reportFaults(
+reportErrors(
   `Development or browser code in the ${platform} release bundle`,
   findForbiddenSources(
     readJson(outputDirectory, `${platform}.bundle.map`).sources,

@@ -3,20 +3,14 @@
 import { useDeviceServices } from '../context/DeviceServicesContext';
 import { useFeedback } from '../context/FeedbackContext';
 import type { PhotoSource } from '../services/deviceServices';
+import { useSettingsPrompt } from './useSettingsPrompt';
 
 export function usePhotoPicker() {
-  const { photos: photoService, openSystemSettings } = useDeviceServices();
-  const { askConfirmation, showWarning } = useFeedback();
-
-  async function offerSettings(source: PhotoSource) {
-    const isConfirmed = await askConfirmation({
-      title: source === 'camera' ? 'Allow camera access' : 'Allow photo access',
-      message: 'Hereabouts only sees the photos that you add.',
-      confirmLabel: 'Open settings',
-      cancelLabel: 'Not now',
-    });
-    if (isConfirmed) await openSystemSettings();
-  }
+  const { photos: photoService } = useDeviceServices();
+  const { showWarning } = useFeedback();
+  const promptForSettings = useSettingsPrompt(
+    'Hereabouts only sees the photos that you add.'
+  );
 
   /** Resolves with an empty array if the picker is cancelled or cannot open. */
   async function pickPhotoUris(
@@ -24,7 +18,10 @@ export function usePhotoPicker() {
     maxCount: number
   ): Promise<string[]> {
     const result = await photoService.pickPhotos(source, maxCount);
-    if (result.status === 'permission_denied') await offerSettings(source);
+    if (result.status === 'permission_denied')
+      await promptForSettings(
+        source === 'camera' ? 'Allow camera access' : 'Allow photo access'
+      );
     if (result.status === 'camera_unavailable')
       showWarning('The camera isn’t available. Choose from your library.');
     return result.status === 'picked' ? result.uris : [];

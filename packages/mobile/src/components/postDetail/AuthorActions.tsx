@@ -39,9 +39,9 @@ export function AuthorActions({ post }: { post: Post }) {
     isOpen &&
     post.state === 'expired' &&
     getPrivateUpdateType(post) === 'sighting';
-  const hasMovedOn =
+  const isDeparted =
     post.state === 'expired' && post.close_reason === 'departed';
-  const hasPrompt = isPetStillMissing || hasMovedOn;
+  const hasPrompt = isPetStillMissing || isDeparted;
 
   return (
     <View style={styles.row}>

@@ -28,8 +28,8 @@ import { ShadedCircle } from '../map/ShadedCircle';
 import { ThemedMap } from '../map/ThemedMap';
 import { ViewMarker } from '../map/ViewMarker';
 
-const PIN_SURROUNDINGS_M = 250;
-const AREA_SURROUNDINGS_M = SENSITIVE_AREA_RADIUS_M * 1.2;
+const PIN_VIEW_RADIUS_M = 250;
+const AREA_VIEW_RADIUS_M = SENSITIVE_AREA_RADIUS_M * 1.2;
 
 export function PostLocation({ post }: { post: Post }) {
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ export function PostLocation({ post }: { post: Post }) {
       <ThemedMap
         initialRegion={getRegionAround(
           position,
-          post.is_sensitive ? AREA_SURROUNDINGS_M : PIN_SURROUNDINGS_M
+          post.is_sensitive ? AREA_VIEW_RADIUS_M : PIN_VIEW_RADIUS_M
         )}
         scrollEnabled={false}
         zoomEnabled={false}

@@ -24,7 +24,7 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
 
   function renderPhoto(photo: Photo, index: number) {
     const relativeRatio = photo.width / photo.height / frameRatio;
-    const isWhole =
+    const isLetterboxed =
       Math.min(relativeRatio, 1 / relativeRatio) < MIN_VISIBLE_FRACTION;
 
     return (
@@ -33,18 +33,18 @@ export function PostPhotos({ photos, height }: PostPhotosProps) {
         onPress={() =>
           navigation.navigate('PhotoViewer', { photos, initialIndex: index })
         }
-        style={[styles.photo, isWhole && { paddingTop: insets.top }]}
+        style={[styles.photo, isLetterboxed && { paddingTop: insets.top }]}
       >
         {/* The placeholder while loading, and the backdrop in `contain` mode. */}
         <ApiImage
           path={photo.thumbnail_url}
-          blurRadius={isWhole ? BACKDROP_BLUR_RADIUS : 0}
+          blurRadius={isLetterboxed ? BACKDROP_BLUR_RADIUS : 0}
           style={StyleSheet.absoluteFill}
         />
         <ApiImage
           testID="post-photo"
           path={photo.url}
-          resizeMode={isWhole ? 'contain' : 'cover'}
+          resizeMode={isLetterboxed ? 'contain' : 'cover'}
           style={styles.photo}
         />
       </Touchable>

@@ -3,9 +3,7 @@
 import type { PulseQuestion } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../helpers/format/formatText';
 import { formatAge } from '../../helpers/format/formatTime';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
@@ -14,6 +12,7 @@ import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { Touchable } from '../common/Touchable';
 import { HiddenNotice } from '../moderation/HiddenNotice';
+import { AnswerCountLabel } from '../pulse/AnswerCountLabel';
 import { QuestionStatus } from '../pulse/QuestionStatus';
 
 export function OwnQuestionCard({ question }: { question: PulseQuestion }) {
@@ -31,11 +30,7 @@ export function OwnQuestionCard({ question }: { question: PulseQuestion }) {
         <QuestionStatus question={question} />
         <AppText variant="cardTitle">{question.text}</AppText>
         <View style={styles.meta}>
-          <IconLabel
-            icon={MessageCircle}
-            label={formatCount(question.answer_count, 'answer')}
-            color={question.answer_count > 0 ? 'primary' : 'secondaryText'}
-          />
+          <AnswerCountLabel count={question.answer_count} />
           <IconLabel
             icon={Clock}
             label={`Asked ${formatAge(question.created_at, clock)}`}

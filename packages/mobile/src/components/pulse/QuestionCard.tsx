@@ -4,15 +4,13 @@ import type { PulseQuestion } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
 import { useDistanceFormat } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
-import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
-import { formatCount } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
+import { measureAnswerRange } from '../../helpers/pulse/questionStatus';
 import { useClock } from '../../hooks/useClock';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -21,6 +19,7 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
 import { Touchable } from '../common/Touchable';
+import { AnswerCountLabel } from './AnswerCountLabel';
 
 export function QuestionCard({ question }: { question: PulseQuestion }) {
   const navigation = useNavigation();
@@ -63,11 +62,7 @@ export function QuestionCard({ question }: { question: PulseQuestion }) {
         </View>
         <AppText variant="cardTitle">{question.text}</AppText>
         <View style={styles.meta}>
-          <IconLabel
-            icon={MessageCircle}
-            label={formatCount(question.answer_count, 'answer')}
-            color={question.answer_count > 0 ? 'primary' : 'secondaryText'}
-          />
+          <AnswerCountLabel count={question.answer_count} />
           <IconLabel
             icon={Clock}
             label={`${formatDuration(Date.parse(question.closes_at) - now.getTime())} left`}

@@ -1,4 +1,4 @@
-// The rules of area alerts: which posts raise one, how long it is listed, and its text.
+// Pure functions that reconcile stored area alerts and convert them to notifications.
 
 import {
   calculateDistanceM,
@@ -31,7 +31,7 @@ export interface AlertList {
   roomIds: string[];
 }
 
-export interface AreaSnapshot {
+interface AreaSnapshot {
   area: AreaQuery;
   list: AlertList;
   /** The posts of `list` that raise an alert for this user. */

@@ -19,6 +19,11 @@ import { QUERY_KEYS } from '../../services/api/queryKeys';
 import { useSocketEvent } from '../useLiveUpdates';
 import { usePagedQuery } from '../usePagedQuery';
 
+interface ActionVariables {
+  request: ModerationActionRequest;
+  text: ActionText;
+}
+
 export function useReport() {
   const { showError, showToast } = useFeedback();
 
@@ -57,12 +62,7 @@ export function useModerationAction(targetId: string) {
   const { askConfirmation, showError, showToast } = useFeedback();
 
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: ({
-      request,
-    }: {
-      request: ModerationActionRequest;
-      text: ActionText;
-    }) => sendModerationAction(request),
+    mutationFn: ({ request }: ActionVariables) => sendModerationAction(request),
     onSuccess: (_result, { text }) => showToast(text.result),
     onError: showError,
     // Stays pending until the refetch ends, so that no action uses an outdated `version`.

@@ -10,7 +10,7 @@ import { Row } from '../../components/common/Row';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { Skeleton } from '../../components/common/Skeleton';
-import { AccountActions } from '../../components/moderation/AccountActions';
+import { AccountActionBar } from '../../components/moderation/AccountActionBar';
 import { AccountHistory } from '../../components/moderation/AccountHistory';
 import { AccountOverview } from '../../components/moderation/AccountOverview';
 import { ModeratorScreen } from '../../components/moderation/ModeratorScreen';
@@ -70,7 +70,7 @@ export function AccountReviewScreen({
           </RowGroup>
         }
       />
-      <AccountActions account={account} />
+      <AccountActionBar account={account} />
     </ModeratorScreen>
   );
 }

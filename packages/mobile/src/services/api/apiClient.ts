@@ -32,7 +32,7 @@ export function subscribeToUnauthenticated(listener: () => void): () => void {
   return () => unauthenticatedListeners.delete(listener);
 }
 
-function usedCurrentToken({ config }: AxiosResponse): boolean {
+function hasCurrentToken({ config }: AxiosResponse): boolean {
   const { Authorization } = config.headers;
   return (
     Boolean(Authorization) &&
@@ -45,7 +45,7 @@ function rejectEndedSessionData(response: AxiosResponse): AxiosResponse {
   if (
     response.data &&
     response.config.headers.Authorization &&
-    !usedCurrentToken(response)
+    !hasCurrentToken(response)
   ) {
     throw new RequestError({
       code: 'unauthenticated',
@@ -88,7 +88,7 @@ apiClient.interceptors.response.use(
   (error: unknown) => {
     if (!isAxiosError<ErrorResponse>(error)) throw error;
 
-    if (error.response?.status === 401 && usedCurrentToken(error.response))
+    if (error.response?.status === 401 && hasCurrentToken(error.response))
       unauthenticatedListeners.forEach(listener => listener());
     throw toRequestError(error);
   }

@@ -12,7 +12,7 @@ import type {
 import { ignoreNotFound } from '../../helpers/errors/RequestError';
 import { apiClient } from './apiClient';
 
-export async function fetchPost(postId: string): Promise<Post> {
+async function fetchPost(postId: string): Promise<Post> {
   const response = await apiClient.get<Post>(`/posts/${postId}`);
   return response.data;
 }

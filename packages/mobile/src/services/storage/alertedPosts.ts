@@ -5,7 +5,7 @@ import { createAccountValue } from './storedValue';
 
 const MAX_STORED_ID_COUNT = 500;
 
-export interface AlertedPosts {
+interface AlertedPosts {
   /** Records `postIds`, and resolves with those that were not recorded before. */
   recordPostIds: (postIds: string[]) => Promise<string[]>;
 }

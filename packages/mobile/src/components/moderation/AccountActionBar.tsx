@@ -19,7 +19,7 @@ const BUTTON_APPEARANCES = {
   reinstate: { icon: UserCheck, variant: 'secondary' },
 } as const;
 
-export function AccountActions({ account }: { account: AccountReview }) {
+export function AccountActionBar({ account }: { account: AccountReview }) {
   const { confirmAndApply, pendingAction } = useModerationAction(account.id);
   const isOnline = useIsOnline();
 
