@@ -19,6 +19,11 @@ function resolveStart(schedule: Schedule, now: Date): Date {
     return addHours(now, -schedule.startedHoursAgo);
   if ('startsInHours' in schedule)
     return min([addHours(now, schedule.startsInHours), endOfDay(now)]);
+  if ('startsInDays' in schedule)
+    return addHours(
+      startOfDay(addDays(now, schedule.startsInDays)),
+      schedule.atHour
+    );
   return addHours(startOfDay(addDays(now, 1)), schedule.tomorrowAtHour);
 }
 

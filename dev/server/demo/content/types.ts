@@ -15,7 +15,8 @@ export type Schedule =
   | { startedHoursAgo: number; durationHours: number }
   /** Starts sooner when that is needed to start before local midnight. */
   | { startsInHours: number; durationHours: number }
-  | { tomorrowAtHour: number; durationHours: number };
+  | { tomorrowAtHour: number; durationHours: number }
+  | { startsInDays: number; atHour: number; durationHours: number };
 
 export interface DemoContent {
   author: DemoHandle;

@@ -11,7 +11,7 @@ import {
 import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionContext';
 
-interface FeedFilters {
+export interface FeedFilters {
   tab: FeedTab;
   category: Category | null;
   isFollowedOnly: boolean;

@@ -3,7 +3,9 @@
 
 import { calculateDistanceM, type Position } from '@hereabouts/shared';
 import {
+  createContext,
   useCallback,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -38,7 +40,7 @@ interface LocationValue extends LocationState {
   updateCenter: () => void;
 }
 
-const RECENTER_DISTANCE_M = 250;
+export const RECENTER_DISTANCE_M = 250;
 
 // Separate contexts, so that a new fix does not re-render every VoteButtons.
 const [LocationStateContext, useLocation] =
@@ -47,6 +49,12 @@ const [RequestLocationContext, useRequestLocation] = createRequiredContext<
   () => Promise<LocationResult>
 >('RequestLocationContext');
 export { useLocation, useRequestLocation };
+const DeviceCenterContext = createContext<Position | null>(null);
+
+/** The device's position to within RECENTER_DISTANCE_M. Null without a fix. */
+export function useDeviceCenter(): Position | null {
+  return useContext(DeviceCenterContext);
+}
 
 /** Returns true for failures that occur with the permission granted. */
 function isSignalFailure(failure: LocationFailure | null): boolean {
@@ -134,7 +142,11 @@ export function LocationProvider({ children }: { children: ReactNode }) {
 
   return (
     <RequestLocationContext value={requestLocation}>
-      <LocationStateContext value={value}>{children}</LocationStateContext>
+      <LocationStateContext value={value}>
+        <DeviceCenterContext value={state.fix && state.center}>
+          {children}
+        </DeviceCenterContext>
+      </LocationStateContext>
     </RequestLocationContext>
   );
 }

@@ -13,9 +13,11 @@ import { ComposeScreen } from '../screens/main/ComposeScreen';
 import { DeleteAccountScreen } from '../screens/main/DeleteAccountScreen';
 import { EditHandleScreen } from '../screens/main/EditHandleScreen';
 import { EditPostScreen } from '../screens/main/EditPostScreen';
+import { FollowPersonScreen } from '../screens/main/FollowPersonScreen';
 import { FollowingScreen } from '../screens/main/FollowingScreen';
 import { FollowPlaceScreen } from '../screens/main/FollowPlaceScreen';
 import { GuidelinesScreen } from '../screens/main/GuidelinesScreen';
+import { LaterPostsScreen } from '../screens/main/LaterPostsScreen';
 import { NotificationsScreen } from '../screens/main/NotificationsScreen';
 import { PhotoViewerScreen } from '../screens/main/PhotoViewerScreen';
 import { PlaceSearchScreen } from '../screens/main/PlaceSearchScreen';
@@ -23,6 +25,7 @@ import { PostDetailScreen } from '../screens/main/PostDetailScreen';
 import { PrivacyScreen } from '../screens/main/PrivacyScreen';
 import { PrivateUpdateScreen } from '../screens/main/PrivateUpdateScreen';
 import { PulseThreadScreen } from '../screens/main/PulseThreadScreen';
+import { SearchScreen } from '../screens/main/SearchScreen';
 import { SettingsScreen } from '../screens/main/SettingsScreen';
 import { SightingsScreen } from '../screens/main/SightingsScreen';
 import { AccountReviewScreen } from '../screens/moderation/AccountReviewScreen';
@@ -41,6 +44,7 @@ const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>([
   'PrivateUpdate',
   'Ask',
   'FollowPlace',
+  'FollowPerson',
   'EditHandle',
   'PhotoViewer',
 ]);
@@ -81,6 +85,8 @@ export function StackNavigator() {
       ) : (
         <Stack.Screen name="LocationGate" component={LocationGateScreen} />
       )}
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="LaterPosts" component={LaterPostsScreen} />
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
       <Stack.Screen name="PulseThread" component={PulseThreadScreen} />
       <Stack.Screen name="Sightings" component={SightingsScreen} />
@@ -121,6 +127,7 @@ export function StackNavigator() {
         component={FollowPlaceScreen}
         layout={renderRestrictionGate}
       />
+      <Stack.Screen name="FollowPerson" component={FollowPersonScreen} />
       <Stack.Screen name="EditHandle" component={EditHandleScreen} />
       <Stack.Screen
         name="PhotoViewer"

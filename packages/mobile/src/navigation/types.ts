@@ -4,6 +4,7 @@ import type { Photo, Post } from '@hereabouts/shared';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InitialPlace } from '../hooks/follows/usePlaceForm';
 
 export type TabRoutes = {
   Feed: undefined;
@@ -17,6 +18,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   LocationGate: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Search: undefined;
+  LaterPosts: undefined;
   PlaceSearch: undefined;
   SignIn: undefined;
   PostDetail: { postId: string };
@@ -29,7 +32,8 @@ export type StackRoutes = {
   PulseThread: { questionId: string; answerId?: string };
   Ask: undefined;
   Following: undefined;
-  FollowPlace: undefined;
+  FollowPlace: InitialPlace | undefined;
+  FollowPerson: undefined;
   Notifications: undefined;
   Settings: undefined;
   EditHandle: undefined;

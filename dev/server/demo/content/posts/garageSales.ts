@@ -77,4 +77,17 @@ export const GARAGE_SALE_POSTS: DemoPost[] = [
     schedule: { tomorrowAtHour: 10, durationHours: 6 },
     confirmCount: 1,
   },
+  {
+    category: 'garage_sale',
+    title: 'Two-family garage sale on Evergreen',
+    body: 'Crates of vinyl, a turntable and camping gear. Rain or shine, no early birds.',
+    details: {
+      item_types: ['electronics', 'tools'],
+      payment_methods: ['cash', 'app'],
+    },
+    author: 'leavitt_lou',
+    position: { lat: 41.9061, lng: -87.6768 },
+    schedule: { startsInDays: 2, atHour: 9, durationHours: 5 },
+    illustrations: [RECORDS],
+  },
 ];

@@ -15,18 +15,31 @@ import { RoundButton } from '../common/RoundButton';
 import { Touchable } from '../common/Touchable';
 import { RadiusChip } from './RadiusChip';
 
-/** Without `title`, the title is the area's name. */
-export function AreaHeader({ title }: { title?: string }) {
+interface AreaHeaderProps {
+  /** The default is the area's name. */
+  title?: string;
+  /** The screen that the magnifier opens. */
+  searchRouteName?: keyof typeof SEARCH_LABELS;
+}
+
+const SEARCH_LABELS = {
+  PlaceSearch: 'Search for a place',
+  Search: 'Search posts and places',
+};
+
+export function AreaHeader({
+  title,
+  searchRouteName = 'PlaceSearch',
+}: AreaHeaderProps) {
   const navigation = useNavigation();
   const { isManual } = useSearchArea();
   const areaName = useAreaName();
-  const openPlaceSearch = () => navigation.navigate('PlaceSearch');
 
   return (
     <View style={styles.header}>
       <Touchable
         accessibilityHint="Changes the area"
-        onPress={openPlaceSearch}
+        onPress={() => navigation.navigate('PlaceSearch')}
         style={styles.titles}
       >
         <View style={styles.source}>
@@ -43,8 +56,8 @@ export function AreaHeader({ title }: { title?: string }) {
       <RadiusChip />
       <RoundButton
         icon={Search}
-        accessibilityLabel="Search for a place"
-        onPress={openPlaceSearch}
+        accessibilityLabel={SEARCH_LABELS[searchRouteName]}
+        onPress={() => navigation.navigate(searchRouteName)}
       />
     </View>
   );

@@ -17,6 +17,31 @@ interface PlaceResultsProps {
   onSelect: (place: Place) => void;
 }
 
+interface PlaceSectionProps {
+  places: Place[];
+  onSelect: (place: Place) => void;
+}
+
+export function PlaceSection({ places, onSelect }: PlaceSectionProps) {
+  return (
+    <Section title="Places" footnote="Place names by GeoNames, CC BY 4.0">
+      <RowGroup>
+        {places.map(place => (
+          <Row
+            key={`${place.name} ${place.lat} ${place.lng}`}
+            title={place.name}
+            subtitle={[place.region, place.country_code]
+              .filter(Boolean)
+              .join(', ')}
+            leading={<IconTile icon={MapPin} tone="unverified" />}
+            onPress={() => onSelect(place)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 export function PlaceResults({ text, onSelect }: PlaceResultsProps) {
   const query = usePlaceSearch(text);
 
@@ -32,21 +57,5 @@ export function PlaceResults({ text, onSelect }: PlaceResultsProps) {
     );
   }
 
-  return (
-    <Section title="Places" footnote="Place names by GeoNames, CC BY 4.0">
-      <RowGroup>
-        {query.data.map(place => (
-          <Row
-            key={`${place.name} ${place.lat} ${place.lng}`}
-            title={place.name}
-            subtitle={[place.region, place.country_code]
-              .filter(Boolean)
-              .join(', ')}
-            leading={<IconTile icon={MapPin} tone="unverified" />}
-            onPress={() => onSelect(place)}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  );
+  return <PlaceSection places={query.data} onSelect={onSelect} />;
 }

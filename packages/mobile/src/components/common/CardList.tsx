@@ -22,6 +22,7 @@ interface CardListProps<Item> extends Pick<
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'onLoad'
+  | 'onScroll'
   | 'testID'
 > {
   ref?: Ref<FlashListRef<Item>>;
@@ -55,6 +56,8 @@ export function CardList<Item>({
         ...styles.content,
         paddingBottom: bottomPadding,
       }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       CellRendererComponent={ListCell}
       ItemSeparatorComponent={CardGap}
       refreshControl={

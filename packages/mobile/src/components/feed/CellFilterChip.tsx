@@ -4,6 +4,7 @@ import Hexagon from 'lucide-react-native/icons/hexagon';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useFeedFilters } from '../../context/FeedFilterContext';
+import { SPACING } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 
@@ -26,5 +27,5 @@ export function CellFilterChip() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: SPACING.lg },
 });

@@ -12,6 +12,7 @@ import { useOpenCompose } from '../../hooks/post/useOpenCompose';
 import { WidenRadiusButton } from '../area/WidenRadiusButton';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { EmptyAreaLinks } from './EmptyAreaLinks';
 
 const TAB_PHRASES = {
   now: 'right now',
@@ -45,13 +46,16 @@ export function EmptyFeed() {
   }
 
   return (
-    <EmptyState
-      icon={category ? POST_KINDS[category].icon : Radar}
-      title={`Nothing posted within ${radius} yet`}
-      message={`No ${category ? POST_KINDS[category].pluralLabel : 'posts'} ${TAB_PHRASES[tab]}. Seen something? Be the first to tell your neighbors.`}
-    >
-      <Button label="Post" icon={Plus} size="small" onPress={openCompose} />
-      <WidenRadiusButton />
-    </EmptyState>
+    <>
+      <EmptyState
+        icon={category ? POST_KINDS[category].icon : Radar}
+        title={`Nothing posted within ${radius} yet`}
+        message={`No ${category ? POST_KINDS[category].pluralLabel : 'posts'} ${TAB_PHRASES[tab]}. Seen something? Be the first to tell your neighbors.`}
+      >
+        <Button label="Post" icon={Plus} size="small" onPress={openCompose} />
+        <WidenRadiusButton />
+      </EmptyState>
+      {!category && <EmptyAreaLinks />}
+    </>
   );
 }

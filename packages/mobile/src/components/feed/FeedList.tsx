@@ -1,10 +1,11 @@
-// The feed's cards, then the nearest posts, under the pill for new posts.
+// A search's cards, then the nearest posts, under the pill for new posts.
 
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatCount } from '../../helpers/format/formatText';
 import type { Feed } from '../../hooks/feed/useFeed';
@@ -13,89 +14,113 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
-import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { StaleDataNotice } from '../common/StaleDataNotice';
 import { PostCard } from '../post/PostCard';
-import { FeedStatus } from './FeedStatus';
 
-/** The one item of the list that is not a post id. */
-const NEAREST_HEADING = 'nearest-heading';
+/** A post id, or an element with a `key`. */
+type FeedItem = string | ReactElement;
 
-function NearestHeading() {
-  const { centerName } = useSearchArea();
+interface FeedListProps {
+  feed: Feed;
+  /** What precedes the nearest posts. The default is `feed.postIds`. */
+  items?: FeedItem[];
+  header: ReactElement;
+  bottomPadding?: number;
+  onScroll?: ScrollViewProps['onScroll'];
+}
+
+export function FeedHeading({ title }: { title: string }) {
   return (
     <AppText role="heading" variant="heading" style={styles.heading}>
-      Nearest to {centerName ?? 'you'}
+      {title}
     </AppText>
   );
 }
 
-function renderItem({ item }: { item: string }) {
-  return item === NEAREST_HEADING ? (
-    <NearestHeading />
-  ) : (
-    <PostCard postId={item} />
-  );
-}
+const renderItem = ({ item }: { item: FeedItem }) =>
+  typeof item === 'string' ? <PostCard postId={item} /> : item;
+const getItemKey = (item: FeedItem) =>
+  typeof item === 'string' ? item : String(item.key);
+const getItemType = (item: FeedItem) => typeof item;
 
-const getItemKey = (item: string) => item;
-const getItemType = (item: string) =>
-  item === NEAREST_HEADING ? 'heading' : 'card';
-
-export function FeedList({ feed }: { feed: Feed }) {
-  const { postIds, nearestPostIds, newPostIds } = feed;
-  const listRef = useRef<FlashListRef<string>>(null);
+export function FeedList({
+  feed,
+  items = feed.postIds,
+  header,
+  bottomPadding,
+  onScroll,
+}: FeedListProps) {
+  const { query, postIds, nearestPostIds, newPostIds, savedAtMs } = feed;
+  const insets = useSafeAreaInsets();
+  const { centerName } = useSearchArea();
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
   const scrollTargetIdRef = useRef<string>(undefined);
   useScrollToTop(listRef);
 
   // A new post is unverified, so it is rarely the first card.
   useEffect(() => {
-    const index = postIds.findIndex(
-      postId => postId === scrollTargetIdRef.current
-    );
+    const index = items.findIndex(item => item === scrollTargetIdRef.current);
     if (index < 0) return;
     scrollTargetIdRef.current = undefined;
     void listRef.current?.scrollToIndex({ index, animated: true });
-  }, [postIds]);
+  }, [items]);
 
   function showNewPosts() {
     scrollTargetIdRef.current = newPostIds[0];
     feed.showNewPosts();
   }
 
+  const nearestHeading = (
+    <FeedHeading key="nearest" title={`Nearest to ${centerName ?? 'you'}`} />
+  );
+
   return (
-    <View style={styles.container}>
-      <CardList
-        ref={listRef}
-        testID="feed-list"
-        data={
-          nearestPostIds.length > 0
-            ? [...postIds, NEAREST_HEADING, ...nearestPostIds]
-            : postIds
-        }
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        ListHeaderComponent={<FeedStatus feed={feed} />}
-        isRefreshing={feed.isRefreshing}
-        onRefresh={feed.startRefresh}
-        paging={feed.query}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
-      />
-      {newPostIds.length > 0 && (
-        <Button
-          label={formatCount(newPostIds.length, 'new post')}
-          icon={Sparkles}
-          size="small"
-          onPress={showNewPosts}
-          style={styles.pill}
+    <>
+      {(query.data !== undefined ||
+        postIds.length > 0 ||
+        savedAtMs !== null) && (
+        <StaleDataNotice
+          query={query}
+          savedAtMs={savedAtMs}
+          style={styles.notice}
         />
       )}
-    </View>
+      <View style={styles.container}>
+        <CardList
+          ref={listRef}
+          testID="feed-list"
+          data={
+            nearestPostIds.length > 0
+              ? [...items, nearestHeading, ...nearestPostIds]
+              : items
+          }
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          ListHeaderComponent={header}
+          isRefreshing={feed.isRefreshing}
+          onRefresh={feed.startRefresh}
+          onScroll={onScroll}
+          paging={query}
+          bottomPadding={bottomPadding ?? insets.bottom + SPACING.lg}
+        />
+        {newPostIds.length > 0 && (
+          <Button
+            label={formatCount(newPostIds.length, 'new post')}
+            icon={Sparkles}
+            size="small"
+            onPress={showNewPosts}
+            style={styles.pill}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   heading: { marginTop: SPACING.md },
   pill: {
     position: 'absolute',

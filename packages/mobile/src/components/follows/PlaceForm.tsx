@@ -1,8 +1,8 @@
 // The second step of following a place: its pin, radius and name.
 
 import {
-  MAX_PLACE_RADIUS_M,
   PLACE_NAME_LENGTH,
+  RADIUS_OPTIONS_KM,
   type Position,
 } from '@hereabouts/shared';
 import Star from 'lucide-react-native/icons/star';
@@ -26,7 +26,10 @@ interface PlaceFormProps {
   position: Position;
 }
 
-const RADIUS_OPTIONS_M = [500, 1_000, 3_000, MAX_PLACE_RADIUS_M];
+const RADIUS_OPTIONS_M = [
+  500,
+  ...RADIUS_OPTIONS_KM.map(radiusKm => radiusKm * 1_000),
+];
 // Leaves a margin of map around the circle.
 const VISIBLE_RADIUS_FACTOR = 1.2;
 const MAP_HEIGHT_RATIO = 0.36;

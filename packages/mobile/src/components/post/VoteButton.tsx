@@ -2,6 +2,7 @@
 
 import type { VoteKind } from '@hereabouts/shared';
 import Check from 'lucide-react-native/icons/check';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -20,6 +21,8 @@ interface VoteButtonProps {
   renewalLabel: string | null;
   /** True while the vote's request is in flight. */
   isPending: boolean;
+  /** Mutes the button. It stays enabled, so that a tap can show the reason. */
+  isOutOfRange: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
@@ -46,25 +49,30 @@ export function VoteButton({
   isChosen,
   renewalLabel,
   isPending,
+  isOutOfRange,
   isDisabled,
   onPress,
 }: VoteButtonProps) {
   const { colors } = useTheme();
   const { icon, tone, ...labels } = VOTE_KINDS[kind];
   const label = renewalLabel ?? (isChosen ? labels.chosenLabel : labels.label);
-  const color = isChosen ? tone : 'text';
-  const tint = colors[`${tone}Tint`];
+  const isMuted = isOutOfRange && !isChosen;
+  const activeColor = isChosen ? tone : 'text';
+  const color = isMuted ? 'secondaryText' : activeColor;
+  const activeIcon = renewalLabel ? RefreshCw : icon;
+  const tint = isMuted ? colors.background : colors[`${tone}Tint`];
 
   return (
     <Touchable
       aria-label={`${label}, ${count}, ${postTitle}`}
+      accessibilityHint={isOutOfRange ? 'Out of range' : undefined}
       aria-selected={isChosen}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={onPress}
       style={[
         styles.button,
-        isChosen
+        isChosen || isMuted
           ? { backgroundColor: tint, borderColor: tint }
           : { borderColor: colors.border },
       ]}
@@ -73,10 +81,10 @@ export function VoteButton({
         <ActivityIndicator color={colors.text} />
       ) : (
         <Icon
-          icon={renewalLabel ? RefreshCw : icon}
+          icon={isMuted ? MapPinOff : activeIcon}
           size={16}
           color={color}
-          strokeWidth={2.6}
+          strokeWidth={isMuted ? 2 : 2.6}
         />
       )}
       <AppText

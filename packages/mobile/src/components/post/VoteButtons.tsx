@@ -1,7 +1,18 @@
 // A post's vote buttons, or only its counts if the viewer cannot vote.
 
-import { getKindTexts, isTrustState, type Post } from '@hereabouts/shared';
+import {
+  calculateDistanceM,
+  getDisplayPosition,
+  getKindTexts,
+  isTrustState,
+  VOTE_RADIUS_M,
+  type Post,
+} from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
+import {
+  RECENTER_DISTANCE_M,
+  useDeviceCenter,
+} from '../../context/LocationContext';
 import { useSession } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinParts } from '../../helpers/format/formatText';
@@ -14,6 +25,8 @@ import { AppText } from '../common/AppText';
 import { VoteButton } from './VoteButton';
 
 const VOTE_KINDS = ['confirm', 'dispute'] as const;
+// Beyond this distance from `deviceCenter`, the exact fix is out of range too.
+const OUT_OF_RANGE_DISTANCE_M = VOTE_RADIUS_M + RECENTER_DISTANCE_M;
 
 export function VoteButtons({ post }: { post: Post }) {
   const { colors } = useTheme();
@@ -21,8 +34,14 @@ export function VoteButtons({ post }: { post: Post }) {
   const isOnline = useIsOnline();
   const castVote = useVote();
   const pendingVote = usePendingVote(post.id);
+  const deviceCenter = useDeviceCenter();
+  const isOutOfRange =
+    deviceCenter !== null &&
+    calculateDistanceM(deviceCenter, getDisplayPosition(post)) >
+      OUT_OF_RANGE_DISTANCE_M;
   const { now } = useClock();
-  const renewableKind = canRenewVote(post, now) ? post.viewer_vote : null;
+  const renewableKind =
+    !isOutOfRange && canRenewVote(post, now) ? post.viewer_vote : null;
   const renewalLabels = {
     confirm: getKindTexts(post).renewalLabel ?? 'Still there',
     dispute: 'Still wrong',
@@ -53,6 +72,7 @@ export function VoteButtons({ post }: { post: Post }) {
           isChosen={post.viewer_vote === kind}
           renewalLabel={kind === renewableKind ? renewalLabels[kind] : null}
           isPending={pendingVote === kind}
+          isOutOfRange={isOutOfRange}
           isDisabled={!isOnline}
           // Sends even if `kind` equals `viewer_vote`, which another device may
           // have changed.

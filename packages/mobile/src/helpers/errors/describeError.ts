@@ -59,3 +59,9 @@ export function describeError(error: unknown): string {
   }
   return MESSAGES[error.code];
 }
+
+/** Returns `error.fields[fieldName]` if set, otherwise the message for `error.code`. */
+export function describeFieldError(error: unknown, fieldName: string): string {
+  const fields = error instanceof RequestError ? error.fields : {};
+  return fields[fieldName] ?? describeError(error);
+}

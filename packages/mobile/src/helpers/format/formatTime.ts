@@ -42,6 +42,11 @@ function formatDay(date: Date, { now }: Clock): string {
   );
 }
 
+/** "Saturday, Jun 20". */
+export function formatWeekdayAndDate(date: Date): string {
+  return format(date, 'EEEE, MMM d');
+}
+
 /** "2:00 PM" today, otherwise with the day: "Tomorrow 9:00 AM". */
 export function formatDateTime(date: Date, clock: Clock): string {
   const time = formatTimeOfDay(date, clock);

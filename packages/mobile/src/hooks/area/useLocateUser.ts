@@ -1,4 +1,4 @@
-// Asks for the device's position and centres the search area on it.
+// Asks for the device's position and centers the search area on it.
 
 import { useMutation } from '@tanstack/react-query';
 import { useRequestLocation } from '../../context/LocationContext';

@@ -13,7 +13,7 @@ import {
 } from '../../services/storage/savedPlace';
 import { useDebouncedValue } from '../useDebouncedValue';
 
-const SEARCH_DEBOUNCE_MS = 200;
+export const SEARCH_DEBOUNCE_MS = 200;
 
 export function usePlaceSearch(text: string) {
   const origin = useSearchArea().center ?? undefined;

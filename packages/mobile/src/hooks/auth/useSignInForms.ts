@@ -12,11 +12,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { describeError } from '../../helpers/errors/describeError';
+import {
+  describeError,
+  describeFieldError,
+} from '../../helpers/errors/describeError';
 import {
   hasErrorCode,
   isConnectionError,
-  RequestError,
 } from '../../helpers/errors/RequestError';
 import {
   createSession,
@@ -31,13 +33,7 @@ const CODE_POSSIBLE_ERRORS = [
   'rate_limited',
 ] as const;
 
-const handleFormSchema = z.object({ handle: handleSchema });
-
-/** Returns `error.fields[fieldName]` if set, otherwise the message for `error.code`. */
-function describeFieldError(error: unknown, fieldName: string): string {
-  const fields = error instanceof RequestError ? error.fields : {};
-  return fields[fieldName] ?? describeError(error);
-}
+export const handleFormSchema = z.object({ handle: handleSchema });
 
 export function useEmailForm(
   initialEmail: string,

@@ -1,4 +1,4 @@
-// The cards of a search in a stable order, for the Feed tab and the map's list.
+// The cards of a search in a stable order, for every list of nearby posts.
 
 import { MINUTE_MS } from '@hereabouts/shared';
 import {
@@ -31,7 +31,7 @@ import { usePostSelector } from '../post/usePostSelector';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { useQueuedFetch } from '../useQueuedFetch';
-import { usePostSearch } from './usePostSearch';
+import { usePostSearch, type SearchOverrides } from './usePostSearch';
 
 function useCardOrder(list: CardList) {
   const [order, dispatch] = useReducer(reduceCardOrder, EMPTY_CARD_ORDER);
@@ -67,9 +67,9 @@ function useNearestRefetch(
   }, [fetchedAtMs, isEnabled]);
 }
 
-export function useFeed(cell: string | null = null) {
+export function useFeed(overrides?: SearchOverrides) {
   const { updateCenter } = useSearchArea();
-  const { search, searchId, follows } = usePostSearch(cell);
+  const { search, searchId, follows } = usePostSearch(overrides);
   const query = useInfiniteQuery({
     ...getFeedQueryOptions(search, searchId),
     refetchInterval: usePollingInterval(),
@@ -98,7 +98,8 @@ export function useFeed(cell: string | null = null) {
     firstPage !== undefined &&
       !query.isPlaceholderData &&
       !search.followed &&
-      !cell &&
+      !search.h3_cell &&
+      !search.q &&
       (firstPage.hasNearestPosts || cards.length === 0),
     Math.max(query.dataUpdatedAt, query.errorUpdatedAt),
     queueRefetch
@@ -108,7 +109,8 @@ export function useFeed(cell: string | null = null) {
   // after that. A screen opened over the tab does not count as leaving it.
   const routeKey = useRoute().key;
   const isTabSelected = useNavigationState(
-    ({ routes, index }) => routes[index]?.key === routeKey
+    ({ type, routes, index }) =>
+      type !== 'tab' || routes[index]?.key === routeKey
   );
   const hasResponse = query.dataUpdatedAt >= useForegroundTimeMs();
   const list = {

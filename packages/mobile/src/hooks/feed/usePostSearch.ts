@@ -1,9 +1,12 @@
 // The search that the feed and the map share: the area, the tab and the filters.
 
-import type { Follow } from '@hereabouts/shared';
+import type { Follow, SearchTab } from '@hereabouts/shared';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useFeedFilters } from '../../context/FeedFilterContext';
+import {
+  useFeedFilters,
+  type FeedFilters,
+} from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import type { PostSearch } from '../../services/stores/postLists';
 import { followsQueryOptions } from '../../services/stores/postQueries';
@@ -16,14 +19,23 @@ export interface ActiveSearch {
   follows: Follow[];
 }
 
-/** `cell` is a City pulse cell, which replaces the radius. */
-export function usePostSearch(cell: string | null = null): ActiveSearch {
+export interface SearchOverrides extends Partial<Omit<FeedFilters, 'tab'>> {
+  tab?: SearchTab;
+  searchText?: string;
+}
+
+/** `overrides` replace the shared filters. `cell` applies only as an override. */
+export function usePostSearch(overrides: SearchOverrides = {}): ActiveSearch {
   const { getTimeZone } = useDeviceServices();
   const { center, radiusKm, areaId } = useSearchArea();
-  const { tab, category, isFollowedOnly } = useFeedFilters().filters;
+  const { tab, category, isFollowedOnly } = {
+    ...useFeedFilters().filters,
+    ...overrides,
+  };
+  const { cell = null, searchText } = overrides;
   // A request with `followed` loads them.
   const follows = useQuery({ ...followsQueryOptions, enabled: false }).data;
-  // Today and Tomorrow become another search at midnight.
+  // A tab of calendar days becomes another search at midnight.
   const day = usePostSelector((_state, now) => tab !== 'now' && now.getDate());
 
   return {
@@ -33,10 +45,19 @@ export function usePostSearch(cell: string | null = null): ActiveSearch {
       tab,
       time_zone: getTimeZone(),
       category: category ?? undefined,
+      q: searchText,
       followed: isFollowedOnly || undefined,
       h3_cell: cell ?? undefined,
     },
-    searchId: hashKey([areaId, tab, day, category, isFollowedOnly, cell]),
+    searchId: hashKey([
+      areaId,
+      tab,
+      day,
+      category,
+      isFollowedOnly,
+      cell,
+      searchText,
+    ]),
     follows: follows ?? [],
   };
 }

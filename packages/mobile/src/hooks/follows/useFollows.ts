@@ -20,7 +20,8 @@ export function useFollows() {
   });
 }
 
-export function useFollowMutations() {
+/** A failed follow shows a toast, unless `onFollowError` is given. */
+export function useFollowMutations(onFollowError?: (error: Error) => void) {
   const queryClient = useQueryClient();
   const { showError } = useFeedback();
   const requestNotificationPermission = useRequestNotificationPermission();
@@ -41,7 +42,7 @@ export function useFollowMutations() {
         replaceFollow(follow.id, [follow]);
         requestNotificationPermission();
       },
-      onError: showError,
+      onError: onFollowError ?? showError,
     }),
     unfollow: useMutation({
       mutationFn: deleteFollow,

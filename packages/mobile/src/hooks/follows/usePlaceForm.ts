@@ -14,12 +14,21 @@ const placeFormSchema = placeTargetSchema.pick({
   place_radius_m: true,
 });
 
-export function usePlaceForm() {
+export interface InitialPlace {
+  position: Position;
+  name: string;
+  radiusM: number;
+}
+
+export function usePlaceForm(initialPlace?: InitialPlace) {
   const { follow } = useFollowMutations();
-  const [position, setPosition] = useState<Position | null>(null);
+  const [position, setPosition] = useState(initialPlace?.position ?? null);
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(placeFormSchema),
-    defaultValues: { place_name: '', place_radius_m: DEFAULT_RADIUS_M },
+    defaultValues: {
+      place_name: initialPlace?.name ?? '',
+      place_radius_m: initialPlace?.radiusM ?? DEFAULT_RADIUS_M,
+    },
   });
 
   useDiscardGuard({

@@ -97,6 +97,32 @@ describe('unfollowing', () => {
   });
 });
 
+describe('a person added by handle', () => {
+  async function submitHandle(handle) {
+    await pressControl('Add a person');
+    await typeText('Handle', handle);
+    await pressControl('Follow');
+  }
+
+  beforeEach(() => openFollowing('People'));
+
+  it('is listed as @taco_truck for the input " @taco_truck "', async () => {
+    await submitHandle(' @taco_truck ');
+
+    expect(screen.getByText('@taco_truck')).toBeOnTheScreen();
+  });
+
+  it('shows a field error for an unknown handle', async () => {
+    api.onPost('/follows').reply(404, createErrorBody('not_found'));
+
+    await submitHandle('taco_truk');
+
+    expect(
+      screen.getByText('No one has that handle. Check the spelling.')
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a new place', () => {
   beforeEach(async () => {
     api

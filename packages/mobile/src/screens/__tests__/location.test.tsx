@@ -115,7 +115,7 @@ describe('a manual area', () => {
   it('gives way to the device position on request', async () => {
     await renderApp({ preferences: { manualPlace: CHICAGO } });
 
-    await pressControl('Search for a place');
+    await pressControl('Search posts and places');
     await pressControl('Use my location');
 
     expect(getFeedCenter()).toEqual(CITY_CENTER);
@@ -123,7 +123,7 @@ describe('a manual area', () => {
 
   it('says so when no town matches', async () => {
     await renderApp();
-    await pressControl('Search for a place');
+    await pressControl(/Near you/);
 
     await searchPlaces([]);
 

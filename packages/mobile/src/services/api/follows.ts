@@ -1,6 +1,10 @@
 // API calls for follows.
 
-import type { Follow, FollowsResponse, FollowTarget } from '@hereabouts/shared';
+import type {
+  Follow,
+  FollowRequest,
+  FollowsResponse,
+} from '@hereabouts/shared';
 import { apiClient } from './apiClient';
 
 export async function fetchFollows(): Promise<Follow[]> {
@@ -8,8 +12,8 @@ export async function fetchFollows(): Promise<Follow[]> {
   return response.data.follows;
 }
 
-export async function createFollow(target: FollowTarget): Promise<Follow> {
-  const response = await apiClient.post<Follow>('/follows', target);
+export async function createFollow(request: FollowRequest): Promise<Follow> {
+  const response = await apiClient.post<Follow>('/follows', request);
   return response.data;
 }
 

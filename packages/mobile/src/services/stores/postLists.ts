@@ -19,7 +19,8 @@ import {
   type MapQuery,
   type Position,
 } from '@hereabouts/shared';
-import { isWholePost, type PostStoreState } from './postStore';
+import { startOfDay } from 'date-fns/startOfDay';
+import { isWholePost, selectPost, type PostStoreState } from './postStore';
 
 export interface PostSearch extends Omit<MapQuery, 'lat' | 'lng'> {
   /** Null without a position or a manual area. Posts at any distance then match. */
@@ -124,6 +125,21 @@ export function selectSavedAtMs(
     return entry?.status === 'saved' ? entry.reportedAtMs : [];
   });
   return times.length > 0 ? Math.min(...times) : null;
+}
+
+/** Earliest local day first. Within a day, `postIds` keep their order. */
+export function groupByStartDay(state: PostStoreState, postIds: string[]) {
+  const postIdsByDay = new Map<number, string[]>();
+  for (const post of postIds.flatMap(id => selectPost(state, id) ?? [])) {
+    const dayStartMs = startOfDay(post.starts_at).getTime();
+    postIdsByDay.set(dayStartMs, [
+      ...(postIdsByDay.get(dayStartMs) ?? []),
+      post.id,
+    ]);
+  }
+  return [...postIdsByDay]
+    .map(([dayStartMs, ids]) => ({ dayStartMs, postIds: ids }))
+    .sort((first, second) => first.dayStartMs - second.dayStartMs);
 }
 
 export function sortByDistance<Item extends MapPin>(
