@@ -1,7 +1,11 @@
 // The one rule for what a viewer may see: content that is not hidden, whose
 // author is not frozen, banned, or blocked by the viewer.
 
-import type { Position } from '@hereabouts/shared';
+import {
+  DAY_MS,
+  POST_ARCHIVE_DELAY_DAYS,
+  type Position,
+} from '@hereabouts/shared';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Audience } from './events/eventPublisher';
@@ -48,6 +52,28 @@ export function isVisibleTo(viewerId: string | null, table: ContentTable) {
   return sql<boolean>`(
     ${sql.ref(`${table}.hidden_by`)} is null
     and ${isUserVisibleTo(viewerId, `${table}.author_id`)}
+  )`;
+}
+
+/** True from POST_ARCHIVE_DELAY_DAYS after `ends_at` or `closed_at`, whichever is first. */
+export function isPostArchived(now: Date) {
+  const cutoff = new Date(now.getTime() - POST_ARCHIVE_DELAY_DAYS * DAY_MS);
+  return sql<boolean>`(least(posts.ends_at, posts.closed_at) <= ${cutoff})`;
+}
+
+/** True for the viewer's own post, and for a visible post that is not archived. */
+export function isPostVisibleTo(viewerId: string | null, now: Date) {
+  return sql<boolean>`(
+    posts.author_id is not distinct from ${viewerId}
+    or ${isVisibleTo(viewerId, 'posts')} and not ${isPostArchived(now)}
+  )`;
+}
+
+/** The rule for a read by id. A moderator reads any post unless its author is frozen. */
+export function isPostReadableBy(viewerId: string | null, now: Date) {
+  return sql<boolean>`(
+    ${isPostVisibleTo(viewerId, now)}
+    or ${isModerator(viewerId)} and not ${isUserFrozen('posts.author_id')}
   )`;
 }
 

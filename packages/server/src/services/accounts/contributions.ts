@@ -1,28 +1,63 @@
-// Recounts what a user's votes, updates and reports affect, after the user was
-// frozen, banned or reinstated.
+// Recounts a user's posts and the targets of their votes, updates and reports,
+// when the user is frozen, banned or reinstated.
 
 import { isTrustState, type ContentTarget } from '@hereabouts/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { getCityWindowStart } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
-import { lockContent, publishVisibilityChange } from '../moderation/content';
+import { lockContent } from '../moderation/content';
+import { publishVisibilityChange } from '../moderation/publishVisibilityChange';
 import { recountReports } from '../moderation/reports';
 import { recountPost } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
 
 interface Recount {
+  /** Other users' posts that a feed can include. */
   livePostIds: string[];
-  /** The content that the recount of its reports hid or made visible. */
+  /** The user's own content, and content whose `hidden_by` the recount changed. */
   changedTargets: ContentTarget[];
 }
 
-function lockAffectedPosts(transaction: Database, userId: string) {
+/** The ids of the user's posts that a feed or City pulse can include. */
+function selectCurrentPostIds(userId: string, now: Date) {
+  return sql`
+    select id from posts where author_id = ${userId}
+      and (ends_at > ${now} or created_at > ${getCityWindowStart(now)})
+  `;
+}
+
+/** The user's current posts, and their content in running posts and open questions. */
+async function listCurrentContent(
+  transaction: Database,
+  userId: string,
+  now: Date
+): Promise<ContentTarget[]> {
+  const { rows } = await sql<ContentTarget>`
+    select 'post' as target_type, id as target_id
+    from (${selectCurrentPostIds(userId, now)}) as current_posts
+    union all
+    select 'question', id from questions
+    where author_id = ${userId} and closes_at > ${now}
+    union all
+    select 'answer', answers.id from answers join questions on questions.id = question_id
+    where answers.author_id = ${userId} and closes_at > ${now}
+    union all
+    select 'update', updates.id from updates join posts on posts.id = post_id
+    where updates.author_id = ${userId} and ends_at > ${now}
+  `.execute(transaction);
+  return rows;
+}
+
+function lockAffectedPosts(transaction: Database, userId: string, now: Date) {
   // Locking in id order prevents a deadlock between two recounts.
   return transaction
     .selectFrom('posts')
     .selectAll()
     .where(
       sql<boolean>`id = any(array(
+      ${selectCurrentPostIds(userId, now)}
+      union
       select post_id from votes where user_id = ${userId}
       union
       select post_id from updates where author_id = ${userId}
@@ -43,7 +78,7 @@ export async function recountContributions(
   userId: string,
   now: Date
 ): Promise<Recount> {
-  const posts = await lockAffectedPosts(transaction, userId);
+  const posts = await lockAffectedPosts(transaction, userId, now);
   for (const post of posts) await recountPost(transaction, post, now);
 
   const reportedTargets = await transaction
@@ -55,7 +90,7 @@ export async function recountContributions(
     .orderBy('target_id')
     .$narrowType<{ target_id: string }>()
     .execute();
-  const changedTargets = [];
+  const changedTargets = await listCurrentContent(transaction, userId, now);
   for (const target of reportedTargets) {
     const content = await lockContent(transaction, target);
     if (await recountReports(transaction, content, now))
@@ -64,7 +99,7 @@ export async function recountContributions(
 
   return {
     livePostIds: posts
-      .filter(post => isTrustState(post.state))
+      .filter(post => isTrustState(post.state) && post.author_id !== userId)
       .map(post => post.id),
     changedTargets,
   };

@@ -7,7 +7,6 @@ import type { Dependencies } from '../dependencies';
 import { deletePhotos } from '../photos/deletePhotos';
 import { getUserRoomId } from '../events/rooms';
 import { runForEach } from '../queue/runForEach';
-import { publishAccountContent } from './accountEvents';
 import { publishRecount, recountContributions } from './contributions';
 import {
   deleteEndedSuspensions,
@@ -43,7 +42,6 @@ export async function freezeAccount(
   });
 
   events.disconnectRoom(getUserRoomId(userId));
-  await publishAccountContent(dependencies, userId);
   await publishRecount(dependencies, recount);
 }
 

@@ -1,10 +1,7 @@
 // Bans or reinstates an account. A ban deletes nothing, so `reinstate` reverts it.
 
 import type { AccountActionRequest, Author } from '@hereabouts/shared';
-import {
-  publishAccountContent,
-  publishUserUpdated,
-} from '../accounts/accountEvents';
+import { publishUserUpdated } from '../accounts/accountEvents';
 import {
   publishRecount,
   recountContributions,
@@ -66,8 +63,5 @@ export async function applyAccountAction(
   if (!change) return;
 
   await publishUserUpdated(dependencies, userId);
-  if (change.recount) {
-    await publishAccountContent(dependencies, userId);
-    await publishRecount(dependencies, change.recount);
-  }
+  if (change.recount) await publishRecount(dependencies, change.recount);
 }

@@ -19,13 +19,9 @@ import {
   checkExpectedVersion,
   recordAction,
 } from './actionRecords';
-import {
-  lockContent,
-  publishVisibilityChange,
-  setHiddenBy,
-  type LockedContent,
-} from './content';
+import { lockContent, setHiddenBy, type LockedContent } from './content';
 import { getItem } from './moderationItems';
+import { publishVisibilityChange } from './publishVisibilityChange';
 import { isReportOf } from './reports';
 
 type ReviewAction = Exclude<ContentAction, 'suspend_author'>;

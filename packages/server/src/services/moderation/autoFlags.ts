@@ -91,7 +91,10 @@ async function flagDuplicatePosts(
     );
 }
 
-/** Checks a new or edited post for abusive words and for duplicates. */
+/**
+ * Checks a new or edited post for abusive words and for duplicates. The caller
+ * locks the author's row, so that concurrent duplicates are detected.
+ */
 export async function flagPostText(
   transaction: Database,
   post: PostRow

@@ -1,30 +1,10 @@
-// Locks, hides and shows a post, a question, an answer or an update.
+// Locks a post, question, answer or update, and sets its `hidden_by`.
 
 import type { ContentTarget, HiddenBy } from '@hereabouts/shared';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../errors/ApiError';
-import type { Dependencies } from '../dependencies';
-import {
-  applyPostChanges,
-  hasPostEnded,
-  lockPost,
-  recountPost,
-} from '../posts/postChanges';
-import {
-  publishPostCreated,
-  publishPostRemoved,
-  publishPostState,
-} from '../posts/postEvents';
-import { publishCityCell } from '../city/cityCells';
-import {
-  publishAnswerCreated,
-  publishAnswerRemoved,
-  publishQuestionCreated,
-  publishQuestionRemoved,
-} from '../pulse/pulseEvents';
+import { applyPostChanges, lockPost, recountPost } from '../posts/postChanges';
 import { lockPostOfUpdate } from '../updates/updateChanges';
-import { publishUpdateVisibility } from '../updates/updateEvents';
-import { isVisibleTo } from '../visibility';
 
 const TABLE_BY_CONTENT_TYPE = {
   post: 'posts',
@@ -76,78 +56,5 @@ export async function setHiddenBy(
   if (target_type === 'update') {
     const post = await lockPostOfUpdate(transaction, target_id);
     if (post) await recountPost(transaction, post, now);
-  }
-}
-
-async function publishPostVisibility(
-  dependencies: Dependencies,
-  postId: string
-): Promise<void> {
-  const post = await dependencies.database
-    .selectFrom('posts')
-    .selectAll()
-    .select(isVisibleTo(null, 'posts').as('is_visible'))
-    .where('id', '=', postId)
-    .executeTakeFirst();
-  if (!post) return;
-
-  if (!post.is_visible) await publishPostRemoved(dependencies, post);
-  else if (hasPostEnded(post, dependencies.clock.getNow())) {
-    await publishPostState(dependencies, postId);
-    await publishCityCell(dependencies, post);
-  } else await publishPostCreated(dependencies, post);
-}
-
-async function publishAnswerVisibility(
-  dependencies: Dependencies,
-  answerId: string
-): Promise<void> {
-  const answer = await dependencies.database
-    .selectFrom('answers')
-    .select([
-      'id',
-      'question_id',
-      isVisibleTo(null, 'answers').as('is_visible'),
-    ])
-    .where('id', '=', answerId)
-    .executeTakeFirst();
-
-  if (answer?.is_visible === false) publishAnswerRemoved(dependencies, answer);
-  else await publishAnswerCreated(dependencies, answerId);
-}
-
-async function publishQuestionVisibility(
-  dependencies: Dependencies,
-  questionId: string
-): Promise<void> {
-  const question = await dependencies.database
-    .selectFrom('questions')
-    .select([
-      'id',
-      'lat',
-      'lng',
-      isVisibleTo(null, 'questions').as('is_visible'),
-    ])
-    .where('id', '=', questionId)
-    .executeTakeFirst();
-
-  if (question?.is_visible === false)
-    publishQuestionRemoved(dependencies, question);
-  else await publishQuestionCreated(dependencies, questionId);
-}
-
-export async function publishVisibilityChange(
-  dependencies: Dependencies,
-  { target_type, target_id }: ContentTarget
-): Promise<void> {
-  switch (target_type) {
-    case 'post':
-      return publishPostVisibility(dependencies, target_id);
-    case 'question':
-      return publishQuestionVisibility(dependencies, target_id);
-    case 'answer':
-      return publishAnswerVisibility(dependencies, target_id);
-    case 'update':
-      return publishUpdateVisibility(dependencies, target_id);
   }
 }

@@ -12,7 +12,8 @@ import type { Row } from '../../db/tables';
 import { lockUser } from '../accounts/users';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { lockContent, publishVisibilityChange } from './content';
+import { lockContent } from './content';
+import { publishVisibilityChange } from './publishVisibilityChange';
 import { isReportOf, recountReports, toReportColumns } from './reports';
 
 async function assertWithinFirstDayLimit(

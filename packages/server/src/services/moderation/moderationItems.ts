@@ -12,6 +12,7 @@ import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { createNotFoundError } from '../errors/ApiError';
 import { selectPhotos, toSignedPhoto } from '../photos/photoView';
+import { omitContactIfEnded } from '../posts/postView';
 import { PRIVATE_UPDATE_COLUMNS, toPrivateFields } from '../updates/updateView';
 import { calculateVersion } from './actionRecords';
 import { IS_COUNTED_REPORT } from './reports';
@@ -70,6 +71,7 @@ export function selectItems({ clock, database }: Dependencies) {
       'contents.created_at',
       'posts.starts_at',
       'posts.ends_at',
+      'posts.close_reason',
       selectAuthor('contents.author_id'),
       selectPhotos('posts.id'),
       sql<string | null>`coalesce(posts.id, updates.post_id)`.as('post_id'),
@@ -98,12 +100,18 @@ export function toItem(
   dependencies: Dependencies,
   row: InferResult<ReturnType<typeof selectItems>>[number]
 ): ModerationItem {
+  const { kind, close_reason, ends_at } = row;
+  const now = dependencies.clock.getNow();
+
   return {
     target_type: row.type,
     target_id: row.id,
     author: row.author,
     is_author_suspended: row.is_author_suspended,
-    kind: row.kind,
+    kind:
+      kind &&
+      ends_at &&
+      omitContactIfEnded(kind, { close_reason, ends_at }, now),
     title: row.title,
     text: row.text,
     photos: row.photos.map(photo => toSignedPhoto(dependencies, photo)),

@@ -75,6 +75,8 @@ export function storeNotifications(
     created_at: createdAt,
   };
   const columns = Object.keys(values) as (keyof typeof values)[];
+  const { update_id, answer_id, question_id, post_id } = notification;
+  const contentId = update_id ?? answer_id ?? question_id ?? post_id;
 
   return database
     .insertInto('notifications')
@@ -89,6 +91,10 @@ export function storeNotifications(
           sql<boolean>`users.id = any(array(select unnest(${recipientIds}::uuid[])))`
         )
         .where(isEligibleRecipient(notification.kind, actorId))
+        // Content deleted since the job was queued would violate a foreign key.
+        .where(
+          sql<boolean>`exists (select from contents where id = ${contentId})`
+        )
     )
     .onConflict(conflict => conflict.doNothing())
     .returning(['id', 'user_id'])

@@ -9,16 +9,23 @@ import {
 } from '@hereabouts/shared';
 import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../../db/tables';
-import { isPostReadableBy } from '../posts/readPosts';
 import type { JobPriority } from '../queue/jobQueue';
-import { isModerator, isUserActive, isVisibleTo } from '../visibility';
+import {
+  isModerator,
+  isPostVisibleTo,
+  isUserActive,
+  isVisibleTo,
+} from '../visibility';
 import type { NotificationRow } from './notificationView';
 
 interface KindDefinition {
   /** The column of `users` that turns the kind off; null if it is always sent. */
   switchColumn: (keyof Row<'users'> & `notify_${string}`) | null;
   priority: JobPriority;
-  /** A condition on the tables that selectNotifications joins. */
+  /**
+   * A condition on the tables that selectNotifications joins. It must be equal for
+   * all eligible recipients, because deliverNotification tests only the first.
+   */
   isVisibleTo: (recipientId: string, now: Date) => RawBuilder<boolean>;
   /** Runs on every read, so the text follows edits and changes of handle. */
   createText: (
@@ -33,7 +40,7 @@ function createPostStateKind(
   return {
     switchColumn: 'notify_updates',
     priority: 'normal',
-    isVisibleTo: isPostReadableBy,
+    isVisibleTo: isPostVisibleTo,
     createText: row => ({ title: getTitle(row), body: row.content_text }),
   };
 }
@@ -42,7 +49,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   follow: {
     switchColumn: 'notify_follows',
     priority: 'low',
-    isVisibleTo: isPostReadableBy,
+    isVisibleTo: isPostVisibleTo,
     createText: ({ details: { follow_type = 'person' }, ...row }) => ({
       title:
         follow_type === 'person'
@@ -54,7 +61,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
   safety_alert: {
     switchColumn: 'notify_safety',
     priority: 'high',
-    isVisibleTo: isPostReadableBy,
+    isVisibleTo: isPostVisibleTo,
     createText: row => ({
       title: 'Safety alert in a place you follow',
       body: row.content_text,
@@ -64,7 +71,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     switchColumn: 'notify_updates',
     priority: 'normal',
     isVisibleTo: (recipientId, now) =>
-      sql`${isVisibleTo(recipientId, 'updates')} and ${isPostReadableBy(recipientId, now)}`,
+      sql`${isVisibleTo(recipientId, 'updates')} and ${isPostVisibleTo(recipientId, now)}`,
     // A sighting or claim is redacted, because a locked screen shows this text.
     createText: ({ update_type, update_text, ...row }) =>
       update_type === 'sighting' || update_type === 'claim'

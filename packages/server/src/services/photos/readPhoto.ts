@@ -2,8 +2,7 @@
 
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
-import { isPostReadableBy } from '../posts/readPosts';
-import { isUserFrozen } from '../visibility';
+import { isPostVisibleTo, isUserFrozen } from '../visibility';
 import type { PhotoVariant } from './photoStorage';
 import { isSignatureValid, type UrlSignature } from './photoView';
 
@@ -22,7 +21,7 @@ export async function readPhoto(
           eb
             .selectFrom('posts')
             .whereRef('posts.id', '=', 'photos.post_id')
-            .where(isPostReadableBy(null, dependencies.clock.getNow()))
+            .where(isPostVisibleTo(null, dependencies.clock.getNow()))
         )
         .as('is_public'),
     ])

@@ -8,8 +8,9 @@ import {
   type CreatePostRequest,
   type Post,
 } from '@hereabouts/shared';
-import { createIdConflictError } from '../errors/ApiError';
+import { lockActiveUser } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
+import { findOrCreateContent } from '../findOrCreateContent';
 import { flagPostText } from '../moderation/autoFlags';
 import { enqueueNotifyFollowers } from '../notifications/notifyFollowers';
 import { attachPhotos } from '../photos/attachPhotos';
@@ -36,6 +37,7 @@ async function insertPost(
   await rateLimiter.consume('post', author.id);
 
   return database.transaction().execute(async transaction => {
+    await lockActiveUser(transaction, author.id);
     const post = await transaction
       .insertInto('posts')
       .values({
@@ -75,13 +77,13 @@ export async function createPost(
     position: { lat: request.lat, lng: request.lng },
   };
 
-  let post = await findPost(dependencies, viewer, request.id);
-  if (!post) {
-    const insertedPost = await insertPost(dependencies, author, request);
-    if (insertedPost) await publishPostCreated(dependencies, insertedPost);
-    post = await findPost(dependencies, viewer, request.id);
-  }
-
-  if (post?.author.id !== author.id) throw createIdConflictError(request.id);
-  return post;
+  return findOrCreateContent({
+    id: request.id,
+    authorId: author.id,
+    findContent: () => findPost(dependencies, viewer, request.id),
+    async createContent() {
+      const post = await insertPost(dependencies, author, request);
+      if (post) await publishPostCreated(dependencies, post);
+    },
+  });
 }

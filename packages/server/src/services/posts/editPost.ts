@@ -11,6 +11,7 @@ import {
   type Post,
   type UpdatePostRequest,
 } from '@hereabouts/shared';
+import { lockActiveUser } from '../accounts/users';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { flagPostText } from '../moderation/autoFlags';
@@ -51,6 +52,7 @@ export async function editPost(
   const changedPost = await dependencies.database
     .transaction()
     .execute(async transaction => {
+      await lockActiveUser(transaction, author.id);
       const post = await lockOwnPost(transaction, author.id, postId);
       const storedContent = mergeContent(post, {});
       const content = mergeContent(post, request);

@@ -32,7 +32,10 @@ type PostChanges = Partial<
   >
 >;
 
-export function hasPostEnded(post: PostRow, now: Date): boolean {
+export function hasPostEnded(
+  post: Pick<PostRow, 'close_reason' | 'ends_at'>,
+  now: Date
+): boolean {
   return post.close_reason !== null || post.ends_at <= now;
 }
 

@@ -4,8 +4,8 @@ import { getDisplayPosition, isTrustState } from '@hereabouts/shared';
 import { publishCityCell } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsAt } from '../events/rooms';
-import { findAreaAudience } from '../visibility';
-import type { PostRow } from './postChanges';
+import { findAreaAudience, isVisibleTo } from '../visibility';
+import { hasPostEnded, type PostRow } from './postChanges';
 import { SIGNED_OUT_VIEWER } from './postView';
 import { findPost } from './readPosts';
 
@@ -135,4 +135,24 @@ export async function publishPostRemoved(
 ): Promise<void> {
   publishRemovalFromFeed(dependencies, post);
   await publishCityCell(dependencies, post);
+}
+
+/** Publishes the removal or the restore of a post, by its current visibility. */
+export async function publishPostVisibility(
+  dependencies: Dependencies,
+  postId: string
+): Promise<void> {
+  const post = await dependencies.database
+    .selectFrom('posts')
+    .selectAll()
+    .select(isVisibleTo(null, 'posts').as('is_visible'))
+    .where('id', '=', postId)
+    .executeTakeFirst();
+  if (!post) return;
+
+  if (!post.is_visible) await publishPostRemoved(dependencies, post);
+  else if (hasPostEnded(post, dependencies.clock.getNow())) {
+    await publishPostState(dependencies, postId);
+    await publishCityCell(dependencies, post);
+  } else await publishPostCreated(dependencies, post);
 }

@@ -19,6 +19,7 @@ import {
   toSignedPhoto,
 } from '../photos/photoView';
 import { getAreaRoomId } from '../events/rooms';
+import { hasPostEnded, type PostRow } from './postChanges';
 
 export interface Viewer {
   /** Null when signed out. */
@@ -97,8 +98,8 @@ export function selectPosts(database: Database, viewerId: string | null) {
 }
 
 type PostViewRow = InferResult<ReturnType<typeof selectPosts>>[number] & {
-  /** Absent in queries that select live posts only. */
-  is_archived?: boolean;
+  /** True if a signed-out viewer can read the post. The feed omits it, as it is always true. */
+  is_public?: boolean;
 };
 
 function getAuthorOnlyFields(
@@ -111,8 +112,13 @@ function getAuthorOnlyFields(
   };
 }
 
-function omitContact(kind: PostKind): PostKind {
-  return kind.category === 'lost_pet'
+/** The `kind` of `post` for everyone but its author. */
+export function omitContactIfEnded(
+  kind: PostKind,
+  post: Pick<PostRow, 'close_reason' | 'ends_at'>,
+  now: Date
+): PostKind {
+  return kind.category === 'lost_pet' && hasPostEnded(post, now)
     ? { ...kind, details: { ...kind.details, contact_text: undefined } }
     : kind;
 }
@@ -124,9 +130,14 @@ export function toPost(
 ): Post {
   // postKindSchema checked the pair before it was stored.
   const kind = { category: row.category, details: row.details } as PostKind;
-  const arePhotosPublic = !row.hidden_by && !row.is_archived;
+  const arePhotosPublic = row.is_public ?? true;
+  const ending = {
+    close_reason: row.close_reason,
+    ends_at: new Date(row.ends_at),
+  };
+  const now = dependencies.clock.getNow();
 
-  const post: Post = {
+  return {
     id: row.id,
     author: { id: row.author_id, handle: row.author_handle },
     title: row.title,
@@ -139,11 +150,7 @@ export function toPost(
       viewer.position && calculateDisplayDistanceM(viewer.position, row),
     starts_at: row.starts_at,
     ends_at: row.ends_at,
-    state: resolvePostState(
-      row.state,
-      new Date(row.ends_at),
-      dependencies.clock.getNow()
-    ),
+    state: resolvePostState(row.state, ending.ends_at, now),
     close_reason: row.close_reason,
     confirm_count: row.confirm_count,
     dispute_count: row.dispute_count,
@@ -163,9 +170,8 @@ export function toPost(
     ),
     room_id: getAreaRoomId(getDisplayPosition(row)),
     created_at: row.created_at,
-    ...kind,
+    ...(row.author_id === viewer.id
+      ? { ...kind, ...getAuthorOnlyFields(row) }
+      : omitContactIfEnded(kind, ending, now)),
   };
-  if (row.author_id === viewer.id)
-    return { ...post, ...getAuthorOnlyFields(row) };
-  return post.state === 'expired' ? { ...post, ...omitContact(kind) } : post;
 }

@@ -1,22 +1,11 @@
 // Reads one post, or a user's own posts.
 
 import type { OwnPostsResponse, PageQuery, Post } from '@hereabouts/shared';
-import { sql } from 'kysely';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
-import { isModerator, isUserFrozen, isVisibleTo } from '../visibility';
-import { isPostArchived } from './postArchive';
+import { isPostReadableBy, isPostVisibleTo } from '../visibility';
 import { selectPosts, toPost, type Viewer } from './postView';
-
-/** Authors and moderators also read hidden and archived posts, unless the author is frozen. */
-export function isPostReadableBy(viewerId: string | null, now: Date) {
-  return sql<boolean>`(
-    posts.author_id = ${viewerId}
-    or ${isVisibleTo(viewerId, 'posts')} and not ${isPostArchived(now)}
-    or ${isModerator(viewerId)} and not ${isUserFrozen('posts.author_id')}
-  )`;
-}
 
 export async function findPost(
   dependencies: Dependencies,
@@ -25,7 +14,7 @@ export async function findPost(
 ): Promise<Post | null> {
   const now = dependencies.clock.getNow();
   const row = await selectPosts(dependencies.database, viewer.id)
-    .select(isPostArchived(now).as('is_archived'))
+    .select(isPostVisibleTo(null, now).as('is_public'))
     .where('posts.id', '=', postId)
     .where(isPostReadableBy(viewer.id, now))
     .executeTakeFirst();
@@ -49,7 +38,9 @@ export async function listOwnPosts(
 ): Promise<OwnPostsResponse> {
   const page = await fetchNewestFirst(
     selectPosts(dependencies.database, userId)
-      .select(isPostArchived(dependencies.clock.getNow()).as('is_archived'))
+      .select(
+        isPostVisibleTo(null, dependencies.clock.getNow()).as('is_public')
+      )
       .where('posts.author_id', '=', userId),
     'posts',
     cursor

@@ -8,12 +8,9 @@ import {
   type CreateAnswerRequest,
   type PulseAnswer,
 } from '@hereabouts/shared';
-import {
-  ApiError,
-  createIdConflictError,
-  createNotFoundError,
-} from '../errors/ApiError';
+import { ApiError, createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { findOrCreateContent } from '../findOrCreateContent';
 import { enqueueJob } from '../queue/jobQueue';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { isVisibleTo } from '../visibility';
@@ -84,19 +81,17 @@ export async function createAnswer(
   author: Author,
   request: CreateAnswerRequest
 ): Promise<PulseAnswer> {
-  const answerQuery = selectAnswers(dependencies.database).where(
-    'id',
-    '=',
-    request.id
-  );
-
-  let answer = await answerQuery.executeTakeFirst();
-  if (!answer) {
-    const isInserted = await insertAnswer(dependencies, author, request);
-    if (isInserted) await publishAnswerCreated(dependencies, request.id);
-    answer = await answerQuery.executeTakeFirst();
-  }
-
-  if (answer?.author.id !== author.id) throw createIdConflictError(request.id);
+  const answer = await findOrCreateContent({
+    id: request.id,
+    authorId: author.id,
+    findContent: () =>
+      selectAnswers(dependencies.database)
+        .where('id', '=', request.id)
+        .executeTakeFirst(),
+    async createContent() {
+      if (await insertAnswer(dependencies, author, request))
+        await publishAnswerCreated(dependencies, request.id);
+    },
+  });
   return toAnswer(answer);
 }

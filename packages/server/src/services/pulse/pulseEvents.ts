@@ -32,7 +32,7 @@ export async function publishAnswerCreated(
   events.publish(audience, 'answer:created', toAnswer(row));
 }
 
-export function publishAnswerRemoved(
+function publishAnswerRemoved(
   { events }: Dependencies,
   answer: { id: string; question_id: string }
 ): void {
@@ -76,7 +76,7 @@ export function publishQuestionClosed(
   });
 }
 
-export function publishQuestionRemoved(
+function publishQuestionRemoved(
   { events }: Dependencies,
   question: Position & { id: string }
 ): void {
@@ -87,4 +87,42 @@ export function publishQuestionRemoved(
       question_id: question.id,
     }
   );
+}
+
+export async function publishAnswerVisibility(
+  dependencies: Dependencies,
+  answerId: string
+): Promise<void> {
+  const answer = await dependencies.database
+    .selectFrom('answers')
+    .select([
+      'id',
+      'question_id',
+      isVisibleTo(null, 'answers').as('is_visible'),
+    ])
+    .where('id', '=', answerId)
+    .executeTakeFirst();
+
+  if (answer?.is_visible === false) publishAnswerRemoved(dependencies, answer);
+  else await publishAnswerCreated(dependencies, answerId);
+}
+
+export async function publishQuestionVisibility(
+  dependencies: Dependencies,
+  questionId: string
+): Promise<void> {
+  const question = await dependencies.database
+    .selectFrom('questions')
+    .select([
+      'id',
+      'lat',
+      'lng',
+      isVisibleTo(null, 'questions').as('is_visible'),
+    ])
+    .where('id', '=', questionId)
+    .executeTakeFirst();
+
+  if (question?.is_visible === false)
+    publishQuestionRemoved(dependencies, question);
+  else await publishQuestionCreated(dependencies, questionId);
 }

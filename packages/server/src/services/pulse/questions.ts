@@ -9,7 +9,7 @@ import {
   type PulseQuestion,
 } from '@hereabouts/shared';
 import { lockActiveUser } from '../accounts/users';
-import { ApiError, createIdConflictError } from '../errors/ApiError';
+import { ApiError } from '../errors/ApiError';
 import { assertIsAuthor } from '../auth/permissions';
 import {
   findCell,
@@ -17,6 +17,7 @@ import {
   QUESTION_CELL_RESOLUTION,
 } from '../places/cells';
 import type { Dependencies } from '../dependencies';
+import { findOrCreateContent } from '../findOrCreateContent';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { publishQuestionClosed, publishQuestionCreated } from './pulseEvents';
 import { selectQuestions, toQuestion } from './pulseView';
@@ -81,21 +82,18 @@ export async function createQuestion(
   author: Author,
   request: CreateQuestionRequest
 ): Promise<PulseQuestion> {
-  const questionQuery = selectQuestions(dependencies.database, author.id).where(
-    'id',
-    '=',
-    request.id
-  );
-
-  let question = await questionQuery.executeTakeFirst();
-  if (!question) {
-    const isInserted = await insertQuestion(dependencies, author, request);
-    if (isInserted) await publishQuestionCreated(dependencies, request.id);
-    question = await questionQuery.executeTakeFirst();
-  }
-
-  if (question?.author.id !== author.id)
-    throw createIdConflictError(request.id);
+  const question = await findOrCreateContent({
+    id: request.id,
+    authorId: author.id,
+    findContent: () =>
+      selectQuestions(dependencies.database, author.id)
+        .where('id', '=', request.id)
+        .executeTakeFirst(),
+    async createContent() {
+      if (await insertQuestion(dependencies, author, request))
+        await publishQuestionCreated(dependencies, request.id);
+    },
+  });
   return toQuestion(question, dependencies.clock.getNow());
 }
 

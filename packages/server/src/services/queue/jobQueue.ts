@@ -23,6 +23,8 @@ interface JobOptions {
   runAt?: Date;
   /** The job replaces a pending job that has the same key. */
   jobKey?: string;
+  /** Jobs with the same name run one at a time, across all server processes. */
+  queueName?: string;
 }
 
 const MAX_ATTEMPT_COUNT = 8;
@@ -31,7 +33,7 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   transaction: Database,
   name: Name,
   payload: JobPayloads[Name],
-  { priority = 'normal', runAt, jobKey }: JobOptions = {}
+  { priority = 'normal', runAt, jobKey, queueName }: JobOptions = {}
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
@@ -40,7 +42,8 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
       max_attempts => ${MAX_ATTEMPT_COUNT},
       priority => ${PRIORITY_VALUES[priority]},
       run_at => ${runAt ?? null},
-      job_key => ${jobKey ?? null}
+      job_key => ${jobKey ?? null},
+      queue_name => ${queueName ?? null}
     )
   `.execute(transaction);
 }

@@ -8,10 +8,12 @@ import type { Dependencies } from '../dependencies';
 export async function unlockAbandonedJobs({
   database,
 }: Dependencies): Promise<void> {
+  // A job with a queue_name locks its queue, also during its last attempt.
   await sql`
     select graphile_worker.force_unlock_workers(array(
       select locked_by from graphile_worker.jobs
-      where locked_at < now() - interval '1 minute' and attempts < max_attempts
+      where locked_at < now() - interval '1 minute'
+        and (attempts < max_attempts or queue_name is not null)
     ))
   `.execute(database);
 }

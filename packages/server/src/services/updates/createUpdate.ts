@@ -13,10 +13,8 @@ import {
 } from '@hereabouts/shared';
 import { lockActiveUser } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
-import {
-  createIdConflictError,
-  createValidationError,
-} from '../errors/ApiError';
+import { findOrCreateContent } from '../findOrCreateContent';
+import { createValidationError } from '../errors/ApiError';
 import { flagAbusiveText } from '../moderation/autoFlags';
 import { enqueueNotification } from '../notifications/delivery';
 import { createUpdateDelivery } from '../notifications/postNotifications';
@@ -27,8 +25,8 @@ import {
   recountPost,
   type PostRow,
 } from '../posts/postChanges';
-import { enqueueJob } from '../queue/jobQueue';
 import { assertInVotingRange } from '../votes/votingRange';
+import { enqueuePetAuthorMail } from './mailPetAuthor';
 import { publishUpdateVisibility } from './updateEvents';
 import { selectUpdates, toCompleteUpdate } from './updateView';
 
@@ -124,7 +122,7 @@ async function insertUpdate(
       await createUpdateDelivery(transaction, post, update)
     );
     if (update.type !== 'text')
-      await enqueueJob(transaction, 'mail_pet_author', { updateId: update.id });
+      await enqueuePetAuthorMail(transaction, update.id);
     return true;
   });
 }
@@ -136,24 +134,17 @@ export async function createUpdate(
   postId: string,
   request: CreateUpdateRequest
 ): Promise<PostUpdate> {
-  const updateQuery = selectUpdates(dependencies.database).where(
-    'id',
-    '=',
-    request.id
-  );
-
-  let update = await updateQuery.executeTakeFirst();
-  if (!update) {
-    const isInserted = await insertUpdate(
-      dependencies,
-      writer,
-      postId,
-      request
-    );
-    if (isInserted) await publishUpdateVisibility(dependencies, request.id);
-    update = await updateQuery.executeTakeFirst();
-  }
-
-  if (update?.author.id !== writer.id) throw createIdConflictError(request.id);
+  const update = await findOrCreateContent({
+    id: request.id,
+    authorId: writer.id,
+    findContent: () =>
+      selectUpdates(dependencies.database)
+        .where('id', '=', request.id)
+        .executeTakeFirst(),
+    async createContent() {
+      if (await insertUpdate(dependencies, writer, postId, request))
+        await publishUpdateVisibility(dependencies, request.id);
+    },
+  });
   return toCompleteUpdate(dependencies, update);
 }

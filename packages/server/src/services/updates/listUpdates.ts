@@ -4,8 +4,7 @@ import type { PageQuery, UpdatesResponse } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
 import { createNotFoundError } from '../errors/ApiError';
 import { fetchNewestFirst } from '../pagination';
-import { isPostReadableBy } from '../posts/readPosts';
-import { isVisibleTo } from '../visibility';
+import { isPostReadableBy, isVisibleTo } from '../visibility';
 import { selectUpdates, toCompleteUpdate, toPublicUpdate } from './updateView';
 
 export async function listUpdates(

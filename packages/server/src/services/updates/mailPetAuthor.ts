@@ -2,9 +2,11 @@
 // app receives no notification. The mail has none of the update's private fields.
 
 import { MINUTE_MS, type PrivateUpdateType } from '@hereabouts/shared';
+import type { Database } from '../../db/database';
 import type { Dependencies } from '../dependencies';
 import { MailError } from '../mail/mailer';
 import { isEligibleRecipient } from '../notifications/delivery';
+import { enqueueJob } from '../queue/jobQueue';
 import { isVisibleTo } from '../visibility';
 
 const MAIL_INTERVAL_MINUTES = 10;
@@ -13,6 +15,19 @@ const SUBJECTS: Record<PrivateUpdateType, string> = {
   sighting: 'Someone reported a sighting of your pet',
   claim: 'Someone says the pet you found is theirs',
 };
+
+/** With `queueName`, a stalled SMTP server blocks one worker instead of all. */
+export function enqueuePetAuthorMail(
+  transaction: Database,
+  updateId: string
+): Promise<void> {
+  return enqueueJob(
+    transaction,
+    'mail_pet_author',
+    { updateId },
+    { queueName: 'mail' }
+  );
+}
 
 export async function mailPetAuthor(
   { clock, database, mailer }: Dependencies,

@@ -5,9 +5,9 @@ import type { Database } from '../../db/database';
 import { assertIsAuthor } from '../auth/permissions';
 import type { Dependencies } from '../dependencies';
 import { deleteDetachedPhotos } from '../photos/deletePhotos';
-import { isPostArchived } from '../posts/postArchive';
 import { recountPost, type PostRow } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
+import { isPostArchived } from '../visibility';
 import { publishUpdateRemoved } from './updateEvents';
 
 /** Call this before locking or changing the update: every writer locks the post first. */

@@ -5,8 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { getAreaRoomId } from '../events/rooms';
 import type { PostRow } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
-import { isPostReadableBy } from '../posts/readPosts';
-import { findAudience, isVisibleTo } from '../visibility';
+import { findAudience, isPostVisibleTo, isVisibleTo } from '../visibility';
 import { selectUpdates, toPublicUpdate } from './updateView';
 
 type PostPosition = Pick<PostRow, 'display_lat' | 'display_lng'>;
@@ -40,7 +39,7 @@ export async function publishUpdateVisibility(
       isVisibleTo(null, 'updates').as('is_visible'),
     ])
     .where('updates.id', '=', updateId)
-    .where(isPostReadableBy(null, dependencies.clock.getNow()))
+    .where(isPostVisibleTo(null, dependencies.clock.getNow()))
     .executeTakeFirst();
   if (!row) return;
 
