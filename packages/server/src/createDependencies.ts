@@ -1,4 +1,4 @@
-// Builds the real dependencies from the configuration.
+// Builds the production dependencies from the configuration.
 
 import type { Logger } from 'pino';
 import type { Config } from './config/config';
@@ -18,7 +18,7 @@ import { createDatabaseGazetteer } from './services/places/gazetteer';
 import { createRateLimiter } from './services/limits/rateLimiter';
 import type { ServerDependencies } from './startServer';
 
-/** The dependencies that need nothing but PostgreSQL. */
+/** The dependencies that require only PostgreSQL. */
 export function createDatabaseDependencies(
   config: Config,
   logger: Logger,

@@ -18,8 +18,8 @@ await runEntryPoint(async () => {
   await assertTablesExist(config.databaseUrl);
   const dependencies = createDependencies(config);
 
-  // graphile-worker does not await the query that stores a job's outcome, so an
-  // outage would end the process. unlockAbandonedJobs requeues such a job.
+  // graphile-worker does not await the query that stores a job's result, so an
+  // outage would terminate the process. unlockAbandonedJobs requeues such a job.
   process.on('unhandledRejection', error => {
     if (!isTransientFault(error)) throw error;
     dependencies.logger.error({ err: error }, 'A background query failed');
@@ -33,6 +33,7 @@ await runEntryPoint(async () => {
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS);
   await server.stop();
-  // After a database outage, the libraries' retry timers outlive stop().
+  // After a database outage, the libraries' retry timers are still pending after
+  // stop().
   process.exit(0);
 });

@@ -1,4 +1,5 @@
-// Starts HTTP, sockets and jobs on the given dependencies, and stops them cleanly.
+// Starts the HTTP server, the socket server and the job runner, with graceful
+// shutdown.
 
 import { once } from 'node:events';
 import { createServer } from 'node:http';
@@ -17,14 +18,14 @@ export interface ServerDependencies extends Dependencies {
 
 interface RunningServer {
   port: number;
-  /** Lets requests and jobs in flight finish, then closes the dependencies. */
+  /** Waits for in-flight requests and jobs, then closes the dependencies. */
   stop(): Promise<void>;
 }
 
 // Longer than a proxy's usual 60 s, so that the proxy never reuses a connection
 // that the server is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-// For receiving a whole request. The app abandons an upload after 90 s.
+// The timeout for receiving a whole request. The app aborts an upload after 90 s.
 const REQUEST_TIMEOUT_MS = 90_000;
 
 export async function startServer(

@@ -1,5 +1,5 @@
 // Closes an HTTP server's connections at shutdown. server.close() alone waits
-// for keep-alive clients and for WebSocket peers that have vanished.
+// for keep-alive clients and for unreachable WebSocket peers.
 
 import { once } from 'node:events';
 import type { Server, ServerResponse } from 'node:http';

@@ -31,7 +31,7 @@ export const POST_ARCHIVE_DELAY_DAYS = 30;
 
 export const VOTE_RADIUS_M = 2_000;
 export const QUESTION_RADIUS_M = 1_000;
-/** Covers any resolution-8 H3 cell from its centre. */
+/** Covers any resolution-8 H3 cell from its center. */
 export const SENSITIVE_AREA_RADIUS_M = 600;
 export const MAX_POSITION_AGE_MS = MINUTE_MS;
 export const MAX_POSITION_ACCURACY_M = 1_000;

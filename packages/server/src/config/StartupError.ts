@@ -1,4 +1,4 @@
-// A set-up fault whose message names the cause and the remedy.
+// StartupError, a configuration error whose message names the cause and the fix.
 
 export class StartupError extends Error {}
 

@@ -1,4 +1,4 @@
-// The server's environment variables, parsed once.
+// Parses and validates the server's environment variables.
 
 import { resolve } from 'node:path';
 import { HOUR_MS } from '@hereabouts/shared';
@@ -125,10 +125,10 @@ function parseEnvironment<Output>(
   const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map(
+  const issueMessages = result.error.issues.map(
     issue => `${issue.path.join('.')} ${issue.message}`
   );
-  throw new StartupError(`Invalid environment: ${problems.join('; ')}.`);
+  throw new StartupError(`Invalid environment: ${issueMessages.join('; ')}.`);
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

@@ -1,4 +1,4 @@
-// Structured logs that hold no position, token, code or e-mail address.
+// The pino logger. Its output contains no position, token, code or e-mail address.
 
 import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';

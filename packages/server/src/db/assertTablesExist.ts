@@ -4,7 +4,7 @@ import { StartupError } from '../config/StartupError';
 import { formatDatabaseAddress, withDatabase } from './database';
 import type { Tables } from './tables';
 
-// A record, so that the type checker names a table that is missing here.
+// A Record, so that a table of `Tables` that is missing here is a type error.
 const REQUIRED_TABLES: Record<keyof Tables, true> = {
   answers: true,
   blocks: true,

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { StartupError } from '../config/StartupError';
 import type { Tables } from './tables';
 
-/** The pool or a transaction. Inside a transaction, never query the pool. */
+/** The pool or a transaction. A pool query inside a transaction can deadlock. */
 export type Database = Kysely<Tables>;
 
 // The job runner and the socket adapter each hold one connection for LISTEN.
@@ -29,7 +29,7 @@ export function createPool(
     options: '-c jit=off',
     ...options,
   });
-  // A dropped connection emits 'error', which ends the process if unhandled.
+  // A lost connection emits 'error', which terminates the process if unhandled.
   pool.on('error', onConnectionError);
   pool.on('connect', client => client.on('error', onConnectionError));
   return pool;
@@ -60,7 +60,7 @@ async function assertReachable(
   }
 }
 
-/** Connects for the duration of one command, without query timeouts. */
+/** Connects for the duration of `runCommand`, without query timeouts. */
 export async function withDatabase<Result>(
   databaseUrl: string,
   runCommand: (database: Database) => Promise<Result>

@@ -1,5 +1,5 @@
-// PostGIS expressions. All measure on the sphere, as the <-> operator does, so
-// that filters and orders agree.
+// PostGIS expressions. All use spherical distance, as the <-> operator does, so
+// that filters and sort orders are consistent.
 
 import type { Position } from '@hereabouts/shared';
 import { sql, type Expression } from 'kysely';
@@ -16,7 +16,7 @@ function toGeography({ lat, lng }: Position) {
   return sql`(select st_point(${lng}, ${lat})::geography)`;
 }
 
-/** Ordering by this expression walks a GiST index nearest first. */
+/** Ordering by this expression uses a nearest-first GiST index scan. */
 export function measureDistanceM(column: string, position: Position) {
   return sql<number>`(${sql.ref(column)} <-> ${toGeography(position)})`;
 }

@@ -1,4 +1,4 @@
-// Brings the schema up to date, and checks that it is.
+// Applies pending migrations, and asserts that none is pending.
 
 import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator, sql } from 'kysely';

@@ -1,5 +1,5 @@
 // Row types of the tables that the migrations create. Geography columns are
-// left out: only SQL expressions read them.
+// omitted, because only SQL expressions read them.
 
 import type {
   Category,
@@ -45,7 +45,7 @@ export interface Tables {
     code_hmac: string;
     /** The network that requested the code. */
     network_hmac: string;
-    /** One entry per wrong guess. */
+    /** One entry per failed attempt. */
     failed_network_hmacs: Generated<string[]>;
     expires_at: Date;
   };
@@ -204,7 +204,7 @@ export interface Tables {
     id: string;
     user_id: string;
     kind: NotificationKind;
-    /** Facts for the text that the referenced content does not hold. */
+    /** Values for the text that cannot be derived from the referenced content. */
     details: Generated<{
       follow_type?: FollowTarget['target_type'];
       town?: string;

@@ -21,7 +21,7 @@ import { unlockAbandonedJobs } from '../services/queue/unlockAbandonedJobs';
 import { mailPetAuthor } from '../services/updates/mailPetAuthor';
 import { erasePrivateUpdates } from '../services/updates/updateChanges';
 
-// A failed run is not retried (max=1): the next run does its work.
+// A failed run is not retried (max=1), because the next run processes the same rows.
 export const CRONTAB = `
   * * * * * expire_posts ?max=1
   * * * * * unlock_abandoned_jobs ?max=1

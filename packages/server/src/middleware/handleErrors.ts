@@ -1,4 +1,4 @@
-// Turns every error into the API's error body, or into an error page.
+// Converts an error to the API's error body or to an error page.
 
 import {
   HTTP_STATUS_BY_ERROR_CODE,
@@ -11,7 +11,7 @@ import { ApiError } from '../services/errors/ApiError';
 import type { Dependencies } from '../services/dependencies';
 import { toApiError, toErrorResponse } from '../services/errors/toApiError';
 
-/** Express gives a 4xx `status` to errors of a malformed path or body. */
+/** Express sets a 4xx `status` on the errors of a malformed path or body. */
 function translateExpressError(error: unknown): unknown {
   if (!(error instanceof Error && 'status' in error)) return error;
   if (error.status === 413)

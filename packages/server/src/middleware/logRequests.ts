@@ -1,5 +1,5 @@
-// Logs one line per request. It names the route's pattern and nothing that the
-// client sent, because URLs hold positions and headers hold tokens.
+// Logs one line per request, with the route's pattern and no client input,
+// because URLs contain positions and headers contain tokens.
 
 import type { IRoute, RequestHandler } from 'express';
 import type { Dependencies } from '../services/dependencies';

@@ -168,7 +168,7 @@ export function renderPostPage(sharedPost: SharedPost, origin: string): Page {
     post.state === 'expired'
       ? renderNotice('clock', 'primary', describePostEnding(post))
       : null;
-  // A browser does not pass a link to the page's own origin to an app.
+  // A custom scheme, because a browser does not open a same-origin link in an app.
   const appUrl = APP_URL_PREFIX + getPostPath(post.id).slice(1);
 
   return {

@@ -1,4 +1,4 @@
-// The Socket.IO server, and the publisher through which services reach it.
+// The Socket.IO server, and the EventPublisher that wraps it.
 
 import { MAX_MESSAGE_BYTES } from '@hereabouts/shared';
 import type pg from 'pg';

@@ -1,4 +1,4 @@
-// City pulse.
+// GET /city, the post counts of City pulse.
 
 import { positionQuerySchema } from '@hereabouts/shared';
 import { Router } from 'express';

@@ -1,4 +1,4 @@
-// Pulse over HTTP. Answering and closing also exist as socket events.
+// The HTTP routes of Pulse. Answering and closing also exist as socket events.
 
 import {
   areaQuerySchema,

@@ -1,4 +1,4 @@
-// Operator command: appoints or dismisses a moderator.
+// Operator command: sets a user's role to moderator or member.
 
 import { handleSchema, roleSchema } from '@hereabouts/shared';
 import { z } from 'zod';

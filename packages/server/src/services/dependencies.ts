@@ -1,4 +1,4 @@
-// Everything that services receive from the entry point.
+// The dependencies that an entry point injects into the services.
 
 import type pg from 'pg';
 import type { Logger } from 'pino';

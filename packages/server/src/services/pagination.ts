@@ -10,7 +10,7 @@ interface Page<Row> {
   nextCursor: string | null;
 }
 
-/** The extra row tells whether a next page exists. */
+/** The extra row indicates whether a next page exists. */
 export const PAGE_FETCH_LIMIT = PAGE_SIZE + 1;
 
 const creationKeySchema = z.tuple([timestampSchema, idSchema]);

@@ -1,5 +1,5 @@
-// The one rule for what a viewer may see: content that is not hidden, whose
-// author is not frozen, banned, or blocked by the viewer.
+// The visibility rules. Content is visible if it is not hidden and its author is
+// not frozen, banned, or blocked by the viewer.
 
 import {
   DAY_MS,
@@ -23,7 +23,7 @@ export function isUserActive(userIdColumn: string) {
   )`;
 }
 
-/** Not even a moderator sees the content of a user who awaits deletion. */
+/** True for a user who has requested deletion. */
 export function isUserFrozen(userIdColumn: string) {
   return sql<boolean>`(
     select deletion_requested_at is not null from users where id = ${sql.ref(userIdColumn)}
@@ -77,10 +77,7 @@ export function isPostReadableBy(viewerId: string | null, now: Date) {
   )`;
 }
 
-/**
- * The rule for a broadcast. Content that a signed-out viewer may see goes to
- * everyone in the room but those who block one of its authors.
- */
+/** The audience of a broadcast: `roomId`, except users who block any of `authorIds`. */
 export async function findAudience(
   database: Database,
   roomId: Audience['roomId'],

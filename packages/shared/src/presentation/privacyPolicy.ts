@@ -1,4 +1,4 @@
-// What is stored and who sees it. It must agree with docs/trust-and-privacy.md.
+// The text of the privacy policy. It must match docs/trust-and-privacy.md.
 
 import type { Policy } from './policy';
 

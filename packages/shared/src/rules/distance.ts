@@ -68,7 +68,7 @@ export function getVoteRangeM(post: Pick<Post, 'is_sensitive'>): number {
   return VOTE_RADIUS_M - (post.is_sensitive ? SENSITIVE_AREA_RADIUS_M : 0);
 }
 
-/** The distance that a vote or an answer stores in place of a position. */
+/** The distance that a vote or an answer stores instead of a position. */
 export function roundStoredDistanceM(distanceM: number): number {
   return roundUp(distanceM, STORED_DISTANCE_STEP_M);
 }

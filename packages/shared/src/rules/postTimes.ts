@@ -1,4 +1,5 @@
-// The rules on a post's time window. They take `now`, so no schema holds them.
+// The rules on a post's time window. They depend on `now`, so they are not in a
+// schema.
 
 import {
   EDIT_WINDOW_MS,

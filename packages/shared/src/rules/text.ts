@@ -1,6 +1,6 @@
 // Text normalization and length, identical in app, server and database.
 
-// iOS dictation and pasted attachments leave U+FFFC behind.
+// iOS dictation and pasted attachments insert U+FFFC.
 const OBJECT_REPLACEMENT_CHARACTER = /\uFFFC/g;
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 // U+2800 is the blank Braille pattern, which Unicode classifies as a symbol.

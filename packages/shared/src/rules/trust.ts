@@ -1,4 +1,4 @@
-// How vote counts become a trust state.
+// Derives the trust score and trust state from vote counts.
 
 /** In feed order. */
 export const TRUST_STATES = ['verified', 'unverified', 'disputed'] as const;

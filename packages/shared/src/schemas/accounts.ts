@@ -16,7 +16,7 @@ export type Role = z.infer<typeof roleSchema>;
 export const INVALID_EMAIL_MESSAGE =
   'Enter an e-mail address like name@example.org';
 
-/** Undoes what phone keyboards and pasting do to an address. */
+/** Normalizes full-width characters, format characters and curly apostrophes. */
 function normalizeEmail(email: string): string {
   return email
     .normalize('NFKC')
@@ -93,7 +93,7 @@ export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
 export const userParamsSchema = z.object({ userId: idSchema });
 
-/** What anyone may know about a user. */
+/** The public fields of a user. */
 export interface Author {
   id: string;
   handle: string;

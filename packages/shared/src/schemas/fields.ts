@@ -1,5 +1,5 @@
-// Field schemas that several requests share. Forms show their messages as they
-// are, so the messages are in the user's words.
+// Field schemas that several requests share. Forms display their messages
+// verbatim, so the messages are user-facing text.
 
 import { z } from 'zod';
 import type { LengthRange } from '../limits';
@@ -35,7 +35,7 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-/** Unlike z.coerce.number(), refuses an empty string instead of reading 0. */
+/** Rejects an empty string, which z.coerce.number() would parse as 0. */
 export const queryNumberSchema = z.string().trim().min(1).transform(Number);
 
 export const cursorSchema = z.base64url().min(1).max(300);

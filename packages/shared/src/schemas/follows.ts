@@ -35,7 +35,7 @@ export const followTargetSchema = z.discriminatedUnion('target_type', [
 ]);
 export type FollowTarget = z.infer<typeof followTargetSchema>;
 
-/** POST /follows also takes a person's handle in place of `person_id`. */
+/** POST /follows also accepts `person_handle` instead of `person_id`. */
 export const followRequestSchema = z.discriminatedUnion('target_type', [
   topicTargetSchema,
   placeTargetSchema,

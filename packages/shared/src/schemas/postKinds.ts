@@ -1,5 +1,5 @@
-// The post categories and the optional `details` of each. A new category starts
-// here; the compiler then names every table that lacks it.
+// The post categories and the optional `details` of each. Add a new category
+// here first; the compiler then reports every Record that lacks it.
 
 import { z } from 'zod';
 import { DETAIL_TEXT_LENGTH } from '../limits';

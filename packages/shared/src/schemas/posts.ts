@@ -117,10 +117,10 @@ interface PostFields extends PostTrust {
   /** When `viewer_vote` was last cast or renewed. */
   viewer_voted_at: string | null;
   photos: Photo[];
-  /** The room that carries this post's `post:*` events. */
+  /** The room that receives this post's `post:*` events. */
   room_id: string;
   created_at: string;
-  /** The true position. Sent to the author only. */
+  /** The exact position. Sent to the author only. */
   lat?: number;
   lng?: number;
   /** Sent to the author of a hidden post only. */
@@ -131,7 +131,7 @@ export type Post = PostFields & PostKind;
 
 /** GET /post-preview */
 export interface PostPreviewResponse {
-  /** Where others would see a post made at the given position. */
+  /** The display position of a post at the requested position. */
   display_position: Position;
   /** Live posts that it might duplicate. */
   similar_posts: Post[];

@@ -1,4 +1,4 @@
-// The users whose content and notifications a user has chosen not to see.
+// Lists, creates and deletes a user's blocks.
 
 import { MAX_BLOCKS, type BlocksResponse } from '@hereabouts/shared';
 import { ApiError, createValidationError } from '../errors/ApiError';
@@ -22,7 +22,7 @@ export async function listBlockedUsers(
   return { users };
 }
 
-/** Also unfollows the blocked user. */
+/** Also deletes the follow of `blockedId`. */
 export async function blockUser(
   { database }: Dependencies,
   blockerId: string,

@@ -13,7 +13,7 @@ import {
   retainSuspension,
 } from './retainedSuspensions';
 
-// Long enough for the account's requests in flight to finish.
+// Exceeds the duration of any in-flight request of the account.
 const PURGE_DELAY_MS = HOUR_MS;
 
 export async function freezeAccount(
@@ -69,7 +69,7 @@ async function purgeAccount(
     ])
     .execute();
   await retainSuspension(dependencies, user);
-  // Last, so that an interrupted purge runs again. All other rows cascade.
+  // Deleted last, so that an interrupted purge runs again. All other rows cascade.
   await database.deleteFrom('users').where('id', '=', user.id).execute();
 }
 

@@ -1,4 +1,4 @@
-// Detects a handle that poses as the app's staff.
+// Detects a handle that impersonates the app's staff.
 
 const LETTERS_BY_DIGIT: Record<string, string> = {
   0: 'o',
@@ -12,7 +12,7 @@ const LETTERS_BY_DIGIT: Record<string, string> = {
 const STAFF_SUBSTRING = /(?<!w)hereabout|moderator/;
 // Whole words only, because "badminton" and "Padmini" contain "admin".
 const STAFF_WORD = /^(sys)?admin(s|istrator)?$/;
-// Whole handles only, because "support_local" and "official_tacos" are harmless.
+// Whole handles only, because "support_local" and "official_tacos" are valid.
 const STAFF_HANDLE =
   /^(the|admins?|mods?|moderation|official|staff|support|system|team)+$/;
 

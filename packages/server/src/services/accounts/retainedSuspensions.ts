@@ -1,4 +1,4 @@
-// Keeps a suspension or ban past the purge of its account, under a keyed hash of
+// Retains a suspension or ban after the purge of its account, under an HMAC of
 // the mailbox. A new account of that mailbox starts suspended.
 
 import { DAY_MS } from '@hereabouts/shared';

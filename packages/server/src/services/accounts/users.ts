@@ -1,4 +1,4 @@
-// The user's own account, and its public form as an author.
+// Reads, locks and updates rows of `users`, and converts them to User and Author.
 
 import type {
   AccountStatus,
@@ -124,7 +124,7 @@ export async function updateUser(
   changes: UpdateUserRequest
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return user;
-  // A handle is public text, unlike the notification switches.
+  // `handle` is public text, so it has checks that the `notify_*` settings do not.
   if (changes.handle && changes.handle !== user.handle) {
     // An account that starts suspended still needs its first handle.
     if (user.handle !== null) assertNotSuspended(user);

@@ -1,4 +1,4 @@
-// One-way forms of secrets, which are all that the database stores of them.
+// Hashes of secrets. The database stores no secret in plain text.
 
 import { createHmac, hash } from 'node:crypto';
 

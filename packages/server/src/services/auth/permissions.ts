@@ -1,4 +1,4 @@
-// Who may do what. HTTP requests and socket events pass the same checks.
+// The authorization checks of HTTP requests and socket events.
 
 import type { Author, User } from '@hereabouts/shared';
 import { ApiError } from '../errors/ApiError';
@@ -28,7 +28,7 @@ function assertNotBanned({ is_banned }: User): void {
     );
 }
 
-/** A banned user passes only to read. Sign-out and deletion use requireSession. */
+/** Allows a banned user only GET. Sign-out and deletion use requireSession. */
 export function requireUser(caller: Caller): User {
   const { user } = requireSession(caller);
   if (caller.method !== 'GET') assertNotBanned(user);
@@ -43,7 +43,7 @@ export function assertNotSuspended({ suspended_until }: User): void {
     );
 }
 
-/** A user who may close or delete what they created, also while suspended. */
+/** Requires a handle and no ban. A suspended user may close or delete own content. */
 export function requireAuthor(caller: Caller): Author {
   const { user } = requireSession(caller);
   assertNotBanned(user);
@@ -52,7 +52,7 @@ export function requireAuthor(caller: Caller): Author {
   return { id: user.id, handle: user.handle };
 }
 
-/** A user who may write: one with a handle, who is neither banned nor suspended. */
+/** Requires a handle, no ban and no suspension. */
 export function requireMember(caller: Caller): Author {
   const author = requireAuthor(caller);
   assertNotSuspended(requireSession(caller).user);

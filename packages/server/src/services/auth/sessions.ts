@@ -1,4 +1,4 @@
-// Creates, resolves and ends bearer-token sessions.
+// Creates, resolves and deletes bearer-token sessions.
 
 import { randomBytes } from 'node:crypto';
 import {
@@ -23,7 +23,7 @@ export interface Session {
   user: User;
 }
 
-// Keeps most requests free of a write.
+// `last_used_at` is updated at most once per interval, so most requests only read.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
 /** A session has expired if its `last_used_at` is at or before the result. */
@@ -69,7 +69,7 @@ export async function createSession(
   };
 }
 
-/** No header means signed out. Any header but a valid one is refused. */
+/** Resolves with null without `authorizationHeader`, and rejects if it is invalid. */
 export async function resolveSession(
   { clock, database, pool }: Dependencies,
   authorizationHeader: string | undefined

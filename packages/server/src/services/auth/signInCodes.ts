@@ -1,6 +1,6 @@
-// Issues and redeems the single-use codes that prove an e-mail address.
-// Requests and guesses are counted per network, so that one network cannot use
-// up the allowance of a mailbox.
+// Issues and redeems the single-use codes that verify an e-mail address.
+// Requests and attempts are counted per network, so that one network cannot
+// exhaust the limit of a mailbox.
 
 import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
@@ -52,7 +52,10 @@ function calculateNetworkHmac(
   return calculateHmac(authSecret, 'ip', getNetworkKey(ip));
 }
 
-/** The narrowest counter is first, so that its refusals reach no shared counter. */
+/**
+ * The most specific counter is first, so that a request that it rejects
+ * increments no shared counter.
+ */
 function listCounters({
   email_hmac,
   network_hmac,
@@ -81,8 +84,9 @@ function createCodeMail(
 }
 
 /**
- * Keeps an SMTP outage from locking an address out for an hour. A code that
- * received a guess still counts, or failing mails would allow unlimited guesses.
+ * Refunds the counters, so that an SMTP outage does not exhaust the hourly
+ * limit. A code with a failed attempt is not refunded, or attempts would be
+ * unlimited.
  */
 async function revokeUnsentCode(
   { database, rateLimiter }: Dependencies,
@@ -158,7 +162,7 @@ export async function sendSignInCode(
     );
 }
 
-/** The network that requested `code` keeps its attempts whatever others guess. */
+/** Failed attempts from other networks do not count against `code.network_hmac`. */
 function canAttemptCode(code: StoredCode, networkHmac: string): boolean {
   const failures = code.failed_network_hmacs;
   const ownFailures = failures.filter(hmac => hmac === networkHmac);
@@ -179,7 +183,7 @@ export async function redeemSignInCode(
   const networkHmac = calculateNetworkHmac(config.authSecret, ip);
 
   const isRedeemed = await database.transaction().execute(async transaction => {
-    // The lock serializes concurrent guesses, so that each one is counted.
+    // The lock serializes concurrent attempts, so that each one is counted.
     const unexpiredCodes = await transaction
       .selectFrom('sign_in_codes')
       .selectAll()

@@ -14,7 +14,7 @@ interface CellShape {
 
 const MAX_CACHED_CELL_COUNT = 20_000;
 
-/** To about a meter, which halves the size of a response. */
+/** Rounds to 5 decimals (about 1 m), which halves the size of a response. */
 function roundPosition({ lat, lng }: Position): Position {
   return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };
 }

@@ -1,4 +1,4 @@
-// A refusal that reaches the client as the API's error body.
+// ApiError, an error that is sent to the client as the API's error body.
 
 import type { ErrorCode } from '@hereabouts/shared';
 

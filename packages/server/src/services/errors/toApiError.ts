@@ -1,4 +1,4 @@
-// Classifies anything that a route or a socket handler throws.
+// Converts any error of a route or socket handler to an ApiError.
 
 import type { ErrorResponse } from '@hereabouts/shared';
 import type { Logger } from 'pino';
@@ -9,7 +9,7 @@ import { isTransientFault } from './isTransientFault';
 const RETRY_AFTER_SECONDS = 5;
 
 function listFieldMessages(error: ZodError): Record<string, string> {
-  // Reversed, so that the first issue of each field wins.
+  // Reversed, so that the first issue of each field overwrites the later ones.
   return Object.fromEntries(
     error.issues
       .toReversed()
@@ -17,7 +17,7 @@ function listFieldMessages(error: ZodError): Record<string, string> {
   );
 }
 
-/** Logs a fault, whose details never reach the client. */
+/** Logs an unexpected `error`, and omits its details from the result. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) {
     if (error.cause) logger.error({ err: error.cause }, error.message);

@@ -1,4 +1,4 @@
-// How services reach the sockets of every server process.
+// The interface through which services emit to the sockets of all server processes.
 
 import type { ServerEventName, ServerEventPayloads } from '@hereabouts/shared';
 

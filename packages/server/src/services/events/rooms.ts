@@ -1,5 +1,5 @@
-// The ids of socket rooms. Area rooms carry the events about a position, and
-// city rooms city:cell. Both are H3 cells.
+// The ids of socket rooms. Area rooms receive the events about a position, and
+// city rooms receive city:cell. Both are H3 cells.
 
 import {
   calculateDistanceM,
@@ -56,7 +56,7 @@ function listCoveringRoomIds(
     .map(cell => `${type}:${cell}`);
 }
 
-/** The smallest room that carries the events about `position`. */
+/** The FINE_AREA_GRID room that contains `position`. */
 export function getAreaRoomId(position: Position): string {
   return getRoomId(FINE_AREA_GRID, position);
 }
@@ -68,7 +68,7 @@ export function listAreaRoomIdsAt(position: Position): string[] {
   );
 }
 
-/** The rooms that carry every event within `radiusM` of `center`. */
+/** The rooms that receive every event within `radiusM` of `center`. */
 export function listAreaRoomIdsWithin(
   center: Position,
   radiusM: number

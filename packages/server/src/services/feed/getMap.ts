@@ -27,7 +27,7 @@ export const PIN_COLUMNS = [
   'revision',
 ] as const;
 
-/** A truncated response holds the nearest pins, so that it favors no state. */
+/** Orders by distance only, so that truncation does not depend on `state`. */
 export async function getMap(
   { clock, database, pool }: Dependencies,
   viewerId: string | null,

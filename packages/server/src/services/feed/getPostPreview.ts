@@ -1,5 +1,5 @@
-// What Compose shows before posting: where others will see the post, and the
-// live posts that it might duplicate.
+// GET /post-preview: a draft's display position, and the live posts that it may
+// duplicate.
 
 import {
   CATEGORY_RULES,

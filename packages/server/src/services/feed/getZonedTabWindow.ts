@@ -12,8 +12,7 @@ import { createValidationError } from '../errors/ApiError';
 const validZoneNames = new Set<string>();
 
 function parseTimeZone(timeZone: string): IANAZone {
-  // Luxon caches every name that it is given, so it gets valid names only, in
-  // one spelling.
+  // Luxon's cache of zone names is unbounded, so it gets only valid, lowercase names.
   const name = timeZone.toLowerCase();
   if (!validZoneNames.has(name) && !IANAZone.isValidZone(name))
     throw createValidationError({ time_zone: 'Expected an IANA time zone' });

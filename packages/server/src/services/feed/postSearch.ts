@@ -18,7 +18,7 @@ import { isVisibleTo } from '../visibility';
 import { getZonedTabWindow } from './getZonedTabWindow';
 
 interface SearchArea extends Circle {
-  /** Narrows the circle to one H3 cell inside it. */
+  /** Restricts the search to one H3 cell inside the circle. */
   cell?: string;
 }
 
@@ -27,7 +27,7 @@ export interface PostSearch {
   /** The position that distances are measured from. */
   origin: Position;
   window: TabWindow;
-  /** Without an area, the search covers the world. */
+  /** Without `area`, the search is worldwide. */
   area?: SearchArea;
   category?: Category;
   /** Substrings of search_text. An empty list matches no post. */
@@ -81,13 +81,14 @@ export function createPostSearch(
   };
 }
 
-// Given the value, the planner expects few live posts to end in the future, as
-// few of all posts do, and sorts them all in place of a nearest-first scan.
+// A subquery hides `time` from the planner. With the value, it underestimates
+// the matching live posts and sorts them all instead of using a nearest-first
+// scan.
 function toOpaqueTime(time: Date) {
   return sql<Date>`(select ${time}::timestamptz)`;
 }
 
-/** A term holds no % or _. */
+/** `terms` contain no % or _, so they need no escaping. */
 function containsTerms(terms: string[]) {
   if (terms.length === 0) return sql.lit(false);
 

@@ -1,5 +1,6 @@
-// The query behind the feed and the map. It reads a spatial index nearest first
-// and stops at the limit, so its cost does not grow with the posts in the area.
+// The query of the feed and the map. It scans a spatial index nearest first and
+// stops at `limit`, so its cost does not depend on the number of posts in the
+// area.
 
 import assert from 'node:assert/strict';
 import { idSchema, timestampSchema, TRUST_STATES } from '@hereabouts/shared';

@@ -1,4 +1,4 @@
-// When a row of `follows` matches a row of `posts`: by topic, author or place.
+// The conditions that match a row of `follows` to a row of `posts`.
 
 import {
   MAX_PLACE_RADIUS_M,
@@ -27,7 +27,7 @@ export const PLACE_MATCHES_POST = sql<boolean>`
   )
 `;
 
-// Redundant, but an index of follows can only be searched with a constant radius.
+// Redundant, but the index follows_by_place requires a constant radius.
 export const PLACE_MAY_MATCH_POST = sql<boolean>`
   st_dwithin(follows.place_position, posts.display_position, ${sql.lit(MAX_PLACE_RADIUS_M + SENSITIVE_AREA_RADIUS_M)}, false)
 `;
@@ -38,14 +38,14 @@ export const PLACE_MAY_MATCH_POST = sql<boolean>`
  * Posts of followed topics near the places also pass, which ends a scan sooner.
  */
 export function matchesAnyPlace(userId: string | null, area: Circle) {
-  const reachM = sql`place_radius_m + ${sql.lit(SENSITIVE_AREA_RADIUS_M)}`;
+  const matchRadiusM = sql`place_radius_m + ${sql.lit(SENSITIVE_AREA_RADIUS_M)}`;
   const places = sql`
     follows where user_id = ${userId} and place_name is not null
-      and ${measureDistanceM('place_position', area.center)} <= ${area.radiusM} + ${reachM}
+      and ${measureDistanceM('place_position', area.center)} <= ${area.radiusM} + ${matchRadiusM}
   `;
   // A bounding circle of the places, which the spatial index can search.
   const center = sql`(select st_centroid(st_collect(place_position::geometry))::geography from ${places})`;
-  const radiusM = sql`(select max((place_position <-> ${center}) + ${reachM}) from ${places})`;
+  const radiusM = sql`(select max((place_position <-> ${center}) + ${matchRadiusM}) from ${places})`;
 
   const postCircle = projectCircle(area.center, 'display', POST_RADIUS_M);
   const placeCircle = projectCircle(area.center, 'place', sql`place_radius_m`);

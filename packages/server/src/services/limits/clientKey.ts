@@ -1,4 +1,4 @@
-// The keys under which limits count a client.
+// The client keys of rate limits and concurrency limits.
 
 import ipaddr from 'ipaddr.js';
 import type { Session } from '../auth/sessions';

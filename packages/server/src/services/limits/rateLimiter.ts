@@ -43,13 +43,13 @@ type LimitName = keyof ReturnType<typeof createLimiters>;
 export type Counter = [limitName: LimitName, key: string];
 
 export interface RateLimiter {
-  /** Counts one use by `key`. Rejects with `rate_limited` past the limit. */
+  /** Increments the counter of `key`. Rejects with `rate_limited` above the limit. */
   consume(limitName: LimitName, key: string): Promise<void>;
-  /** Rejects as `consume` would, without counting a use. */
+  /** Rejects as `consume` would, without incrementing the counter. */
   assertAvailable(limitName: LimitName, key: string): Promise<void>;
-  /** Counts one use on every counter, or on none if one is past its limit. */
+  /** Increments all `counters`, or none if one would exceed its limit. */
   consumeAll(counters: Counter[]): Promise<void>;
-  /** Subtracts one use from every counter. */
+  /** Decrements all `counters`. */
   refundAll(counters: Counter[]): Promise<void>;
 }
 
@@ -98,7 +98,7 @@ export function createRateLimiter(
       try {
         await consume(...counter);
       } catch (error) {
-        // A limiter also counts the use that it refuses.
+        // A rejected `consume` also increments its counter.
         if (error instanceof ApiError)
           await refundAll(counters.slice(0, index + 1));
         throw error;

@@ -1,4 +1,4 @@
-// One account as a moderator reviews it: its status, its record and its content.
+// Account review: an account's status, moderation history and content.
 
 import {
   PAGE_SIZE,

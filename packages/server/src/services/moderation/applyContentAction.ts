@@ -29,7 +29,7 @@ type ReviewAction = Exclude<ContentAction, 'suspend_author'>;
 /** `review` is a change of the reports or of `hidden_by` that no other user sees. */
 type Change = 'none' | 'review' | 'visibility' | 'suspension';
 
-/** Does not extend a running suspension. */
+/** Does not extend an active suspension. */
 async function suspendUser(
   transaction: Database,
   userId: string,

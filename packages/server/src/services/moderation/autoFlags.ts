@@ -37,7 +37,7 @@ export async function flagAbusiveText(
     await addAutoFlag(transaction, target, 'abusive_language');
 }
 
-/** Skips a post that has ever had this flag, so that a dismissal lasts. */
+/** Skips a post that already has a flag with `reason`, even a dismissed one. */
 async function flagPostsOnce(
   transaction: Database,
   postIds: string[],
@@ -61,7 +61,7 @@ async function flagPostsOnce(
   }
 }
 
-function normalizeText(text: Expression<unknown>) {
+function toComparisonKey(text: Expression<unknown>) {
   return sql`lower(regexp_replace(${text}, '[[:space:][:punct:]]', '', 'g'))`;
 }
 
@@ -76,9 +76,9 @@ async function flagDuplicatePosts(
     .where(IS_LIVE)
     .where('ends_at', '>', post.updated_at)
     .where(
-      normalizeText(sql`title || body`),
+      toComparisonKey(sql`title || body`),
       '=',
-      normalizeText(sql.val(post.title + post.body))
+      toComparisonKey(sql.val(post.title + post.body))
     )
     .forKeyShare()
     .execute();

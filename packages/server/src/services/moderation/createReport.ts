@@ -1,4 +1,4 @@
-// Stores a user's report, and hides content that enough users have reported.
+// Stores a user's report, and recounts the reports of its target.
 
 import {
   DAY_MS,
@@ -75,7 +75,7 @@ export async function createReport(
           ...toReportColumns(target),
           reason,
           reporter_id: reporterId,
-          // A late report must not queue content that is already decided.
+          // A report must not requeue content that a moderator has hidden.
           status: content.hidden_by === 'moderator' ? 'actioned' : 'open',
         })
         .execute();

@@ -127,7 +127,7 @@ export function toItem(
       state: calculateTrustState(row.vote_counts),
       ...row.vote_counts,
     },
-    // Excludes the votes, which would outdate the card of a busy post constantly.
+    // Excludes the vote counts, or each vote would cause a version_conflict.
     version: calculateVersion(dependencies, [
       [row.title, row.text, row.kind, row.starts_at, row.ends_at],
       [row.hidden_by, row.reasons, row.reporters.map(({ id }) => id)],

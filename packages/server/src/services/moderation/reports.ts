@@ -1,4 +1,4 @@
-// The stored reports of one target: which of them count, and when they hide it.
+// Queries on the reports of one target, and the recount that sets its `hidden_by`.
 
 import type { ContentTarget } from '@hereabouts/shared';
 import { sql } from 'kysely';

@@ -47,8 +47,8 @@ export async function enqueueNotification(
 }
 
 /**
- * A condition on `users`. It excludes frozen accounts, users who turned `kind`
- * off, the actor, and both sides of a block with the actor.
+ * A condition on `users`. It excludes frozen and banned users, users who
+ * disabled `kind`, `actorId`, and users who block or are blocked by `actorId`.
  */
 export function isEligibleRecipient(
   kind: NotificationKind,

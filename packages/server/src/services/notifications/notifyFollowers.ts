@@ -1,5 +1,5 @@
-// Decides who is notified of a new post: the followers of its author and of the
-// places that it is in. Topic alerts come from the app, which knows the user's area.
+// Notifies the followers of a new post's author and of the places that it
+// matches. The app raises topic alerts, because only it has the user's area.
 
 import { getDisplayPosition } from '@hereabouts/shared';
 import { sql } from 'kysely';

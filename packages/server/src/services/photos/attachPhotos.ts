@@ -1,4 +1,4 @@
-// Attaches uploaded photos to a new post or sighting. An error rolls that back.
+// Attaches uploaded photos to a new post or sighting, in its transaction.
 
 import { CATEGORY_RULES, type Category } from '@hereabouts/shared';
 import { sql } from 'kysely';

@@ -1,4 +1,4 @@
-// Deletes photos. Files go before rows, so that a failure can be retried.
+// Deletes photos: first the files, then the row, so that a failure can be retried.
 
 import { DAY_MS } from '@hereabouts/shared';
 import type { Dependencies } from '../dependencies';
@@ -54,7 +54,7 @@ export async function deleteUnattachedPhotos(
   await runForEach(photos, ({ id }) => deleteIfUnattached(dependencies, id));
 }
 
-/** The row lock keeps a post from attaching a photo that is being deleted. */
+/** The row lock prevents attachPhoto from attaching a photo that is being deleted. */
 async function deleteIfUnattached(
   dependencies: Dependencies,
   photoId: string

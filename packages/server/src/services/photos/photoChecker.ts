@@ -1,4 +1,4 @@
-// Turns an uploaded file into the bytes that are safe to store.
+// The PhotoChecker interface, which converts an upload to sanitized JPEGs.
 
 import type { PhotoRejectReason } from '@hereabouts/shared';
 

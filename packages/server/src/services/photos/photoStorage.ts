@@ -16,7 +16,7 @@ export interface PhotoStorage {
     storageKey: string,
     variant: PhotoVariant
   ): Promise<Buffer | undefined>;
-  /** Succeeds when the files are already gone. */
+  /** Succeeds if the files do not exist. */
   deletePhoto(storageKey: string): Promise<void>;
 }
 

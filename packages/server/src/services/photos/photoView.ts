@@ -1,5 +1,5 @@
-// Photo URLs: public while the post is, otherwise signed and short-lived,
-// because <Image> sends no bearer header.
+// Photo URLs. Those of a non-public photo are signed and expire, because <Image>
+// sends no bearer header.
 
 import { timingSafeEqual } from 'node:crypto';
 import { MINUTE_MS, type Photo } from '@hereabouts/shared';

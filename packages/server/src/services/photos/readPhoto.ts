@@ -1,4 +1,4 @@
-// Reads a photo's file for anyone who may load it.
+// Reads a photo's file if its post is public or the URL's signature is valid.
 
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';

@@ -1,4 +1,4 @@
-// Checks and stores an upload. Repeating an id returns the stored outcome.
+// Checks and stores an upload. Repeating an id returns the stored result.
 
 import { randomUUID } from 'node:crypto';
 import {
@@ -46,7 +46,7 @@ export async function admitUpload(
   if (!isRepeat) await rateLimiter.assertAvailable('photo', owner.id);
 }
 
-/** The row comes before the files, so that no crash leaves an untracked file. */
+/** Inserts the row before the files are written, so that a crash orphans no file. */
 async function findOrInsertPhoto(
   { clock, database, rateLimiter }: Dependencies,
   ownerId: string,

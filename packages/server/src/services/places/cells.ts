@@ -1,4 +1,4 @@
-// H3 cells, which stand in for positions that must stay private.
+// H3 cells, whose centers replace private positions.
 
 import type { Position } from '@hereabouts/shared';
 import { cellToBoundary, cellToLatLng, latLngToCell } from 'h3-js';

@@ -1,5 +1,5 @@
-// The ways to read a place query: as typed, without filler words, with a typing
-// error corrected, and from its second part on, as in a street address.
+// The interpretations of a place query: literal, without filler words, with one
+// typing error corrected, and from its second part on, as in a street address.
 
 import { toSearchText } from './toSearchText';
 
@@ -61,14 +61,14 @@ export function* interpretQuery(query: string): Generator<Interpretation> {
   for (const [index, words] of parts.slice(0, MAX_PART_COUNT).entries()) {
     const optionalQualifiers = parts.slice(index + 1).flat();
     const keywords = words.filter(word => !FILLER_WORD.test(word));
-    const readLiterally = (nameWords: string[]) => ({
+    const interpretWords = (nameWords: string[]) => ({
       prefix: nameWords.join(' ') || null,
       qualifiersByName: new Map(listSplits(nameWords)),
       optionalQualifiers,
     });
 
-    yield readLiterally(words);
-    if (keywords.length < words.length) yield readLiterally(keywords);
+    yield interpretWords(words);
+    if (keywords.length < words.length) yield interpretWords(keywords);
     yield {
       prefix: null,
       qualifiersByName: new Map(

@@ -1,4 +1,4 @@
-// The names and codes by which people qualify a town: its region and country.
+// The names and codes of regions and countries, which qualify a town in a query.
 
 import { allCountries } from 'country-region-data';
 

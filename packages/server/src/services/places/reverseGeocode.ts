@@ -1,4 +1,4 @@
-// Names the town at a position. The gazetteer has towns' centers, not outlines.
+// Finds the town at a position. The gazetteer has town centers, not boundaries.
 
 import type { Place, Position } from '@hereabouts/shared';
 import { sql } from 'kysely';

@@ -51,7 +51,7 @@ function findCandidates(
     .execute();
 }
 
-/** Returns 0 if `word` does not describe the candidate's region or country. */
+/** Returns 0 if `word` does not match the region or country of `candidate`. */
 function scoreQualifier(candidate: Candidate, word: string): number {
   const qualifiers = ` ${candidate.qualifiers} `;
   if (candidate.region_code.toLowerCase() === word)

@@ -1,4 +1,4 @@
-// Refuses a time window that breaks the shared rules.
+// Throws `validation_failed` for a time window that findTimeWindowError rejects.
 
 import { findTimeWindowError } from '@hereabouts/shared';
 import { createValidationError } from '../errors/ApiError';

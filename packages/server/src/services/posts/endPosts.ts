@@ -1,4 +1,4 @@
-// The two ways in which a post ends: its author closes it, or ends_at passes.
+// Ends posts: closePost on the author's request, expirePosts after ends_at.
 
 import {
   CATEGORY_RULES,
@@ -38,7 +38,7 @@ export async function closePost(
           close_reason: `Expected one of: ${closeReasons.join(', ')}`,
         });
       }
-      // A post past ends_at can still get its reason, but only one.
+      // An expired post can still be closed, but `close_reason` cannot change.
       if (post.close_reason)
         throw new ApiError(
           'post_expired',
@@ -57,7 +57,7 @@ export async function closePost(
   return getPost(dependencies, { id: author.id, position: null }, postId);
 }
 
-/** Reads never wait for this job; it keeps the feed's indexes small. */
+/** Keeps the feed's partial indexes small. Reads derive expiry from `ends_at`. */
 export async function expirePosts(dependencies: Dependencies): Promise<void> {
   const now = dependencies.clock.getNow();
 

@@ -1,4 +1,4 @@
-// Reads what the public page of a post shows, as a signed-out viewer.
+// Reads the data of GET /p/:id, as a signed-out viewer.
 
 import {
   getDisplayPosition,

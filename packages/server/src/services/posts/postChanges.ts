@@ -1,5 +1,5 @@
-// Changes one stored post: lock it, then apply the changes. Counts and state are
-// derived each time, so they cannot drift from the vote and update rows.
+// Locks and updates one post. Each change derives the counts and `state` from
+// the rows of `votes` and `updates`, so they stay consistent.
 
 import {
   calculateTrustScore,

@@ -119,7 +119,7 @@ function publishRemovalFromFeed({ events }: Dependencies, post: PostRow): void {
   );
 }
 
-/** An ended post leaves the feed, but City pulse still counts it. */
+/** Publishes no city:cell, because City pulse also counts an ended post. */
 export async function publishPostEnded(
   dependencies: Dependencies,
   post: PostRow

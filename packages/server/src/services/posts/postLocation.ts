@@ -1,4 +1,4 @@
-// Derives the position that other users see from a post's true position.
+// Derives a post's display position and H3 cell from its exact position.
 
 import {
   CATEGORY_RULES,
@@ -12,7 +12,7 @@ interface LocationRequest extends Position {
   is_sensitive: boolean;
 }
 
-/** A cell centre, unlike a random offset, cannot be averaged away. */
+/** Uses the cell center, because averaging random offsets would reveal the position. */
 export function derivePostLocation({
   lat,
   lng,

@@ -1,4 +1,4 @@
-// A post as one viewer sees it, built from a list of allowed fields.
+// Converts a row of `posts` to one viewer's Post, from an allowlist of fields.
 
 import {
   calculateDisplayDistanceM,
@@ -29,7 +29,7 @@ export interface Viewer {
 
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
-/** As toISOString does, without parsing and printing a Date for each value. */
+/** Formats `column` like toISOString, without creating a Date for each value. */
 export function formatTimestamp<Value extends string | null = string>(
   column: string
 ) {
@@ -92,7 +92,7 @@ export function listPostColumns(viewerId: string | null) {
   ] as const;
 }
 
-/** Applies no visibility rule: each caller adds isVisibleTo. */
+/** Applies no visibility rule. */
 export function selectPosts(database: Database, viewerId: string | null) {
   return database.selectFrom('posts').select(listPostColumns(viewerId));
 }
@@ -128,7 +128,7 @@ export function toPost(
   row: PostViewRow,
   viewer: Viewer
 ): Post {
-  // postKindSchema checked the pair before it was stored.
+  // postKindSchema validated `category` and `details` before they were stored.
   const kind = { category: row.category, details: row.details } as PostKind;
   const arePhotosPublic = row.is_public ?? true;
   const ending = {

@@ -1,4 +1,4 @@
-// Stores an answer from someone on the spot. Their position is not stored.
+// Stores an answer sent from within QUESTION_RADIUS_M. The position is not stored.
 
 import {
   calculateDistanceM,

@@ -1,4 +1,4 @@
-// Questions and answers as a viewer sees them.
+// Selects questions and answers, and converts their rows to response types.
 
 import {
   QUESTION_RADIUS_M,

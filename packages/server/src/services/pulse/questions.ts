@@ -1,4 +1,4 @@
-// Asks and closes questions.
+// Creates and closes questions.
 
 import {
   HOUR_MS,
@@ -23,7 +23,7 @@ import { publishQuestionClosed, publishQuestionCreated } from './pulseEvents';
 import { selectQuestions, toQuestion } from './pulseView';
 import { getQuestion } from './readPulse';
 
-/** The cell center that a question asked at `position` stores in its place. */
+/** The H3 cell center that a question stores instead of `position`. */
 export function getQuestionPosition(position: Position): Position {
   return getCellCenter(findCell(position, QUESTION_CELL_RESOLUTION));
 }

@@ -1,5 +1,5 @@
-// Queues a background job in the caller's transaction, so that the job exists
-// exactly when the write that caused it does.
+// Queues a background job in the caller's transaction, so that the job and the
+// write that caused it commit atomically.
 
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';

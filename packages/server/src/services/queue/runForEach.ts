@@ -1,6 +1,6 @@
-// Runs a job's work item by item, so that one failing item starves no other.
+// Processes a job's items sequentially, and continues after a failed item.
 
-/** Tries every item, then rejects if any failed, so that the job is retried. */
+/** Processes all `items`, then rejects with the first error, if any. */
 export async function runForEach<Item>(
   items: Item[],
   processItem: (item: Item) => Promise<void>

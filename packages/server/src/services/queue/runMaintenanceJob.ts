@@ -1,6 +1,6 @@
-// Runs a scheduled job on a connection of its own, with a long timeout. Its
-// statements grow with its backlog, so under DATABASE_TIMEOUT_MS a large
-// backlog would make every run fail.
+// Runs a scheduled job on a separate pool with STATEMENT_TIMEOUT_MS. Query time
+// grows with the backlog, so under DATABASE_TIMEOUT_MS a large backlog would
+// make every run fail.
 
 import { MINUTE_MS } from '@hereabouts/shared';
 import { createTimeoutPool } from '../../db/createTimeoutPool';

@@ -1,6 +1,6 @@
-// Requeues the jobs of a process that was killed or lost the database, which
-// graphile-worker would leave locked for four hours. Every job is idempotent,
-// so requeuing one that is only slow does no harm.
+// Requeues the jobs of a process that was killed or lost its database
+// connection, which graphile-worker would keep locked for four hours. Every job
+// is idempotent, so requeuing one that is still running is safe.
 
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies';

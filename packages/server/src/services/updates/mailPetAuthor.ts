@@ -78,7 +78,7 @@ export async function mailPetAuthor(
     });
   } catch (error) {
     if (error instanceof MailError && error.isDeliveryUnknown) return;
-    // Releases the interval, so that the job's retry sends the mail.
+    // Resets last_pet_mail_at, so that the job's retry sends the mail.
     await updateRecipient.set({ last_pet_mail_at: null }).execute();
     throw error;
   }

@@ -11,8 +11,8 @@ import { ApiError } from '../errors/ApiError';
 import { getCellVertices } from '../places/cells';
 import type { PostRow } from '../posts/postChanges';
 
-// Testing a sensitive post's true position would let rejections trilaterate it.
-// A position in range of every vertex of the cell is in range of any point in it.
+// A test of a sensitive post's exact position would allow trilateration. A
+// position in range of every vertex of the cell is in range of any point in it.
 export function assertInVotingRange(
   post: PostRow,
   position: Position,

@@ -1,4 +1,4 @@
-// Deals: the shop, its offer and any code.
+// The definition of the `deal` category.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

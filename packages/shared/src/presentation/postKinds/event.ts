@@ -1,4 +1,4 @@
-// Community events: the venue, the price and access.
+// The definition of the `event` category.
 
 import { HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

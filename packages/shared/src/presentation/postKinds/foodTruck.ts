@@ -1,4 +1,4 @@
-// Food trucks: who is selling what, and how long the line is.
+// The definition of the `food_truck` category.
 
 import { HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

@@ -1,4 +1,4 @@
-// Garage sales: what is for sale, and how to pay.
+// The definition of the `garage_sale` category.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

@@ -1,4 +1,4 @@
-// Lost and found pets: the animal, and how to reach the person who posted.
+// The definition of the `lost_pet` category, which includes found pets.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

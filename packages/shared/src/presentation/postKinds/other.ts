@@ -1,4 +1,4 @@
-// Posts that fit no other kind.
+// The definition of the `other` category.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

@@ -1,4 +1,4 @@
-// Pop-ups: who runs it, and what sort it is.
+// The definition of the `popup` category.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

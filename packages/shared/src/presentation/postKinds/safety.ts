@@ -1,4 +1,4 @@
-// Safety alerts: the hazard, and whether the authorities know.
+// The definition of the `safety` category.
 
 import { DAY_MS, HOUR_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

@@ -1,4 +1,4 @@
-// Traffic: what happened on which road, and how bad it is.
+// The definition of the `traffic` category.
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../limits';
 import type { PostKindDefinition } from './types';

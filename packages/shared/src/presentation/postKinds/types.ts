@@ -1,4 +1,5 @@
-// How one kind of post presents itself in the form, the card, the detail and the page.
+// PostKindDefinition: a category's texts and fields for the form, card, detail
+// and page.
 
 import type { Category, DetailsByCategory } from '../../schemas/postKinds';
 import type { IconName } from '../icons';

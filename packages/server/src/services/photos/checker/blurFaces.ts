@@ -1,5 +1,5 @@
-// Covers each face with an ellipse interpolated from a few colour samples.
-// Unlike a Gaussian blur, this discards the detail, so it cannot be inverted.
+// Covers each face with an ellipse interpolated from a few color samples. Unlike
+// a Gaussian blur, this discards the detail, so it cannot be inverted.
 
 import pLimit from 'p-limit';
 import type { OverlayOptions } from 'sharp';

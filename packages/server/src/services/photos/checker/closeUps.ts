@@ -1,5 +1,6 @@
-// Chooses where the face detector runs again at a higher zoom. Each run costs
-// as much as the whole frame, so they go where small faces are most likely.
+// Selects the regions where the face detector runs again at a higher zoom. Each
+// run costs as much as a full frame, so regions with likely small faces come
+// first.
 
 import {
   clipBox,
@@ -31,7 +32,7 @@ export function selectCloseUps(
   ).slice(0, MAX_CLOSE_UPS);
 }
 
-/** Whether `face` lies in `region` and is small enough to need its zoom. */
+/** True if `face` is inside `region` and at most MAX_FACE_FRACTION of its long edge. */
 export function isCloseUpTarget(face: Box, region: Box): boolean {
   return (
     face.width <= getLongEdge(region) * MAX_FACE_FRACTION &&

@@ -1,4 +1,4 @@
-// Finds the human faces in a photo. The detectors miss what is tilted, so they
+// Finds the human faces in a photo. The detectors miss tilted subjects, so they
 // run on three rotations. They also miss distant faces, which span only a few
 // input pixels, so close-ups of the most upright rotation follow.
 

@@ -1,4 +1,4 @@
-// Decides whether a detection is a human face. The face detector also fires on
+// Classifies a detection as a human face or not. The face detector also matches
 // about half of all pets, which must stay recognizable.
 
 import { getLongEdge, type Box, type Size } from './boxes';
@@ -10,8 +10,8 @@ const MIN_FACE_SCORES = {
   // Where the boxes of a person and an animal overlap, as when a pet is held.
   firstOnPersonAndAnimal: 0.5,
   furtherOnPersonAndAnimal: 0.75,
-  // Above what animals reach in any rotation, so that
-  // an undetected person is still blurred.
+  // Above the scores of animals in any rotation, but below 1, so that the face
+  // of an undetected person is still blurred.
   probableAnimal: 0.985,
 };
 const MIN_PERSON_SCORE = 0.2;

@@ -1,11 +1,11 @@
-// The three models as the pipeline sees them. Boxes are in input pixels.
+// The interface of the three models. Boxes are in input pixels.
 
 import type { Box } from './boxes';
 import type { RgbImage } from './rgbImage';
 
 export const CLASSIFIER_INPUT_PX = 224;
 export const DETECTOR_INPUT_PX = 512;
-/** Low, because even a weak detection shows where to run a close-up. */
+/** Low, because selectCloseUps also uses low-scoring detections. */
 export const MIN_DETECTION_SCORE = 0.1;
 
 export interface Detection extends Box {

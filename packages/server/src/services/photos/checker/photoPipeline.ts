@@ -1,4 +1,4 @@
-// The steps from an uploaded file to storable bytes, behind a bounded queue.
+// Decodes, checks, blurs and encodes an upload, in a bounded queue.
 
 import pLimit from 'p-limit';
 import { ApiError } from '../../errors/ApiError';
@@ -14,7 +14,8 @@ export const MAX_PENDING_PHOTOS = 12;
 const RETRY_AFTER_SECONDS = 5;
 
 export function createPhotoPipeline(models: PhotoModels): PhotoChecker {
-  // Separate queues, so that an invalid file never waits behind model work.
+  // Separate queues, so that an invalid file is rejected without waiting for
+  // inference.
   const enqueueDecoding = pLimit(1);
   const enqueueProcessing = pLimit(1);
   let pendingCount = 0;

@@ -1,4 +1,4 @@
-// Decoded pixels and their conversions. sharp works off the event loop.
+// Decoded pixels and their conversions. sharp runs on libuv's thread pool.
 
 import sharp, { type Sharp } from 'sharp';
 import type { Box, Size } from './boxes';

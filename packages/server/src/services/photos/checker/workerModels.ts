@@ -6,7 +6,7 @@ import { ApiError } from '../../errors/ApiError';
 import type { PhotoModels } from './photoModels';
 import type { RgbImage } from './rgbImage';
 
-// Requests get the CPU first, and a saturated host still completes a check.
+// A lower priority than requests, but high enough to finish on a saturated host.
 const WORKER_NICE_INCREMENT = 5;
 // Includes the start of the worker and the loading of a model on a busy host.
 const INFERENCE_TIMEOUT_MS = 60_000;

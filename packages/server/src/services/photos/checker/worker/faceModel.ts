@@ -1,4 +1,4 @@
-// Detects faces with the SSD MobileNetV1 of face-api. It also fires on pets.
+// Detects faces with the SSD MobileNetV1 of face-api. It also matches pets.
 
 import { fileURLToPath } from 'node:url';
 import {

@@ -7,9 +7,9 @@ export { scoreExplicitContent } from './explicitContentModel';
 export { detectFaces } from './faceModel';
 export { detectSubjects } from './subjectModel';
 
-// nsfwjs prints advice through this thread's console, into the JSON log.
+// nsfwjs writes notices with console.info, which would corrupt the JSON log.
 console.info = () => undefined;
 
 if (!(await setBackend('wasm'))) {
-  throw new Error('The tfjs WASM backend failed to initialise');
+  throw new Error('The tfjs WASM backend failed to initialize');
 }

@@ -17,8 +17,8 @@ import {
 import type { RgbImage } from '../rgbImage';
 import { runWithTensor } from './runWithTensor';
 
-// COCO class indices. The animals run from bird to giraffe; all count, because
-// the model often takes a dog for a sheep or a bear.
+// COCO class indices. All animal classes, from bird to giraffe, are included,
+// because the model often classifies a dog as a sheep or a bear.
 const PERSON_CLASSES = [0];
 const ANIMAL_CLASSES = [14, 15, 16, 17, 18, 19, 20, 21, 22, 23];
 const MODEL_DIRECTORY_URL = new URL(
