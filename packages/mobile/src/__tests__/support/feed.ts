@@ -1,8 +1,14 @@
-// Helpers that render and scroll the feed.
+// Helpers that render and scroll the feed, and open a post from it.
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CITY_CENTER, createFeed, createPost, offsetNorth } from './factories';
-import { advanceTime, api, listRequests, renderApp } from './testApp';
+import {
+  advanceTime,
+  api,
+  listRequests,
+  pressPostCard,
+  renderApp,
+} from './testApp';
 
 export async function renderFeed(feed) {
   api.onGet('/feed').reply(200, createFeed(feed));
@@ -31,4 +37,11 @@ export function createPosts(count) {
 
 export function getLastFeedQuery() {
   return listRequests('get', '/feed').at(-1).params;
+}
+
+export async function openPostDetail(post, appOptions) {
+  api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
+  api.onGet(`/posts/${post.id}`).reply(200, post);
+  await renderApp(appOptions);
+  await pressPostCard(post.title);
 }

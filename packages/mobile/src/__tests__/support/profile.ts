@@ -51,3 +51,13 @@ export async function confirmSheet(title, buttonName) {
   );
   await advanceTime();
 }
+
+export async function openSettings(appOptions) {
+  await openProfile(appOptions);
+  await pressControl('Settings');
+}
+
+export async function signOut() {
+  await pressControl('Sign out');
+  await confirmSheet('Sign out?', 'Sign out');
+}

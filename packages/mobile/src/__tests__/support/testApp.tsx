@@ -11,7 +11,14 @@ import { App } from '../../../App';
 import { apiClient } from '../../services/api/apiClient';
 import { storedPreferences } from '../../services/storage/preferences';
 import { storedUser } from '../../services/storage/storedSession';
-import { CHICAGO, createFeed, createFix, createUser, NOW } from './factories';
+import {
+  CHICAGO,
+  createErrorBody,
+  createFeed,
+  createFix,
+  createUser,
+  NOW,
+} from './factories';
 import { createMockDeviceServices } from './mockDeviceServices';
 
 export const api = new MockAdapter(apiClient);
@@ -140,4 +147,11 @@ export function deferResponses(handler) {
   handler.reply(() => new Promise(resolve => resolvers.push(resolve)));
   return (status, body) =>
     triggerEvent(() => resolvers.shift()([status, body]));
+}
+
+/** Makes GET /me respond with 401, and triggers that request. */
+export async function expireSession() {
+  api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
+  await setAppState('background');
+  await setAppState('active');
 }

@@ -1,18 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
-import {
-  device,
-  pressControl,
-  renderApp,
-  triggerEvent,
-} from '../../__tests__/support/testApp';
+import { pressNotification } from '../../__tests__/support/alerts';
+import { pressControl, renderApp } from '../../__tests__/support/testApp';
 
-function pressNotification() {
-  const [handlePress] = device.notifications.subscribeToPresses.mock.lastCall;
-  return triggerEvent(() =>
-    handlePress({ target_type: 'post', target_id: 'post-1' })
-  );
-}
+const TARGET = { target_type: 'post', target_id: 'post-1' };
 
 function listPresentations() {
   return screen
@@ -24,7 +15,7 @@ describe('the target of a pressed notification', () => {
   it('is pushed above the tabs', async () => {
     await renderApp();
 
-    await pressNotification();
+    await pressNotification(TARGET);
 
     expect(listPresentations()).toEqual(['push', 'push']);
   });
@@ -33,7 +24,7 @@ describe('the target of a pressed notification', () => {
     await renderApp();
     await pressControl('Post');
 
-    await pressNotification();
+    await pressNotification(TARGET);
 
     expect(listPresentations()).toEqual([
       'push',

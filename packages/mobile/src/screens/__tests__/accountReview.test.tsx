@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
   createErrorBody,
-  createFeed,
   createPost,
   createUser,
   getTimestamp,
 } from '../../__tests__/support/factories';
+import { openPostDetail } from '../../__tests__/support/feed';
 import {
   applyAction,
   createQueueItem,
@@ -18,7 +18,6 @@ import {
   api,
   listRequests,
   pressControl,
-  renderApp,
 } from '../../__tests__/support/testApp';
 
 async function openReview(account) {
@@ -27,10 +26,7 @@ async function openReview(account) {
 }
 
 async function openPostMenu(user, post) {
-  api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
-  api.onGet(`/posts/${post.id}`).reply(200, post);
-  await renderApp({ user });
-  await pressControl(/Tacos on Damen/);
+  await openPostDetail(post, { user });
   await pressControl('Report or block');
 }
 

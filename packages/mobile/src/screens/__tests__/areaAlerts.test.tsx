@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   createSafetyPost,
@@ -19,7 +18,7 @@ import {
 } from '../../__tests__/support/factories';
 import {
   createNotification,
-  openProfile,
+  openSettings,
 } from '../../__tests__/support/profile';
 import {
   advanceTime,
@@ -27,9 +26,6 @@ import {
   device,
   pressControl,
   renderApp,
-  restartApp,
-  socketServer,
-  triggerEvent,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
@@ -85,8 +81,7 @@ describe('a new safety post', () => {
   });
 
   it('raises no alert after a signed-out user turns the switch off', async () => {
-    await openProfile({ user: null });
-    await pressControl('Settings');
+    await openSettings({ user: null });
     await pressControl(/^Safety alerts nearby/, 'switch');
 
     await publishPost();
@@ -162,74 +157,6 @@ describe('a user who follows the topic deal', () => {
 
     expect(listShownTitles()).toEqual([]);
   });
-});
-
-describe('a safety post whose event was missed', () => {
-  it('raises an alert at start', async () => {
-    mockAlerts([post]);
-
-    await renderApp();
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it('raises an alert within 10 s after a disconnection of 2 s', async () => {
-    await renderApp();
-    await triggerEvent(() => socketServer.stop());
-    await advanceTime(2_000);
-    mockAlerts([post]);
-
-    await triggerEvent(() => socketServer.restart());
-    await advanceTime(10_000);
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it('raises an alert by polling while Settings is open', async () => {
-    await openProfile();
-    await pressControl('Settings');
-    await triggerEvent(() => socketServer.stop());
-    await advanceTime(15_000);
-    mockAlerts([post]);
-
-    await advanceTime(10_000);
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it('raises no alert if it is disputed', async () => {
-    mockAlerts([{ ...post, state: 'disputed' }]);
-
-    await renderApp();
-
-    expect(listShownTitles()).toEqual([]);
-  });
-});
-
-describe('a post that has raised an alert', () => {
-  it('raises no second alert after a restart', async () => {
-    mockAlerts([post]);
-    await renderApp();
-
-    await restartApp();
-
-    expect(listShownTitles()).toEqual(['Safety alert nearby']);
-  });
-
-  it.each(['user-1', 'signed-out'])(
-    'raises no alert if account/%s/alerted-post-ids contains its id',
-    async account => {
-      await AsyncStorage.setItem(
-        `account/${account}/alerted-post-ids`,
-        JSON.stringify([post.id])
-      );
-      mockAlerts([post]);
-
-      await renderApp({ user: createUser({ id: 'user-1' }) });
-
-      expect(listShownTitles()).toEqual([]);
-    }
-  );
 });
 
 describe('a burst of safety posts', () => {

@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorBody, createUser } from '../../__tests__/support/factories';
-import { confirmSheet, openProfile } from '../../__tests__/support/profile';
+import {
+  confirmSheet,
+  openSettings,
+  signOut,
+} from '../../__tests__/support/profile';
 import {
   api,
   device,
+  expireSession,
   listRequests,
   pressControl,
   renderApp,
   restartApp,
-  setAppState,
   setOnline,
 } from '../../__tests__/support/testApp';
 import { createAccountValue } from '../../services/storage/storedValue';
@@ -17,17 +21,11 @@ const user = createUser();
 const accountValue = createAccountValue(user.id, 'example');
 const statusUrl = `/auth/accounts/${user.id}`;
 
-async function openSettings() {
-  await openProfile({ user });
-  await pressControl('Settings');
-}
-
 describe('a sign-out while offline', () => {
   beforeEach(async () => {
-    await openSettings();
+    await openSettings({ user });
     await setOnline(false);
-    await pressControl('Sign out');
-    await confirmSheet('Sign out?', 'Sign out');
+    await signOut();
   });
 
   it('is sent with its token after reconnecting', async () => {
@@ -59,7 +57,7 @@ describe('a sign-out while offline', () => {
 
 describe('Sign out everywhere', () => {
   async function signOutEverywhere() {
-    await openSettings();
+    await openSettings({ user });
     await pressControl('Sign out everywhere');
     await confirmSheet('Sign out on every phone?', 'Sign out');
   }
@@ -84,13 +82,6 @@ describe('Sign out everywhere', () => {
 });
 
 describe('the stored values of an account', () => {
-  async function expireSession() {
-    await renderApp({ user });
-    api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
-    await setAppState('background');
-    await setAppState('active');
-  }
-
   beforeEach(() => accountValue.save('draft'));
 
   it.each([
@@ -100,6 +91,7 @@ describe('the stored values of an account', () => {
     'after a 401 with is_deleted: %s are %j',
     async (is_deleted, expectedValue) => {
       api.onGet(statusUrl).reply(200, { is_deleted });
+      await renderApp({ user });
 
       await expireSession();
 
@@ -110,6 +102,7 @@ describe('the stored values of an account', () => {
 
   it('are retained when the status request fails', async () => {
     api.onGet(statusUrl).reply(404);
+    await renderApp({ user });
 
     await expireSession();
 
@@ -118,6 +111,8 @@ describe('the stored values of an account', () => {
 
   it('are removed on a later start if the deletion follows the expiry', async () => {
     api.onGet(statusUrl).reply(200, { is_deleted: false });
+    await renderApp({ user });
+
     await expireSession();
     api.onGet(statusUrl).reply(200, { is_deleted: true });
 

@@ -13,6 +13,7 @@ import {
   advanceTime,
   api,
   deferResponses,
+  listRequests,
   pressControl,
   withholdResponse,
 } from '../../__tests__/support/testApp';
@@ -247,13 +248,14 @@ describe('live changes', () => {
 describe('a vote from the sheet', () => {
   const voteUrl = `/posts/${post.id}/vote`;
 
-  it('leaves its pin unchanged while pending', async () => {
+  it('does not change its pin while the request is pending', async () => {
     api.onPut(voteUrl).reply(withholdResponse);
     await openMap();
     await pressMarker(PIN_LABEL);
 
     await pressControl(/^Confirm, 2,/);
 
+    expect(listRequests('put', voteUrl)).toHaveLength(1);
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
 
@@ -268,13 +270,14 @@ describe('a vote from the sheet', () => {
     expect(screen.getByLabelText('Food truck, Verified')).toBeOnTheScreen();
   });
 
-  it('leaves its pin unchanged when refused', async () => {
+  it('does not change its pin after a 403', async () => {
     api.onPut(voteUrl).reply(403, createErrorBody('vote_distance_exceeded'));
     await openMap();
     await pressMarker(PIN_LABEL);
 
     await pressControl(/^Confirm, 2,/);
 
+    expect(listRequests('put', voteUrl)).toHaveLength(1);
     expect(screen.getByLabelText(PIN_LABEL)).toBeOnTheScreen();
   });
 });

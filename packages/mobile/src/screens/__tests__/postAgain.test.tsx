@@ -142,7 +142,7 @@ describe('"Still missing?"', () => {
 
   it.each([
     ['an expired lost pet', {}, 1],
-    ['a running search', { state: 'unverified' }, 0],
+    ['a live lost pet', { state: 'unverified' }, 0],
     ['a reunited pet', { close_reason: 'reunited' }, 0],
     ['a found pet', { details: { report_type: 'found' } }, 0],
   ])('on %s (%j) is shown %i times', async (_name, fields, expected) => {

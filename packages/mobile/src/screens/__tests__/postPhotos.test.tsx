@@ -1,23 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createFeed,
-  createPhoto,
-  createPost,
-} from '../../__tests__/support/factories';
-import {
-  api,
-  pressControl,
-  pressPostCard,
-  renderApp,
-  triggerEvent,
-} from '../../__tests__/support/testApp';
+import { createPhoto, createPost } from '../../__tests__/support/factories';
+import { openPostDetail } from '../../__tests__/support/feed';
+import { pressControl, triggerEvent } from '../../__tests__/support/testApp';
 
 async function openPostWithPhoto(size = {}) {
   const post = createPost({ photos: [{ ...createPhoto(), ...size }] });
-  api.onGet('/feed').reply(200, createFeed({ posts: [post] }));
-  api.onGet(`/posts/${post.id}`).reply(200, post);
-  await renderApp();
-  await pressPostCard('Tacos on Damen');
+  await openPostDetail(post);
 }
 
 it.each([

@@ -5,18 +5,14 @@ import {
   createErrorBody,
   createUser,
 } from '../../__tests__/support/factories';
-import { confirmSheet, openProfile } from '../../__tests__/support/profile';
+import { openSettings, signOut } from '../../__tests__/support/profile';
 import {
   api,
-  deferResponses,
   device,
   listRequests,
   pressControl,
   restartApp,
   setAppState,
-  socketServer,
-  triggerEvent,
-  typeText,
   withholdResponse,
 } from '../../__tests__/support/testApp';
 import { createAccountValue } from '../../services/storage/storedValue';
@@ -25,23 +21,13 @@ import { DARK_THEME } from '../../theme/colors';
 const user = createUser({ notify_pulse: false });
 const accountValue = createAccountValue(user.id, 'example');
 
-async function openSettings(appOptions = { user }) {
-  await openProfile(appOptions);
-  await pressControl('Settings');
-}
-
-async function signOut() {
-  await pressControl('Sign out');
-  await confirmSheet('Sign out?', 'Sign out');
-}
-
 describe('a notification switch', () => {
   it.each([
     ['Follows', { notify_follows: false }],
     ['Pulse answers', { notify_pulse: true }],
     ['Safety alerts nearby', { notify_safety: false }],
   ])('named %s sends %j', async (name, body) => {
-    await openSettings();
+    await openSettings({ user });
 
     await pressControl(name, 'switch');
 
@@ -50,7 +36,7 @@ describe('a notification switch', () => {
 
   it('changes before the response arrives', async () => {
     api.onPatch('/me').reply(withholdResponse);
-    await openSettings();
+    await openSettings({ user });
 
     await pressControl('Follows', 'switch');
 
@@ -59,7 +45,7 @@ describe('a notification switch', () => {
 
   it('keeps the value that the server has stored', async () => {
     api.onPatch('/me').reply(200, { ...user, notify_follows: false });
-    await openSettings();
+    await openSettings({ user });
 
     await pressControl('Follows', 'switch');
 
@@ -68,7 +54,7 @@ describe('a notification switch', () => {
 
   it('is rolled back after a 500', async () => {
     api.onPatch('/me').reply(500, createErrorBody('internal_error'));
-    await openSettings();
+    await openSettings({ user });
 
     await pressControl('Follows', 'switch');
 
@@ -79,7 +65,7 @@ describe('a notification switch', () => {
 describe('the notification permission', () => {
   beforeEach(async () => {
     device.notifications.hasPermission.mockResolvedValue(false);
-    await openSettings();
+    await openSettings({ user });
   });
 
   it('is not requested when Settings opens', () => {
@@ -131,7 +117,7 @@ describe('the theme', () => {
   });
 
   it('is still dark after a restart', async () => {
-    await openSettings();
+    await openSettings({ user });
     await pressControl('Dark', 'tab');
 
     await restartApp();
@@ -160,7 +146,7 @@ describe('blocked users', () => {
     api.onGet('/me/blocks').replyOnce(200, { users: [author] });
     api.onGet('/me/blocks').reply(withholdResponse);
     api.onDelete(`/me/blocks/${author.id}`).reply(204);
-    await openSettings();
+    await openSettings({ user });
     await pressControl('Blocked users');
 
     await pressControl('Unblock @north_ave');
@@ -171,7 +157,7 @@ describe('blocked users', () => {
 
 describe('signing out', () => {
   it('returns to the signed-out profile', async () => {
-    await openSettings();
+    await openSettings({ user });
 
     await signOut();
 
@@ -180,130 +166,10 @@ describe('signing out', () => {
 
   it('removes the account’s stored values', async () => {
     await accountValue.save('draft');
-    await openSettings();
+    await openSettings({ user });
 
     await signOut();
 
     expect(await accountValue.load()).toBeNull();
-  });
-});
-
-describe('deleting the account', () => {
-  const statusUrl = `/auth/accounts/${user.id}`;
-  const unauthenticatedReply = [401, createErrorBody('unauthenticated')];
-
-  beforeEach(async () => {
-    api.onGet(statusUrl).reply(200, { is_deleted: true });
-    await accountValue.save('draft');
-    await openSettings();
-    await pressControl('Delete my data');
-  });
-
-  async function requestDeletion() {
-    await typeText('Type DELETE to confirm', 'DELETE');
-    await pressControl('Request deletion');
-  }
-
-  function refuseSocket() {
-    const [socket] = socketServer.listConnectedSockets();
-    return triggerEvent(() =>
-      socket.emit('connect_error', new Error('unauthenticated'))
-    );
-  }
-
-  async function expectFinishedDeletion() {
-    expect(
-      screen.getByText('You’re signed out, and your data is being deleted.')
-    ).toBeOnTheScreen();
-    expect(screen.queryByText('Request deletion')).toBeNull();
-    expect(await device.tokenStorage.loadToken()).toBeNull();
-    expect(await accountValue.load()).toBeNull();
-  }
-
-  it.each(['', 'DELET', 'delete'])(
-    'is disabled with "%s" typed',
-    async text => {
-      await typeText('Type DELETE to confirm', text);
-
-      expect(
-        screen.getByRole('button', { name: 'Request deletion' })
-      ).toBeDisabled();
-    }
-  );
-
-  it('finishes when the server accepts it', async () => {
-    api.onPost('/me/deletion', { confirmation: 'DELETE' }).reply(202);
-
-    await requestDeletion();
-
-    await expectFinishedDeletion();
-  });
-
-  it('finishes when the retry after a lost response gets a 401', async () => {
-    api.onPost('/me/deletion').networkErrorOnce();
-    api.onPost('/me/deletion').reply(...unauthenticatedReply);
-
-    await requestDeletion();
-
-    await expectFinishedDeletion();
-  });
-
-  it('finishes when the socket handshake is rejected before any response', async () => {
-    api.onPost('/me/deletion').reply(withholdResponse);
-    await requestDeletion();
-
-    await refuseSocket();
-
-    await expectFinishedDeletion();
-  });
-
-  it('shows no error for a request that fails after the session has ended', async () => {
-    const sendResponse = deferResponses(api.onPost('/me/deletion'));
-    await requestDeletion();
-    await refuseSocket();
-
-    await sendResponse(...unauthenticatedReply);
-
-    await expectFinishedDeletion();
-  });
-
-  it('finishes on the next start when the app is killed before the response', async () => {
-    api.onPost('/me/deletion').reply(withholdResponse);
-    await requestDeletion();
-    api.onGet('/me').reply(...unauthenticatedReply);
-
-    await restartApp();
-
-    await expectFinishedDeletion();
-  });
-
-  it('keeps the session when the server is unreachable', async () => {
-    api.onPost('/me/deletion').networkError();
-
-    await requestDeletion();
-
-    expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
-    expect(await device.tokenStorage.loadToken()).toBe('stored-token');
-  });
-
-  it('is not reported when the request gets a 401 for an expired session', async () => {
-    api.onGet(statusUrl).reply(200, { is_deleted: false });
-    api.onPost('/me/deletion').reply(...unauthenticatedReply);
-
-    await requestDeletion();
-
-    expect(screen.getByText(/Sign in again to continue/)).toBeOnTheScreen();
-    expect(await accountValue.load()).toBe('draft');
-  });
-
-  it('is not reported by a sign-out after a failed request', async () => {
-    api.onGet(statusUrl).reply(200, { is_deleted: false });
-    api.onPost('/me/deletion').networkError();
-    await requestDeletion();
-    await pressControl('Back');
-
-    await signOut();
-
-    expect(screen.queryByText(/being deleted/)).toBeNull();
   });
 });

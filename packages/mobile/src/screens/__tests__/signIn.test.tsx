@@ -11,6 +11,7 @@ import {
   api,
   deferResponses,
   device,
+  expireSession,
   listRequests,
   pressControl,
   renderApp,
@@ -233,12 +234,6 @@ describe('a 401', () => {
 
 describe('the end of a session', () => {
   const votedPost = { ...post, viewer_vote: 'confirm', revision: 1 };
-
-  async function expireSession() {
-    api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
-    await setAppState('background');
-    await setAppState('active');
-  }
 
   it('discards a vote response that arrives after a 401', async () => {
     const respond = deferResponses(api.onPut(voteUrl));

@@ -21,9 +21,9 @@ function calculateContrast(colorPair) {
 function listTextPairs({ colors, categoryColors }) {
   const tones = ['primary', 'verified', 'unverified', 'disputed', 'warning'];
   return [
-    ...['background', 'surface', 'fill'].flatMap(ground => [
-      [colors.text, colors[ground]],
-      [colors.secondaryText, colors[ground]],
+    ...['background', 'surface', 'fill'].flatMap(background => [
+      [colors.text, colors[background]],
+      [colors.secondaryText, colors[background]],
     ]),
     ...tones.flatMap(tone => [
       [colors[tone], colors[`${tone}Tint`]],

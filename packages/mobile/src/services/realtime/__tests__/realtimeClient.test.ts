@@ -21,7 +21,7 @@ async function connectClient() {
   return client;
 }
 
-async function subscribe(client, subscriberId, roomIds) {
+async function subscribeToRooms(client, subscriberId, roomIds) {
   const refetch = jest.fn(() => Date.now());
   client.setSubscription(subscriberId, { roomIds, refetch });
   await jest.advanceTimersByTimeAsync(0);
@@ -31,7 +31,9 @@ async function subscribe(client, subscriberId, roomIds) {
 it('spreads the refetches of 200 clients over more than 5 s after a restart', async () => {
   const refetches = [];
   for (let index = 0; index < 200; index++)
-    refetches.push(await subscribe(await connectClient(), 'feed', ['area:1']));
+    refetches.push(
+      await subscribeToRooms(await connectClient(), 'feed', ['area:1'])
+    );
 
   server.stop();
   server.restart();
@@ -43,9 +45,9 @@ it('spreads the refetches of 200 clients over more than 5 s after a restart', as
 
 it('emits room:leave and then room:join for the changed rooms only', async () => {
   const client = await connectClient();
-  await subscribe(client, 'feed', ['area:1', 'area:2']);
+  await subscribeToRooms(client, 'feed', ['area:1', 'area:2']);
 
-  await subscribe(client, 'feed', ['area:2', 'area:3']);
+  await subscribeToRooms(client, 'feed', ['area:2', 'area:3']);
 
   expect(server.receivedEvents.slice(2)).toEqual([
     { name: 'room:leave', request: { room_id: 'area:1' } },
@@ -55,20 +57,20 @@ it('emits room:leave and then room:join for the changed rooms only', async () =>
 
 it('refetches a subscriber whose room another one joined while it was loading', async () => {
   const client = await connectClient();
-  await subscribe(client, 'map', []);
-  await subscribe(client, 'feed', ['area:1']);
+  await subscribeToRooms(client, 'map', []);
+  await subscribeToRooms(client, 'feed', ['area:1']);
 
-  const refetch = await subscribe(client, 'map', ['area:1']);
+  const refetch = await subscribeToRooms(client, 'map', ['area:1']);
 
   expect(refetch).toHaveBeenCalledTimes(1);
 });
 
 it('does not refetch a subscriber whose room was joined before it started loading', async () => {
   const client = await connectClient();
-  await subscribe(client, 'feed', ['area:1']);
-  await subscribe(client, 'map', []);
+  await subscribeToRooms(client, 'feed', ['area:1']);
+  await subscribeToRooms(client, 'map', []);
 
-  const refetch = await subscribe(client, 'map', ['area:1']);
+  const refetch = await subscribeToRooms(client, 'map', ['area:1']);
 
   expect(refetch).not.toHaveBeenCalled();
 });
