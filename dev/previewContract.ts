@@ -1,4 +1,4 @@
-// What the preview's pages, the dev server and the e2e tests agree on.
+// Constants and types shared by the preview pages, the dev server and the e2e tests.
 
 import type { Position, Role } from '@hereabouts/shared';
 
@@ -20,7 +20,7 @@ export interface DeviceState {
   accuracyM: number;
   permission: LocationPermission;
   isOffline: boolean;
-  /** Null follows the browser. */
+  /** Null uses the browser's color scheme. */
   colorScheme: 'light' | 'dark' | null;
 }
 

@@ -1,4 +1,4 @@
-// Where the development servers listen and keep their files.
+// The host, ports and data directory of the development servers.
 
 import { once } from 'node:events';
 import { createServer } from 'node:net';
@@ -15,7 +15,7 @@ export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
 }
 
-/** Fails before the slow start-up steps when the port is invalid or in use. */
+/** Reads the port from `variableName`. Throws StartupError if it is invalid or in use. */
 export async function readFreePort(
   variableName: string,
   defaultPort: number

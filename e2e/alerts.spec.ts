@@ -1,6 +1,11 @@
 import { updateDevice } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, getText, openTab } from './support/locators';
+import {
+  getButton,
+  getEmptyFeedTitle,
+  getText,
+  openTab,
+} from './support/locators';
 
 const SAFETY_POST = {
   category: 'safety',
@@ -10,7 +15,7 @@ const SAFETY_POST = {
 
 async function openEmptyFeed(openApp, options) {
   const page = await openApp(options);
-  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+  await getEmptyFeedTitle(page).waitFor();
   return page;
 }
 
@@ -27,7 +32,7 @@ test('a safety post alerts a signed-out user on another tab, and the alert opens
   await expect(getText(page, 'Keep clear of the garage.')).toBeVisible();
 });
 
-test('a followed topic’s post made while offline is listed after reconnecting', async ({
+test('a followed topic’s post created while offline is listed after reconnecting', async ({
   api,
   openApp,
 }) => {

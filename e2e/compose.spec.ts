@@ -1,6 +1,11 @@
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { getButton, getCard, getText } from './support/locators';
+import {
+  getButton,
+  getCard,
+  getEmptyFeedTitle,
+  getText,
+} from './support/locators';
 
 function createGeotaggedJpeg() {
   return sharp({
@@ -12,7 +17,7 @@ function createGeotaggedJpeg() {
 }
 
 async function fillPost(page, category, title) {
-  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+  await getEmptyFeedTitle(page).waitFor();
   await getButton(page, 'Post').click();
   await page.getByRole('radio', { name: category }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
@@ -153,7 +158,7 @@ test('a post whose response was lost opens without a second tap', async ({
   ).toBeVisible();
 });
 
-test('the photo of a post made with Post again survives the deletion of the original', async ({
+test('the photo of a Post again copy loads after the original is deleted', async ({
   api,
   openApp,
   request,

@@ -1,5 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getCard, getText, openTab } from './support/locators';
+import {
+  getButton,
+  getCard,
+  getEmptyFeedTitle,
+  openTab,
+} from './support/locators';
 
 async function requestDeletion(page) {
   await openTab(page, 'Profile');
@@ -28,7 +33,5 @@ test('requesting deletion removes the user’s posts for others', async ({
 
   await requestDeletion(await openApp({ user: author }));
 
-  await expect(
-    getText(neighborPage, 'Nothing posted within 3 km yet')
-  ).toBeVisible();
+  await expect(getEmptyFeedTitle(neighborPage)).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { updateDevice } from './support/device';
 import { expect, offsetNorth, test } from './support/fixtures';
-import { getButton, getCard, getText, openTab } from './support/locators';
+import {
+  getButton,
+  getCard,
+  getEmptyFeedTitle,
+  getText,
+  openTab,
+} from './support/locators';
 
 test('with location denied, the feed centers on a searched town as a manual area', async ({
   api,
@@ -23,7 +29,7 @@ test('with location denied, the feed centers on a searched town as a manual area
   await expect(getCard(page, post)).toContainText('0.0 km from Munich');
 });
 
-test('the gate offers a manual choice when the position takes over 10 s', async ({
+test('the location gate shows the timeout error when no position arrives in 10 s', async ({
   openApp,
 }) => {
   const page = await openApp({ permission: 'no_answer' });
@@ -33,10 +39,13 @@ test('the gate offers a manual choice when the position takes over 10 s', async 
   await expect(getText(page, 'We couldn’t find your position')).toBeVisible();
 });
 
-test('an empty area names its radius', async ({ api, openApp }) => {
+test('an empty area shows "Nothing posted within 3 km yet"', async ({
+  api,
+  openApp,
+}) => {
   const page = await openApp({ user: await api.createUser() });
 
-  await expect(getText(page, 'Nothing posted within 3 km yet')).toBeVisible();
+  await expect(getEmptyFeedTitle(page)).toBeVisible();
 });
 
 test('the Post button of an empty area opens Compose', async ({
@@ -44,7 +53,7 @@ test('the Post button of an empty area opens Compose', async ({
   openApp,
 }) => {
   const page = await openApp({ user: await api.createUser() });
-  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+  await getEmptyFeedTitle(page).waitFor();
 
   await getButton(page, 'Post').click();
 

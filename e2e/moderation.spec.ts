@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton, getCard, getText, openTab } from './support/locators';
 
-/** An abuser with one post, and a neighbor's post that the abuser helped to hide. */
+/** Creates an abuser with one post, and a post hidden by 3 reports, one of them theirs. */
 async function createAbuse(api) {
   const abuser = await api.createUser();
   const spamPost = await api.createPost(abuser, { title: 'Easy cash' });
@@ -29,25 +29,34 @@ async function applyAction(page, label) {
   await getButton(page.getByLabel(/\?$/), label).click();
 }
 
-test('ban restores the hidden post and removes the spam live, and reinstate reverts both', async ({
-  api,
-  openApp,
-}) => {
-  const { abuser, spamPost, hiddenPost } = await createAbuse(api);
-  const neighborPage = await openApp();
-  await getCard(neighborPage, spamPost).waitFor();
-  const moderatorPage = await openQueue(api, openApp);
-  await getText(moderatorPage, `@${abuser.handle}`).click();
+test.describe('an open feed after a ban', () => {
+  let abuse;
+  let neighborPage;
+  let moderatorPage;
 
-  await applyAction(moderatorPage, 'Ban account');
+  test.beforeEach(async ({ api, openApp }) => {
+    abuse = await createAbuse(api);
+    neighborPage = await openApp();
+    await getCard(neighborPage, abuse.spamPost).waitFor();
+    moderatorPage = await openQueue(api, openApp);
+    await getText(moderatorPage, `@${abuse.abuser.handle}`).click();
+    await applyAction(moderatorPage, 'Ban account');
+  });
 
-  await expect(getCard(neighborPage, spamPost)).toBeHidden();
-  await expect(getCard(neighborPage, hiddenPost)).toBeVisible();
+  test('replaces the account’s post with the post that it reported', async () => {
+    await expect(getCard(neighborPage, abuse.spamPost)).toBeHidden();
+    await expect(getCard(neighborPage, abuse.hiddenPost)).toBeVisible();
+  });
 
-  await applyAction(moderatorPage, 'Reinstate');
+  test('reverts both posts on Reinstate', async () => {
+    await getCard(neighborPage, abuse.spamPost).waitFor({ state: 'hidden' });
+    await getCard(neighborPage, abuse.hiddenPost).waitFor();
 
-  await expect(getCard(neighborPage, hiddenPost)).toBeHidden();
-  await expect(getCard(neighborPage, spamPost)).toBeVisible();
+    await applyAction(moderatorPage, 'Reinstate');
+
+    await expect(getCard(neighborPage, abuse.hiddenPost)).toBeHidden();
+    await expect(getCard(neighborPage, abuse.spamPost)).toBeVisible();
+  });
 });
 
 test('a queue card opens its hidden post', async ({ api, openApp }) => {
@@ -59,7 +68,7 @@ test('a queue card opens its hidden post', async ({ api, openApp }) => {
   await expect(getButton(page, 'Report or block')).toBeVisible();
 });
 
-test('a banned user sees the ban in place of Compose', async ({
+test('a banned user sees "Your account is banned" instead of Compose', async ({
   api,
   openApp,
 }) => {

@@ -1,7 +1,7 @@
 import { DEMO_CENTER } from '@hereabouts/dev/previewContract';
 import { expect, test } from './support/fixtures';
 
-test('one person verifies a post by switching test logins', async ({
+test('confirmations from 3 test logins change a post to Verified', async ({
   api,
   page,
 }) => {

@@ -1,5 +1,11 @@
 import { expect, offsetNorth, test } from './support/fixtures';
-import { getButton, getCard, getText, openTab } from './support/locators';
+import {
+  getButton,
+  getCard,
+  getEmptyFeedTitle,
+  getText,
+  openTab,
+} from './support/locators';
 
 async function openThread(page) {
   await openTab(page, 'Pulse');
@@ -40,7 +46,7 @@ test('a question at the user’s position is counted live on the Pulse tab', asy
 }) => {
   const asker = await api.createUser();
   const page = await openApp({ user: await api.createUser() });
-  await getText(page, 'Nothing posted within 3 km yet').waitFor();
+  await getEmptyFeedTitle(page).waitFor();
 
   await api.createQuestion(asker);
 
@@ -50,7 +56,10 @@ test('a question at the user’s position is counted live on the Pulse tab', asy
   ).toBeVisible({ timeout: 5_000 });
 });
 
-test('a user 3 km away is told to get closer', async ({ api, openApp }) => {
+test('a thread 3 km away shows "Get closer to answer" and no input', async ({
+  api,
+  openApp,
+}) => {
   const question = await api.createQuestion(await api.createUser());
 
   const page = await openThread(

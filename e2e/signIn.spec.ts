@@ -7,7 +7,7 @@ async function requestCodeFromPostButton(page, email) {
   await expect(page.getByText('Check your e-mail')).toBeVisible();
 }
 
-test('a new user signs in, picks a handle and arrives in Compose', async ({
+test('Compose opens after a new user signs in and sets a handle', async ({
   api,
   openApp,
 }) => {

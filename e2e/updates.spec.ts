@@ -38,30 +38,45 @@ test('a one-tap update appears live for the author', async ({
   ).toBeVisible();
 });
 
-test('a sighting is on the owner’s map, and redacted for a signed-out viewer', async ({
-  api,
-  openApp,
-}) => {
-  const owner = await api.createUser();
-  const post = await createPetPost(api, owner, 'lost');
-  const ownerPage = await openDetail(await openApp({ user: owner }), post);
-  const signedOutPage = await openDetail(await openApp(), post);
-  const reporterPage = await openDetail(
-    await openApp({ user: await api.createUser() }),
-    post
-  );
-  await getButton(ownerPage, /^Sightings/).click();
+test.describe('a sighting', () => {
+  let owner;
+  let post;
 
-  await getButton(reporterPage, 'I saw this pet').click();
-  await reporterPage
-    .getByRole('textbox', { name: 'What you saw' })
-    .fill('Under the porch');
-  await getButton(reporterPage, 'Send to the owner').click();
+  test.beforeEach(async ({ api }) => {
+    owner = await api.createUser();
+    post = await createPetPost(api, owner, 'lost');
+  });
 
-  await expect(getText(ownerPage, 'Under the porch')).toBeVisible();
-  await expect(ownerPage.getByLabel('Sighting 1')).toBeVisible();
-  await expect(getText(signedOutPage, 'Sighting reported')).toBeVisible();
-  await expect(getText(signedOutPage, 'Under the porch')).toBeHidden();
+  async function sendSighting(page) {
+    await openDetail(page, post);
+    await getButton(page, 'I saw this pet').click();
+    await page
+      .getByRole('textbox', { name: 'What you saw' })
+      .fill('Under the porch');
+    await getButton(page, 'Send to the owner').click();
+  }
+
+  test('appears with its text and marker on the owner’s map', async ({
+    api,
+    openApp,
+  }) => {
+    const page = await openDetail(await openApp({ user: owner }), post);
+    await getButton(page, /^Sightings/).click();
+
+    await sendSighting(await openApp({ user: await api.createUser() }));
+
+    await expect(getText(page, 'Under the porch')).toBeVisible();
+    await expect(page.getByLabel('Sighting 1')).toBeVisible();
+  });
+
+  test('is redacted for a signed-out viewer', async ({ api, openApp }) => {
+    const page = await openDetail(await openApp(), post);
+
+    await sendSighting(await openApp({ user: await api.createUser() }));
+
+    await expect(getText(page, 'Sighting reported')).toBeVisible();
+    await expect(getText(page, 'Under the porch')).toBeHidden();
+  });
 });
 
 test('a claim shows the finder a link to its contact', async ({
@@ -87,7 +102,7 @@ test('a claim shows the finder a link to its contact', async ({
   ).toBeVisible();
 });
 
-test('a confirmation shows its age without making the card taller', async ({
+test('a confirmation shows its age without changing the card’s height', async ({
   api,
   openApp,
 }) => {

@@ -1,5 +1,11 @@
 import { expect, offsetNorth, test } from './support/fixtures';
-import { getButton, getCard, getText, openTab } from './support/locators';
+import {
+  getButton,
+  getCard,
+  getEmptyFeedTitle,
+  getText,
+  openTab,
+} from './support/locators';
 
 /** Resolves with the body of the vote's response. */
 async function pressVoteButton(page, name) {
@@ -26,7 +32,7 @@ test('a confirmation from 1 km away counts and leaves the post unverified', asyn
   await expect(getText(getCard(page, post), 'Unverified')).toBeVisible();
 });
 
-test('a new post turns Verified live on card and pin after three logins confirm it', async ({
+test('a new post becomes Verified live on card and pin after 3 confirmations', async ({
   api,
   openApp,
 }) => {
@@ -34,7 +40,7 @@ test('a new post turns Verified live on card and pin after three logins confirm 
   const authorPage = await openApp({ user: await api.createUser() });
   const mapPage = await openApp();
   await openTab(mapPage, 'Map');
-  await getText(authorPage, 'Nothing posted within 3 km yet').waitFor();
+  await getEmptyFeedTitle(authorPage).waitFor();
   await getButton(authorPage, 'Post').click();
   await authorPage.getByRole('radio', { name: 'Food truck' }).click();
   await authorPage
@@ -53,7 +59,7 @@ test('a new post turns Verified live on card and pin after three logins confirm 
   await expect(getButton(mapPage, 'Food truck, Verified')).toBeVisible();
 });
 
-test('the fourth dispute turns a post with 3 confirmations Disputed', async ({
+test('the fourth dispute changes a post with 3 confirmations to Disputed', async ({
   api,
   openApp,
 }) => {
@@ -71,7 +77,7 @@ test('the fourth dispute turns a post with 3 confirmations Disputed', async ({
   await expect(getText(watcherPage, 'Disputed')).toBeVisible();
 });
 
-test('a confirmation from 5 km away is refused and not stored', async ({
+test('a confirmation from 5 km away is rejected and not stored', async ({
   api,
   area,
   openApp,

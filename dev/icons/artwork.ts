@@ -4,7 +4,7 @@ const BLUE = '#0B62E0';
 const PIN_PATH = 'M50 14 L78 28 L78 60 L50 88 L22 60 L22 28 Z';
 const CHECK_PATH = 'M37 46 L46 55 L63 38';
 
-/** The check is a hole, because Android uses only the alpha of some icons. */
+/** The check is transparent, because Android uses only the alpha channel of some icons. */
 function drawMark(scale: number, background = ''): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="1024" height="1024">
     <mask id="check">

@@ -1,6 +1,6 @@
-// The browser entry: hands the browser's device services to <App>.
+// The browser entry point: passes browserServices to <App>.
 
-// These load first: libraries read the globals that they change on import.
+// Imported first, because libraries read the patched globals at import time.
 import './device/colorScheme';
 import './device/polyfills';
 import { App } from '@hereabouts/mobile/App';

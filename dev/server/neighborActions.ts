@@ -1,5 +1,5 @@
-// Demo users act near a position through the real services, so that events and
-// notifications follow. Each action resolves with a sentence for the preview.
+// Posts, votes and answers as demo users through the real services, which publish
+// events and notifications. Each action resolves with a status message.
 
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Database } from '@hereabouts/server/db/database';

@@ -1,5 +1,5 @@
-// Starts the real API with a printing mailer and a logging push gateway, and the
-// control server beside it. `npm run dev` and the e2e tests both use it.
+// Starts the API with a printing mailer and a logging push gateway, and the control
+// server. `npm run dev` and the e2e tests both use it.
 
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';

@@ -1,4 +1,5 @@
-// The default database address, and throwaway databases beside it.
+// The default database URL, and functions that create and drop databases on its
+// server.
 
 import { randomBytes } from 'node:crypto';
 import { withDatabase } from '@hereabouts/server/db/database';
@@ -43,7 +44,7 @@ export async function createDatabaseIfMissing(
   );
 }
 
-/** Resolves with the new database's address. */
+/** Resolves with the URL of the new database. */
 export async function createThrowawayDatabase(
   templateUrl?: string
 ): Promise<string> {

@@ -1,4 +1,4 @@
-// A socket server in memory, whose events and acknowledgements a test scripts.
+// A socket server in memory, whose events and acknowledgments a test scripts.
 
 import { EventEmitter } from 'node:events';
 import type {
@@ -83,7 +83,7 @@ export class InMemorySocketServer {
     return this.sockets.filter(socket => socket.connected);
   }
 
-  /** A null `roomId` stands for the signed-in user's private room. */
+  /** A null `roomId` publishes to every authenticated socket. */
   publish<Name extends ServerEventName>(
     roomId: string | null,
     name: Name,

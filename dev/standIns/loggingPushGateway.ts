@@ -1,4 +1,4 @@
-// A PushGateway that logs each call, then passes it on so that the app shows it.
+// A PushGateway that logs each call and forwards it to `delegate`.
 
 import type { PushGateway } from '@hereabouts/server/services/notifications/pushGateway';
 

@@ -84,7 +84,7 @@ export function createApi(request, area) {
       return mail?.code ?? null;
     },
 
-    /** Removes the users' content from what later tests see. */
+    /** Requests deletion of every created user, which hides their content from later tests. */
     async deleteUsers() {
       for (const user of users) {
         await sendRequest('POST', '/me/deletion', {

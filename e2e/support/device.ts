@@ -1,11 +1,11 @@
-// Sets up and changes the simulated phone that a page runs the app on.
+// Initializes and updates the DeviceState of a page.
 
 import {
   DEVICE_STORAGE_KEY,
   TOKEN_STORAGE_KEY,
 } from '@hereabouts/dev/previewContract';
 
-/** A new install with the given device state and, with `user`, a session. */
+/** Returns the storage of a new install with `deviceState` and the token of `user`. */
 export function createStorageState(baseURL, deviceState, user) {
   const localStorage = [
     { name: DEVICE_STORAGE_KEY, value: JSON.stringify(deviceState) },
@@ -17,7 +17,7 @@ export function createStorageState(baseURL, deviceState, user) {
   };
 }
 
-/** Changes fields of DeviceState, as the controls beside the phone frame do. */
+/** Merges `changes` into the stored DeviceState, as the preview controls do. */
 export function updateDevice(page, changes) {
   return page.evaluate(
     ([key, changedFields]) => {

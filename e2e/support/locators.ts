@@ -16,3 +16,7 @@ export function getCard(page, post) {
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
+
+export function getEmptyFeedTitle(page) {
+  return getText(page, 'Nothing posted within 3 km yet');
+}

@@ -16,7 +16,7 @@ import { photoService } from './photos';
 import { createSocket } from './socket';
 import { signOutQueueStorage, tokenStorage } from './tokenStorage';
 
-/** Shows what a phone would hand to another app. */
+/** Shows a banner with the data that a phone would pass to another app. */
 function showExternalAction(title: string, body: string): Promise<void> {
   showBanner({ id: 'external-action', title, body });
   return Promise.resolve();

@@ -12,7 +12,7 @@ window.XMLHttpRequest = class extends XMLHttpRequest {
   }
 };
 
-/** Also follows the browser's own offline mode. Returns the unsubscriber. */
+/** Reports navigator.onLine and isOffline. Returns the unsubscribe function. */
 export function watchConnection(
   listener: (isConnected: boolean) => void
 ): () => void {

@@ -1,5 +1,5 @@
-// The simulated device's settings. They are kept in localStorage, whose events
-// reach the app's frame from the controls beside it.
+// The simulated device's settings, stored in localStorage. Its `storage` events notify
+// the app's iframe of changes by the preview controls.
 
 import {
   DEMO_CENTER,
@@ -24,7 +24,7 @@ export function saveDeviceState(state: DeviceState): void {
   localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state));
 }
 
-/** Returns the unsubscriber. */
+/** Returns the unsubscribe function. */
 export function subscribeToDeviceState(
   listener: (state: DeviceState) => void
 ): () => void {

@@ -1,4 +1,4 @@
-// Keeps the time in the status bar current.
+// Updates the time in the status bar every UPDATE_INTERVAL_MS.
 
 const UPDATE_INTERVAL_MS = 5_000;
 

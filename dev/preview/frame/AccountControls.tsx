@@ -26,7 +26,7 @@ interface AccountControlsProps {
 export function AccountControls({ onTokenReplaced }: AccountControlsProps) {
   const [token, setToken] = useState(readToken);
 
-  // The app signs in and out by itself too.
+  // The app also changes the stored token, on sign-in and sign-out.
   useEffect(() => {
     const refreshToken = () => setToken(readToken());
     window.addEventListener('storage', refreshToken);

@@ -1,4 +1,4 @@
-// A labelled row of controls.
+// A labeled row of controls.
 
 import type { ReactNode } from 'react';
 

@@ -1,4 +1,4 @@
-// The HTTP requests of the controls beside the phone.
+// The HTTP requests of the preview controls.
 
 import type { Position, SessionResponse, User } from '@hereabouts/shared';
 import axios, { type AxiosError } from 'axios';
@@ -37,7 +37,7 @@ export async function fetchLatestCode(): Promise<MailedCode | null> {
   return data;
 }
 
-/** Resolves with a sentence that says what happened. */
+/** Resolves with the status message of `action`. */
 export async function requestNeighborAction(
   action: NeighborAction,
   position: Position

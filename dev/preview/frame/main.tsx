@@ -1,4 +1,4 @@
-// The entry of the page that holds the phone frame and its controls.
+// The entry point of the page that contains the phone frame and its controls.
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { renderRoot } from '../renderRoot';

@@ -30,7 +30,8 @@ export function Polygon({
   function projectPoints() {
     const centerLng = map.getCenter().lng;
     const points = coordinates.map(({ latitude, longitude }) => {
-      // The world copy nearest to the camera keeps a shape on the antimeridian whole.
+      // Uses the world copy nearest to the camera, so the antimeridian splits no
+      // shape.
       const lng = centerLng + wrapLongitude(longitude - centerLng);
       const { x, y } = map.project([lng, latitude]);
       return `${x},${y}`;

@@ -1,4 +1,4 @@
-// Gives markers and shapes the map that contains them.
+// The context that provides the enclosing map to markers and shapes.
 
 import type { MapPrimitives } from '@hereabouts/mobile/src/services/deviceServices';
 import type { Map as MapLibreMap } from 'maplibre-gl';
@@ -11,7 +11,7 @@ export type PrimitiveProps<Name extends keyof MapPrimitives> = ComponentProps<
 
 export interface MapInstance {
   map: MapLibreMap;
-  /** Holds circles and polygons, above the streets and below the markers. */
+  /** Contains circles and polygons, above the streets and below the markers. */
   shapeLayer: HTMLElement;
 }
 

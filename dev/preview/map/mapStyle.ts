@@ -1,4 +1,4 @@
-// Builds the MapLibre style, with the colours of a Google Maps style array.
+// Builds the MapLibre style, with the colors of a Google Maps style array.
 
 import type {
   FilterSpecification,

@@ -1,5 +1,5 @@
-// Demo rows have stable ids with a common prefix. A refresh finds them by it and
-// updates them in place, so that other rows that refer to them survive.
+// Demo rows have stable ids with DEMO_ID_PREFIX. refreshDemoData updates them in
+// place, which preserves the rows that reference them.
 
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';

@@ -1,4 +1,4 @@
-// Indexes a list as if it repeated without end.
+// Returns the item at `index` modulo the length of `items`.
 
 export function getCyclicItem<Item>(
   items: readonly Item[],

@@ -1,5 +1,5 @@
-// Brings the demo rows up to the present and keeps what the developer created,
-// including the test logins' votes and answers on demo content.
+// Rewrites the demo rows relative to the current time. Preserves other rows, including
+// the test logins' votes and answers on demo content.
 
 import type { Database } from '@hereabouts/server/db/database';
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
@@ -36,7 +36,7 @@ async function deleteDependentRows(database: Database): Promise<void> {
     .execute();
 }
 
-/** Deletes the demo rows that the content files no longer describe. */
+/** Deletes the demo posts, questions and answers whose ids are not in `currentIds`. */
 async function deleteStaleContent(
   database: Database,
   currentIds: string[]

@@ -1,4 +1,4 @@
-// Writes the demo accounts and what they follow.
+// Writes the demo accounts and their follows.
 
 import type { Database } from '@hereabouts/server/db/database';
 import type { FollowTarget } from '@hereabouts/shared';

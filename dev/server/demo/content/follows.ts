@@ -1,4 +1,4 @@
-// What the test logins follow. `just_moved_in` has nothing, to show empty states.
+// The follows of the test logins. `just_moved_in` has none, to show empty states.
 
 import type { Category, PlaceFollow } from '@hereabouts/shared';
 import type { DemoHandle } from './users';

@@ -1,4 +1,4 @@
-// Texts that fit any street, for city-wide posts and the neighbor actions.
+// Location-independent texts for city-wide posts and the neighbor actions.
 
 import type { PostText } from './types';
 
