@@ -29,7 +29,7 @@ interface PreferencesProviderProps {
 
 const [PreferencesContext, usePreferences] =
   createRequiredContext<PreferencesValue>('PreferencesContext');
-// Its own context, so that a change of another preference renders no card again.
+// A separate context, so that other preference changes do not re-render the cards.
 const [DistanceFormatContext, useDistanceFormat] =
   createRequiredContext<DistanceFormat>('DistanceFormatContext');
 export { useDistanceFormat, usePreferences };

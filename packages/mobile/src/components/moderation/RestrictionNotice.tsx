@@ -1,4 +1,4 @@
-// Tells a suspended or banned user what they can do, with the contact address.
+// The notice and the screen that show a ban or suspension with the contact address.
 
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { formatCount } from '../../helpers/format/formatText';
 import type { useThread } from '../../hooks/pulse/useThread';
-import type { Paging } from '../../hooks/useNextPage';
+import { usePagePrefetch } from '../../hooks/usePagedQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -25,7 +25,7 @@ const MAX_SEARCHED_ANSWER_COUNT = 600;
 /** Returns the list props that scroll to `linkedAnswerId` and to each new answer. */
 function useAnswerScroll(
   answers: PulseAnswer[],
-  paging: Paging,
+  query: ReturnType<typeof useThread>,
   linkedAnswerId: string | undefined
 ) {
   const userId = useSession().user?.id;
@@ -33,17 +33,12 @@ function useAnswerScroll(
   const [isLaidOut, setIsLaidOut] = useState(false);
 
   const linkedIndex = answers.findIndex(({ id }) => id === linkedAnswerId);
-  const shouldFetchEarlierPage =
+  usePagePrefetch(
+    query,
     linkedAnswerId !== undefined &&
-    linkedIndex === -1 &&
-    answers.length < MAX_SEARCHED_ANSWER_COUNT &&
-    paging.hasNextPage &&
-    paging.fetchStatus === 'idle' &&
-    !paging.isFetchNextPageError;
-  const { fetchNextPage } = paging;
-  useEffect(() => {
-    if (shouldFetchEarlierPage) void fetchNextPage();
-  }, [answers.length, fetchNextPage, shouldFetchEarlierPage]);
+      linkedIndex === -1 &&
+      answers.length < MAX_SEARCHED_ANSWER_COUNT
+  );
 
   const scrollToLinkedAnswer = useEffectEvent(() =>
     ref.current?.scrollToIndex({ index: linkedIndex, viewPosition: 0.5 })

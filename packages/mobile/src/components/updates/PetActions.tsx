@@ -1,4 +1,4 @@
-// The main action on a pet's post: report a sighting, claim the pet, or open the sightings.
+// A pet post's sighting or claim button, or the Sightings link for its author.
 
 import {
   getPrivateUpdateType,

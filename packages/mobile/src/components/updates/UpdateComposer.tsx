@@ -1,47 +1,16 @@
-// The one-tap texts of a post's kind, and the input for any other update.
+// The quick update chips of a post's kind, and the update input.
 
-import {
-  createTextSchema,
-  getKindTexts,
-  UPDATE_LENGTH,
-  type Post,
-} from '@hereabouts/shared';
+import { getKindTexts, UPDATE_LENGTH, type Post } from '@hereabouts/shared';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useSession } from '../../context/SessionContext';
-import { usePrecisePosition } from '../../hooks/area/usePrecisePosition';
-import { useRefetchUpdates } from '../../hooks/updates/useUpdates';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import { createUpdate } from '../../services/api/updates';
+import { useUpdateForm } from '../../hooks/updates/useUpdates';
 import { SPACING } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
 import { MessageComposer } from '../common/MessageComposer';
 
-const formSchema = z.object({ text: createTextSchema(UPDATE_LENGTH) });
-
 export function UpdateComposer({ post }: { post: Post }) {
-  const isOwnPost = useSession().user?.id === post.author.id;
-  const { showError } = useFeedback();
-  const readPosition = usePrecisePosition();
-  const refetchUpdates = useRefetchUpdates();
-  const { form, submitDraft } = useDraftForm(
-    `update-draft/${post.id}`,
-    formSchema,
-    { text: '' }
-  );
+  const { form, submitForm } = useUpdateForm(post);
   const hasText = useWatch({ control: form.control, name: 'text' }) !== '';
-
-  function submitForm() {
-    submitDraft(async draft => {
-      const position = isOwnPost ? {} : await readPosition();
-      if (!position) return false;
-      await createUpdate(post.id, { ...draft, ...position });
-      await refetchUpdates(post.id);
-      return true;
-    }).catch(showError);
-  }
 
   // Sent as a draft, so that a retry after a failure repeats its id.
   function submitQuickUpdate(text: string) {

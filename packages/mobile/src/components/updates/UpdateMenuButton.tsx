@@ -1,13 +1,11 @@
-// The button of an update: Delete for its writer, Report and Block for others.
+// An update's button: Delete for its author, ContentMenu for other users.
 
 import type { Author, PostUpdate } from '@hereabouts/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { useRefetchUpdates } from '../../hooks/updates/useUpdates';
-import { deleteUpdate } from '../../services/api/updates';
+import { useDeleteUpdate } from '../../hooks/updates/useUpdates';
 import { RoundButton } from '../common/RoundButton';
 import { ContentMenu } from '../moderation/ContentMenu';
 
@@ -18,21 +16,8 @@ interface UpdateMenuButtonProps {
 
 export function UpdateMenuButton({ update, writer }: UpdateMenuButtonProps) {
   const isOwnUpdate = useSession().user?.id === writer.id;
-  const { askConfirmation, showError } = useFeedback();
-  const refetchUpdates = useRefetchUpdates();
+  const confirmAndDelete = useDeleteUpdate(update);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  async function confirmAndDelete() {
-    const isConfirmed = await askConfirmation({
-      title: 'Delete this update?',
-      message: 'This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteUpdate(update.id);
-    await refetchUpdates(update.post_id);
-  }
 
   if (isOwnUpdate) {
     return (
@@ -41,7 +26,7 @@ export function UpdateMenuButton({ update, writer }: UpdateMenuButtonProps) {
         accessibilityLabel="Delete your update"
         variant="plain"
         color="secondaryText"
-        onPress={() => void confirmAndDelete().catch(showError)}
+        onPress={confirmAndDelete}
       />
     );
   }

@@ -1,4 +1,4 @@
-// One entry of a post's timeline, with the line that connects it to the next.
+// One row of UpdateTimeline, with its connector line.
 
 import type { PostUpdate } from '@hereabouts/shared';
 import Lock from 'lucide-react-native/icons/lock';

@@ -1,4 +1,4 @@
-// The Updates section of a post's detail: the composer over the updates, newest first.
+// PostDetail's Updates section: UpdateComposer, then the updates, newest first.
 
 import { isTrustState, type Post } from '@hereabouts/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

@@ -1,10 +1,13 @@
-// Hooks that read one post from the post store, and optionally fetch it.
+// Hooks that read posts from the post store, and fetch a single post.
 
 import { MINUTE_MS, type Post } from '@hereabouts/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { RequestError } from '../../helpers/errors/RequestError';
-import { selectSavedAtMs } from '../../services/stores/postLists';
+import {
+  groupByStartDay,
+  selectSavedAtMs,
+} from '../../services/stores/postLists';
 import { getPostQueryOptions } from '../../services/stores/postQueries';
 import {
   isPostRemoved,
@@ -22,6 +25,10 @@ const NOT_FOUND_ERROR = new RequestError({
 
 export function useStoredPost(postId: string): Post | undefined {
   return useStore(postStore, state => selectPost(state, postId));
+}
+
+export function usePostIdsByStartDay(postIds: string[]) {
+  return usePostSelector(state => groupByStartDay(state, postIds));
 }
 
 /** Loads the post and joins its room. */

@@ -2,7 +2,6 @@
 
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect } from 'react';
 import { MissingArea } from '../../components/area/MissingArea';
 import { WidenRadiusButton } from '../../components/area/WidenRadiusButton';
 import { Button } from '../../components/common/Button';
@@ -20,26 +19,10 @@ import { useSearchArea } from '../../context/SearchAreaContext';
 import { formatWeekdayAndDate } from '../../helpers/format/formatTime';
 import { useFeed, type Feed } from '../../hooks/feed/useFeed';
 import { useOpenCompose } from '../../hooks/post/useOpenCompose';
-import { usePostSelector } from '../../hooks/post/usePostSelector';
-import { groupByStartDay } from '../../services/stores/postLists';
+import { usePostIdsByStartDay } from '../../hooks/post/usePost';
+import { usePagePrefetch } from '../../hooks/usePagedQuery';
 
 const MAX_PREFETCHED_PAGES = 10;
-
-/** Pages are in feed order, so each one can add posts to any day. */
-function usePagePrefetch({
-  data,
-  hasNextPage,
-  isFetching,
-  isError,
-  fetchNextPage,
-}: Feed['query']): void {
-  const pageCount = data?.pages.length ?? 0;
-  const canFetch = hasNextPage && !isFetching && !isError;
-
-  useEffect(() => {
-    if (canFetch && pageCount < MAX_PREFETCHED_PAGES) void fetchNextPage();
-  }, [canFetch, fetchNextPage, pageCount]);
-}
 
 function LaterPostsStatus({ feed }: { feed: Feed }) {
   const { center, radiusKm } = useSearchArea();
@@ -69,8 +52,10 @@ function LaterPostsStatus({ feed }: { feed: Feed }) {
 
 export function LaterPostsScreen() {
   const feed = useFeed({ tab: 'later', cell: useFeedFilters().filters.cell });
-  const days = usePostSelector(state => groupByStartDay(state, feed.postIds));
-  usePagePrefetch(feed.query);
+  const days = usePostIdsByStartDay(feed.postIds);
+  // Pages are in feed order, so each one can add posts to any day.
+  const pageCount = feed.query.data?.pages.length ?? 0;
+  usePagePrefetch(feed.query, pageCount < MAX_PREFETCHED_PAGES);
 
   return (
     <Screen>

@@ -1,7 +1,6 @@
-// The sightings of the user's own lost pet.
+// The Sightings screen of the user's own lost pet post.
 
 import PawPrint from 'lucide-react-native/icons/paw-print';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PageLayout } from '../../components/common/PageLayout';
@@ -15,19 +14,17 @@ import {
   SightingsMap,
 } from '../../components/updates/SightingsMap';
 import { useUpdates } from '../../hooks/updates/useUpdates';
+import { usePagePrefetch } from '../../hooks/usePagedQuery';
 import type { StackScreenProps } from '../../navigation/types';
 import { SPACING } from '../../theme/metrics';
 
 export function SightingsScreen({ route }: StackScreenProps<'Sightings'>) {
   const { post } = route.params;
   const { query, updates = [] } = useUpdates(post);
-  const { fetchNextPage, hasNextPage, isError, isFetching } = query;
   const sightings = listSightings(updates);
 
-  // The time order needs every page.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [fetchNextPage, hasNextPage, isError, isFetching, updates.length]);
+  // Sorting by `seen_at` requires every page.
+  usePagePrefetch(query);
 
   return (
     <Screen>
@@ -39,7 +36,7 @@ export function SightingsScreen({ route }: StackScreenProps<'Sightings'>) {
         </>
       ) : (
         <PageLayout>
-          {query.data && !hasNextPage ? (
+          {query.data && !query.hasNextPage ? (
             <EmptyState
               icon={PawPrint}
               title="No sightings yet"
