@@ -2,14 +2,22 @@
 
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { FeedbackHost } from '../components/common/FeedbackHost';
+import { useDeviceServices } from '../context/DeviceServicesContext';
 import { MemberActionProvider } from '../context/MemberActionContext';
 import { ModalOverlayProvider } from '../context/ModalOverlayContext';
 import { useTheme } from '../context/ThemeContext';
+import { createLinkingOptions } from './linking';
 import { StackNavigator } from './StackNavigator';
 
 export function NavigationRoot() {
   const { colors, isDark } = useTheme();
+  const { linkPrefixes } = useDeviceServices();
+  const linking = useMemo(
+    () => createLinkingOptions(linkPrefixes),
+    [linkPrefixes]
+  );
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -17,7 +25,7 @@ export function NavigationRoot() {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} linking={linking}>
       <MemberActionProvider>
         <PortalProvider>
           <ModalOverlayProvider>

@@ -67,9 +67,13 @@ function renderRestrictionGate({ children }: { children: ReactElement }) {
   return <RestrictionGate>{children}</RestrictionGate>;
 }
 
-export function StackNavigator() {
+/** The gate and the tabs share the `Tabs` route, so Back from a linked post always works. */
+function GatedTabs() {
   const { hasPassedLocationGate } = usePreferences().preferences;
+  return hasPassedLocationGate ? <TabNavigator /> : <LocationGateScreen />;
+}
 
+export function StackNavigator() {
   return (
     <Stack.Navigator
       screenOptions={({ navigation, route }) => ({
@@ -80,11 +84,7 @@ export function StackNavigator() {
         }),
       })}
     >
-      {hasPassedLocationGate ? (
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      ) : (
-        <Stack.Screen name="LocationGate" component={LocationGateScreen} />
-      )}
+      <Stack.Screen name="Tabs" component={GatedTabs} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="LaterPosts" component={LaterPostsScreen} />
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />

@@ -16,7 +16,6 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  LocationGate: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Search: undefined;
   LaterPosts: undefined;
