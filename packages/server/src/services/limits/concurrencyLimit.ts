@@ -3,7 +3,7 @@
 
 import { ApiError } from '../errors/ApiError';
 
-export interface ConcurrencyLimit {
+interface ConcurrencyLimit {
   /**
    * Throws `rate_limited` if `clientKey` has no free slot. Returns the function
    * that releases the slot.

@@ -6,7 +6,7 @@ import { calculateHmac } from '../auth/hashes';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../errors/ApiError';
 
-export type ActionRecord = ModerationActionRequest & {
+type ActionRecord = ModerationActionRequest & {
   moderator_id: string;
   /** The author of the content, or the account itself. */
   author_id: string;

@@ -2,7 +2,7 @@
 // area alerts from them, so the server stores nothing about a user's area.
 
 import {
-  MAX_POST_LEAD_TIME_MS,
+  getTabWindow,
   type AlertsResponse,
   type AreaQuery,
   type Category,
@@ -25,14 +25,12 @@ export async function listAlertPosts(
   viewerId: string | null,
   query: AreaQuery
 ): Promise<AlertsResponse> {
-  const now = clock.getNow();
   const area = { center: query, radiusM: query.radius_km * 1_000 };
-  const startsBefore = new Date(now.getTime() + MAX_POST_LEAD_TIME_MS + 1);
   const nearestPosts = filterPosts(database.selectFrom('posts'), {
     viewerId,
     origin: query,
     area,
-    window: { startsBefore, endsAfter: now },
+    window: getTabWindow('all', clock.getNow()),
   })
     .select([
       ...PIN_COLUMNS,
