@@ -77,8 +77,8 @@ export function PostDetail({ post: storedPost, notice }: PostDetailProps) {
           </View>
           <DisputeWarning post={post} />
           {post.body !== '' && <AppText selectable>{post.body}</AppText>}
-          <PostFacts post={post} />
           <PetActions post={post} />
+          <PostFacts post={post} />
           <TrustCard post={post} />
           <UpdateTimeline post={post} />
           <PostLocation post={post} />

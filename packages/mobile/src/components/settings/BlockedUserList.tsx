@@ -18,7 +18,7 @@ export function BlockedUserList() {
       keyExtractor={user => user.id}
       header={
         Boolean(query.data?.length) && (
-          <ListCaption text="You don’t see their posts, questions or answers. They aren’t told, and can still see yours." />
+          <ListCaption text="You don’t see their posts, updates, questions or answers. They aren’t told, and can still see yours." />
         )
       }
       emptyState={

@@ -6,15 +6,14 @@ import {
   UPDATE_LENGTH,
   type Post,
 } from '@hereabouts/shared';
-import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { createUpdate } from '../../services/api/updates';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
-import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
+import { PrivacyNotice } from './PrivacyNotice';
 
 const formSchema = claimSchema.extend({
   text: createTextSchema({ ...UPDATE_LENGTH, min: 0 }),
@@ -56,11 +55,7 @@ export function ClaimForm({ post, onSent }: ClaimFormProps) {
         />
       }
     >
-      <Notice
-        icon={Lock}
-        tone="primary"
-        message={`Only you and @${post.author.handle} can see what you send. Everyone else sees only “Claim reported” and the time.`}
-      />
+      <PrivacyNotice post={post} type="claim" />
       <TextField
         control={control}
         name="contact_text"
@@ -73,7 +68,7 @@ export function ClaimForm({ post, onSent }: ClaimFormProps) {
         control={control}
         name="text"
         label="Message (optional)"
-        placeholder="Her name, a marking, the collar"
+        placeholder="A name, a marking, the collar"
         hint="Mention something that only the owner would know. Never pay a finder in advance."
         counterLimit={UPDATE_LENGTH.max}
         multiline

@@ -8,7 +8,6 @@ import {
   type Position,
   type Post,
 } from '@hereabouts/shared';
-import Lock from 'lucide-react-native/icons/lock';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -24,13 +23,13 @@ import {
 } from '../../services/drafts/sightingDraft';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
-import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { TextField } from '../common/TextField';
 import { PastTimeRow } from '../compose/PastTimeRow';
 import { IconPin } from '../map/IconPin';
 import { PositionPicker } from '../map/PositionPicker';
+import { PrivacyNotice } from './PrivacyNotice';
 import { SightingPhotoField } from './SightingPhotoField';
 
 interface SightingFormProps {
@@ -92,11 +91,7 @@ export function SightingForm({ post, onSent }: SightingFormProps) {
         />
       }
     >
-      <Notice
-        icon={Lock}
-        tone="primary"
-        message={`Only you and @${post.author.handle} can see what you send. Everyone else sees only “Sighting reported” and the time.`}
-      />
+      <PrivacyNotice post={post} type="sighting" />
       <Section
         title="Where did you see it?"
         footnote="Tap the map to move the pin."

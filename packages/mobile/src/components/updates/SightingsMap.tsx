@@ -144,7 +144,6 @@ export function SightingsMap({ post, sightings }: SightingsMapProps) {
       </View>
       <ScrollView
         ref={listRef}
-        style={styles.list}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
       >
         {sightings.map(update => (
@@ -164,8 +163,7 @@ export function SightingsMap({ post, sightings }: SightingsMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 2 },
-  list: { flex: 3 },
+  map: { height: '38%' },
   listItem: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   number: {
     width: 34,
