@@ -9,7 +9,7 @@ import {
   getTimestamp,
 } from './factories';
 import { v4 as createUuid } from 'uuid';
-import { api, listRequests, pressControl, renderApp } from './testApp';
+import { api, listRequests, pressPostCard, renderApp } from './testApp';
 
 export function createUpdate(fields = {}) {
   return {
@@ -54,7 +54,7 @@ export async function openPost({
   api.onPost(`/posts/${post.id}/updates`).reply(201);
   mockUpdates(post, updates);
   await renderApp({ user });
-  await pressControl(new RegExp(post.title));
+  await pressPostCard(post.title);
   return post;
 }
 

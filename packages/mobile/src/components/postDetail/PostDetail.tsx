@@ -1,4 +1,4 @@
-// The whole of one post.
+// The content of the post detail screen: toolbar, photos, sections and action bar.
 
 import { resolvePostState, type Post } from '@hereabouts/shared';
 import { useState, type ReactNode } from 'react';

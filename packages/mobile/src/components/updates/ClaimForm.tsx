@@ -1,23 +1,12 @@
-// The private message with which an owner claims a found pet.
+// The form for a private claim on a found pet.
 
-import {
-  claimSchema,
-  createTextSchema,
-  UPDATE_LENGTH,
-  type Post,
-} from '@hereabouts/shared';
+import { UPDATE_LENGTH, type Post } from '@hereabouts/shared';
 import { StyleSheet } from 'react-native';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import { createUpdate } from '../../services/api/updates';
+import { useClaimForm } from '../../hooks/updates/usePrivateUpdateForms';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
 import { TextField } from '../common/TextField';
 import { PrivacyNotice } from './PrivacyNotice';
-
-const formSchema = claimSchema.extend({
-  text: createTextSchema({ ...UPDATE_LENGTH, min: 0 }),
-});
 
 interface ClaimFormProps {
   post: Post;
@@ -25,25 +14,8 @@ interface ClaimFormProps {
 }
 
 export function ClaimForm({ post, onSent }: ClaimFormProps) {
-  const { showError } = useFeedback();
-  const { form, submitDraft } = useDraftForm(
-    `claim-draft/${post.id}`,
-    formSchema,
-    { contact_text: '', text: '' }
-  );
+  const { form, submitForm } = useClaimForm(post, onSent);
   const { control, formState } = form;
-
-  function submitForm() {
-    submitDraft(async ({ id, text, contact_text }) => {
-      await createUpdate(post.id, {
-        id,
-        text: text || undefined,
-        claim: { contact_text },
-      });
-      onSent();
-      return true;
-    }).catch(showError);
-  }
 
   return (
     <FormLayout

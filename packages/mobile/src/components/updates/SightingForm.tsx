@@ -1,26 +1,14 @@
-// The private report of where and when a lost pet was seen.
+// The form for a private sighting: position, time, text, contact and photo.
 
 import {
-  calculateDistanceM,
-  getDisplayPosition,
   SENSITIVE_AREA_RADIUS_M,
   UPDATE_LENGTH,
-  type Position,
   type Post,
 } from '@hereabouts/shared';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { PHOTO_REJECT_MESSAGES } from '../../config/photoRejectReasons';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useLocation } from '../../context/LocationContext';
-import { useClock } from '../../hooks/useClock';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import {
-  sendSighting,
-  SIGHTING_DRAFT_KEY_PREFIX,
-  sightingDraftSchema,
-} from '../../services/drafts/sightingDraft';
+import { useSightingForm } from '../../hooks/updates/usePrivateUpdateForms';
 import { Button } from '../common/Button';
 import { FormLayout } from '../common/FormLayout';
 import { RowGroup } from '../common/RowGroup';
@@ -37,49 +25,11 @@ interface SightingFormProps {
   onSent: () => void;
 }
 
-// A device that is farther from the post is unlikely to be where the pet was seen.
-const MAX_DEVICE_PIN_DISTANCE_M = 5_000;
-
-function getInitialPinPosition(
-  post: Post,
-  devicePosition?: Position
-): Position {
-  const postPosition = getDisplayPosition(post);
-  return devicePosition &&
-    calculateDistanceM(devicePosition, postPosition) <=
-      MAX_DEVICE_PIN_DISTANCE_M
-    ? devicePosition
-    : postPosition;
-}
-
 export function SightingForm({ post, onSent }: SightingFormProps) {
-  const { fix } = useLocation();
-  const { now } = useClock();
-  const { showError, showWarning } = useFeedback();
-  const { form, submitDraft } = useDraftForm(
-    SIGHTING_DRAFT_KEY_PREFIX + post.id,
-    sightingDraftSchema,
-    {
-      position: getInitialPinPosition(post, fix?.position),
-      seen_at: now.toISOString(),
-      text: '',
-      contact_text: '',
-      photo: null,
-    }
-  );
+  const { form, submitForm } = useSightingForm(post, onSent);
   const { control, formState } = form;
   const position = useController({ control, name: 'position' }).field;
   const seenAt = useController({ control, name: 'seen_at' }).field;
-
-  function submitForm() {
-    submitDraft(async draft => {
-      const rejectReason = await sendSighting(post.id, draft);
-      if (rejectReason)
-        showWarning(`Remove the photo. ${PHOTO_REJECT_MESSAGES[rejectReason]}`);
-      else onSent();
-      return rejectReason === null;
-    }).catch(showError);
-  }
 
   return (
     <FormLayout

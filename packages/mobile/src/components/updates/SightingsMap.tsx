@@ -1,4 +1,4 @@
-// A lost pet's sightings as pins, numbered in time order, over their list.
+// A map with a lost pet's sightings, numbered by `seen_at`, and their list.
 
 import {
   getDisplayPosition,
@@ -111,7 +111,7 @@ export function SightingsMap({ post, sightings }: SightingsMapProps) {
   return (
     <>
       <View style={styles.map}>
-        {/* The key fits the camera again when a sighting arrives. */}
+        {/* `key` remounts the map, so that `initialRegion` includes a new sighting. */}
         <ThemedMap
           key={sightings.length}
           initialRegion={getBoundingRegion(
