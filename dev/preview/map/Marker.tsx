@@ -27,6 +27,7 @@ export function Marker({
   anchor = BOTTOM_CENTER,
   zIndex = 0,
   draggable = false,
+  tappable = true,
   accessibilityLabel,
   onPress,
   onDragEnd,
@@ -75,7 +76,10 @@ export function Marker({
       role={onPress ? 'button' : 'img'}
       aria-label={accessibilityLabel}
       data-testid={testID}
-      style={{ translate: `${-100 * anchor.x}% ${-100 * anchor.y}%` }}
+      style={{
+        translate: `${-100 * anchor.x}% ${-100 * anchor.y}%`,
+        pointerEvents: tappable ? undefined : 'none',
+      }}
       onClick={handleClick}
     >
       {children}

@@ -3,13 +3,14 @@
 import { APP_URL_PREFIX } from '@hereabouts/shared';
 import { Linking, Platform } from 'react-native';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
-import { Circle, Marker, Polygon } from 'react-native-maps';
+import { Marker, Polygon } from 'react-native-maps';
 import { resolveApiBaseUrl } from '../config/apiBaseUrl';
 import type { DeviceServices } from '../services/deviceServices';
 import { watchReachability } from '../services/network';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { watchConnection } from './connection';
 import { openDirections } from './directions';
+import { GoogleMapCircle } from './GoogleMapCircle';
 import { GoogleMapView } from './GoogleMapView';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { location } from './location';
@@ -28,7 +29,7 @@ export const nativeDeviceServices: DeviceServices = {
   apiBaseUrl,
   linkPrefixes: [APP_URL_PREFIX, apiBaseUrl],
   location,
-  map: { MapView: GoogleMapView, Marker, Circle, Polygon },
+  map: { MapView: GoogleMapView, Marker, Circle: GoogleMapCircle, Polygon },
   photos: { pickPhotos, importPhoto, deletePhoto, appendPhotoPart },
   DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
   notifications,

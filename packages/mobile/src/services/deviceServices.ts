@@ -93,6 +93,7 @@ export interface MapPrimitives {
       | 'anchor'
       | 'zIndex'
       | 'draggable'
+      | 'tappable'
       | 'tracksViewChanges'
       | 'accessibilityLabel'
       | 'accessibilityRole'

@@ -8,6 +8,8 @@ export const CITY_RADIUS_M = 20_000;
 export interface CityCell {
   h3_cell: string;
   post_count: number;
+  /** `created_at` of the newest counted post. Null if `post_count` is 0. */
+  last_posted_at: string | null;
   boundary: Position[];
 }
 

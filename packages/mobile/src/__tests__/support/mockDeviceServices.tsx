@@ -1,9 +1,9 @@
-// Device services as Jest mocks. The map primitives and the date picker render
-// as views that keep their props, so that tests can read and call them.
+// Device services as Jest mocks. The date picker renders as a view that keeps its
+// props, so that tests can read and call them.
 
-import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createFix } from './factories';
+import { createMockMap } from './mockMap';
 
 function createTokenStorage() {
   let storedToken = null;
@@ -15,13 +15,6 @@ function createTokenStorage() {
 }
 
 export function createMockDeviceServices(createSocket) {
-  const animateToRegion = jest.fn();
-
-  function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion }));
-    return <View testID="map-view" {...props} />;
-  }
-
   return {
     platform: 'ios',
     apiBaseUrl: 'https://api.example.org',
@@ -31,13 +24,7 @@ export function createMockDeviceServices(createSocket) {
       getPosition: jest.fn(async () => createFix()),
       watchPosition: jest.fn(() => jest.fn()),
     },
-    map: {
-      MapView,
-      Marker: props => <View testID="marker" {...props} />,
-      Circle: props => <View testID="circle" {...props} />,
-      Polygon: props => <View testID="polygon" {...props} />,
-      animateToRegion,
-    },
+    map: createMockMap(),
     photos: {
       pickPhotos: jest.fn(async () => ({
         status: 'picked',

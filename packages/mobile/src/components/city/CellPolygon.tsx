@@ -1,4 +1,4 @@
-// One shaded hexagon. Memoised, so that an event redraws one of up to 1,700.
+// One shaded hexagon. Memoized, so that an event redraws one of up to 1,700.
 
 import type { CityCell } from '@hereabouts/shared';
 import { memo } from 'react';

@@ -1,24 +1,20 @@
-// The city's hexagons on a map, with a pulse on the cell that last grew.
+// The city's hexagons on a map, with a pulse on each cell that has gained a post.
 
 import type { CityCell, Position } from '@hereabouts/shared';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   calculateCameraRadiusM,
-  calculateCellCenter,
+  type CityActivity,
 } from '../../helpers/map/cityCells';
 import { getRegionAround } from '../../helpers/map/mapRegion';
-import type { MapHandle } from '../../services/deviceServices';
 import { RADII } from '../../theme/metrics';
 import { ThemedMap } from '../map/ThemedMap';
 import { CellPolygon } from './CellPolygon';
 import { PulseMarker } from './PulseMarker';
 
-interface CityMapProps {
+interface CityMapProps extends CityActivity {
   center: Position;
-  cells: CityCell[];
-  /** The camera moves when this changes, and otherwise stays the user's. */
-  cameraKey: string;
-  lastGrownCell: CityCell | null;
+  /** After a gesture, the camera moves only for another `cityKey` or the first post. */
+  cityKey: string;
   onCellPress: (cell: CityCell) => void;
 }
 
@@ -28,39 +24,30 @@ const MAP_PADDING = { top: 0, right: 0, bottom: RADII.sheet, left: 0 };
 export function CityMap({
   center,
   cells,
-  cameraKey,
-  lastGrownCell,
+  pulses,
+  cityKey,
   onCellPress,
 }: CityMapProps) {
-  const mapRef = useRef<MapHandle>(null);
-  const getCityRegion = () =>
-    getRegionAround(center, calculateCameraRadiusM(center, cells));
-  const [initialRegion] = useState(getCityRegion);
-  const [isMapReady, setIsMapReady] = useState(false);
-
-  const showCity = useEffectEvent(() =>
-    mapRef.current?.animateToRegion(getCityRegion())
-  );
-  useEffect(() => {
-    if (isMapReady) showCity();
-  }, [cameraKey, isMapReady]);
-
   return (
     <ThemedMap
-      ref={mapRef}
-      initialRegion={initialRegion}
-      mapPadding={isMapReady ? MAP_PADDING : undefined}
-      onMapReady={() => setIsMapReady(true)}
+      testID="city-map"
+      targetRegion={getRegionAround(
+        center,
+        calculateCameraRadiusM(center, cells)
+      )}
+      cameraKey={JSON.stringify([cityKey, cells.length > 0])}
+      mapPadding={MAP_PADDING}
     >
       {cells.map(cell => (
         <CellPolygon key={cell.h3_cell} cell={cell} onPress={onCellPress} />
       ))}
-      {lastGrownCell && (
+      {pulses.map(pulse => (
         <PulseMarker
-          key={`${lastGrownCell.h3_cell} ${lastGrownCell.post_count}`}
-          position={calculateCellCenter(lastGrownCell)}
+          key={`${pulse.cell.h3_cell} ${pulse.endsAtMs}`}
+          pulse={pulse}
+          onPress={onCellPress}
         />
-      )}
+      ))}
     </ThemedMap>
   );
 }

@@ -5,7 +5,9 @@ import {
   type CityCell,
   type CityResponse,
 } from '@hereabouts/shared';
+import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDistanceFormat } from '../../context/PreferencesContext';
 import { formatCount } from '../../helpers/format/formatText';
@@ -14,6 +16,7 @@ import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { LiveBadge } from '../common/LiveBadge';
+import { AreaListSheet } from './AreaListSheet';
 import { ShadeLegend } from './ShadeLegend';
 
 interface CitySummaryProps {
@@ -25,34 +28,33 @@ export function CitySummary({ city, onCellPress }: CitySummaryProps) {
   const openCompose = useOpenCompose();
   const { formatRadius } = useDistanceFormat();
   const postCount = city.cells.reduce((sum, cell) => sum + cell.post_count, 0);
-  const [busiestCell] = [...city.cells].sort(
-    (first, second) => second.post_count - first.post_count
-  );
+  const hasPosts = postCount > 0;
+  const [isListOpen, setIsListOpen] = useState(false);
 
   return (
     <>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" variant="heading" isCompact>
-            {busiestCell ? formatCount(postCount, 'post') : 'All quiet'}
+            {hasPosts ? formatCount(postCount, 'post') : 'All quiet'}
           </AppText>
           <AppText variant="meta" color="secondaryText">
-            {busiestCell
+            {hasPosts
               ? 'Tap an area to see its feed'
               : `No posts within ${formatRadius(CITY_RADIUS_M)} in the last 24 hours`}
           </AppText>
         </View>
         <LiveBadge />
       </View>
-      {busiestCell ? (
+      {hasPosts ? (
         <>
           <ShadeLegend />
-          {/* Also the way in for a screen reader, which cannot reach polygons. */}
           <Button
-            label="See the busiest area"
+            label="See the busiest areas"
+            icon={List}
             variant="secondary"
             size="small"
-            onPress={() => onCellPress(busiestCell)}
+            onPress={() => setIsListOpen(true)}
           />
         </>
       ) : (
@@ -61,6 +63,13 @@ export function CitySummary({ city, onCellPress }: CitySummaryProps) {
           icon={Plus}
           size="small"
           onPress={openCompose}
+        />
+      )}
+      {isListOpen && (
+        <AreaListSheet
+          cells={city.cells}
+          onCellPress={onCellPress}
+          onClose={() => setIsListOpen(false)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 // Rings that spread once from a cell that has gained a post.
 
-import type { Position } from '@hereabouts/shared';
+import type { CityCell } from '@hereabouts/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -12,18 +12,29 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import {
+  calculateCellCenter,
+  PULSE_DURATION_MS,
+  type CellPulse,
+} from '../../helpers/map/cityCells';
 import { toLatLng } from '../../helpers/map/mapRegion';
 import { RADII } from '../../theme/metrics';
 import { CENTER_ANCHOR } from '../map/ViewMarker';
 
-const RING_DURATION_MS = 1_200;
-const RING_COUNT = 3;
-const RING_SIZE_RANGE = [18, 88];
+interface PulseMarkerProps {
+  pulse: CellPulse;
+  onPress: (cell: CityCell) => void;
+}
 
-export function PulseMarker({ position }: { position: Position }) {
+const RING_COUNT = 3;
+const RING_DURATION_MS = PULSE_DURATION_MS / RING_COUNT;
+const RING_SIZE_RANGE = [18, 72];
+
+export function PulseMarker({ pulse, onPress }: PulseMarkerProps) {
+  const { cell, endsAtMs } = pulse;
   const { Marker } = useDeviceServices().map;
   const { colors } = useTheme();
-  const [isFinished, setIsFinished] = useState(false);
+  const [isFinished, setIsFinished] = useState(() => Date.now() >= endsAtMs);
   const progress = useSharedValue(0);
   // Android redraws a marker when its layout changes, but not for a transform.
   const frameStyle = useAnimatedStyle(() => {
@@ -37,21 +48,21 @@ export function PulseMarker({ position }: { position: Position }) {
     progress.set(
       withRepeat(withTiming(1, { duration: RING_DURATION_MS }), RING_COUNT)
     );
-    const timer = setTimeout(
-      () => setIsFinished(true),
-      RING_COUNT * RING_DURATION_MS
-    );
+    const timer = setTimeout(() => setIsFinished(true), endsAtMs - Date.now());
     return () => clearTimeout(timer);
-  }, [progress]);
+  }, [endsAtMs, progress]);
 
   // The map redraws a tracked marker on every frame, so it must not stay.
   if (isFinished) return null;
   return (
     <Marker
       testID="city-pulse"
-      coordinate={toLatLng(position)}
+      coordinate={toLatLng(calculateCellCenter(cell))}
       anchor={CENTER_ANCHOR}
       tracksViewChanges
+      tappable={false}
+      // Android ignores `tappable`.
+      onPress={() => onPress(cell)}
     >
       <Animated.View collapsable={false} style={[styles.frame, frameStyle]}>
         <Animated.View

@@ -7,17 +7,25 @@ import {
   getGroupState,
   type PinGroup,
 } from '../../helpers/map/pinGroups';
-import { ShadedCircle } from './ShadedCircle';
+import { ShadedCircle, type CircleVariant } from './ShadedCircle';
+
+interface AreaCircleProps {
+  area: PinGroup;
+  variant: CircleVariant;
+}
 
 export const AreaCircle = memo(
-  function AreaCircle({ area }: { area: PinGroup }) {
+  function AreaCircle({ area, variant }: AreaCircleProps) {
     return (
       <ShadedCircle
         center={area.position}
         radiusM={SENSITIVE_AREA_RADIUS_M}
         tone={getGroupState(area)}
+        variant={variant}
       />
     );
   },
-  (previous, next) => arePinsEqual(previous.area.pins, next.area.pins)
+  (previous, next) =>
+    previous.variant === next.variant &&
+    arePinsEqual(previous.area.pins, next.area.pins)
 );

@@ -1,4 +1,4 @@
-// The label of a shaded circle. It takes the tap, because a Circle cannot.
+// The label of a shaded circle: its category, trust states and post count.
 
 import { StyleSheet, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';

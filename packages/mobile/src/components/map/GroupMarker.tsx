@@ -39,7 +39,8 @@ export const GroupMarker = memo(
     isCompact,
     onPress,
   }: GroupMarkerProps) {
-    const { kind, position, pins } = group;
+    const { kind, pins } = group;
+    const position = group.labelPosition ?? group.position;
     const { category, state } = getPrimaryPin(group);
     const description = describeGroup(group);
     const unselectedScale = isCompact ? COMPACT_SCALE : 1;
@@ -75,5 +76,7 @@ export const GroupMarker = memo(
     previous.isSelected === next.isSelected &&
     previous.isCompact === next.isCompact &&
     previous.onPress === next.onPress &&
+    previous.group.labelPosition?.lat === next.group.labelPosition?.lat &&
+    previous.group.labelPosition?.lng === next.group.labelPosition?.lng &&
     arePinsEqual(previous.group.pins, next.group.pins)
 );

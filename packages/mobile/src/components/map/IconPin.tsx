@@ -1,4 +1,4 @@
-// A pin for a position that is not a post's. Its tip is at the bottom centre.
+// A pin for a position that is not a post's. Its tip is at the bottom center.
 
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';

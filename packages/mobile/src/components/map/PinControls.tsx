@@ -7,10 +7,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useLocation } from '../../context/LocationContext';
-import { useDistanceFormat } from '../../context/PreferencesContext';
-import { useSearchArea } from '../../context/SearchAreaContext';
-import { describeOffset } from '../../helpers/map/describeOffset';
+import { useDescribePosition } from '../../hooks/map/useDescribePosition';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
@@ -18,9 +15,10 @@ import { RoundButton } from '../common/RoundButton';
 interface PinControlsProps {
   position: Position;
   onChange: (position: Position) => void;
+  /** The distance of one button press. */
+  stepM?: number;
 }
 
-const STEP_M = 50;
 const DIRECTIONS = [
   { name: 'west', bearingDegrees: 270, icon: ArrowLeft },
   { name: 'north', bearingDegrees: 0, icon: ArrowUp },
@@ -28,19 +26,17 @@ const DIRECTIONS = [
   { name: 'east', bearingDegrees: 90, icon: ArrowRight },
 ];
 
-export function PinControls({ position, onChange }: PinControlsProps) {
-  const { fix } = useLocation();
-  const { center, placeName } = useSearchArea();
-  const distanceFormat = useDistanceFormat();
-  const origin = fix?.position ?? center ?? position;
-  const originName = fix
-    ? 'your position'
-    : `the center of ${placeName ?? 'your area'}`;
+export function PinControls({
+  position,
+  onChange,
+  stepM = 50,
+}: PinControlsProps) {
+  const describePosition = useDescribePosition();
   const describePin = (pinPosition: Position) =>
-    `The pin is ${describeOffset(pinPosition, origin, originName, distanceFormat)}.`;
+    `The pin is ${describePosition(pinPosition)}.`;
 
   function movePin(bearingDegrees: number) {
-    const movedPosition = offsetPosition(position, STEP_M, bearingDegrees);
+    const movedPosition = offsetPosition(position, stepM, bearingDegrees);
     onChange(movedPosition);
     AccessibilityInfo.announceForAccessibility(describePin(movedPosition));
   }

@@ -1,7 +1,7 @@
 // A small map on which the user moves a pin by dragging, tapping or buttons.
 
 import type { Position } from '@hereabouts/shared';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import {
@@ -9,7 +9,6 @@ import {
   toLatLng,
   toPosition,
 } from '../../helpers/map/mapRegion';
-import type { MapHandle } from '../../services/deviceServices';
 import { RADII } from '../../theme/metrics';
 import { PinControls } from './PinControls';
 import { ThemedMap } from './ThemedMap';
@@ -38,22 +37,13 @@ export function PositionPicker({
   children,
 }: PositionPickerProps) {
   const { colors } = useTheme();
-  const mapRef = useRef<MapHandle>(null);
-  const { lat, lng } = position;
-
-  useEffect(() => {
-    mapRef.current?.animateToRegion(
-      getRegionAround({ lat, lng }, visibleRadiusM)
-    );
-  }, [lat, lng, visibleRadiusM]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface }]}>
       <View style={{ height }}>
         <ThemedMap
-          ref={mapRef}
           testID="position-picker"
-          initialRegion={getRegionAround(position, visibleRadiusM)}
+          targetRegion={getRegionAround(position, visibleRadiusM)}
           onPress={event => onChange(toPosition(event.nativeEvent.coordinate))}
         >
           {children}

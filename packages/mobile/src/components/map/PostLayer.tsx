@@ -1,15 +1,19 @@
 // The posts on the map: pins, clusters and shaded circles.
 
-import { SENSITIVE_AREA_RADIUS_M, type MapPin } from '@hereabouts/shared';
+import type { MapPin } from '@hereabouts/shared';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Region } from 'react-native-maps';
-import { chooseMapFeatures } from '../../helpers/map/mapFeatures';
+import { isStreetZoom } from '../../helpers/map/cameraRegions';
+import {
+  chooseMapFeatures,
+  hasCompactMarkers,
+} from '../../helpers/map/mapFeatures';
 import { toPosition } from '../../helpers/map/mapRegion';
 import type { PinGroup } from '../../helpers/map/pinGroups';
-import { convertToPoints } from '../../helpers/map/viewport';
 import { AreaCircle } from './AreaCircle';
 import { GroupMarker } from './GroupMarker';
+import type { CircleVariant } from './ShadedCircle';
 
 interface PostLayerProps {
   pins: MapPin[];
@@ -18,7 +22,8 @@ interface PostLayerProps {
   onGroupPress: (group: PinGroup) => void;
 }
 
-const WIDE_LABEL_POINTS = 160;
+/** More circles than this are drawn lighter, because their fills add up. */
+const MAX_REGULAR_CIRCLE_COUNT = 12;
 
 const getGroupId = (group: PinGroup) => group.pins[0].id;
 
@@ -43,25 +48,34 @@ export const PostLayer = memo(function PostLayer({
     width,
     height,
   };
-  const isZoomedOut =
-    convertToPoints(2 * SENSITIVE_AREA_RADIUS_M, viewport) < WIDE_LABEL_POINTS;
   const { markers, circles, selectedGroup } = chooseMapFeatures(
     pins,
     viewport,
     selectedIds
   );
 
+  function chooseVariant(area: PinGroup): CircleVariant {
+    if (isStreetZoom(region)) return 'outline';
+    return circles.length > MAX_REGULAR_CIRCLE_COUNT && area !== selectedGroup
+      ? 'light'
+      : 'regular';
+  }
+
   return (
     <>
       {sortById(circles).map(area => (
-        <AreaCircle key={getGroupId(area)} area={area} />
+        <AreaCircle
+          key={getGroupId(area)}
+          area={area}
+          variant={chooseVariant(area)}
+        />
       ))}
       {sortById(markers).map(group => (
         <GroupMarker
           key={getGroupId(group)}
           group={group}
           isSelected={group === selectedGroup}
-          isCompact={isZoomedOut}
+          isCompact={hasCompactMarkers(viewport)}
           onPress={onGroupPress}
         />
       ))}

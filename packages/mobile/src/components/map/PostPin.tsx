@@ -1,5 +1,5 @@
-// A post's pin: the colour and the corner badge give its trust state, the glyph
-// its category. Its tip is at the bottom centre, a marker's default anchor.
+// A post's pin: the color and the corner badge give its trust state, the glyph
+// its category. Its tip is at the bottom center, a marker's default anchor.
 
 import type { Category, TrustState } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// A trust state's colour and glyph, as its pins show them.
+// A trust state's color and glyph, as its pins show them.
 
 import type { TrustState } from '@hereabouts/shared';
 import Svg, { Circle } from 'react-native-svg';

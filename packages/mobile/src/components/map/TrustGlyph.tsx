@@ -5,7 +5,7 @@ import { Path } from 'react-native-svg';
 
 interface TrustGlyphProps {
   state: TrustState;
-  /** The centre of the glyph, which fits a circle of radius 8. */
+  /** The center of the glyph, which fits a circle of radius 8. */
   x: number;
   y: number;
   color: string;

@@ -7,7 +7,7 @@ import {
   type Position,
 } from '@hereabouts/shared';
 import type { Region } from 'react-native-maps';
-import { getRegionAround } from './mapRegion';
+import { getRegionAround, toPosition } from './mapRegion';
 import type { PinGroup } from './pinGroups';
 
 const WORLD_REGION = {
@@ -18,6 +18,8 @@ const WORLD_REGION = {
 };
 const CIRCLE_MARGIN_FACTOR = 1.06;
 const CLUSTER_MARGIN_FACTOR = 1.7;
+/** At this zoom, a selected circle is wider than its label. */
+const MAX_AREA_VIEW_RADIUS_M = 2_000;
 const POST_VIEW_RADIUS_M = 750;
 /** Half the height of a selected pin, as a fraction of the map's width. */
 const PIN_OFFSET_FRACTION = 0.085;
@@ -33,6 +35,15 @@ export function getSearchRegion(
 
 export function getPostRegion(pin: MapPin): Region {
   return getRegionAround(getDisplayPosition(pin), POST_VIEW_RADIUS_M);
+}
+
+/** True when the circle of one sensitive cell can cover most of `region`. */
+export function isStreetZoom(region: Region): boolean {
+  const circleRegion = getRegionAround(
+    toPosition(region),
+    SENSITIVE_AREA_RADIUS_M
+  );
+  return region.longitudeDelta < circleRegion.longitudeDelta;
 }
 
 function measureRange(values: number[]) {
@@ -70,17 +81,31 @@ export function getClusterRegion({ pins }: PinGroup): Region {
 }
 
 /**
- * Centres the group's marker. The region is flat, so `longitudeDelta` alone sets
- * the zoom however tall the sheet is. Only an area that does not fit zooms out.
+ * Centers the group's marker. The region is flat, so `longitudeDelta` alone sets
+ * the zoom however tall the sheet is. Only an area changes the zoom: its circle must
+ * fit the screen and contain its label.
  */
 export function getSelectionRegion(
   { kind, position }: PinGroup,
   longitudeDelta: number
 ): Region {
-  const radiusM =
-    kind === 'area' ? SENSITIVE_AREA_RADIUS_M * CIRCLE_MARGIN_FACTOR : 1;
-  const region = getRegionAround(position, radiusM);
-  // A pin stands above its position; the other markers are centred on theirs.
+  if (kind === 'area') {
+    const minRegion = getRegionAround(
+      position,
+      SENSITIVE_AREA_RADIUS_M * CIRCLE_MARGIN_FACTOR
+    );
+    const maxRegion = getRegionAround(position, MAX_AREA_VIEW_RADIUS_M);
+    return {
+      ...minRegion,
+      longitudeDelta: Math.min(
+        Math.max(longitudeDelta, minRegion.longitudeDelta),
+        maxRegion.longitudeDelta
+      ),
+    };
+  }
+
+  const region = getRegionAround(position, 1);
+  // A pin stands above its position; a cluster is centered on it.
   const offsetFraction = kind === 'pin' ? PIN_OFFSET_FRACTION : 0;
   const latitudeScale = region.latitudeDelta / region.longitudeDelta;
 

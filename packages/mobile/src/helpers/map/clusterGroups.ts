@@ -1,16 +1,20 @@
 // Merges the markers that would overlap on screen.
 
+import type { Position } from '@hereabouts/shared';
 import Supercluster from 'supercluster';
 import { mergeGroups, type PinGroup } from './pinGroups';
 import { getLatitudePerPoint, roundZoom, type Viewport } from './viewport';
 
-/** A pin stands above its position; the other markers are centred on theirs. */
+/** A pin stands above its position; the other markers are centered on theirs. */
 const PIN_HEAD_OFFSET_POINTS = 28;
 
-function getMarkerCenter({ kind, position }: PinGroup, viewport: Viewport) {
+export function getMarkerCenter(
+  { kind, position }: PinGroup,
+  viewport: Viewport
+): Position {
   const { lat, lng } = position;
   const offsetPoints = kind === 'pin' ? PIN_HEAD_OFFSET_POINTS : 0;
-  return [lng, lat + offsetPoints * getLatitudePerPoint(viewport, lat)];
+  return { lat: lat + offsetPoints * getLatitudePerPoint(viewport, lat), lng };
 }
 
 /**
@@ -27,14 +31,14 @@ function mergeNeighbors(
     extent: (viewport.width * 360) / viewport.longitudeDelta,
     radius,
   }).load(
-    groups.map(group => ({
-      type: 'Feature',
-      properties: { group },
-      geometry: {
-        type: 'Point',
-        coordinates: getMarkerCenter(group, viewport),
-      },
-    }))
+    groups.map(group => {
+      const { lat, lng } = getMarkerCenter(group, viewport);
+      return {
+        type: 'Feature',
+        properties: { group },
+        geometry: { type: 'Point', coordinates: [lng, lat] },
+      };
+    })
   );
 
   return index

@@ -3,6 +3,7 @@
 import {
   calculateDistanceM,
   getDisplayPosition,
+  SENSITIVE_AREA_RADIUS_M,
   TRUST_STATES,
   type Category,
   type MapPin,
@@ -14,6 +15,8 @@ export interface PinGroup {
   /** An `area` holds the sensitive posts of one cell. */
   kind: 'pin' | 'area' | 'cluster';
   position: Position;
+  /** Where the label of an `area` is drawn, if not at `position`. */
+  labelPosition?: Position;
   pins: [MapPin, ...MapPin[]];
 }
 
@@ -42,6 +45,19 @@ export function groupPins(pins: MapPin[]): PinGroup[] {
     else groups.set(key, { kind, position, pins: [pin] });
   }
   return [...groups.values()];
+}
+
+/** Of the areas whose circle contains `position`, the one with the nearest center. */
+export function findAreaAt(
+  pins: MapPin[],
+  position: Position
+): PinGroup | undefined {
+  const measureDistanceM = (area: PinGroup) =>
+    calculateDistanceM(position, area.position);
+  return groupPins(pins.filter(pin => pin.is_sensitive))
+    .filter(area => measureDistanceM(area) <= SENSITIVE_AREA_RADIUS_M)
+    .sort((first, second) => measureDistanceM(first) - measureDistanceM(second))
+    .at(0);
 }
 
 /** Null for no groups. The groups must lie on one side of the antimeridian. */
@@ -82,6 +98,7 @@ export function getTrustMix(pins: MapPin[]): TrustCount[] {
   return countTrustStates(pins).filter(({ count }) => count > 0);
 }
 
+/** Sorts the most trusted post first, then the most urgent. */
 function comparePins(first: MapPin, second: MapPin): number {
   const getPriority = (pin: MapPin) => CATEGORY_PRIORITIES[pin.category] ?? 0;
   return (
@@ -90,7 +107,7 @@ function comparePins(first: MapPin, second: MapPin): number {
   );
 }
 
-/** The post whose glyph the marker shows: the most trusted, then the most urgent. */
+/** The post whose glyph the marker shows. */
 export function getPrimaryPin({ pins }: PinGroup): MapPin {
   return pins.reduce((primaryPin, pin) =>
     comparePins(pin, primaryPin) < 0 ? pin : primaryPin

@@ -9,7 +9,7 @@ interface RingArc {
   length: number;
 }
 
-/** Separates arcs for people who cannot tell their colours apart. */
+/** Separates arcs for people who cannot tell their colors apart. */
 const GAP_LENGTH = 2;
 /** Keeps one disputed post among hundreds visible. */
 const MIN_ARC_LENGTH = 3;

@@ -41,14 +41,22 @@ export function convertToPoints(distanceM: number, viewport: Viewport): number {
   return (distanceM * LATITUDE_PER_METER) / getLatitudePerPoint(viewport);
 }
 
+/** In points east and north of the viewport's center. */
+export function projectPosition({ lat, lng }: Position, viewport: Viewport) {
+  const { center, longitudeDelta, width } = viewport;
+  return {
+    x: (wrapLongitude(lng - center.lng) / longitudeDelta) * width,
+    y: (lat - center.lat) / getLatitudePerPoint(viewport),
+  };
+}
+
 export function isInViewport(
-  { lat, lng }: Position,
+  position: Position,
   viewport: Viewport,
   marginPoints: number
 ): boolean {
-  const { center, longitudeDelta, width, height } = viewport;
-  const x = (wrapLongitude(lng - center.lng) / longitudeDelta) * width;
-  const y = (lat - center.lat) / getLatitudePerPoint(viewport);
+  const { width, height } = viewport;
+  const { x, y } = projectPosition(position, viewport);
   return (
     Math.abs(x) <= width / 2 + marginPoints &&
     Math.abs(y) <= height / 2 + marginPoints

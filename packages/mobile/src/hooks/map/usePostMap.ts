@@ -1,10 +1,12 @@
 // The state and actions of the Map tab: pins, selection, sheet and camera.
 
+import { sortInFeedOrder, type MapPin } from '@hereabouts/shared';
 import {
   useIsFocused,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import {
   useCallback,
   useEffect,
@@ -12,27 +14,71 @@ import {
   useMemo,
   useState,
 } from 'react';
-import type { EdgePadding } from 'react-native-maps';
+import type { MapPressEvent } from 'react-native-maps';
+import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
   getPostRegion,
   getSearchRegion,
+  isStreetZoom,
 } from '../../helpers/map/cameraRegions';
 import { toPosition } from '../../helpers/map/mapRegion';
-import { arePinsColocated, type PinGroup } from '../../helpers/map/pinGroups';
+import {
+  arePinsColocated,
+  arePinsEqual,
+  findAreaAt,
+  type PinGroup,
+} from '../../helpers/map/pinGroups';
 import type { TabScreenProps } from '../../navigation/types';
+import { selectPins, selectSavedAtMs } from '../../services/stores/postLists';
+import { getMapQueryOptions } from '../../services/stores/postQueries';
 import { useLocateUser } from '../area/useLocateUser';
+import { usePostSearch } from '../feed/usePostSearch';
+import { usePostSelector } from '../post/usePostSelector';
 import { useBackButton } from '../useBackButton';
+import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { useMapCamera } from './useMapCamera';
-import { useMapPins } from './useMapPins';
 import { useMapSelection } from './useMapSelection';
 
 type MapScreenProps = TabScreenProps<'Map'>;
 
-export function usePostMap(mapPadding: EdgePadding) {
+/** The pins of the search, with the request that loads them. */
+function useMapPins() {
+  const isFocused = useIsFocused();
+  const { search, searchId, follows } = usePostSearch();
+  const query = useQuery({
+    ...getMapQueryOptions(search, searchId),
+    enabled: isFocused && search.center !== null,
+    refetchInterval: usePollingInterval(),
+  });
+  useRooms(isFocused ? query.data?.roomIds : [], () => void query.refetch());
+
+  const maxDistanceM = query.data?.maxDistanceM ?? null;
+  const areaPins = usePostSelector<MapPin[]>(
+    (state, now) => selectPins(state, search, follows, now, maxDistanceM),
+    arePinsEqual
+  );
+  const savedAtMs = usePostSelector(state =>
+    selectSavedAtMs(
+      state,
+      areaPins.map(pin => pin.id)
+    )
+  );
+
+  return {
+    query,
+    searchId,
+    areaPins,
+    isTruncated: maxDistanceM !== null,
+    savedAtMs,
+  };
+}
+
+export function usePostMap() {
   const navigation = useNavigation<MapScreenProps['navigation']>();
   const linkedPostId = useRoute<MapScreenProps['route']>().params?.postId;
-  const { center, radiusKm, areaId, centerOnMapPosition } = useSearchArea();
+  const { center, radiusKm } = useSearchArea();
+  const { updateFilters } = useFeedFilters();
   const [hasTriedLocating, setHasTriedLocating] = useState(false);
 
   const { searchId, ...area } = useMapPins();
@@ -44,12 +90,14 @@ export function usePostMap(mapPadding: EdgePadding) {
       linkedPin ? getPostRegion(linkedPin) : getSearchRegion(center, radiusKm),
     [center, linkedPin, radiusKm]
   );
-  const { resetCamera, centerOnGroup, zoomToGroup, ...camera } = useMapCamera({
-    defaultRegion,
-    mapPadding,
-    isPaused: isSheetExpanded,
+  const camera = useMapCamera(defaultRegion);
+  const { resetCamera, centerOnGroup, zoomToGroup } = camera;
+  // A City pulse cell would keep the feed in the previous area.
+  const clearCellFilter = () => updateFilters({ cell: null });
+  const { locateUser, isLocating } = useLocateUser(() => {
+    clearCellFilter();
+    resetCamera();
   });
-  const { locateUser, isLocating } = useLocateUser(resetCamera);
 
   // Stable, so that the memoized markers do not render again.
   const openGroup = useCallback(
@@ -57,7 +105,9 @@ export function usePostMap(mapPadding: EdgePadding) {
       if (arePinsColocated(group)) {
         dispatch({
           type: 'selectPosts',
-          postIds: group.pins.map(pin => pin.id),
+          postIds: sortInFeedOrder(group.pins, group.position).map(
+            pin => pin.id
+          ),
         });
         centerOnGroup(group);
       } else {
@@ -78,9 +128,24 @@ export function usePostMap(mapPadding: EdgePadding) {
     locateUser();
   }
 
-  const handleNewTarget = useEffectEvent(resetCamera);
-  useEffect(() => handleNewTarget(), [areaId]);
+  function searchVisibleArea() {
+    clearCellFilter();
+    camera.centerSearchOnCamera();
+  }
 
+  /** A Circle has no press event, so a press on the map selects the area under it. */
+  function handleMapPress({ nativeEvent }: MapPressEvent) {
+    const canSelectArea =
+      selectedIds.size === 0 &&
+      !isSheetExpanded &&
+      !isStreetZoom(camera.visibleRegion);
+    const pressedArea =
+      canSelectArea && findAreaAt(pins, toPosition(nativeEvent.coordinate));
+    if (pressedArea) openGroup(pressedArea);
+    else showSummary();
+  }
+
+  const handleNewTarget = useEffectEvent(resetCamera);
   useEffect(() => {
     if (!linkedPostId) return;
     dispatch({ type: 'selectLinkedPost', postId: linkedPostId });
@@ -96,8 +161,16 @@ export function usePostMap(mapPadding: EdgePadding) {
   );
 
   return {
-    ...camera,
     ...area,
+    mapProps: {
+      initialRegion: defaultRegion,
+      // The expanded sheet leaves no space to fit a region in.
+      targetRegion: isSheetExpanded ? null : camera.targetRegion,
+      onRegionChange: camera.handleRegionChange,
+      onPress: handleMapPress,
+    },
+    visibleRegion: camera.visibleRegion,
+    hasPannedAway: camera.hasPannedAway,
     pins,
     selectedIds,
     isSheetExpanded,
@@ -108,8 +181,7 @@ export function usePostMap(mapPadding: EdgePadding) {
     openGroup,
     showSummary,
     returnToUser,
-    searchVisibleArea: () =>
-      centerOnMapPosition(toPosition(camera.visibleRegion)),
+    searchVisibleArea,
   };
 }
 

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import MapView from 'react-native-maps';
 import { GoogleMapView } from '../GoogleMapView';
@@ -33,4 +33,17 @@ it('moves the camera through its ref', () => {
   ref.current.animateToRegion(region, 300);
 
   expect(MapView.prototype.animateToRegion).toHaveBeenCalledWith(region, 300);
+});
+
+it('repeats a command with a duration of 0 when the running move ends', () => {
+  const ref = createRef();
+  const region = { latitude: 41.9, longitude: -87.7 };
+  render(<GoogleMapView ref={ref} testID="map" />);
+  fireEvent(screen.getByTestId('map'), 'regionChangeStart');
+  ref.current.animateToRegion(region, 0);
+  MapView.prototype.animateToRegion.mockClear();
+
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {}, {});
+
+  expect(MapView.prototype.animateToRegion.mock.calls).toEqual([[region, 0]]);
 });

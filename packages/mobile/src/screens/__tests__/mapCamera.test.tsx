@@ -115,6 +115,26 @@ describe('the camera', () => {
   });
 });
 
+describe('after a radius change on another tab', () => {
+  beforeEach(async () => {
+    await openMap();
+    await pressControl(/^Feed/);
+    await pressControl('Radius, 3 km');
+    await pressControl(/10 km/, 'radio');
+    await pressControl(/^Map/);
+    await waitForCamera();
+    await fireMapEvent('mapReady');
+  });
+
+  it('the outline has the new radius', () => {
+    expect(screen.getByTestId('radius-outline')).toHaveProp('radius', 10_000);
+  });
+
+  it('the camera fits the new radius', () => {
+    expect(getCameraRegion().latitudeDelta).toBeCloseTo(0.191, 3);
+  });
+});
+
 describe('“Search this area”', () => {
   it('is absent after the app moves the camera', async () => {
     await openMap();
@@ -149,6 +169,17 @@ describe('“Search this area”', () => {
     await pressMarker(PIN_LABEL);
 
     expect(screen.getByText('1.4 km from map center')).toBeOnTheScreen();
+  });
+
+  it('sends no camera command, so the zoom is kept', async () => {
+    await openMap();
+    await panMap(PANNED_CENTER);
+    device.map.animateToRegion.mockClear();
+
+    await pressControl('Search this area');
+    await waitForCamera();
+
+    expect(device.map.animateToRegion).not.toHaveBeenCalled();
   });
 
   it('disappears once pressed', async () => {

@@ -22,9 +22,11 @@ import {
   getCameraRegion,
   openMap,
   pressMarker,
+  reportRegion,
   servePosts,
 } from '../../__tests__/support/testMap';
 import { PostPin } from '../../components/map/PostPin';
+import { toLatLng } from '../../helpers/map/mapRegion';
 
 const PIN_LABEL = 'Food truck, Unverified';
 const post = createPost({ confirm_count: 2, trust_score: 2 });
@@ -112,7 +114,7 @@ describe('a sensitive post', () => {
 
     expect(screen.getByTestId('shaded-circle').props).toMatchObject({
       radius: 600,
-      strokeColor: '#147A3D',
+      strokeColor: '#147A3Dff',
     });
   });
 
@@ -132,6 +134,30 @@ describe('a sensitive post', () => {
     expect(screen.getByText('Approx. area · 2.0 km')).toBeOnTheScreen();
   });
 
+  it('opens from a press inside its circle', async () => {
+    await openMap();
+
+    await fireMapEvent('press', {
+      nativeEvent: { coordinate: toLatLng(offsetNorth(CITY_CENTER, -1_300)) },
+    });
+
+    expect(screen.getByText('Lost beagle')).toBeOnTheScreen();
+  });
+
+  it('has a 3% fill when its circle is wider than the screen', async () => {
+    await openMap();
+
+    await reportRegion(offsetNorth(CITY_CENTER, -1_800), {
+      isGesture: false,
+      longitudeDelta: 0.003,
+    });
+
+    expect(screen.getByTestId('shaded-circle')).toHaveProp(
+      'fillColor',
+      '#147A3D08'
+    );
+  });
+
   it('is listed with the other posts of its cell', async () => {
     servePosts([lostDog, lostCat]);
     await openMap();
@@ -148,7 +174,7 @@ describe('a sensitive post', () => {
 
     expect(screen.getByTestId('shaded-circle')).toHaveProp(
       'strokeColor',
-      '#565B6B'
+      '#565B6Bff'
     );
   });
 });
@@ -174,6 +200,26 @@ describe('a cluster', () => {
     expect(
       within(screen.getByTestId('map-list')).getAllByText('Tacos on Damen')
     ).toHaveLength(2);
+  });
+
+  it('lists colocated posts in trust order', async () => {
+    servePosts(
+      ['disputed', 'verified', 'unverified'].map(state =>
+        createPost({ state, title: `Post ${state}` })
+      )
+    );
+    await openMap();
+
+    await pressMarker('3 posts: 1 verified, 1 unverified, 1 disputed');
+
+    const titles = within(screen.getByTestId('map-list')).getAllByText(
+      /^Post /
+    );
+    expect(titles.map(title => title.props.children)).toEqual([
+      'Post verified',
+      'Post unverified',
+      'Post disputed',
+    ]);
   });
 });
 

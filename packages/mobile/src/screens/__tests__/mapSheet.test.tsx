@@ -189,6 +189,17 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the day of an empty Tomorrow tab', async () => {
+    servePosts([]);
+    await openMap();
+
+    await pressControl('Tomorrow', 'tab');
+
+    expect(
+      screen.getByText('Nothing posted for tomorrow within 3 km yet')
+    ).toBeOnTheScreen();
+  });
+
   it('clears a filter that matches nothing', async () => {
     servePosts([]);
     await openMap();

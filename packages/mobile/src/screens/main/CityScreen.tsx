@@ -1,9 +1,7 @@
-// City pulse: where neighbours have posted in the last 24 hours.
+// City pulse: where neighbors have posted in the last 24 hours.
 
-import type { CityCell } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MissingArea } from '../../components/area/MissingArea';
@@ -16,36 +14,23 @@ import { RoundButton } from '../../components/common/RoundButton';
 import { Skeleton } from '../../components/common/Skeleton';
 import { StaleDataNotice } from '../../components/common/StaleDataNotice';
 import { TopShade } from '../../components/common/TopShade';
-import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useAreaName } from '../../hooks/area/usePlaces';
-import { useCity } from '../../hooks/city/useCity';
+import { useCity, useOpenCellFeed } from '../../hooks/city/useCity';
 import { SHADOWS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 
 export function CityScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { center, isManual } = useSearchArea();
-  const { updateFilters } = useFeedFilters();
+  const { center, isManual, placeName } = useSearchArea();
   const areaName = useAreaName() ?? 'Your city';
-  const { query, lastGrownCell } = useCity();
+  const query = useCity();
+  const openCellFeed = useOpenCellFeed();
   const city = query.data;
-  const cityName = city ? (city.place?.name ?? 'Far from any town') : areaName;
+  const cityName =
+    city && !placeName ? (city.place?.name ?? 'Far from any town') : areaName;
   const skeleton = <Skeleton cardCount={1} />;
-
-  const openCellFeed = useCallback(
-    (cell: CityCell) => {
-      updateFilters({
-        cell: cell.h3_cell,
-        tab: 'today',
-        category: null,
-        isFollowedOnly: false,
-      });
-      navigation.navigate('Tabs', { screen: 'Feed' });
-    },
-    [navigation, updateFilters]
-  );
 
   function renderPanelContent() {
     if (!center) return <MissingArea skeleton={skeleton} />;
@@ -65,8 +50,8 @@ export function CityScreen() {
           <CityMap
             center={center}
             cells={city?.cells ?? []}
-            cameraKey={JSON.stringify([city?.place, isManual && center])}
-            lastGrownCell={lastGrownCell}
+            pulses={city?.pulses ?? []}
+            cityKey={JSON.stringify([city?.place, isManual && center])}
             onCellPress={openCellFeed}
           />
         )}

@@ -28,16 +28,16 @@ export function MapScreen() {
   const hasRoomForButton =
     availableHeight - sheetHeight >= MIN_HEIGHT_FOR_SEARCH_BUTTON;
 
-  // Google's logo and the camera's centre both stay inside the padding.
+  // Google's logo and the camera's center both stay inside the padding.
   const mapPadding = useMemo(
     () => ({ top: filtersHeight, right: 0, bottom: sheetHeight, left: 0 }),
     [filtersHeight, sheetHeight]
   );
-  const map = usePostMap(mapPadding);
+  const map = usePostMap();
 
   return (
     <View testID="map-screen" onLayout={measureScreen} style={styles.screen}>
-      <ThemedMap {...map.mapProps} testID="post-map" onPress={map.showSummary}>
+      <ThemedMap {...map.mapProps} testID="post-map" mapPadding={mapPadding}>
         <RadiusOutline />
         <UserDot />
         <PostLayer

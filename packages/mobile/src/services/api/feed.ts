@@ -21,7 +21,7 @@ export async function fetchFeed(
 
 export async function fetchMap(
   query: MapQuery,
-  signal: AbortSignal
+  signal?: AbortSignal
 ): Promise<MapResponse> {
   const response = await apiClient.get<MapResponse>('/map', {
     params: query,

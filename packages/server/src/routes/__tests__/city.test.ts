@@ -52,6 +52,16 @@ describe('counts', () => {
     expect(await listPostCounts()).toEqual([1]);
   });
 
+  it('sets last_posted_at to created_at of the newest post', async () => {
+    await createPost();
+    advanceClock(1_000);
+    const post = await createPost();
+
+    const { cells } = await getCity();
+
+    expect(cells[0].last_posted_at).toBe(post.created_at);
+  });
+
   it('does not count a post 24 hours after its creation', async () => {
     await createPost();
 

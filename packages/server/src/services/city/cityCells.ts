@@ -28,16 +28,24 @@ export function getCityWindowStart(now: Date): Date {
 function selectCellCounts({ clock, database }: Dependencies) {
   return database
     .selectFrom('posts')
-    .select(['h3_cell', sql<number>`count(*)::int`.as('post_count')])
+    .select([
+      'h3_cell',
+      sql<number>`count(*)::int`.as('post_count'),
+      sql<Date>`max(created_at)`.as('last_posted_at'),
+    ])
     .where('created_at', '>', getCityWindowStart(clock.getNow()))
     .where(isVisibleTo(null, 'posts'))
     .groupBy('h3_cell');
 }
 
-function toCityCell(cell: string, postCount: number): CityCell {
+function toCityCell(
+  cell: string,
+  row?: { post_count: number; last_posted_at: Date }
+): CityCell {
   return {
     h3_cell: cell,
-    post_count: postCount,
+    post_count: row?.post_count ?? 0,
+    last_posted_at: row?.last_posted_at.toISOString() ?? null,
     boundary: getCellShape(cell).boundary,
   };
 }
@@ -63,7 +71,7 @@ export async function getCity(
           calculateDistanceM(center, getCellShape(row.h3_cell).center) <=
           CITY_RADIUS_M
       )
-      .map(row => toCityCell(row.h3_cell, row.post_count)),
+      .map(row => toCityCell(row.h3_cell, row)),
     room_ids: listCityRoomIds(center),
   };
 }
@@ -79,6 +87,6 @@ export async function publishCityCell(
   dependencies.events.publish(
     { roomId: getCityRoomId(getCellShape(cell).center) },
     'city:cell',
-    toCityCell(cell, row?.post_count ?? 0)
+    toCityCell(cell, row)
   );
 }

@@ -16,15 +16,15 @@ export function EmptyMap() {
   const { radiusKm } = useSearchArea();
   const { formatRadius } = useDistanceFormat();
   const { filters, updateFilters } = useFeedFilters();
-  const { category, isFollowedOnly } = filters;
+  const { tab, category, isFollowedOnly } = filters;
   const openCompose = useOpenCompose();
   const radius = formatRadius(radiusKm * 1_000);
 
   function getTitle() {
-    if (isFollowedOnly) return `Nothing you follow within ${radius}`;
-    if (category)
-      return `No ${POST_KINDS[category].pluralLabel} within ${radius}`;
-    return `Nothing posted within ${radius} yet`;
+    const scope = `${tab === 'now' ? '' : `for ${tab} `}within ${radius}`;
+    if (isFollowedOnly) return `Nothing you follow ${scope}`;
+    if (category) return `No ${POST_KINDS[category].pluralLabel} ${scope}`;
+    return `Nothing posted ${scope} yet`;
   }
 
   return (

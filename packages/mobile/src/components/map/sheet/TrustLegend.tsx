@@ -1,4 +1,4 @@
-// The number of posts in each trust state, beside the colour and glyph of its pins.
+// The number of posts in each trust state, beside the color and glyph of its pins.
 
 import type { MapPin } from '@hereabouts/shared';
 import { StyleSheet, View } from 'react-native';
