@@ -1,8 +1,9 @@
 // Context for the center and radius that Feed, Map, Pulse and City query. Votes
 // and answers use the device position instead.
 
-import type { Place, Position, RadiusKm } from '@hereabouts/shared';
+import type { Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';
+import type { ManualPlace } from '../services/storage/preferences';
 import { createRequiredContext } from './createRequiredContext';
 import { useLocation } from './LocationContext';
 import { usePreferences } from './PreferencesContext';
@@ -20,7 +21,7 @@ interface SearchAreaValue {
   /** Changes with the chosen place or radius, but not as `center` follows the device. */
   areaId: string;
   setRadiusKm: (radiusKm: RadiusKm) => void;
-  centerOnPlace: (place: Place) => void;
+  centerOnPlace: (place: ManualPlace) => void;
   /** Sets a center that is not persisted. */
   centerOnMapPosition: (position: Position) => void;
   centerOnDevice: () => void;
@@ -45,7 +46,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const center = manualCenter ?? deviceCenter;
   const isManual = manualCenter !== null || (center !== null && !fix);
   const placeName = mapCenter ? null : (manualPlace?.name ?? null);
-  const unnamedCenter = mapCenter ? 'map center' : 'last position';
+  const unnamedCenter = manualCenter ? 'map center' : 'last position';
   const centerName = isManual ? (placeName ?? unnamedCenter) : null;
 
   const value = useMemo<SearchAreaValue>(

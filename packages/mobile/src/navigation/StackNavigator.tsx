@@ -9,6 +9,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AboutScreen } from '../screens/main/AboutScreen';
 import { AskScreen } from '../screens/main/AskScreen';
 import { BlockedUsersScreen } from '../screens/main/BlockedUsersScreen';
+import { ChooseOnMapScreen } from '../screens/main/ChooseOnMapScreen';
 import { ComposeScreen } from '../screens/main/ComposeScreen';
 import { DeleteAccountScreen } from '../screens/main/DeleteAccountScreen';
 import { EditHandleScreen } from '../screens/main/EditHandleScreen';
@@ -100,6 +101,7 @@ export function StackNavigator() {
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
       <Stack.Screen name="AccountReview" component={AccountReviewScreen} />
       <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+      <Stack.Screen name="ChooseOnMap" component={ChooseOnMapScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
       <Stack.Screen

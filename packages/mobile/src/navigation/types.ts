@@ -20,6 +20,7 @@ export type StackRoutes = {
   Search: undefined;
   LaterPosts: undefined;
   PlaceSearch: undefined;
+  ChooseOnMap: undefined;
   SignIn: undefined;
   PostDetail: { postId: string };
   PrivateUpdate: { post: Post };

@@ -1,6 +1,8 @@
 // The ways to set the search area without typing a town.
 
+import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { ActivityIndicator } from 'react-native';
 import { useAreaSelection } from '../../hooks/area/useAreaSelection';
 import { IconTile } from '../common/IconTile';
@@ -9,6 +11,7 @@ import { RowGroup } from '../common/RowGroup';
 import { LocationNotice } from './LocationNotice';
 
 export function AreaOptions() {
+  const navigation = useNavigation();
   const { locateUser, isLocating } = useAreaSelection();
 
   return (
@@ -20,6 +23,12 @@ export function AreaOptions() {
           leading={<IconTile icon={LocateFixed} />}
           trailing={isLocating && <ActivityIndicator />}
           onPress={locateUser}
+        />
+        <Row
+          title="Choose on the map"
+          titleColor="primary"
+          leading={<IconTile icon={MapPinned} />}
+          onPress={() => navigation.navigate('ChooseOnMap')}
         />
       </RowGroup>
       <LocationNotice />

@@ -11,11 +11,17 @@ import { PlaceResults } from './PlaceResults';
 
 interface PlacePickerProps {
   onSelect: (place: Place) => void;
+  /** Shown when no place matches. */
+  alternatives?: ReactNode;
   /** Shown until the user types. */
   children: ReactNode;
 }
 
-export function PlacePicker({ onSelect, children }: PlacePickerProps) {
+export function PlacePicker({
+  onSelect,
+  alternatives,
+  children,
+}: PlacePickerProps) {
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
 
@@ -37,7 +43,11 @@ export function PlacePicker({ onSelect, children }: PlacePickerProps) {
         {text.trim() === '' ? (
           children
         ) : (
-          <PlaceResults text={text} onSelect={onSelect} />
+          <PlaceResults
+            text={text}
+            onSelect={onSelect}
+            alternatives={alternatives}
+          />
         )}
       </KeyboardAwareScrollView>
     </>

@@ -3,6 +3,7 @@
 import type { Place } from '@hereabouts/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
 import { usePlaceSearch } from '../../hooks/area/usePlaces';
 import { EmptyState } from '../common/EmptyState';
 import { IconTile } from '../common/IconTile';
@@ -15,6 +16,8 @@ import { Skeleton } from '../common/Skeleton';
 interface PlaceResultsProps {
   text: string;
   onSelect: (place: Place) => void;
+  /** Shown when no place matches. */
+  alternatives?: ReactNode;
 }
 
 interface PlaceSectionProps {
@@ -42,18 +45,25 @@ export function PlaceSection({ places, onSelect }: PlaceSectionProps) {
   );
 }
 
-export function PlaceResults({ text, onSelect }: PlaceResultsProps) {
+export function PlaceResults({
+  text,
+  onSelect,
+  alternatives,
+}: PlaceResultsProps) {
   const query = usePlaceSearch(text);
 
   if (!query.data || query.isPaused)
     return <QueryFallback query={query} skeleton={<Skeleton />} />;
   if (query.data.length === 0) {
     return (
-      <EmptyState
-        icon={SearchX}
-        title="No town by that name"
-        message="Check the spelling, or try a larger town nearby. Streets and shops aren’t listed."
-      />
+      <>
+        {alternatives}
+        <EmptyState
+          icon={SearchX}
+          title="No town by that name"
+          message="Check the spelling, or try a larger town nearby. Streets and shops aren’t listed."
+        />
+      </>
     );
   }
 

@@ -48,18 +48,15 @@ export function EmptyCell({ h3Cell, center }: EmptyCellProps) {
     );
 
   const cell = city.cells.find(({ h3_cell }) => h3_cell === h3Cell);
-  const liveMessage = findFirstTab(pins, now)
-    ? 'The posts here are under another tab or filter.'
-    : 'What’s posted here starts after tomorrow.';
-  const hasLivePosts = pins.some(pin => new Date(pin.ends_at) > now);
+  const message = findFirstTab(pins, now)
+    ? 'The posts here are for another time, or under another filter.'
+    : describeEndedPosts(cell?.post_count ?? 0);
 
   return (
     <EmptyState
       icon={Hexagon}
       title="Nothing on in this area"
-      message={
-        hasLivePosts ? liveMessage : describeEndedPosts(cell?.post_count ?? 0)
-      }
+      message={message}
     >
       <Button
         label="Show all nearby"

@@ -10,6 +10,7 @@ import {
   type FeedTab,
   type MapPin,
   type Position,
+  type SearchTab,
 } from '@hereabouts/shared';
 
 export interface CellPulse {
@@ -121,9 +122,9 @@ export function mergeCells(
   };
 }
 
-/** The first of Now, Today and Tomorrow that has one of `pins`. */
+/** The first tab that has one of `pins`. Tomorrow also links to the later posts. */
 export function findFirstTab(pins: MapPin[], now: Date): FeedTab | undefined {
-  return FEED_TABS.find(tab =>
-    pins.some(pin => isInTabWindow(pin, getTabWindow(tab, now)))
-  );
+  const hasPins = (tab: SearchTab) =>
+    pins.some(pin => isInTabWindow(pin, getTabWindow(tab, now)));
+  return FEED_TABS.find(hasPins) ?? (hasPins('later') ? 'tomorrow' : undefined);
 }

@@ -1,6 +1,6 @@
 // Queries for place search and for the search area's town name.
 
-import { normalizeText } from '@hereabouts/shared';
+import { normalizeText, type Position } from '@hereabouts/shared';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
@@ -9,6 +9,7 @@ import { reverseGeocode, searchPlaces } from '../../services/api/places';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
   getSavedPlace,
+  isNearPlace,
   loadSavedPlace,
 } from '../../services/storage/savedPlace';
 import { useDebouncedValue } from '../useDebouncedValue';
@@ -26,16 +27,22 @@ export function usePlaceSearch(text: string) {
   });
 }
 
+/** The town at `position`: undefined while loading, and null far from any town. */
+export function usePlaceAt(position: Position | null) {
+  return useQuery({
+    queryKey: [QUERY_KEYS.geocode, position],
+    queryFn: position ? () => reverseGeocode(position) : skipToken,
+    placeholderData: place =>
+      place && isNearPlace(position, place) ? place : undefined,
+    staleTime: 'static',
+  }).data;
+}
+
 /** Returns null while loading, and if no town is near the search center. */
 export function useAreaName(): string | null {
   const { center, placeName } = useSearchArea();
   const userId = useSession().user?.id ?? null;
-  const { data: place } = useQuery({
-    queryKey: [QUERY_KEYS.geocode, center],
-    queryFn: center && !placeName ? () => reverseGeocode(center) : skipToken,
-    placeholderData: keepPreviousData,
-    staleTime: 'static',
-  });
+  const place = usePlaceAt(placeName ? null : center);
   const { data: savedPlace } = useQuery({
     queryKey: [QUERY_KEYS.savedPlace, userId, center],
     queryFn: () => loadSavedPlace(userId, center),

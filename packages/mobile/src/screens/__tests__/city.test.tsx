@@ -65,15 +65,18 @@ describe('the summary', () => {
     expect(screen.getByRole('heading', { name: 'Cicero' })).toBeOnTheScreen();
   });
 
-  it.each(['3 posts'])('hides “%s” while another city loads', async text => {
-    await openCity([createCell(3)]);
-    api.onGet('/city').reply(withholdResponse);
-    api.onGet('/geocode').reply(withholdResponse);
+  it.each(['3 posts', 'Chicago'])(
+    'hides “%s” while another city loads',
+    async text => {
+      await openCity([createCell(3)]);
+      api.onGet('/city').reply(withholdResponse);
+      api.onGet('/geocode').reply(withholdResponse);
 
-    await moveDevice(offsetNorth(CITY_CENTER, 130_000));
+      await moveDevice(offsetNorth(CITY_CENTER, 130_000));
 
-    expect(screen.queryByText(text)).toBeNull();
-  });
+      expect(screen.queryByText(text)).toBeNull();
+    }
+  );
 });
 
 describe('the polygons', () => {

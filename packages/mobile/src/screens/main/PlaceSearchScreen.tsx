@@ -14,7 +14,7 @@ export function PlaceSearchScreen() {
   return (
     <Screen>
       <ScreenHeader title="Choose a place" isModal />
-      <PlacePicker onSelect={selectPlace}>
+      <PlacePicker onSelect={selectPlace} alternatives={<AreaOptions />}>
         <AreaOptions />
         <EmptyState
           icon={Globe}

@@ -2,7 +2,7 @@
 
 import {
   DEFAULT_RADIUS_KM,
-  type Place,
+  type Position,
   type RadiusKm,
 } from '@hereabouts/shared';
 import type { DistanceUnit } from '../../helpers/format/distanceFormat';
@@ -10,12 +10,17 @@ import { createStoredValue } from './storedValue';
 
 type ThemePreference = 'system' | 'light' | 'dark';
 
+/** A town, or a point on the map, whose `name` is null. */
+export interface ManualPlace extends Position {
+  name: string | null;
+}
+
 export interface Preferences {
   theme: ThemePreference;
   distanceUnit: DistanceUnit;
   radiusKm: RadiusKm;
-  /** The town chosen in place search. Never a device position. */
-  manualPlace: Place | null;
+  /** Chosen in place search. Never a device position. */
+  manualPlace: ManualPlace | null;
   hasRequestedLocation: boolean;
   hasPassedLocationGate: boolean;
   /** Used instead of the account's `notify_safety` while signed out. */

@@ -13,15 +13,16 @@ export function getSavedPlace(userId: string | null) {
   return createAccountValue<Place>(userId, 'place');
 }
 
+/** False if `center` is too far from `place` to take its name. */
+export function isNearPlace(center: Position | null, place: Place): boolean {
+  return !center || calculateDistanceM(center, place) <= MAX_PLACE_DISTANCE_M;
+}
+
 /** Resolves with null if `center` is over MAX_PLACE_DISTANCE_M from the saved town. */
 export async function loadSavedPlace(
   userId: string | null,
   center: Position | null
 ): Promise<Place | null> {
   const place = await getSavedPlace(userId).load();
-  return place &&
-    center &&
-    calculateDistanceM(center, place) > MAX_PLACE_DISTANCE_M
-    ? null
-    : place;
+  return place && isNearPlace(center, place) ? place : null;
 }
