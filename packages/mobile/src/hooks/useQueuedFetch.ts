@@ -1,4 +1,4 @@
-// Queues a fetch behind the request in flight instead of cancelling that
+// Queues a fetch behind the request in flight instead of canceling that
 // request, so that both responses apply and a burst of calls sends at most two
 // requests.
 

@@ -1,4 +1,4 @@
-// The map view, drawn by Google Maps on both platforms.
+// Wraps react-native-maps' MapView with the Google provider on both platforms.
 
 import { useImperativeHandle, useRef, type ComponentProps } from 'react';
 import MapView, {
@@ -52,7 +52,7 @@ export function GoogleMapView({
       {...props}
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      // customMapStyle carries the app's theme, which can differ from the system's.
+      // customMapStyle applies the app's theme, which can differ from the system's.
       userInterfaceStyle="light"
       onRegionChangeStart={handleMoveStart}
       onRegionChangeComplete={handleMoveEnd}

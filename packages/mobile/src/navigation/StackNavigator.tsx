@@ -51,8 +51,8 @@ const MODAL_ROUTE_NAMES = new Set<keyof StackRoutes>([
 ]);
 
 /**
- * True for a modal and for any route above one. iOS cannot push onto a modal,
- * and its default there is a page sheet, which has different safe-area insets.
+ * Returns true for a modal route and any route above one. iOS cannot push onto
+ * a modal, and defaults to a page sheet, which has different safe-area insets.
  */
 function isPresentedModally(
   routes: { key: string; name: keyof StackRoutes }[],

@@ -1,4 +1,4 @@
-// Every route and its parameters.
+// The parameter types of the tab and stack routes.
 
 import type { Photo, Post } from '@hereabouts/shared';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';

@@ -21,7 +21,7 @@ import {
 import { useClock } from '../useClock';
 import { useDraftForm } from '../useDraftForm';
 
-const formSchema = claimSchema.extend({
+const claimFormSchema = claimSchema.extend({
   text: createTextSchema({ ...UPDATE_LENGTH, min: 0 }),
 });
 
@@ -29,7 +29,7 @@ export function useClaimForm(post: Post, onSent: () => void) {
   const { showError } = useFeedback();
   const { form, submitDraft } = useDraftForm(
     `claim-draft/${post.id}`,
-    formSchema,
+    claimFormSchema,
     { contact_text: '', text: '' }
   );
 

@@ -10,6 +10,7 @@ import {
   api,
   listRequests,
   pressControl,
+  pressPostCard,
   restartApp,
   socketServer,
   triggerEvent,
@@ -147,7 +148,7 @@ describe('adding an update', () => {
     await advanceTime(5_000);
     const [failedRequest] = listUpdateRequests(post);
     await restartApp();
-    await pressControl(/Tacos on Damen/);
+    await pressPostCard('Tacos on Damen');
     api.resetHistory();
 
     await pressControl('Send update');
