@@ -116,8 +116,8 @@ export const EVENT_POSTS: DemoPost[] = [
   },
   {
     category: 'event',
-    title: 'Movie night on the lawn',
-    body: 'Bring a blanket. There will be tacos and popcorn by the fieldhouse.',
+    title: 'Stargazing with the astronomy club',
+    body: 'Six telescopes by the fieldhouse, and Saturn if the sky stays clear.',
     details: { venue_name: 'Wicker Park', admission_text: 'Free' },
     author: 'hoyne_hannah',
     position: { lat: 41.9076, lng: -87.6765 },

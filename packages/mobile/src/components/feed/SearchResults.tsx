@@ -1,5 +1,6 @@
 // The towns and the posts that match a search text. The feed's tab and filters do not apply.
 
+import { matchesText } from '@hereabouts/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 import { useDistanceFormat } from '../../context/PreferencesContext';
@@ -23,7 +24,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
   const { center, radiusKm } = useSearchArea();
   const radius = useDistanceFormat().formatRadius(radiusKm * 1_000);
   const { selectPlace } = useAreaSelection();
-  const places = usePlaceSearch(searchText).data ?? [];
+  const allPlaces = usePlaceSearch(searchText).data ?? [];
   const feed = useFeed({
     searchText,
     tab: 'all',
@@ -31,6 +32,12 @@ export function SearchResults({ searchText }: { searchText: string }) {
     isFollowedOnly: false,
   });
   const hasPosts = feed.postIds.length > 0;
+  // GET /places tolerates typos, but "Taos" must not precede the posts for "tacos".
+  const places = hasPosts
+    ? allPlaces
+        .filter(({ name }) => matchesText({ title: name }, searchText))
+        .slice(0, MAX_PLACES_ABOVE_POSTS)
+    : allPlaces;
 
   function renderPostStatus() {
     if (!center) return <MissingArea skeleton={<PostSkeleton />} />;
@@ -65,12 +72,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
       header={
         <View style={styles.header}>
           {places.length > 0 && (
-            <PlaceSection
-              places={
-                hasPosts ? places.slice(0, MAX_PLACES_ABOVE_POSTS) : places
-              }
-              onSelect={selectPlace}
-            />
+            <PlaceSection places={places} onSelect={selectPlace} />
           )}
           {renderPostStatus()}
         </View>

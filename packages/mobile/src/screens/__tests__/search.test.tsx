@@ -94,6 +94,15 @@ it('shows the radius when no post matches', async () => {
   expect(screen.getByText('No matching posts within 3 km')).toBeOnTheScreen();
 });
 
+it('omits a similarly spelled town when a post matches', async () => {
+  await searchFor('first', {
+    posts: [firstPost],
+    places: [{ ...CHICAGO, name: 'Forst' }],
+  });
+
+  expect(screen.queryByText('Forst')).toBeNull();
+});
+
 it('sets a manual area when a town is pressed', async () => {
   await searchFor('chic', { places: [CHICAGO] });
 

@@ -74,5 +74,5 @@ export function FeedScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: SPACING.lg },
+  tabs: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
 });
