@@ -3,7 +3,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createAuthor, getTimestamp } from './factories';
-import { advanceTime, api, pressControl, renderApp } from './testApp';
+import { advanceTime, api, pressControl, renderApp, typeText } from './testApp';
 
 beforeEach(() => {
   api.onGet('/me/posts').reply(200, { posts: [], next_cursor: null });
@@ -61,3 +61,17 @@ export async function signOut() {
   await pressControl('Sign out');
   await confirmSheet('Sign out?', 'Sign out');
 }
+
+/** Completes the open SignInScreen. */
+export  async function signInAs(account) {
+    api.onPost('/auth/codes').reply(204);
+    api
+      .onPost('/auth/sessions')
+      .reply(201, { token: 'new-token', user: account });
+    api.onGet('/me').reply(200, account);
+    await typeText('E-mail address', 'resident@example.org');
+    await pressControl('Send code');
+    await typeText('Code', '123456');
+    await pressControl('Sign in');
+  }
+

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createSafetyPost,
   listShownNotifications,
@@ -8,6 +8,7 @@ import {
   publishAreaEvent,
   publishNotification,
 } from '../../__tests__/support/alerts';
+import { createCell, openCity, OTHER_CELL_ID } from '../../__tests__/support/city';
 import {
   CHICAGO,
   CITY_CENTER,
@@ -26,6 +27,7 @@ import {
   device,
   pressControl,
   renderApp,
+  triggerEvent,
 } from '../../__tests__/support/testApp';
 import { LocationError } from '../../services/deviceServices';
 
@@ -95,6 +97,17 @@ describe('a new safety post', () => {
 
     await publishPost();
 
+    expect(listShownTitles()).toEqual(['Safety alert nearby']);
+  });
+
+  it('raises an alert outside the cell of a City pulse filter', async () => {
+    api.onGet('/feed').reply(200, createFeed({ room_ids: ['area:other'] }));
+    await openCity([createCell(1)]);
+    await triggerEvent(() => fireEvent.press(screen.getByTestId('city-cell')));
+
+    await publishPost({ h3_cell: OTHER_CELL_ID });
+
+    expect(screen.getByText('Area from City pulse')).toBeOnTheScreen();
     expect(listShownTitles()).toEqual(['Safety alert nearby']);
   });
 

@@ -15,6 +15,7 @@ import {
   createUser,
   getTimestamp,
 } from '../../__tests__/support/factories';
+import { signInAs } from '../../__tests__/support/profile';
 import {
   listStoredTitles,
   storePostRequest,
@@ -134,18 +135,6 @@ describe('deleting the draft and its photo files', () => {
 
 describe('after a 401', () => {
   const user = createUser();
-
-  async function signInAs(account) {
-    api.onPost('/auth/codes').reply(204);
-    api
-      .onPost('/auth/sessions')
-      .reply(201, { token: 'new-token', user: account });
-    api.onGet('/me').reply(200, account);
-    await typeText('E-mail address', 'resident@example.org');
-    await pressControl('Send code');
-    await typeText('Code', '123456');
-    await pressControl('Sign in');
-  }
 
   beforeEach(async () => {
     api.onPost('/posts').reply(401, createErrorBody('unauthenticated'));

@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
 import {
   createSafetyPost,
   listShownTitles,
   mockAlerts,
 } from '../../__tests__/support/alerts';
 import { createUser } from '../../__tests__/support/factories';
-import { openSettings } from '../../__tests__/support/profile';
+import { openProfile, openSettings, signInAs, signOut } from '../../__tests__/support/profile';
 import {
   advanceTime,
+  pressControl,
   renderApp,
   restartApp,
   socketServer,
@@ -69,18 +71,45 @@ describe('a post that has raised an alert', () => {
     expect(listShownTitles()).toEqual(['Safety alert nearby']);
   });
 
-  it.each(['user-1', 'signed-out'])(
-    'raises no alert if account/%s/alerted-post-ids contains its id',
-    async account => {
-      await AsyncStorage.setItem(
-        `account/${account}/alerted-post-ids`,
-        JSON.stringify([post.id])
-      );
-      mockAlerts([post]);
+  it('raises no second alert after sign-out', async () => {
+    mockAlerts([post]);
+    await openSettings();
 
-      await renderApp({ user: createUser({ id: 'user-1' }) });
+    await signOut();
 
-      expect(listShownTitles()).toEqual([]);
-    }
-  );
+    expect(listShownTitles()).toEqual(['Safety alert nearby']);
+  });
+
+  it('raises no second alert after sign-in', async () => {
+    mockAlerts([post]);
+    await openProfile({ user: null });
+    await pressControl('Sign in');
+
+    await signInAs(createUser());
+
+    expect(listShownTitles()).toEqual(['Safety alert nearby']);
+  });
+
+  it('stays read after sign-in', async () => {
+    mockAlerts([post]);
+    await openProfile({ user: null });
+    await pressControl(/^Notifications/);
+    await pressControl('Back');
+    await pressControl('Sign in');
+
+    await signInAs(createUser());
+    await pressControl(/^Notifications/);
+
+    expect(screen.getByLabelText(/^Safety alert nearby, Underpass/)).toBeOnTheScreen();
+  });
+
+  it('raises no alert before or after sign-out if version 1.0 stored its id', async () => {
+    await AsyncStorage.setItem('account/user-1/alerted-post-ids', JSON.stringify([post.id]));
+    mockAlerts([post]);
+    await openSettings({ user: createUser({ id: 'user-1' }) });
+
+    await signOut();
+
+    expect(listShownTitles()).toEqual([]);
+  });
 });

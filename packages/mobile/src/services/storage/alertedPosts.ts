@@ -1,8 +1,9 @@
 // Persists the ids of alerted posts for deduplication. One post can arrive in
 // GET /alerts, as post:created and as notification:created.
 
-import { createAccountValue } from './storedValue';
+import { createAccountValue, createStoredValue } from './storedValue';
 
+const STORAGE_KEY = 'alerted-post-ids';
 const MAX_STORED_ID_COUNT = 500;
 
 interface AlertedPosts {
@@ -10,15 +11,17 @@ interface AlertedPosts {
   recordPostIds: (postIds: string[]) => Promise<string[]>;
 }
 
-function createStoredIds(userId: string | null) {
-  return createAccountValue<string[]>(userId, 'alerted-post-ids');
-}
+// Not an account value, so that neither sign-in nor sign-out repeats an alert.
+const storedIds = createStoredValue<string[]>(STORAGE_KEY);
 
-/** Includes the ids recorded while signed out, so signing in repeats no alert. */
+/** Also migrates the ids that version 1.0 stored under the account of `userId`. */
 async function loadIds(userId: string | null): Promise<Set<string>> {
-  const signedOutIds = await createStoredIds(null).load();
-  const accountIds = await createStoredIds(userId).load();
-  return new Set([...(signedOutIds ?? []), ...(accountIds ?? [])]);
+  const ids = await storedIds.load();
+  if (ids) return new Set(ids);
+
+  const accountIds = await createAccountValue<string[]>(userId, STORAGE_KEY).load();
+  await storedIds.save(accountIds ?? []);
+  return new Set(accountIds);
 }
 
 export function createAlertedPosts(userId: string | null): AlertedPosts {
@@ -35,7 +38,7 @@ export function createAlertedPosts(userId: string | null): AlertedPosts {
         ids.add(id);
       }
       if (newIds.length > 0)
-        await createStoredIds(userId).save(
+        await storedIds.save(
           [...ids].slice(-MAX_STORED_ID_COUNT)
         );
       return newIds;

@@ -9,10 +9,15 @@ function createStoredAlerts(userId: string | null) {
   return createAccountValue<StoredAlert[]>(userId, 'area-alerts');
 }
 
+/** Defaults to the signed-out alerts, so that sign-in keeps their `is_read`. */
+async function loadAlerts(userId: string | null): Promise<StoredAlert[]> {
+  return (await createStoredAlerts(userId).load()) ?? (await createStoredAlerts(null).load()) ?? [];
+}
+
 export function createStoredAlertsOptions(userId: string | null) {
   return queryOptions({
     queryKey: [QUERY_KEYS.storedAlerts, userId],
-    queryFn: async () => (await createStoredAlerts(userId).load()) ?? [],
+    queryFn: () => loadAlerts(userId),
     staleTime: 'static',
     networkMode: 'always',
   });
