@@ -3,6 +3,7 @@
 import {
   calculateDistanceM,
   type NotificationsResponse,
+  type NotificationTarget,
   type Position,
   type UserNotification,
 } from '@hereabouts/shared';
@@ -62,16 +63,22 @@ export function mergeNotifications(
   };
 }
 
-/**
- * Returns false only if `pages` prove that `targetId` (default: every target)
- * has no unread notification.
- */
+/** An empty `filter` matches every notification. */
+export function matchesTarget(
+  notification: NotificationTarget,
+  filter: Partial<NotificationTarget>
+): boolean {
+  const { target_type, target_id } = { ...notification, ...filter };
+  return notification.target_type === target_type && notification.target_id === target_id;
+}
+
+/** Returns false only if `pages` prove that no unread notification matches `filter`. */
 export function mayHaveUnread(
   pages: NotificationsResponse[],
-  targetId?: string
+  filter: Partial<NotificationTarget>
 ): boolean {
   const otherUnreadItems = pages
     .flatMap(page => page.notifications)
-    .filter(item => targetId && !item.is_read && item.target_id !== targetId);
+    .filter(item => !item.is_read && !matchesTarget(item, filter));
   return (pages[0]?.unread_count ?? 0) > otherUnreadItems.length;
 }

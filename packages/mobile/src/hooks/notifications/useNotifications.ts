@@ -1,11 +1,13 @@
 // Hooks that list server notifications with area alerts, and mark them read.
 
+import type { NotificationTarget } from '@hereabouts/shared';
 import { useNavigationState } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '../../context/SessionContext';
 import {
   addDistantTown,
+  matchesTarget,
   mayHaveUnread,
   mergeNotifications,
 } from '../../helpers/notifications/notificationList';
@@ -40,13 +42,12 @@ function useNotifications() {
   });
   const pages = serverQuery.data?.pages ?? [];
 
-  /** Without `targetId`, marks every notification read. */
-  function markRead(targetId?: string): void {
-    if (mayHaveUnread(pages, targetId))
-      markServerItemsRead({ target_id: targetId });
+  /** Without `filter`, marks every notification read. */
+  function markRead(filter: Partial<NotificationTarget> = {}): void {
+    if (mayHaveUnread(pages, filter)) markServerItemsRead(filter);
     void updateStoredAlerts(queryClient, userId, alerts =>
       alerts.map(alert =>
-        !targetId || alert.id === targetId ? { ...alert, is_read: true } : alert
+        matchesTarget({ target_type: 'post', target_id: alert.id }, filter) ? { ...alert, is_read: true } : alert
       )
     );
   }
@@ -63,18 +64,24 @@ export function useUnreadCount(): number {
   return useNotifications().unreadCount;
 }
 
-/** Marks the open post's or thread's notifications read, including later ones. */
+/** Marks the notifications of the open post, thread or queue read, including later ones. */
 export function useMarkOpenTargetRead(): void {
   const { notifications, markRead } = useNotifications();
   const targetId = useNavigationState(getOpenTargetId);
+  const isQueueOpen = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === 'ModerationQueue'
+  );
+  const filter = isQueueOpen
+    ? { target_type: 'moderation_queue' as const }
+    : targetId && { target_id: targetId };
   const latestUnreadId = notifications.find(
-    item => !item.is_read && item.target_id === targetId
+    item => filter && !item.is_read && matchesTarget(item, filter)
   )?.id;
 
-  const markTargetRead = useEffectEvent(markRead);
-  useEffect(() => {
-    if (targetId) markTargetRead(targetId);
-  }, [targetId, latestUnreadId]);
+  const markTargetRead = useEffectEvent(() => {
+    if (filter) markRead(filter);
+  });
+  useEffect(() => markTargetRead(), [targetId, isQueueOpen, latestUnreadId]);
 }
 
 /** Marks all read on unmount, so that later pages still load with `is_read` false. */
