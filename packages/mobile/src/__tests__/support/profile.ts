@@ -63,15 +63,14 @@ export async function signOut() {
 }
 
 /** Completes the open SignInScreen. */
-export  async function signInAs(account) {
-    api.onPost('/auth/codes').reply(204);
-    api
-      .onPost('/auth/sessions')
-      .reply(201, { token: 'new-token', user: account });
-    api.onGet('/me').reply(200, account);
-    await typeText('E-mail address', 'resident@example.org');
-    await pressControl('Send code');
-    await typeText('Code', '123456');
-    await pressControl('Sign in');
-  }
-
+export async function signInAs(account) {
+  api.onPost('/auth/codes').reply(204);
+  api
+    .onPost('/auth/sessions')
+    .reply(201, { token: 'new-token', user: account });
+  api.onGet('/me').reply(200, account);
+  await typeText('E-mail address', 'resident@example.org');
+  await pressControl('Send code');
+  await typeText('Code', '123456');
+  await pressControl('Sign in');
+}

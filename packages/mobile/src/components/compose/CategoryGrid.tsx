@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { POST_KINDS } from '../../config/postKinds';
 import { useTheme } from '../../context/ThemeContext';
-import { setCategory } from '../../helpers/compose/postForm';
+import { describeFormKind, setCategory } from '../../helpers/compose/postForm';
 import type { PostForm } from '../../hooks/compose/usePostForm';
 import { RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
@@ -32,7 +32,7 @@ export function CategoryGrid({ form }: { form: PostForm }) {
     return (
       <RowGroup>
         <Row
-          title={POST_KINDS[selectedCategory].label}
+          title={describeFormKind(selectedCategory, form.values)}
           leading={<CategoryIcon category={selectedCategory} />}
           trailing={
             <AppText variant="label" color="primary" isCompact>

@@ -8,7 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { POST_KINDS } from '../../config/postKinds';
+import { describeFormKind } from '../../helpers/compose/postForm';
 import { formatCount } from '../../helpers/format/formatText';
 import { formatDuration } from '../../helpers/format/formatTime';
 import { useEditPost } from '../../hooks/post/useOwnPost';
@@ -69,7 +69,10 @@ export function EditPostForm({ post }: { post: Post }) {
       ) : (
         <Notice icon={RotateCcw} message={describeVoteReset(post, now)} />
       )}
-      <PostFields form={form} title={POST_KINDS[post.category].label} />
+      <PostFields
+        form={form}
+        title={describeFormKind(post.category, form.values)}
+      />
     </PostFormLayout>
   );
 }

@@ -56,15 +56,18 @@ export function DetailToolbar({ post, isOverPhoto }: DetailToolbarProps) {
         onPress={leaveScreen}
       />
       <View style={styles.actions}>
-        <RoundButton
-          icon={Share}
-          accessibilityLabel="Share"
-          onPress={() =>
-            void shareText(createShareText(post, clock, apiBaseUrl)).catch(
-              showError
-            )
-          }
-        />
+        {/* The link of a hidden post returns 404. */}
+        {post.state !== 'hidden' && (
+          <RoundButton
+            icon={Share}
+            accessibilityLabel="Share"
+            onPress={() =>
+              void shareText(createShareText(post, clock, apiBaseUrl)).catch(
+                showError
+              )
+            }
+          />
+        )}
         {!isOwnPost && (
           <RoundButton
             icon={Ellipsis}

@@ -4,6 +4,7 @@
 import {
   bodySchema,
   findTimeWindowError,
+  getKindTexts,
   listDetailFields,
   normalizeText,
   postKindSchema,
@@ -62,6 +63,15 @@ function toContentInput(values: PostFormValues) {
     ...values,
     details: Object.fromEntries(entries.filter(([, value]) => value !== null)),
   };
+}
+
+/** The kind's label, which can depend on the entered details, such as "Found pet". */
+export function describeFormKind(
+  category: Category,
+  values: PostFormValues
+): string {
+  return getKindTexts({ category, details: values.details[category] ?? {} })
+    .label;
 }
 
 export function findFormErrors(values: PostFormValues, now: Date): FieldErrors {

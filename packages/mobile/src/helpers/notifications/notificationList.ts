@@ -69,7 +69,10 @@ export function matchesTarget(
   filter: Partial<NotificationTarget>
 ): boolean {
   const { target_type, target_id } = { ...notification, ...filter };
-  return notification.target_type === target_type && notification.target_id === target_id;
+  return (
+    notification.target_type === target_type &&
+    notification.target_id === target_id
+  );
 }
 
 /** Returns false only if `pages` prove that no unread notification matches `filter`. */

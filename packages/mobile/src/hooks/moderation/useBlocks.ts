@@ -54,7 +54,7 @@ export function useBlockAuthor(onBlocked?: () => void) {
     const isConfirmed = await askConfirmation({
       title: `Block @${author.handle}?`,
       message:
-        'This also unfollows them. You won’t see their posts, questions or answers, and they won’t be told. You can unblock them in Settings.',
+        'This also unfollows them. You won’t see their posts, updates, questions or answers, and they won’t be told. You can unblock them in Settings.',
       confirmLabel: 'Block',
       isDestructive: true,
     });

@@ -47,7 +47,9 @@ function useNotifications() {
     if (mayHaveUnread(pages, filter)) markServerItemsRead(filter);
     void updateStoredAlerts(queryClient, userId, alerts =>
       alerts.map(alert =>
-        matchesTarget({ target_type: 'post', target_id: alert.id }, filter) ? { ...alert, is_read: true } : alert
+        matchesTarget({ target_type: 'post', target_id: alert.id }, filter)
+          ? { ...alert, is_read: true }
+          : alert
       )
     );
   }

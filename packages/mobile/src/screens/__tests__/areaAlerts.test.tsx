@@ -8,7 +8,11 @@ import {
   publishAreaEvent,
   publishNotification,
 } from '../../__tests__/support/alerts';
-import { createCell, openCity, OTHER_CELL_ID } from '../../__tests__/support/city';
+import {
+  createCell,
+  openCity,
+  OTHER_CELL_ID,
+} from '../../__tests__/support/city';
 import {
   CHICAGO,
   CITY_CENTER,

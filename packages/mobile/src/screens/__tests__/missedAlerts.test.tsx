@@ -6,7 +6,12 @@ import {
   mockAlerts,
 } from '../../__tests__/support/alerts';
 import { createUser } from '../../__tests__/support/factories';
-import { openProfile, openSettings, signInAs, signOut } from '../../__tests__/support/profile';
+import {
+  openProfile,
+  openSettings,
+  signInAs,
+  signOut,
+} from '../../__tests__/support/profile';
 import {
   advanceTime,
   pressControl,
@@ -100,11 +105,16 @@ describe('a post that has raised an alert', () => {
     await signInAs(createUser());
     await pressControl(/^Notifications/);
 
-    expect(screen.getByLabelText(/^Safety alert nearby, Underpass/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Safety alert nearby, Underpass/)
+    ).toBeOnTheScreen();
   });
 
   it('raises no alert before or after sign-out if version 1.0 stored its id', async () => {
-    await AsyncStorage.setItem('account/user-1/alerted-post-ids', JSON.stringify([post.id]));
+    await AsyncStorage.setItem(
+      'account/user-1/alerted-post-ids',
+      JSON.stringify([post.id])
+    );
     mockAlerts([post]);
     await openSettings({ user: createUser({ id: 'user-1' }) });
 

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { mockNotifications, pressNotification } from '../../__tests__/support/alerts';
+import {
+  mockNotifications,
+  pressNotification,
+} from '../../__tests__/support/alerts';
 import { createUser } from '../../__tests__/support/factories';
 import { createNotification } from '../../__tests__/support/profile';
 import { api, listRequests, renderApp } from '../../__tests__/support/testApp';
 
-const notification = createNotification({ kind: 'content_hidden', target_type: 'moderation_queue' });
+const notification = createNotification({
+  kind: 'content_hidden',
+  target_type: 'moderation_queue',
+});
 
 describe('pressing a content_hidden notification', () => {
   beforeEach(async () => {
@@ -15,10 +21,14 @@ describe('pressing a content_hidden notification', () => {
   });
 
   it('opens the moderation queue', () => {
-    expect(screen.getByRole('heading', { name: 'Moderation queue' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Moderation queue' })
+    ).toBeOnTheScreen();
   });
 
   it('marks only the notifications of the queue read', () => {
-    expect(listRequests('post', '/me/notifications/read').map(({ body }) => body)).toEqual([{ target_type: 'moderation_queue' }]);
+    expect(
+      listRequests('post', '/me/notifications/read').map(({ body }) => body)
+    ).toEqual([{ target_type: 'moderation_queue' }]);
   });
 });

@@ -49,6 +49,19 @@ beforeEach(() => {
 });
 
 describe('Post again', () => {
+  it('labels the copy of a found pet "Found pet"', async () => {
+    await openOwnPost({
+      category: 'lost_pet',
+      details: { report_type: 'found' },
+    });
+
+    await pressControl('Post again');
+
+    expect(screen.getByRole('button', { name: /Change/ })).toHaveTextContent(
+      /Found pet/
+    );
+  });
+
   it('sends the content, pin and sensitive toggle without the old timestamps', async () => {
     await openOwnPost({
       body: 'Cash only',

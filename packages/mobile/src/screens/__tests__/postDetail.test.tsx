@@ -234,6 +234,12 @@ describe('the author’s own post', () => {
     expect(screen.queryByText(/A moderator hid this post/)).toBeNull();
   });
 
+  it('has no Share button while the post is hidden', async () => {
+    await openPost({ author: user, ...HIDDEN_FIELDS });
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
   it('shows the reasons of hidden_status', async () => {
     await openPost({
       author: user,

@@ -19,7 +19,10 @@ async function loadIds(userId: string | null): Promise<Set<string>> {
   const ids = await storedIds.load();
   if (ids) return new Set(ids);
 
-  const accountIds = await createAccountValue<string[]>(userId, STORAGE_KEY).load();
+  const accountIds = await createAccountValue<string[]>(
+    userId,
+    STORAGE_KEY
+  ).load();
   await storedIds.save(accountIds ?? []);
   return new Set(accountIds);
 }
@@ -38,9 +41,7 @@ export function createAlertedPosts(userId: string | null): AlertedPosts {
         ids.add(id);
       }
       if (newIds.length > 0)
-        await storedIds.save(
-          [...ids].slice(-MAX_STORED_ID_COUNT)
-        );
+        await storedIds.save([...ids].slice(-MAX_STORED_ID_COUNT));
       return newIds;
     },
   };

@@ -11,7 +11,11 @@ function createStoredAlerts(userId: string | null) {
 
 /** Defaults to the signed-out alerts, so that sign-in keeps their `is_read`. */
 async function loadAlerts(userId: string | null): Promise<StoredAlert[]> {
-  return (await createStoredAlerts(userId).load()) ?? (await createStoredAlerts(null).load()) ?? [];
+  return (
+    (await createStoredAlerts(userId).load()) ??
+    (await createStoredAlerts(null).load()) ??
+    []
+  );
 }
 
 export function createStoredAlertsOptions(userId: string | null) {
