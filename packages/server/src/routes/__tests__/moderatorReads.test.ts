@@ -26,6 +26,20 @@ beforeEach(async () => {
   moderator = await createUser({ role: 'moderator' });
 });
 
+describe('GET /posts/:postId for a moderator', () => {
+  it.each([
+    ['banned', () => moderateContent('ban', 'account', author)],
+    ['blocked', () => sendBlock(moderator, author)],
+  ])('returns the state hidden for a %s author', async (_name, hideAuthor) => {
+    const post = await createPost({ author });
+    await hideAuthor();
+
+    const response = await fetchPost(moderator, post);
+
+    expect(response.body.state).toBe('hidden');
+  });
+});
+
 describe('the photo of a banned author’s post', () => {
   it.each([
     ['a moderator', () => moderator],

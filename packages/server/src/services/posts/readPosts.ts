@@ -4,9 +4,13 @@ import type { OwnPostsResponse, PageQuery, Post } from '@hereabouts/shared';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { fetchNewestFirst } from '../pagination';
-import { isPostReadableBy, isPostVisibleTo } from '../visibility';
+import { isPostReadableBy, isPostVisibleTo, isVisibleTo } from '../visibility';
 import { selectPosts, toPost, type Viewer } from './postView';
 
+/**
+ * A post that only the moderator role makes readable has the state `hidden`, also
+ * if its author is banned or blocked. Clients therefore keep it out of their lists.
+ */
 export async function findPost(
   dependencies: Dependencies,
   viewer: Viewer,
@@ -15,10 +19,15 @@ export async function findPost(
   const now = dependencies.clock.getNow();
   const row = await selectPosts(dependencies.database, viewer.id)
     .select(isPostVisibleTo(null, now).as('is_public'))
+    .select(isVisibleTo(viewer.id, 'posts').as('is_visible'))
     .where('posts.id', '=', postId)
     .where(isPostReadableBy(viewer.id, now))
     .executeTakeFirst();
-  return row ? toPost(dependencies, row, viewer) : null;
+  if (!row) return null;
+
+  const state =
+    row.is_visible || row.author_id === viewer.id ? row.state : 'hidden';
+  return toPost(dependencies, { ...row, state }, viewer);
 }
 
 export async function getPost(
