@@ -5,35 +5,36 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getNow } from './clock';
 import { selectLivePosts, sortByDistance } from './postLists';
 import { getPostQueryOptions } from './postQueries';
-import { postStore, selectPost } from './postStore';
+import { isWholePost, postStore, selectPost } from './postStore';
 
 const MAX_ENTRY_COUNT = 2.5 * MAX_MAP_PINS;
 const RETAINED_ENTRY_COUNT = 2 * MAX_MAP_PINS;
 
 /**
- * Retains, in this order: open and own posts, the live posts nearest to
- * `center`, and the latest other entries, whose revisions reject stale
+ * Retains, in this order: open and own posts, the live posts nearest to `center`,
+ * the latest live pins, and the latest other entries, whose revisions reject stale
  * responses.
  */
 export function evictPosts(
   queryClient: QueryClient,
   center: Position | null
 ): void {
-  const state = postStore.getState();
-  if (state.entries.size <= MAX_ENTRY_COUNT) return;
+  const { entries, userId } = postStore.getState();
+  if (entries.size <= MAX_ENTRY_COUNT) return;
 
-  const latestEntries = [...state.entries].sort(
+  const latestEntries = [...entries].sort(
     ([, first], [, second]) => second.reportedAtMs - first.reportedAtMs
   );
-  const latestIds = latestEntries.map(([postId]) => postId);
+  const state = { userId, entries: new Map(latestEntries) };
+  const latestIds = [...state.entries.keys()];
+  const livePins = selectLivePosts(state, getNow());
+  const livePosts = sortByDistance(livePins.filter(isWholePost), center);
   const isOpenOrOwn = (postId: string) =>
     queryClient.getQueryState(getPostQueryOptions(postId).queryKey) !==
-      undefined || selectPost(state, postId)?.author.id === state.userId;
+      undefined || selectPost(state, postId)?.author.id === userId;
   const rankedIds = new Set([
     ...latestIds.filter(isOpenOrOwn),
-    ...sortByDistance(selectLivePosts(state, getNow()), center).map(
-      post => post.id
-    ),
+    ...[...livePosts, ...livePins].map(post => post.id),
     ...latestIds,
   ]);
 
