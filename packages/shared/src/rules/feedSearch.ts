@@ -24,7 +24,7 @@ export interface FeedSearch extends Omit<MapQuery, 'tab' | 'time_zone'> {
 
 type PostOrPin = Post | MapPin;
 
-function measureDistanceM(origin: Position, post: PostOrPin): number {
+export function calculatePostDistanceM(origin: Position, post: PostOrPin): number {
   return calculateDistanceM(origin, getDisplayPosition(post));
 }
 
@@ -43,7 +43,7 @@ export function matchesFollow(post: PostOrPin, follow: FollowTarget): boolean {
       const center = { lat: follow.place_lat, lng: follow.place_lng };
       const postRadiusM = post.is_sensitive ? SENSITIVE_AREA_RADIUS_M : 0;
       return (
-        measureDistanceM(center, post) <= follow.place_radius_m + postRadiusM
+        calculatePostDistanceM(center, post) <= follow.place_radius_m + postRadiusM
       );
     }
   }
@@ -62,7 +62,7 @@ export function matchesWorldwide(post: PostOrPin, search: FeedSearch): boolean {
 function isInSearchArea(post: PostOrPin, search: FeedSearch): boolean {
   return search.h3_cell
     ? post.h3_cell === search.h3_cell
-    : measureDistanceM(search, post) <= search.radius_km * 1_000;
+    : calculatePostDistanceM(search, post) <= search.radius_km * 1_000;
 }
 
 /**
@@ -93,7 +93,7 @@ type FeedOrder = Pick<FeedSearch, 'lat' | 'lng' | 'followed'>;
 function getDistanceSortKey(post: PostOrPin, origin: Position): FeedSortKey {
   return {
     trustRank: 0,
-    distanceM: measureDistanceM(origin, post),
+    distanceM: calculatePostDistanceM(origin, post),
     startTimeMs: Date.parse(post.starts_at),
     id: post.id,
   };
@@ -167,7 +167,7 @@ export function selectNearestPosts(
     post => getDistanceSortKey(post, search)
   ).slice(0, NEAREST_POST_COUNT);
   const nearbyPosts = nearestPosts.filter(
-    post => measureDistanceM(search, post) <= SPARSE_AREA_RADIUS_M
+    post => calculatePostDistanceM(search, post) <= SPARSE_AREA_RADIUS_M
   );
   if (nearbyPosts.length >= SPARSE_AREA_POST_COUNT) return [];
 

@@ -30,6 +30,9 @@ export function usePostSync(): void {
   useSocketEvent('post:state', applyStateEvent);
   useSocketEvent('post:removed', applyRemovalEvent);
 
+  // Also runs on activation, because a response can arrive while the app is inactive.
+  useEffect(markPostsSaved, [isActive]);
+
   const evictAndSavePosts = useEffectEvent(() => {
     evictPosts(queryClient, center);
     void savePosts(center);
@@ -48,7 +51,6 @@ export function usePostSync(): void {
     return () => {
       unsubscribe();
       saveChanges();
-      markPostsSaved();
     };
   }, [isActive]);
 }

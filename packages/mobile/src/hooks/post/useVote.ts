@@ -15,7 +15,7 @@ import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { describeVoteRange } from '../../helpers/post/describeTrust';
 import { sendVote } from '../../services/api/posts';
 import { reloadPost } from '../../services/stores/postQueries';
-import { storePost } from '../../services/stores/postStore';
+import { createResponseSource, mergePosts } from '../../services/stores/postStore';
 import { usePrecisePosition } from '../area/usePrecisePosition';
 
 interface Vote {
@@ -44,8 +44,9 @@ export function useVote(onVoted?: (post: Post) => void) {
 
   async function castVote({ post, kind }: Vote, position: Position) {
     try {
+      const source = createResponseSource();
       const storedPost = await sendVote(post.id, { kind, ...position });
-      storePost(storedPost);
+      mergePosts([storedPost], source);
       if (
         post.viewer_vote === kind &&
         storedPost.viewer_voted_at === post.viewer_voted_at

@@ -6,26 +6,31 @@ import type {
   MapQuery,
   MapResponse,
 } from '@hereabouts/shared';
+import { synchronizeClock } from '../stores/clock';
 import { apiClient } from './apiClient';
 
-export async function fetchFeed(
-  query: FeedQuery,
+/** Synchronizes the clock, so that the app filters by time as the server did. */
+async function fetchList<Body>(
+  url: string,
+  params: MapQuery,
   signal: AbortSignal
-): Promise<FeedResponse> {
-  const response = await apiClient.get<FeedResponse>('/feed', {
-    params: query,
-    signal,
-  });
+): Promise<Body> {
+  const sentAtMs = Date.now();
+  const response = await apiClient.get<Body>(url, { params, signal });
+  synchronizeClock(String(response.headers.date), sentAtMs);
   return response.data;
 }
 
-export async function fetchMap(
+export function fetchFeed(
+  query: FeedQuery,
+  signal: AbortSignal
+): Promise<FeedResponse> {
+  return fetchList('/feed', query, signal);
+}
+
+export function fetchMap(
   query: MapQuery,
   signal?: AbortSignal
 ): Promise<MapResponse> {
-  const response = await apiClient.get<MapResponse>('/map', {
-    params: query,
-    signal,
-  });
-  return response.data;
+  return fetchList('/map', query, signal);
 }

@@ -1,6 +1,6 @@
 // Merges the socket's post:* events into the post store.
 
-import type { Post, ServerEventPayloads } from '@hereabouts/shared';
+import { isTrustState, type Post, type ServerEventPayloads } from '@hereabouts/shared';
 import { recordServerTime, takeTimestampMs } from '../stores/clock';
 import { reloadPost } from '../stores/postQueries';
 import {
@@ -13,13 +13,14 @@ import {
 
 /**
  * Events omit the viewer's fields. A lower count can mean that `viewer_vote`
- * was changed on another device or reset by an edit. A hidden post needs
- * `hidden_status`.
+ * was changed on another device or reset by an edit. Only the author gets
+ * `hidden_status`, and the `contact_text` of an expired post.
  */
 function mayHaveNewViewerFields(previousPost: Post, post: Post): boolean {
   const countName = post.viewer_vote && (`${post.viewer_vote}_count` as const);
+  const isOwnPost = post.author.id === postStore.getState().userId;
   return (
-    post.state === 'hidden' ||
+    (isOwnPost && !isTrustState(post.state)) ||
     (countName !== null && post[countName] < previousPost[countName])
   );
 }

@@ -1,17 +1,34 @@
-// The shared clock of lists, the map and time labels.
+// The shared clock of lists, the map and time labels. It follows the server's
+// clock, because the device's can be wrong.
 
 import { focusManager } from '@tanstack/react-query';
 
+const DATE_HEADER_RESOLUTION_MS = 1_000;
+
+/** The server's time minus the device's. */
+let offsetMs = 0;
 let latestServerTimeMs = 0;
 let latestTimestampMs = 0;
 
 export function getNow(): Date {
-  return new Date(Math.max(Date.now(), latestServerTimeMs));
+  return new Date(Math.max(Date.now() + offsetMs, latestServerTimeMs));
 }
 
 /**
- * Sets a lower bound for getNow(). Otherwise a device whose clock is behind the
- * server's would treat a new post as not started.
+ * Clamps `offsetMs` to the range that a response's Date header allows. The server
+ * wrote `dateHeader` between the device times `sentAtMs` and Date.now().
+ */
+export function synchronizeClock(dateHeader: string, sentAtMs: number): void {
+  const serverTimeMs = Date.parse(dateHeader);
+  const minOffsetMs = serverTimeMs - Date.now();
+  const maxOffsetMs = serverTimeMs + DATE_HEADER_RESOLUTION_MS - sentAtMs;
+  if (offsetMs < minOffsetMs) offsetMs = minOffsetMs;
+  if (offsetMs > maxOffsetMs) offsetMs = maxOffsetMs;
+}
+
+/**
+ * Sets a lower bound for getNow(), which can lag the server by a round trip and
+ * would then treat a new post as not started.
  */
 export function recordServerTime(timestamp: string): void {
   latestServerTimeMs = Math.max(latestServerTimeMs, Date.parse(timestamp));
@@ -24,6 +41,7 @@ export function takeTimestampMs(): number {
 }
 
 export function resetClock(): void {
+  offsetMs = 0;
   latestTimestampMs = 0;
   latestServerTimeMs = 0;
 }

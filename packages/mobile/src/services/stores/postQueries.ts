@@ -2,11 +2,11 @@
 // only their cursors and room ids.
 
 import {
-  calculateDistanceM,
   compareFeedSortKeys,
-  getDisplayPosition,
   getFeedSortKey,
   matchesWorldwide,
+  calculatePostDistanceM,
+  NEAREST_POST_COUNT,
   type FeedSortKey,
   type Follow,
   type PageQuery,
@@ -82,7 +82,8 @@ async function loadFeedPage(
     fetchFeed({ ...center, ...filters, cursor: previousEnd?.cursor }, signal),
     loadFollows(search, client),
   ]);
-  mergePosts([...response.posts, ...response.nearest_posts], source);
+  const posts = [...response.posts, ...response.nearest_posts];
+  mergePosts(posts, source);
 
   const feedSearch = resolveSearch(search, now);
   const lastPost = response.posts.at(-1);
@@ -93,13 +94,16 @@ async function loadFeedPage(
           sortKey: getFeedSortKey(lastPost, feedSearch),
         }
       : null;
-  const hasNearestPosts = response.nearest_posts.length > 0;
+  const lastNearestPost = response.nearest_posts.at(-1);
 
   // A stored post that the page omits changed without an event being received.
   const state = postStore.getState();
-  const expectedPosts = hasNearestPosts
-    ? selectLivePosts(state, now).filter(post =>
-        matchesWorldwide(post, feedSearch)
+  const expectedPosts = lastNearestPost
+    ? selectLivePosts(state, now).filter(
+        post =>
+          matchesWorldwide(post, feedSearch) &&
+          (posts.length < NEAREST_POST_COUNT ||
+            calculatePostDistanceM(center, post) <= calculatePostDistanceM(center, lastNearestPost))
       )
     : selectCards(state, search, follows, now).filter(
         card =>
@@ -109,7 +113,7 @@ async function loadFeedPage(
       );
   markPostsMissing(expectedPosts, 'unlisted', source);
 
-  return { end, hasNearestPosts, roomIds: response.room_ids };
+  return { end, hasNearestPosts: lastNearestPost !== undefined, roomIds: response.room_ids };
 }
 
 async function loadPins(
@@ -127,9 +131,7 @@ async function loadPins(
 
   const maxDistanceM = response.is_truncated
     ? Math.max(
-        ...response.pins.map(pin =>
-          calculateDistanceM(center, getDisplayPosition(pin))
-        )
+        ...response.pins.map(pin => calculatePostDistanceM(center, pin))
       )
     : null;
   markPostsMissing(
