@@ -24,7 +24,10 @@ export interface FeedSearch extends Omit<MapQuery, 'tab' | 'time_zone'> {
 
 type PostOrPin = Post | MapPin;
 
-export function calculatePostDistanceM(origin: Position, post: PostOrPin): number {
+export function calculatePostDistanceM(
+  origin: Position,
+  post: PostOrPin
+): number {
   return calculateDistanceM(origin, getDisplayPosition(post));
 }
 
@@ -43,7 +46,8 @@ export function matchesFollow(post: PostOrPin, follow: FollowTarget): boolean {
       const center = { lat: follow.place_lat, lng: follow.place_lng };
       const postRadiusM = post.is_sensitive ? SENSITIVE_AREA_RADIUS_M : 0;
       return (
-        calculatePostDistanceM(center, post) <= follow.place_radius_m + postRadiusM
+        calculatePostDistanceM(center, post) <=
+        follow.place_radius_m + postRadiusM
       );
     }
   }

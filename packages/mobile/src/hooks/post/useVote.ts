@@ -15,7 +15,10 @@ import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { describeVoteRange } from '../../helpers/post/describeTrust';
 import { sendVote } from '../../services/api/posts';
 import { reloadPost } from '../../services/stores/postQueries';
-import { createResponseSource, mergePosts } from '../../services/stores/postStore';
+import {
+  createResponseSource,
+  mergePosts,
+} from '../../services/stores/postStore';
 import { usePrecisePosition } from '../area/usePrecisePosition';
 
 interface Vote {

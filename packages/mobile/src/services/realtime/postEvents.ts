@@ -1,6 +1,10 @@
 // Merges the socket's post:* events into the post store.
 
-import { isTrustState, type Post, type ServerEventPayloads } from '@hereabouts/shared';
+import {
+  isTrustState,
+  type Post,
+  type ServerEventPayloads,
+} from '@hereabouts/shared';
 import { recordServerTime, takeTimestampMs } from '../stores/clock';
 import { reloadPost } from '../stores/postQueries';
 import {

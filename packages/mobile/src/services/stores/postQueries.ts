@@ -103,7 +103,8 @@ async function loadFeedPage(
         post =>
           matchesWorldwide(post, feedSearch) &&
           (posts.length < NEAREST_POST_COUNT ||
-            calculatePostDistanceM(center, post) <= calculatePostDistanceM(center, lastNearestPost))
+            calculatePostDistanceM(center, post) <=
+              calculatePostDistanceM(center, lastNearestPost))
       )
     : selectCards(state, search, follows, now).filter(
         card =>
@@ -113,7 +114,11 @@ async function loadFeedPage(
       );
   markPostsMissing(expectedPosts, 'unlisted', source);
 
-  return { end, hasNearestPosts: lastNearestPost !== undefined, roomIds: response.room_ids };
+  return {
+    end,
+    hasNearestPosts: lastNearestPost !== undefined,
+    roomIds: response.room_ids,
+  };
 }
 
 async function loadPins(
@@ -130,9 +135,7 @@ async function loadPins(
   mergePosts(response.pins, { ...source, userId: null });
 
   const maxDistanceM = response.is_truncated
-    ? Math.max(
-        ...response.pins.map(pin => calculatePostDistanceM(center, pin))
-      )
+    ? Math.max(...response.pins.map(pin => calculatePostDistanceM(center, pin)))
     : null;
   markPostsMissing(
     selectPins(postStore.getState(), search, follows, now, maxDistanceM),
