@@ -13,7 +13,7 @@ import { apiClient } from './apiClient';
 async function fetchList<Body>(
   url: string,
   params: MapQuery,
-  signal: AbortSignal
+  signal?: AbortSignal
 ): Promise<Body> {
   const sentAtMs = Date.now();
   const response = await apiClient.get<Body>(url, { params, signal });
