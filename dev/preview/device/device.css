@@ -188,3 +188,12 @@ div:has(> input[role='switch']) {
     left: 22px;
   }
 }
+
+/*
+ * The web stack sets `display: none` on a covered screen. FlashList then measures
+ * its rows as 0 px and loses the scroll position. A phone keeps the layout.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
