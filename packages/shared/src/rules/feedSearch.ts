@@ -1,5 +1,5 @@
-// Which posts a search lists, and in which order. The server's SQL applies the
-// same rules; feedRules.test.ts compares the two on generated posts.
+// The filters and sort order of a search. The server's SQL applies the same
+// rules; feedRules.test.ts compares the two on generated posts.
 
 import { SENSITIVE_AREA_RADIUS_M } from '../limits';
 import type { MapPin, MapQuery } from '../schemas/feed';
@@ -31,12 +31,12 @@ export function calculatePostDistanceM(
   return calculateDistanceM(origin, getDisplayPosition(post));
 }
 
-export function getAuthorId(post: PostOrPin): string {
+function getAuthorId(post: PostOrPin): string {
   return 'author' in post ? post.author.id : post.author_id;
 }
 
 /** A sensitive post matches a place that its shaded circle overlaps. */
-export function matchesFollow(post: PostOrPin, follow: FollowTarget): boolean {
+function matchesFollow(post: PostOrPin, follow: FollowTarget): boolean {
   switch (follow.target_type) {
     case 'topic':
       return follow.topic === post.category;
@@ -142,7 +142,7 @@ export function sortInFeedOrder<Item extends PostOrPin>(
   return sortByKey(posts, post => getFeedSortKey(post, order));
 }
 
-/** Returns false if "Nearest to you" is empty whatever other posts exist. */
+/** Returns false if "Nearest to you" is empty regardless of the unlisted posts. */
 export function mayHaveNearestPosts(
   listedPosts: Post[],
   search: FeedSearch

@@ -17,7 +17,7 @@ import { isVisibleTo } from '../visibility';
 import { getCellShape } from './cellShapes';
 
 const METERS_PER_LATITUDE_DEGREE = 111_000;
-// The margin completes the count of a cell that lies on the city's edge.
+// SENSITIVE_AREA_RADIUS_M includes all posts of a cell at the edge of CITY_RADIUS_M.
 const MAX_LATITUDE_OFFSET =
   (CITY_RADIUS_M + SENSITIVE_AREA_RADIUS_M) / METERS_PER_LATITUDE_DEGREE;
 
@@ -54,7 +54,7 @@ export async function getCity(
   dependencies: Dependencies,
   center: Position
 ): Promise<CityResponse> {
-  // A band of latitude is far cheaper to test than a distance for each post.
+  // A range condition on display_lat is much faster than a distance per post.
   const [place, rows] = await Promise.all([
     dependencies.gazetteer.reverseGeocode(center),
     selectCellCounts(dependencies)
@@ -76,7 +76,10 @@ export async function getCity(
   };
 }
 
-/** Publishes the new count after `post` has appeared or disappeared. */
+/**
+ * Publishes the count of `h3_cell` after a post in it is created, removed or
+ * restored.
+ */
 export async function publishCityCell(
   dependencies: Dependencies,
   { h3_cell: cell }: PostRow
