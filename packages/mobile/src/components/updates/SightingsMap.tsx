@@ -78,9 +78,12 @@ function SightingCard({ update }: { update: NumberedSighting }) {
       <View style={styles.cardHeader}>
         <SightingNumber {...update} />
         <View style={styles.cardTitle}>
-          <AppText variant="label">
-            Seen {formatAge(sighting.seen_at, clock)}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="label" style={styles.cardTitle}>
+              Seen {formatAge(sighting.seen_at, clock)}
+            </AppText>
+            {update.isLatest && <Badge label="Latest" tone="primary" />}
+          </View>
           <AppText variant="meta" color="secondaryText">
             {joinParts([
               formatDateTime(new Date(sighting.seen_at), clock),
@@ -88,7 +91,6 @@ function SightingCard({ update }: { update: NumberedSighting }) {
             ])}
           </AppText>
         </View>
-        {update.isLatest && <Badge label="Latest" tone="primary" />}
       </View>
       <AppText selectable>{update.text}</AppText>
       <PrivateUpdateDetails sighting={sighting} />
@@ -180,5 +182,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: SPACING.xs,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
   cardTitle: { flex: 1 },
 });

@@ -109,9 +109,10 @@ export function reconcileAlerts(
 export function getAlertTitle({
   category,
 }: Pick<AlertPost, 'category'>): string {
-  return category === 'safety'
-    ? 'Safety alert nearby'
-    : `New nearby in ${POST_KIND_DEFINITIONS[category].label}`;
+  if (category === 'safety') return 'Safety alert nearby';
+  // An AlertPost has no `details`, so its `report_type` is unknown.
+  if (category === 'lost_pet') return 'Lost or found pet nearby';
+  return `New nearby in ${POST_KIND_DEFINITIONS[category].label}`;
 }
 
 export function toAlertNotification(alert: StoredAlert): UserNotification {

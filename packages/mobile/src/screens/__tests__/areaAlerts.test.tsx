@@ -176,6 +176,22 @@ describe('a user who follows the topic deal', () => {
   });
 });
 
+describe('a user who follows the topic lost_pet', () => {
+  it('gets the alert "Lost or found pet nearby" for a found pet', async () => {
+    api.onGet('/follows').reply(200, {
+      follows: [{ id: 'follow-1', target_type: 'topic', topic: 'lost_pet' }],
+    });
+    await renderApp();
+
+    await publishPost({
+      category: 'lost_pet',
+      details: { report_type: 'found' },
+    });
+
+    expect(listShownTitles()).toEqual(['Lost or found pet nearby']);
+  });
+});
+
 describe('a burst of safety posts', () => {
   it('is one notification for 3 posts at start', async () => {
     mockAlerts([post, createSafetyPost(), createSafetyPost()]);
