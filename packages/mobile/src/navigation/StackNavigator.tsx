@@ -129,7 +129,11 @@ export function StackNavigator() {
         component={FollowPlaceScreen}
         layout={renderRestrictionGate}
       />
-      <Stack.Screen name="FollowPerson" component={FollowPersonScreen} />
+      <Stack.Screen
+        name="FollowPerson"
+        component={FollowPersonScreen}
+        layout={renderRestrictionGate}
+      />
       <Stack.Screen name="EditHandle" component={EditHandleScreen} />
       <Stack.Screen
         name="PhotoViewer"

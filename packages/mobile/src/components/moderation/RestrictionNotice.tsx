@@ -2,13 +2,9 @@
 
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
-import { useSession } from '../../context/SessionContext';
-import {
-  describeRestriction,
-  type Restriction,
-} from '../../helpers/moderation/accountStatus';
+import type { Restriction } from '../../helpers/moderation/accountStatus';
 import { useContactEmail } from '../../hooks/profile/useProfile';
-import { useClock } from '../../hooks/useClock';
+import { useRestriction } from '../../hooks/moderation/useRestriction';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { PageLayout } from '../common/PageLayout';
@@ -16,12 +12,6 @@ import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Section } from '../common/Section';
 import { ContactCard } from '../settings/ContactCard';
-
-function useRestriction(): Restriction | null {
-  const { user } = useSession();
-  const clock = useClock();
-  return user && describeRestriction(user, clock);
-}
 
 function ContactNotice({ message }: Restriction) {
   const email = useContactEmail().data;

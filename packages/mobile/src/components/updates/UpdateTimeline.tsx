@@ -7,12 +7,14 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useSession } from '../../context/SessionContext';
+import { useRestriction } from '../../hooks/moderation/useRestriction';
 import { useUpdates } from '../../hooks/updates/useUpdates';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { LinkRow } from '../common/LinkRow';
 import { Notice } from '../common/Notice';
+import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 import { UpdateComposer } from './UpdateComposer';
@@ -75,6 +77,7 @@ function UpdateList({ post }: { post: Post }) {
 export function UpdateTimeline({ post }: { post: Post }) {
   const isMember = Boolean(useSession().user?.handle);
   const { runAsMember } = useMemberAction();
+  const restriction = useRestriction();
   const isLive = isTrustState(post.state);
   if (!isLive && post.update_count === 0) return null;
 
@@ -84,7 +87,10 @@ export function UpdateTimeline({ post }: { post: Post }) {
       footnote="From the author and people nearby. Votes don’t vouch for them."
     >
       <RowGroup>
-        {isLive && isMember && <UpdateComposer post={post} />}
+        {isLive && isMember && !restriction && <UpdateComposer post={post} />}
+        {isLive && restriction && (
+          <Row title={restriction.title} subtitle="You can’t add updates." />
+        )}
         {isLive && !isMember && (
           <LinkRow
             icon={MessageCircle}

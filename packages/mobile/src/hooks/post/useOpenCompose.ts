@@ -15,6 +15,7 @@ import {
   getDraft,
   updateDraft,
 } from '../../services/drafts/draftStore';
+import { useRestriction } from '../moderation/useRestriction';
 
 export function useOpenCompose(): () => void {
   const navigation = useNavigation();
@@ -27,8 +28,12 @@ export function usePostAgain(post: Post): () => void {
   const navigation = useNavigation();
   const { apiBaseUrl } = useDeviceServices();
   const { askConfirmation, showWarning } = useFeedback();
+  const restriction = useRestriction();
 
   async function postAgain() {
+    // Compose shows the restriction, and the saved draft stays unchanged.
+    if (restriction) return navigation.navigate('Compose');
+
     const canReplaceDraft =
       !hasDraftContent(getDraft()) ||
       (await askConfirmation({

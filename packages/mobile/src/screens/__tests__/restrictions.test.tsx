@@ -14,6 +14,8 @@ import {
   socketServer,
   triggerEvent,
 } from '../../__tests__/support/testApp';
+import { openPost } from '../../__tests__/support/updates';
+import { getDraft } from '../../services/drafts/draftStore';
 
 const HIDDEN_STATUS = { hidden_by: 'moderator', reasons: ['spam'] };
 
@@ -33,6 +35,33 @@ describe.each([
     expect(screen.getByText(`Your account is ${status}`)).toBeOnTheScreen();
     expect(screen.getByText('help@example.org')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  it('sees the restriction in place of the update input', async () => {
+    await openPost({ user: createUser(fields) });
+
+    expect(screen.getByText(`Your account is ${status}`)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Your update')).toBeNull();
+  });
+
+  it('sees the contact address and gets no draft after Post again', async () => {
+    const user = createUser(fields);
+    await openPost({ user, author: user });
+
+    await pressControl('Post again');
+
+    expect(screen.getByText('help@example.org')).toBeOnTheScreen();
+    expect(getDraft().values.title).toBe('');
+  });
+
+  it('sees the restriction in place of "Follow a person"', async () => {
+    await openProfile({ user: createUser(fields) });
+    await pressControl(/^Following/);
+    await pressControl('People', 'tab');
+
+    await pressControl('Add a person');
+
+    expect(screen.getByText(`Your account is ${status}`)).toBeOnTheScreen();
   });
 
   it('sees the contact address in Profile', async () => {
