@@ -18,6 +18,7 @@ import * as signIn from './migrations/011_sign_in';
 import * as bans from './migrations/012_bans';
 import * as search from './migrations/013_search';
 import * as relay from './migrations/014_relay';
+import * as postStarts from './migrations/015_post_starts';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -34,6 +35,7 @@ const MIGRATIONS = {
   '012_bans': bans,
   '013_search': search,
   '014_relay': relay,
+  '015_post_starts': postStarts,
 };
 
 export function createMigrator(database: Database): Migrator {
