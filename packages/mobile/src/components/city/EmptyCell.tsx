@@ -2,16 +2,12 @@
 // another tab or filter.
 
 import type { Position } from '@hereabouts/shared';
-import { useQuery } from '@tanstack/react-query';
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import { useFeedFilters } from '../../context/FeedFilterContext';
 import { formatCount } from '../../helpers/format/formatText';
 import { findFirstTab } from '../../helpers/map/cityCells';
+import { useCellQueries } from '../../hooks/city/useCity';
 import { useClock } from '../../hooks/useClock';
-import {
-  getCellPinsQueryOptions,
-  getCityQueryOptions,
-} from '../../services/stores/cityQueries';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QueryFallback } from '../common/QueryFallback';
@@ -32,11 +28,7 @@ function describeEndedPosts(postCount: number): string {
 export function EmptyCell({ h3Cell, center }: EmptyCellProps) {
   const { updateFilters } = useFeedFilters();
   const { now } = useClock();
-  const pinsQuery = useQuery(getCellPinsQueryOptions(h3Cell, center));
-  const cityQuery = useQuery({
-    ...getCityQueryOptions(center),
-    staleTime: Infinity,
-  });
+  const { pinsQuery, cityQuery } = useCellQueries(h3Cell, center);
   const pins = pinsQuery.data;
   const city = cityQuery.data;
   if (!pins || !city)

@@ -1,6 +1,6 @@
 // City pulse around the search area: its live query, and opening a cell's feed.
 
-import { MINUTE_MS, type CityCell } from '@hereabouts/shared';
+import { MINUTE_MS, type CityCell, type Position } from '@hereabouts/shared';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedFilters } from '../../context/FeedFilterContext';
@@ -65,4 +65,14 @@ export function useOpenCellFeed(): (cell: CityCell) => void {
         updateFilters({ tab });
     },
   }).mutate;
+}
+
+/** The running and upcoming pins of `h3Cell`, and the city that holds its count. */
+export function useCellQueries(h3Cell: string, center: Position) {
+  const pinsQuery = useQuery(getCellPinsQueryOptions(h3Cell, center));
+  const cityQuery = useQuery({
+    ...getCityQueryOptions(center),
+    staleTime: Infinity,
+  });
+  return { pinsQuery, cityQuery };
 }

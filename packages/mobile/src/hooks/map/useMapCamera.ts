@@ -2,7 +2,7 @@
 // panned away from the search area.
 
 import { calculateDistanceM } from '@hereabouts/shared';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useReducer } from 'react';
 import type { Region } from 'react-native-maps';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
@@ -19,13 +19,44 @@ interface CameraState {
   hasPannedAway: boolean;
 }
 
+type CameraAction =
+  | { type: 'reset' }
+  | { type: 'pan'; region: Region; hasPannedAway: boolean }
+  | { type: 'endAnimation'; region: Region }
+  | { type: 'centerOnGroup' | 'zoomToGroup'; group: PinGroup };
+
 /** A shorter pan, as a fraction of the radius, would find much the same posts. */
 const MIN_PAN_FRACTION = 0.1;
+
+function reduceCamera(state: CameraState, action: CameraAction): CameraState {
+  switch (action.type) {
+    case 'reset':
+      return { ...state, target: 'default', hasPannedAway: false };
+    case 'pan':
+      return {
+        target: null,
+        visibleRegion: action.region,
+        hasPannedAway: action.hasPannedAway,
+      };
+    case 'endAnimation':
+      return { ...state, visibleRegion: action.region };
+    case 'centerOnGroup':
+      return {
+        ...state,
+        target: getSelectionRegion(
+          action.group,
+          state.visibleRegion.longitudeDelta
+        ),
+      };
+    case 'zoomToGroup':
+      return { ...state, target: getClusterRegion(action.group) };
+  }
+}
 
 /** `defaultRegion` is the target at first, in a new search area and after `resetCamera`. */
 export function useMapCamera(defaultRegion: Region) {
   const { center, radiusKm, areaId, centerOnMapPosition } = useSearchArea();
-  const [state, setState] = useState<CameraState>({
+  const [state, dispatch] = useReducer(reduceCamera, {
     target: 'default',
     visibleRegion: defaultRegion,
     hasPannedAway: false,
@@ -39,46 +70,32 @@ export function useMapCamera(defaultRegion: Region) {
 
   function handleRegionChange(region: Region, isGesture: boolean) {
     const hasPannedAway = isAwayFromCenter(region);
-    setState(current =>
+    dispatch(
       isGesture
-        ? { target: null, visibleRegion: region, hasPannedAway }
-        : { ...current, visibleRegion: region }
+        ? { type: 'pan', region, hasPannedAway }
+        : { type: 'endAnimation', region }
     );
   }
 
-  function resetCamera() {
-    setState(current => ({
-      ...current,
-      target: 'default',
-      hasPannedAway: false,
-    }));
-  }
-
   function centerSearchOnCamera() {
-    setState({ target: null, visibleRegion, hasPannedAway: false });
+    dispatch({ type: 'pan', region: visibleRegion, hasPannedAway: false });
     centerOnMapPosition(toPosition(visibleRegion));
   }
 
-  const handleRadiusChange = useEffectEvent(resetCamera);
-  useEffect(() => handleRadiusChange(), [radiusKm]);
+  useEffect(() => dispatch({ type: 'reset' }), [radiusKm]);
 
   // The zoom is kept for an area that centerSearchOnCamera has set.
   const handleAreaChange = useEffectEvent(() => {
-    if (measurePanM(visibleRegion) > 1) resetCamera();
+    if (measurePanM(visibleRegion) > 1) dispatch({ type: 'reset' });
   });
   useEffect(() => handleAreaChange(), [areaId]);
 
   const centerOnGroup = useCallback(
-    (group: PinGroup) =>
-      setState(current => ({
-        ...current,
-        target: getSelectionRegion(group, current.visibleRegion.longitudeDelta),
-      })),
+    (group: PinGroup) => dispatch({ type: 'centerOnGroup', group }),
     []
   );
   const zoomToGroup = useCallback(
-    (group: PinGroup) =>
-      setState(current => ({ ...current, target: getClusterRegion(group) })),
+    (group: PinGroup) => dispatch({ type: 'zoomToGroup', group }),
     []
   );
 
@@ -87,7 +104,7 @@ export function useMapCamera(defaultRegion: Region) {
     visibleRegion,
     hasPannedAway: state.hasPannedAway && isAwayFromCenter(visibleRegion),
     handleRegionChange,
-    resetCamera,
+    resetCamera: () => dispatch({ type: 'reset' }),
     centerSearchOnCamera,
     centerOnGroup,
     zoomToGroup,

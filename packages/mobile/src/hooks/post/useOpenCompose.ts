@@ -32,7 +32,10 @@ export function usePostAgain(post: Post): () => void {
 
   async function postAgain() {
     // Compose shows the restriction, and the saved draft stays unchanged.
-    if (restriction) return navigation.navigate('Compose');
+    if (restriction) {
+      navigation.navigate('Compose');
+      return;
+    }
 
     const canReplaceDraft =
       !hasDraftContent(getDraft()) ||

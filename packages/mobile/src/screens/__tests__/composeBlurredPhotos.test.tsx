@@ -10,7 +10,6 @@ import {
   startPost,
 } from '../../__tests__/support/compose';
 import {
-  api,
   device,
   pressControl,
   triggerEvent,

@@ -25,6 +25,7 @@ describe('GET /me', () => {
       notify_pulse: true,
       notify_safety: true,
       notify_updates: true,
+      is_banned: false,
       suspended_until: null,
       created_at: '2026-06-15T17:00:00.000Z',
     });
