@@ -78,7 +78,7 @@ describe('"Still there"', () => {
     await renderConfirmedCard(9);
 
     expect(
-      screen.getByRole('button', { name: 'Confirmed, 1' })
+      screen.getByRole('button', { name: /^Confirmed, 1,/ })
     ).toBeOnTheScreen();
   });
 
@@ -91,11 +91,11 @@ describe('"Still there"', () => {
       viewer_voted_at: getTimestamp(),
     });
 
-    await pressControl('Still there, 1');
+    await pressControl(/^Still there, 1,/);
 
     expect(screen.getByText('Confirmed just now')).toBeOnTheScreen();
     expect(
-      screen.getByRole('button', { name: 'Confirmed, 1' })
+      screen.getByRole('button', { name: /^Confirmed, 1,/ })
     ).toBeOnTheScreen();
   });
 });

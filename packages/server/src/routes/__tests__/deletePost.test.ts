@@ -25,14 +25,22 @@ describe('deleting a post', () => {
     post = await createPost({ author, photo_ids: [photo.id] });
   });
 
-  it('deletes its votes and reports', async () => {
+  it('deletes its votes', async () => {
     await createVotes(post, 'confirm', 1);
-    await createReports('post', post, 1);
 
     await sendPostDeletion(author, post);
 
     expect(await selectRows('votes')).toEqual([]);
-    expect(await selectRows('reports')).toEqual([]);
+  });
+
+  it('keeps its reports with author_id and without target_id', async () => {
+    await createReports('post', post, 1);
+
+    await sendPostDeletion(author, post);
+
+    expect(await selectRows('reports')).toMatchObject([
+      { author_id: author.id, target_id: null },
+    ]);
   });
 
   it('deletes its photo files', async () => {

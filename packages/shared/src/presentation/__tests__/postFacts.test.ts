@@ -10,7 +10,7 @@ it('omits empty values', () => {
   };
 
   expect(listPostFacts(kind, formatTime)).toEqual([
-    { label: 'Code', value: 'BEAN' },
+    { label: 'Code', value: 'BEAN', isContact: false },
   ]);
 });
 
@@ -21,6 +21,10 @@ it('formats a time with formatTime', () => {
   };
 
   expect(listPostFacts(kind, formatTime)).toEqual([
-    { label: 'Last seen', value: 'Sun, 14 Jun 2026 13:15:00 GMT' },
+    {
+      label: 'Last seen',
+      value: 'Sun, 14 Jun 2026 13:15:00 GMT',
+      isContact: false,
+    },
   ]);
 });
