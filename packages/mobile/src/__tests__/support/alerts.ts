@@ -14,17 +14,15 @@ export function createSafetyPost(fields = {}) {
 }
 
 export function mockAlerts(posts, truncated_categories = []) {
-  api
-    .onGet('/alerts')
-    .reply(200, {
-      posts: posts.map(post => ({
-        ...convertToPin(post),
-        title: post.title,
-        created_at: post.created_at,
-      })),
-      truncated_categories,
-      room_ids: [AREA_ROOM_ID],
-    });
+  api.onGet('/alerts').reply(200, {
+    posts: posts.map(post => ({
+      ...convertToPin(post),
+      title: post.title,
+      created_at: post.created_at,
+    })),
+    truncated_categories,
+    room_ids: [AREA_ROOM_ID],
+  });
 }
 
 /** Serves `notifications` in pages of `pageSize`, and marks them read as the server does. */
