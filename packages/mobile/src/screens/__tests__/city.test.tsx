@@ -39,7 +39,7 @@ function listVertexCounts() {
 }
 
 describe('the summary', () => {
-  it('adds up the cells', async () => {
+  it('shows the sum of the cells’ post counts', async () => {
     await openCity([createCell(3), otherCell]);
 
     expect(screen.getByText('7 posts')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ describe('the summary', () => {
     expect(screen.getByText('Far from any town')).toBeOnTheScreen();
   });
 
-  it('keeps the name of a chosen town', async () => {
+  it('shows manualPlace.name as the heading', async () => {
     const manualPlace = { ...CHICAGO, name: 'Cicero' };
 
     await openCity([], { preferences: { manualPlace } });

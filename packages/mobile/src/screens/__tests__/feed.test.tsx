@@ -162,7 +162,7 @@ describe('without posts', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers no wider radius at 10 km', async () => {
+  it('hides "Widen radius" at 10 km', async () => {
     await renderApp({ preferences: { radiusKm: 10 } });
 
     expect(screen.queryByText('Widen radius')).toBeNull();

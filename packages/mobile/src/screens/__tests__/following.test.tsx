@@ -85,7 +85,7 @@ describe('unfollowing', () => {
     }
   );
 
-  it('offers sign-in when the session has ended', async () => {
+  it('shows the Sign in button after a 401', async () => {
     await openFollowing('Topics', DEAL_TOPIC);
     api
       .onDelete('/follows/follow-1')
@@ -162,7 +162,7 @@ describe('a new place', () => {
     expect(screen.getByLabelText('Unfollow Home')).toBeOnTheScreen();
   });
 
-  it('is named after the chosen town', async () => {
+  it('sets the Name field to the chosen town', async () => {
     await changeTown();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evanston');
@@ -176,7 +176,7 @@ describe('a new place', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
   });
 
-  it('needs a name', async () => {
+  it('shows a field error for a blank name', async () => {
     await typeText('Name', '   ');
 
     await pressControl('Follow this place');
@@ -193,7 +193,7 @@ describe('a new place', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home');
   });
 
-  it('is not discarded without a question', async () => {
+  it('shows the discard confirmation on Cancel after an edit', async () => {
     await typeText('Name', 'Home');
 
     await pressControl('Cancel');

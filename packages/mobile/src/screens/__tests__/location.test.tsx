@@ -52,7 +52,7 @@ function getFeedCenter() {
 }
 
 describe('the location gate', () => {
-  it('reads no position before the user agrees', async () => {
+  it('does not call getPosition before the user consents', async () => {
     await renderNewInstall();
 
     expect(device.location.getPosition).not.toHaveBeenCalled();
@@ -77,7 +77,7 @@ describe('the location gate', () => {
     expect(screen.getByText('Near you')).toBeOnTheScreen();
   });
 
-  it('says so when reading the position times out', async () => {
+  it('shows an error when the position request times out', async () => {
     failLocation('timeout');
     await renderNewInstall();
 
@@ -98,7 +98,7 @@ describe('a manual area', () => {
     await pressControl(/Munich/);
   }
 
-  it('centres the feed on the chosen town', async () => {
+  it('centers the feed on the chosen town', async () => {
     await chooseMunich();
 
     expect(getFeedCenter()).toEqual({ lat: 48.14, lng: 11.58 });
@@ -112,7 +112,7 @@ describe('a manual area', () => {
     expect(screen.getByText('Manual area')).toBeOnTheScreen();
   });
 
-  it('gives way to the device position on request', async () => {
+  it('is replaced by the device position on "Use my location"', async () => {
     await renderApp({ preferences: { manualPlace: CHICAGO } });
 
     await pressControl('Search posts and places');
@@ -121,7 +121,7 @@ describe('a manual area', () => {
     expect(getFeedCenter()).toEqual(CITY_CENTER);
   });
 
-  it('says so when no town matches', async () => {
+  it('shows "No town by that name" for an empty search result', async () => {
     await renderApp();
     await pressControl(/Near you/);
 
@@ -131,10 +131,10 @@ describe('a manual area', () => {
   });
 });
 
-describe('following the device', () => {
+describe('device position updates', () => {
   const nearbyPosition = offsetNorth(CITY_CENTER, 240);
 
-  it('ignores a move of less than 250 m', async () => {
+  it('do not recenter the feed after a move of 240 m', async () => {
     await renderApp();
 
     await moveDevice(nearbyPosition);
@@ -142,7 +142,7 @@ describe('following the device', () => {
     expect(getFeedCenter()).toEqual(CITY_CENTER);
   });
 
-  it('recentres after 250 m', async () => {
+  it('recenter the feed after a move of 260 m', async () => {
     const position = offsetNorth(CITY_CENTER, 260);
     await renderApp();
 
@@ -151,7 +151,7 @@ describe('following the device', () => {
     expect(getFeedCenter()).toEqual(position);
   });
 
-  it('recentres on pull to refresh', async () => {
+  it('recenter the feed on pull to refresh', async () => {
     await renderApp();
     await moveDevice(nearbyPosition);
 
@@ -162,7 +162,7 @@ describe('following the device', () => {
     expect(getFeedCenter()).toEqual(nearbyPosition);
   });
 
-  it('recentres on the return to the foreground', async () => {
+  it('recenter the feed when the app returns to the foreground', async () => {
     await renderApp();
     await moveDevice(nearbyPosition);
 
@@ -172,7 +172,7 @@ describe('following the device', () => {
     expect(getFeedCenter()).toEqual(nearbyPosition);
   });
 
-  it('stops the watch in the background', async () => {
+  it('stop when the app enters the background', async () => {
     await renderApp();
     const stopWatch = device.location.watchPosition.mock.results.at(-1).value;
 
@@ -190,11 +190,11 @@ describe('a permission revoked in the background', () => {
     await setAppState('active');
   });
 
-  it('turns the area into a manual one', () => {
+  it('shows the "Manual area" chip', () => {
     expect(screen.getByText('Manual area')).toBeOnTheScreen();
   });
 
-  it('leads to the system settings', async () => {
+  it('calls openSystemSettings on "Open settings"', async () => {
     await pressControl('Open settings');
 
     expect(device.openSystemSettings).toHaveBeenCalled();

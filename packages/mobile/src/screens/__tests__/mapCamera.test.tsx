@@ -250,7 +250,7 @@ describe('the locate button', () => {
     });
   });
 
-  it('offers the system settings when the permission is blocked', async () => {
+  it('shows “Open settings” when the permission is blocked', async () => {
     device.location.requestPosition.mockRejectedValue(
       new LocationError('blocked')
     );

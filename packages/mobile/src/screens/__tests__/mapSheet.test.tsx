@@ -178,7 +178,7 @@ describe('states', () => {
     expect(screen.getByText('Looking for posts…')).toBeOnTheScreen();
   });
 
-  it('widens the radius of an empty area', async () => {
+  it('sets the radius to 5 km on "Widen radius" in an empty area', async () => {
     servePosts([]);
     await openMap();
 
@@ -189,7 +189,7 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names the day of an empty Tomorrow tab', async () => {
+  it('shows "Nothing posted for tomorrow" on an empty Tomorrow tab', async () => {
     servePosts([]);
     await openMap();
 
@@ -200,7 +200,7 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
-  it('clears a filter that matches nothing', async () => {
+  it('clears a category filter with no results on "Show all"', async () => {
     servePosts([]);
     await openMap();
     await pressControl('Deal', 'checkbox');
@@ -210,7 +210,7 @@ describe('states', () => {
     expect(screen.getByRole('checkbox', { name: 'All' })).toBeChecked();
   });
 
-  it('recovers from an error with Retry', async () => {
+  it('loads the pins on Retry after a 500', async () => {
     servePosts([]);
     api.onGet('/map').reply(500, createErrorBody('internal_error'));
     await openMap();
@@ -250,7 +250,7 @@ describe('states', () => {
     expect(screen.getByText('Nearest 2 posts')).toBeOnTheScreen();
   });
 
-  it('offers place search without a position', async () => {
+  it('shows "Choose a place" when the location permission is blocked', async () => {
     device.location.getPosition.mockRejectedValue(new LocationError('blocked'));
 
     await openMap();

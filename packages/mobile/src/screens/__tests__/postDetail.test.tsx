@@ -72,7 +72,7 @@ describe('reading a post', () => {
     expect(device.openDirections).toHaveBeenCalledWith(CITY_CENTER);
   });
 
-  it('offers no directions to a sensitive post', async () => {
+  it('hides Directions when is_sensitive is true', async () => {
     await openPost({ is_sensitive: true });
 
     expect(screen.queryByText('Directions')).toBeNull();
@@ -160,13 +160,13 @@ describe('acting on someone else’s post', () => {
 });
 
 describe('the author’s own post', () => {
-  it('offers Edit within 30 minutes', async () => {
+  it('shows Edit 29 minutes after created_at', async () => {
     await openPost({ author: user, created_at: getTimestamp(-29 * MINUTE_MS) });
 
     expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
-  it('offers no Edit after 30 minutes', async () => {
+  it('hides Edit 31 minutes after created_at', async () => {
     await openPost({ author: user, created_at: getTimestamp(-31 * MINUTE_MS) });
 
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
@@ -223,7 +223,7 @@ describe('the author’s own post', () => {
     expect(screen.getByText(/A moderator hid this post/)).toBeOnTheScreen();
   });
 
-  it('drops the hidden notice after a restore', async () => {
+  it('removes the moderation notice after a restore', async () => {
     const post = await openPost({ author: user, ...HIDDEN_FIELDS });
 
     await publishEvent(
