@@ -39,6 +39,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use((_request, response, next) => {
     // An HTTP cache would store URLs, which hold the viewer's position.
     response.set('Cache-Control', 'no-store');
+    // The app corrects its clock by this header.
+    response.set('Date', dependencies.clock.getNow().toUTCString());
     next();
   });
   app.use(authenticateRequests(dependencies));
