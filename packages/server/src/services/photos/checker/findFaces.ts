@@ -21,8 +21,8 @@ import {
 } from './photoModels';
 import { extractToSquare, rotateImage, type RgbImage } from './rgbImage';
 
-// Any tilt of up to 45° is within 18° of one of these.
-const ROTATIONS_DEGREES = [0, -35, 35];
+// Any tilt of up to 45° is within 18° of 0°, -35° or 35°.
+const ROTATION_DEGREES = 35;
 // The detector has more false positives in a rotation that is not upright.
 const MIN_TILTED_FACE_SCORE = 0.7;
 const MIN_DUPLICATE_COVERAGE = 0.8;
@@ -39,9 +39,7 @@ export async function findFaces(
   models: PhotoModels,
   photo: RgbImage
 ): Promise<Box[]> {
-  const views: View[] = [];
-  for (const degrees of ROTATIONS_DEGREES)
-    views.push(await detectInView(models, photo, degrees));
+  const views = await detectInRotations(models, photo);
   const upright = findBestView(views, ['faceCandidates', 'people', 'animals']);
   const mapToPhoto = (view: View, detections: Detection[]) =>
     detections.map(box => rotateBox(box, -view.degrees, view.image, photo));
@@ -73,14 +71,34 @@ export async function findFaces(
   return faces.filter(face => getArea(clipBox(face, photo)) > 0);
 }
 
-async function detectInView(
-  models: PhotoModels,
-  photo: RgbImage,
-  degrees: number
-): Promise<View> {
+async function renderRotation(photo: RgbImage, degrees: number) {
   const image = await rotateImage(photo, degrees);
   const frame = { left: 0, top: 0, width: image.width, height: image.height };
   const input = await extractToSquare(image, frame, DETECTOR_INPUT_PX);
+  return { degrees, image, frame, input };
+}
+
+async function detectInRotations(
+  models: PhotoModels,
+  photo: RgbImage
+): Promise<View[]> {
+  // sharp rotates while the worker runs the models on the unrotated photo.
+  const [unrotatedView, counterclockwise, clockwise] = await Promise.all([
+    detectInView(models, await renderRotation(photo, 0)),
+    renderRotation(photo, -ROTATION_DEGREES),
+    renderRotation(photo, ROTATION_DEGREES),
+  ]);
+  return [
+    unrotatedView,
+    await detectInView(models, counterclockwise),
+    await detectInView(models, clockwise),
+  ];
+}
+
+async function detectInView(
+  models: PhotoModels,
+  { degrees, image, frame, input }: Awaited<ReturnType<typeof renderRotation>>
+): Promise<View> {
   const { people, animals } = await models.detectSubjects(input);
 
   return {
