@@ -2,11 +2,11 @@
 // shutdown.
 
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Server as SocketServer } from 'socket.io';
 import { StartupError } from './config/StartupError';
 import { createApp } from './createApp';
+import { createHttpServer } from './createHttpServer';
 import { startJobRunner } from './jobs/startJobRunner';
 import { acceptConnections } from './realtime/acceptConnections';
 import type { Dependencies } from './services/dependencies';
@@ -22,26 +22,16 @@ interface RunningServer {
   stop(): Promise<void>;
 }
 
-// Longer than a proxy's usual 60 s, so that the proxy never reuses a connection
-// that the server is closing.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-// The timeout for receiving a whole request. The app aborts an upload after 90 s.
-const REQUEST_TIMEOUT_MS = 90_000;
-
 export async function startServer(
   dependencies: ServerDependencies
 ): Promise<RunningServer> {
   const { config, logger, photoChecker, pool, socketServer } = dependencies;
 
   const jobRunner = await startJobRunner(dependencies);
-  const httpServer = createServer(
-    {
-      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-      requestTimeout: REQUEST_TIMEOUT_MS,
-    },
-    createApp(dependencies)
+  const httpServer = createHttpServer(
+    createApp(dependencies),
+    config.clientTimeoutMs
   );
-  httpServer.setTimeout(config.clientTimeoutMs);
   socketServer.connectTimeout(config.clientTimeoutMs).attach(httpServer);
   acceptConnections(dependencies, socketServer);
   const connectionTracker = trackConnections(httpServer);
