@@ -5,6 +5,7 @@ import type { User } from './accounts';
 import type { CityCell } from './city';
 import type { ErrorResponse } from './errors';
 import type { UserNotification } from './notifications';
+import type { PostKind } from './postKinds';
 import type { Post, PostTrust } from './posts';
 import type {
   CloseQuestionRequest,
@@ -31,15 +32,32 @@ type VoteResult = Omit<
 > &
   Partial<Pick<PostTrust, DisputeField>>;
 
+/** An event omits each of these fields from a whole post while it has this value. */
+export const EVENT_POST_DEFAULTS = {
+  last_disputed_at: null,
+  recent_dispute_count: 0,
+  update_count: 0,
+  last_update_at: null,
+  viewer_voted_at: null,
+} satisfies Partial<Post>;
+
+type DefaultedField = keyof typeof EVENT_POST_DEFAULTS;
+
+type EventPostFields = Omit<Post, 'id' | DefaultedField | keyof PostKind> &
+  Partial<Pick<Post, DefaultedField>> &
+  PostKind;
+
+/** The post as a signed-out viewer without a position sees it. */
+export type EventPost = Pick<Post, 'id'> & EventPostFields;
+
 export interface ServerEventPayloads {
-  /** The post as a signed-out viewer without a position sees it. */
-  'post:created': Post;
-  /** Sent after an edit, in the same form. */
-  'post:updated': Post;
-  /** Sent at `starts_at` of a scheduled post, in the same form. */
-  'post:started': Post;
+  'post:created': EventPost;
+  /** Sent after an edit. */
+  'post:updated': EventPost;
+  /** Sent at `starts_at` of a scheduled post. */
+  'post:started': EventPost;
   /** Holds the whole post if `state` changed, so that a list can insert it. */
-  'post:state': (VoteResult | Post) & { post_id: string };
+  'post:state': (VoteResult | EventPostFields) & { post_id: string };
   /** For an ended post, follows a `post:state` with the same `revision`. */
   'post:removed': { post_id: string; revision: number };
   'answer:created': PulseAnswer;

@@ -1,6 +1,12 @@
 // Publishes a post's events to the rooms of its area. Call these after the commit.
 
-import { getDisplayPosition, isTrustState } from '@hereabouts/shared';
+import {
+  EVENT_POST_DEFAULTS,
+  getDisplayPosition,
+  isTrustState,
+  type EventPost,
+  type Post,
+} from '@hereabouts/shared';
 import { publishCityCell } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsAt } from '../events/rooms';
@@ -12,6 +18,13 @@ import { findPost } from './readPosts';
 // Jobs run by PostgreSQL's clock, which can be ahead of this process's.
 const MAX_CLOCK_SKEW_MS = 10_000;
 
+function omitDefaultFields(post: Post): EventPost {
+  const defaults: Record<string, unknown> = EVENT_POST_DEFAULTS;
+  return Object.fromEntries(
+    Object.entries(post).filter(([name, value]) => value !== defaults[name])
+  ) as EventPost;
+}
+
 /** Resolves with null if a signed-out viewer may not see the post. */
 async function findBroadcast(dependencies: Dependencies, postId: string) {
   const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
@@ -22,7 +35,7 @@ async function findBroadcast(dependencies: Dependencies, postId: string) {
     getDisplayPosition(post),
     post.author.id
   );
-  return { post, audience };
+  return { post: omitDefaultFields(post), audience };
 }
 
 export async function publishPostCreated(
@@ -74,16 +87,18 @@ export async function publishPostState(
   postId: string
 ): Promise<void> {
   const broadcast = await findBroadcast(dependencies, postId);
-  if (broadcast)
-    dependencies.events.publish(broadcast.audience, 'post:state', {
-      post_id: postId,
-      ...broadcast.post,
-    });
+  if (!broadcast) return;
+
+  const { id, ...fields } = broadcast.post;
+  dependencies.events.publish(broadcast.audience, 'post:state', {
+    post_id: id,
+    ...fields,
+  });
 }
 
 /**
  * Publishes post:state with the fields that a vote can change. Every open app in
- * the area receives it, so it omits the dispute fields of a post without disputes.
+ * the area receives it, so it omits the dispute fields if `previousPost` has the same.
  * `post` must be visible.
  */
 export async function publishVoteCounts(
@@ -91,7 +106,10 @@ export async function publishVoteCounts(
   post: PostRow,
   previousPost = post
 ): Promise<void> {
-  const hasDisputes = post.dispute_count + previousPost.dispute_count > 0;
+  const haveDisputesChanged =
+    post.recent_dispute_count !== previousPost.recent_dispute_count ||
+    post.last_disputed_at?.getTime() !==
+      previousPost.last_disputed_at?.getTime();
   events.publish(
     await findAreaAudience(database, getDisplayPosition(post), post.author_id),
     'post:state',
@@ -102,7 +120,7 @@ export async function publishVoteCounts(
       dispute_count: post.dispute_count,
       trust_score: post.trust_score,
       last_confirmed_at: post.last_confirmed_at?.toISOString() ?? null,
-      ...(hasDisputes && {
+      ...(haveDisputesChanged && {
         last_disputed_at: post.last_disputed_at?.toISOString() ?? null,
         recent_dispute_count: post.recent_dispute_count,
       }),
