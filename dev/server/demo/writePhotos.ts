@@ -1,6 +1,7 @@
 // Renders a demo post's illustrations and stores them as its photos.
 
 import type { Dependencies } from '@hereabouts/server/services/dependencies';
+import { attachPhotos } from '@hereabouts/server/services/photos/attachPhotos';
 import type { PostRow } from '@hereabouts/server/services/posts/postChanges';
 import sharp from 'sharp';
 import { createDemoId } from './demoIds';
@@ -28,7 +29,8 @@ export async function writePhotos(
   post: PostRow,
   illustrations: string[]
 ): Promise<void> {
-  for (const [index, markup] of illustrations.entries()) {
+  const photoIds = [];
+  for (const markup of illustrations) {
     const id = createDemoId(post.id + markup);
     await photoStorage.savePhoto(id, await renderIllustration(markup));
     await database
@@ -37,13 +39,13 @@ export async function writePhotos(
         id,
         storage_key: id,
         owner_id: post.author_id,
-        post_id: post.id,
-        sort_index: index,
         ...PHOTO_SIZE,
         check_status: 'passed',
         is_face_checked: true,
         created_at: post.created_at,
       })
       .execute();
+    photoIds.push(id);
   }
+  await attachPhotos(database, post, photoIds);
 }

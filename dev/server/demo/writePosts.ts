@@ -43,6 +43,7 @@ function upsertPost(
         ? { ...post.details, last_seen_at: times.starts_at.toISOString() }
         : post.details,
     search_text: createPostSearchText(post),
+    photos: '[]',
     ...derivePostLocation({ ...position, category, is_sensitive: false }),
     ...times,
     state: post.hiddenBy ? ('hidden' as const) : trustState,

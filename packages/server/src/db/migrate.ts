@@ -19,6 +19,7 @@ import * as bans from './migrations/012_bans';
 import * as search from './migrations/013_search';
 import * as relay from './migrations/014_relay';
 import * as postStarts from './migrations/015_post_starts';
+import * as postPhotos from './migrations/016_post_photos';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -36,6 +37,7 @@ const MIGRATIONS = {
   '013_search': search,
   '014_relay': relay,
   '015_post_starts': postStarts,
+  '016_post_photos': postPhotos,
 };
 
 export function createMigrator(database: Database): Migrator {

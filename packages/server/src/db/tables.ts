@@ -12,6 +12,7 @@ import type {
   ModerationAction,
   NotificationKind,
   NotificationTarget,
+  Photo,
   PhotoRejectReason,
   PostKind,
   PostState,
@@ -19,7 +20,14 @@ import type {
   UpdateType,
   VoteKind,
 } from '@hereabouts/shared';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type {
+  Generated,
+  GeneratedAlways,
+  JSONColumnType,
+  Selectable,
+} from 'kysely';
+
+export type PhotoSummary = Pick<Photo, 'id' | 'width' | 'height'>;
 
 export interface Tables {
   users: {
@@ -63,6 +71,8 @@ export interface Tables {
     title: string;
     body: Generated<string>;
     details: Generated<PostKind['details']>;
+    /** In display order. attachPhotos sets it once. */
+    photos: JSONColumnType<PhotoSummary[], string | undefined>;
     lat: number;
     lng: number;
     display_lat: number;
@@ -118,7 +128,6 @@ export interface Tables {
     owner_id: string;
     post_id: string | null;
     update_id: string | null;
-    sort_index: Generated<number>;
     storage_key: Generated<string>;
     width: Generated<number>;
     height: Generated<number>;

@@ -34,10 +34,12 @@ export const USER_COLUMNS = [
   'users.created_at',
 ] as const;
 
-export function toUser(
-  row: Pick<Row<'users'>, Exclude<keyof User, 'is_banned'> | 'banned_at'>,
-  now: Date
-): User {
+export type UserViewRow = Pick<
+  Row<'users'>,
+  Exclude<keyof User, 'is_banned'> | 'banned_at'
+>;
+
+export function toUser(row: UserViewRow, now: Date): User {
   return {
     id: row.id,
     handle: row.handle,

@@ -9,9 +9,11 @@ import {
   type SessionResponse,
   type User,
 } from '@hereabouts/shared';
-import { executePrepared } from '../../db/executePrepared';
+import { sql } from 'kysely';
+import { compileSelectList, executePrepared } from '../../db/preparedQueries';
+import type { Row } from '../../db/tables';
 import { findUserByEmail, registerUser } from '../accounts/registration';
-import { toUser, USER_COLUMNS } from '../accounts/users';
+import { toUser, USER_COLUMNS, type UserViewRow } from '../accounts/users';
 import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { getSessionRoomId, getUserRoomId } from '../events/rooms';
@@ -22,6 +24,8 @@ export interface Session {
   tokenHash: string;
   user: User;
 }
+
+const USER_SELECT_LIST = compileSelectList(USER_COLUMNS);
 
 // `last_used_at` is updated at most once per interval, so most requests only read.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
@@ -80,16 +84,13 @@ export async function resolveSession(
   const tokenHash = hashToken(
     /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1] ?? ''
   );
-  const [row] = await executePrepared(
-    pool,
-    database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.user_id')
-      .select([...USER_COLUMNS, 'last_used_at'])
-      .where('token_hash', '=', tokenHash)
-      .where('last_used_at', '>', getIdleCutoff(now))
-      .where('deletion_requested_at', 'is', null)
-  );
+  const query = sql<UserViewRow & Pick<Row<'sessions'>, 'last_used_at'>>`
+    select ${USER_SELECT_LIST}, last_used_at
+    from sessions join users on users.id = user_id
+    where token_hash = ${tokenHash} and last_used_at > ${getIdleCutoff(now)}
+      and deletion_requested_at is null
+  `;
+  const [row] = await executePrepared(pool, query.compile(database));
   if (!row)
     throw new ApiError(
       'unauthenticated',

@@ -10,6 +10,7 @@ import {
   type Position,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
+import { formatTimestamp } from '../../db/formatTimestamp';
 import type { Dependencies } from '../dependencies';
 import type { PostRow } from '../posts/postChanges';
 import { getCityRoomId, listCityRoomIds } from '../events/rooms';
@@ -31,7 +32,7 @@ function selectCellCounts({ clock, database }: Dependencies) {
     .select([
       'h3_cell',
       sql<number>`count(*)::int`.as('post_count'),
-      sql<Date>`max(created_at)`.as('last_posted_at'),
+      formatTimestamp(sql`max(created_at)`).as('last_posted_at'),
     ])
     .where('created_at', '>', getCityWindowStart(clock.getNow()))
     .where(isVisibleTo(null, 'posts'))
@@ -40,12 +41,12 @@ function selectCellCounts({ clock, database }: Dependencies) {
 
 function toCityCell(
   cell: string,
-  row?: { post_count: number; last_posted_at: Date }
+  row?: { post_count: number; last_posted_at: string }
 ): CityCell {
   return {
     h3_cell: cell,
     post_count: row?.post_count ?? 0,
-    last_posted_at: row?.last_posted_at.toISOString() ?? null,
+    last_posted_at: row?.last_posted_at ?? null,
     boundary: getCellShape(cell).boundary,
   };
 }

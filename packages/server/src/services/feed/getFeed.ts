@@ -1,5 +1,6 @@
 // One page of the feed, with the nearest posts where the area is sparse.
 
+import { setImmediate } from 'node:timers/promises';
 import {
   mayHaveNearestPosts,
   NEAREST_POST_COUNT,
@@ -21,11 +22,18 @@ export async function getFeed(
   query: FeedQuery
 ): Promise<FeedResponse> {
   const search = createPostSearch(viewerId, query, dependencies.clock.getNow());
-  const rows = await searchPosts(dependencies, search, {
-    order: search.isFollowedOnly ? 'distance' : 'trust_then_distance',
-    limit: PAGE_FETCH_LIMIT,
-    after: query.cursor ? decodeCursor(query.cursor, sortKeySchema) : undefined,
-  });
+  const { center, radiusM } = search.area;
+  const [rows, areaRoomIds] = await Promise.all([
+    searchPosts(dependencies, search, {
+      order: search.isFollowedOnly ? 'distance' : 'trust_then_distance',
+      limit: PAGE_FETCH_LIMIT,
+      after: query.cursor
+        ? decodeCursor(query.cursor, sortKeySchema)
+        : undefined,
+    }),
+    // Deferred until the query is sent, so that it runs while PostgreSQL works.
+    setImmediate().then(() => listAreaRoomIdsWithin(center, radiusM)),
+  ]);
   const page = createPage(rows, row => [
     row.state,
     row.distance,
@@ -50,7 +58,7 @@ export async function getFeed(
     feedSearch
   );
   const roomIds = new Set([
-    ...listAreaRoomIdsWithin(search.area.center, search.area.radiusM),
+    ...areaRoomIds,
     ...nearestPosts.map(post => post.room_id),
   ]);
 

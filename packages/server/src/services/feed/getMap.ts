@@ -6,10 +6,10 @@ import {
   type MapResponse,
   type TrustState,
 } from '@hereabouts/shared';
-import { executePrepared } from '../../db/executePrepared';
+import { formatTimestamp } from '../../db/formatTimestamp';
+import { executePrepared } from '../../db/preparedQueries';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsWithin } from '../events/rooms';
-import { formatTimestamp } from '../posts/postView';
 import { createPostSearch } from './postSearch';
 import { selectMatches } from './selectMatches';
 
@@ -45,6 +45,7 @@ export async function getMap(
       )
       .select(PIN_COLUMNS)
       .$narrowType<{ state: TrustState }>()
+      .compile()
   );
 
   return {

@@ -1,25 +1,28 @@
 // Fetches the posts that match a search, with every column that a card shows.
 
 import { sql } from 'kysely';
-import { executePrepared } from '../../db/executePrepared';
+import { compileSelectList, executePrepared } from '../../db/preparedQueries';
 import type { Dependencies } from '../dependencies';
-import { listPostColumns } from '../posts/postView';
+import {
+  POST_COLUMNS,
+  selectViewerVote,
+  type PostViewRow,
+} from '../posts/postView';
 import type { PostSearch } from './postSearch';
 import { selectMatches, type MatchOptions } from './selectMatches';
+
+const POST_SELECT_LIST = compileSelectList(POST_COLUMNS);
 
 export function searchPosts(
   { database, pool }: Dependencies,
   search: PostSearch,
   options: MatchOptions
 ) {
-  return executePrepared(
-    pool,
-    database
-      .selectFrom(selectMatches(database, search, options))
-      .select([...listPostColumns(search.viewerId), 'posts.distance'])
-      .$if(options.order === 'trust_then_distance', query =>
-        query.orderBy('state')
-      )
-      .orderBy(sql`distance, posts.starts_at, id`)
-  );
+  // selectMatches orders the rows. Without a second sort, PostgreSQL sends the
+  // first rows while it computes the rest.
+  const query = sql<PostViewRow & { distance: number }>`
+    select ${POST_SELECT_LIST}, ${selectViewerVote(search.viewerId)}, distance
+    from ${selectMatches(database, search, options)}
+  `;
+  return executePrepared(pool, query.compile(database));
 }

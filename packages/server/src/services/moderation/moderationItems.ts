@@ -11,7 +11,7 @@ import { sql, type InferResult } from 'kysely';
 import { selectAuthor } from '../accounts/users';
 import type { Dependencies } from '../dependencies';
 import { createNotFoundError } from '../errors/ApiError';
-import { selectPhotos, toSignedPhoto } from '../photos/photoView';
+import { toSignedPhoto } from '../photos/photoView';
 import { omitContactIfEnded } from '../posts/postView';
 import { PRIVATE_UPDATE_COLUMNS, toPrivateFields } from '../updates/updateView';
 import { calculateVersion } from './actionRecords';
@@ -72,8 +72,8 @@ export function selectItems({ clock, database }: Dependencies) {
       'posts.starts_at',
       'posts.ends_at',
       'posts.close_reason',
+      'posts.photos',
       selectAuthor('contents.author_id'),
-      selectPhotos('posts.id'),
       sql<string | null>`coalesce(posts.id, updates.post_id)`.as('post_id'),
       sql<string>`coalesce(posts.title, updated_posts.title, questions.text)`.as(
         'title'
@@ -114,7 +114,7 @@ export function toItem(
       omitContactIfEnded(kind, { close_reason, ends_at }, now),
     title: row.title,
     text: row.text,
-    photos: row.photos.map(photo => toSignedPhoto(dependencies, photo)),
+    photos: row.photos?.map(photo => toSignedPhoto(dependencies, photo)) ?? [],
     ...toPrivateFields(dependencies, row),
     reasons: row.reasons,
     reporters: row.reporters.map(reporter => ({

@@ -9,13 +9,13 @@ import {
   type TrustState,
 } from '@hereabouts/shared';
 import { sql } from 'kysely';
-import { executePrepared } from '../../db/executePrepared';
+import { formatTimestamp } from '../../db/formatTimestamp';
+import { executePrepared } from '../../db/preparedQueries';
 import { measureDistanceM } from '../../db/geography';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsWithin } from '../events/rooms';
 import { PIN_COLUMNS } from '../feed/getMap';
 import { filterPosts } from '../feed/postSearch';
-import { formatTimestamp } from '../posts/postView';
 
 const MAX_POSTS_PER_CATEGORY = 30;
 
@@ -69,6 +69,7 @@ export async function listAlertPosts(
           '>=',
           sql<Date>`(select ${created_at}::timestamptz)`
         )
+        .compile()
     );
     response.posts.push(...posts.slice(0, MAX_POSTS_PER_CATEGORY));
     if (posts.length > MAX_POSTS_PER_CATEGORY)

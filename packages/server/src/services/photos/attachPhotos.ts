@@ -3,7 +3,7 @@
 import { CATEGORY_RULES, type Category } from '@hereabouts/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { Row } from '../../db/tables';
+import type { PhotoSummary, Row } from '../../db/tables';
 import { ApiError } from '../errors/ApiError';
 import { addAutoFlag } from '../moderation/autoFlags';
 
@@ -19,18 +19,16 @@ interface PhotoParent {
 async function attachPhoto(
   transaction: Database,
   parent: PhotoParent,
-  photoId: string,
-  sortIndex: number
-): Promise<void> {
+  photoId: string
+): Promise<PhotoSummary> {
   const photo = await transaction
     .updateTable('photos')
     .set(`${parent.type}_id`, parent.id)
-    .set('sort_index', sortIndex)
     .where('id', '=', photoId)
     .where('owner_id', '=', parent.author_id)
     .where('check_status', '=', 'passed')
     .where(IS_UNATTACHED)
-    .returning(['is_face_checked', 'is_flagged'])
+    .returning(['id', 'width', 'height', 'is_face_checked', 'is_flagged'])
     .executeTakeFirst();
 
   if (!photo)
@@ -53,6 +51,7 @@ async function attachPhoto(
       { target_type: parent.type, target_id: parent.id },
       'explicit_photo'
     );
+  return { id: photo.id, width: photo.width, height: photo.height };
 }
 
 export async function attachPhotos(
@@ -60,13 +59,18 @@ export async function attachPhotos(
   post: Row<'posts'>,
   photoIds: string[]
 ): Promise<void> {
-  for (const [sortIndex, photoId] of photoIds.entries())
-    await attachPhoto(
-      transaction,
-      { ...post, type: 'post' },
-      photoId,
-      sortIndex
+  if (photoIds.length === 0) return;
+
+  const photos = [];
+  for (const photoId of photoIds)
+    photos.push(
+      await attachPhoto(transaction, { ...post, type: 'post' }, photoId)
     );
+  await transaction
+    .updateTable('posts')
+    .set({ photos: JSON.stringify(photos) })
+    .where('id', '=', post.id)
+    .execute();
 }
 
 export async function attachSightingPhoto(
@@ -77,7 +81,6 @@ export async function attachSightingPhoto(
   await attachPhoto(
     transaction,
     { ...sighting, type: 'update', category: 'lost_pet' },
-    photoId,
-    0
+    photoId
   );
 }

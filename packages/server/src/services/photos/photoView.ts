@@ -4,10 +4,9 @@
 import { timingSafeEqual } from 'node:crypto';
 import { MINUTE_MS, type Photo } from '@hereabouts/shared';
 import { sql } from 'kysely';
+import type { PhotoSummary } from '../../db/tables';
 import { calculateHmac } from '../auth/hashes';
 import type { Dependencies } from '../dependencies';
-
-type PhotoRow = Pick<Photo, 'id' | 'width' | 'height'>;
 
 export interface UrlSignature {
   expires?: string;
@@ -16,20 +15,15 @@ export interface UrlSignature {
 
 const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
 
-const PHOTO_JSON = sql`json_build_object('id', id, 'width', width, 'height', height)`;
-
-export const SIGHTING_PHOTO = sql<PhotoRow | null>`(
-  select ${PHOTO_JSON} from photos where photos.update_id = updates.id
+export const SIGHTING_PHOTO = sql<PhotoSummary | null>`(
+  select json_build_object('id', id, 'width', width, 'height', height)
+  from photos where photos.update_id = updates.id
 )`.as('sighting_photo');
 
-export function selectPhotos(postIdColumn: string) {
-  return sql<PhotoRow[]>`(
-    select coalesce(json_agg(${PHOTO_JSON} order by sort_index), '[]')
-    from photos where photos.post_id = ${sql.ref(postIdColumn)}
-  )`.as('photos');
-}
-
-function toPhoto({ id, width, height }: PhotoRow, queryString: string): Photo {
+function toPhoto(
+  { id, width, height }: PhotoSummary,
+  queryString: string
+): Photo {
   return {
     id,
     url: `/photos/${id}/image${queryString}`,
@@ -47,13 +41,13 @@ function signUrl(
   return calculateHmac(config.authSecret, 'photo', photoId, expires);
 }
 
-export function toPublicPhoto(row: PhotoRow): Photo {
+export function toPublicPhoto(row: PhotoSummary): Photo {
   return toPhoto(row, '');
 }
 
 export function toSignedPhoto(
   dependencies: Dependencies,
-  row: PhotoRow
+  row: PhotoSummary
 ): Photo {
   const expires = String(
     dependencies.clock.getNow().getTime() + SIGNED_URL_LIFETIME_MS

@@ -4,6 +4,7 @@ import {
   calculateDisplayDistanceM,
   getDisplayPosition,
   resolvePostState,
+  type HiddenStatus,
   type Position,
   type Post,
   type PostKind,
@@ -11,13 +12,9 @@ import {
 } from '@hereabouts/shared';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database';
+import { formatTimestamp } from '../../db/formatTimestamp';
 import type { Dependencies } from '../dependencies';
-import { selectHiddenStatus } from '../moderation/hiddenStatus';
-import {
-  selectPhotos,
-  toPublicPhoto,
-  toSignedPhoto,
-} from '../photos/photoView';
+import { toPublicPhoto, toSignedPhoto } from '../photos/photoView';
 import { getAreaRoomId } from '../events/rooms';
 import { hasPostEnded, type PostRow } from './postChanges';
 
@@ -29,14 +26,7 @@ export interface Viewer {
 
 export const SIGNED_OUT_VIEWER: Viewer = { id: null, position: null };
 
-/** Formats `column` like toISOString, without creating a Date for each value. */
-export function formatTimestamp<Value extends string | null = string>(
-  column: string
-) {
-  return sql<Value>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-function selectViewerVote(viewerId: string | null) {
+export function selectViewerVote(viewerId: string | null) {
   const vote =
     viewerId === null
       ? sql`null`
@@ -49,57 +39,59 @@ function selectViewerVote(viewerId: string | null) {
     .as('viewer_vote');
 }
 
-export function listPostColumns(viewerId: string | null) {
-  return [
-    'posts.id',
-    'posts.category',
-    'posts.title',
-    'posts.body',
-    'posts.details',
-    'posts.lat',
-    'posts.lng',
-    'posts.display_lat',
-    'posts.display_lng',
-    'posts.is_sensitive',
-    'posts.h3_cell',
-    formatTimestamp('posts.starts_at').as('starts_at'),
-    formatTimestamp('posts.ends_at').as('ends_at'),
-    'posts.state',
-    'posts.hidden_by',
-    'posts.close_reason',
-    'posts.confirm_count',
-    'posts.dispute_count',
-    'posts.trust_score',
-    formatTimestamp<string | null>('posts.last_confirmed_at').as(
-      'last_confirmed_at'
-    ),
-    formatTimestamp<string | null>('posts.last_disputed_at').as(
-      'last_disputed_at'
-    ),
-    'posts.recent_dispute_count',
-    'posts.update_count',
-    formatTimestamp<string | null>('posts.last_update_at').as('last_update_at'),
-    'posts.revision',
-    formatTimestamp('posts.created_at').as('created_at'),
-    // Not selectAuthor, whose JSON would be built and parsed for every card.
-    'posts.author_id',
-    sql<string>`(select handle from users where users.id = posts.author_id)`.as(
-      'author_handle'
-    ),
-    selectPhotos('posts.id'),
-    selectViewerVote(viewerId),
-    selectHiddenStatus('post'),
-  ] as const;
-}
+/** The columns that are the same for every viewer. */
+export const POST_COLUMNS = [
+  'posts.id',
+  'posts.category',
+  'posts.title',
+  'posts.body',
+  'posts.details',
+  'posts.photos',
+  'posts.lat',
+  'posts.lng',
+  'posts.display_lat',
+  'posts.display_lng',
+  'posts.is_sensitive',
+  'posts.h3_cell',
+  formatTimestamp('posts.starts_at').as('starts_at'),
+  formatTimestamp('posts.ends_at').as('ends_at'),
+  'posts.state',
+  'posts.close_reason',
+  'posts.confirm_count',
+  'posts.dispute_count',
+  'posts.trust_score',
+  formatTimestamp<string | null>('posts.last_confirmed_at').as(
+    'last_confirmed_at'
+  ),
+  formatTimestamp<string | null>('posts.last_disputed_at').as(
+    'last_disputed_at'
+  ),
+  'posts.recent_dispute_count',
+  'posts.update_count',
+  formatTimestamp<string | null>('posts.last_update_at').as('last_update_at'),
+  'posts.revision',
+  formatTimestamp('posts.created_at').as('created_at'),
+  // Not selectAuthor, whose JSON would be built and parsed for every card.
+  'posts.author_id',
+  sql<string>`(select handle from users where users.id = posts.author_id)`.as(
+    'author_handle'
+  ),
+] as const;
 
 /** Applies no visibility rule. */
 export function selectPosts(database: Database, viewerId: string | null) {
-  return database.selectFrom('posts').select(listPostColumns(viewerId));
+  return database
+    .selectFrom('posts')
+    .select([...POST_COLUMNS, selectViewerVote(viewerId)]);
 }
 
-type PostViewRow = InferResult<ReturnType<typeof selectPosts>>[number] & {
-  /** True if a signed-out viewer can read the post. The feed omits it, as it is always true. */
+/** A search omits the optional columns, because all of its posts are public. */
+export type PostViewRow = InferResult<
+  ReturnType<typeof selectPosts>
+>[number] & {
+  /** True if a signed-out viewer can read the post. */
   is_public?: boolean;
+  hidden_status?: HiddenStatus | null;
 };
 
 function getAuthorOnlyFields(

@@ -3,9 +3,17 @@
 import type { OwnPostsResponse, PageQuery, Post } from '@hereabouts/shared';
 import { createNotFoundError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { selectHiddenStatus } from '../moderation/hiddenStatus';
 import { fetchNewestFirst } from '../pagination';
 import { isPostReadableBy, isPostVisibleTo, isVisibleTo } from '../visibility';
 import { selectPosts, toPost, type Viewer } from './postView';
+
+function listVisibilityColumns(now: Date) {
+  return [
+    isPostVisibleTo(null, now).as('is_public'),
+    selectHiddenStatus('post'),
+  ] as const;
+}
 
 /**
  * A post that only the moderator role makes readable has the state `hidden`, also
@@ -18,7 +26,7 @@ export async function findPost(
 ): Promise<Post | null> {
   const now = dependencies.clock.getNow();
   const row = await selectPosts(dependencies.database, viewer.id)
-    .select(isPostVisibleTo(null, now).as('is_public'))
+    .select(listVisibilityColumns(now))
     .select(isVisibleTo(viewer.id, 'posts').as('is_visible'))
     .where('posts.id', '=', postId)
     .where(isPostReadableBy(viewer.id, now))
@@ -47,9 +55,7 @@ export async function listOwnPosts(
 ): Promise<OwnPostsResponse> {
   const page = await fetchNewestFirst(
     selectPosts(dependencies.database, userId)
-      .select(
-        isPostVisibleTo(null, dependencies.clock.getNow()).as('is_public')
-      )
+      .select(listVisibilityColumns(dependencies.clock.getNow()))
       .where('posts.author_id', '=', userId),
     'posts',
     cursor
