@@ -10,7 +10,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useNextPage, type Paging } from '../../hooks/useNextPage';
 import { SPACING } from '../../theme/metrics';
-import { ListCell } from './ListCell';
 import { PagingFooter } from './PagingFooter';
 
 interface CardListProps<Item> extends Pick<
@@ -58,7 +57,6 @@ export function CardList<Item>({
       }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      CellRendererComponent={ListCell}
       ItemSeparatorComponent={CardGap}
       refreshControl={
         <RefreshControl
