@@ -2,7 +2,6 @@
 
 import type { AccountReview } from '@hereabouts/shared';
 import Ban from 'lucide-react-native/icons/ban';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserX from 'lucide-react-native/icons/user-x';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +10,8 @@ import { formatAge, formatDateTime } from '../../helpers/format/formatTime';
 import { isNewAccount } from '../../helpers/moderation/accountStatus';
 import { useClock } from '../../hooks/useClock';
 import { RADII, SPACING } from '../../theme/metrics';
+import { AccountIdentity } from '../common/AccountIdentity';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -52,23 +51,16 @@ export function AccountOverview({ account }: { account: AccountReview }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
-        <Avatar handle={handle} size={56} />
-        <View style={styles.text}>
-          <AppText variant="cardTitle" isCompact adjustsFontSizeToFit>
-            @{handle}
-          </AppText>
-          <AppText variant="secondary" color="secondaryText">
-            Joined {formatAge(account.created_at, clock)}
-          </AppText>
-          {account.role === 'moderator' && (
-            <Badge label="Moderator" icon={ShieldCheck} tone="verified" />
-          )}
-          {isNewAccount(account, clock) && (
+      <AccountIdentity
+        handle={handle}
+        role={account.role}
+        joinDate={formatAge(account.created_at, clock)}
+        badge={
+          isNewAccount(account, clock) && (
             <Badge label="New account" icon={Sparkles} tone="warning" />
-          )}
-        </View>
-      </View>
+          )
+        }
+      />
       {is_banned && (
         <Notice
           icon={Ban}
@@ -102,8 +94,6 @@ export function AccountOverview({ account }: { account: AccountReview }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: 3 },
   totals: { flexDirection: 'row', gap: SPACING.sm },
   total: { flex: 1, padding: 10, borderRadius: RADII.control },
 });

@@ -4,12 +4,9 @@ import type { User } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
+import { AccountIdentity } from '../common/AccountIdentity';
 import { Card } from '../common/Card';
 import { RoundButton } from '../common/RoundButton';
 
@@ -23,37 +20,24 @@ export function IdentityCard({ user, handle }: IdentityCardProps) {
 
   return (
     <Card style={styles.card}>
-      <Avatar handle={handle} size={56} />
-      <View style={styles.text}>
-        <AppText variant="cardTitle" isCompact adjustsFontSizeToFit>
-          @{handle}
-        </AppText>
-        <AppText variant="secondary" color="secondaryText">
-          Joined {format(new Date(user.created_at), 'MMMM yyyy')}
-        </AppText>
-        {user.role === 'moderator' && (
-          <View style={styles.role}>
-            <Badge label="Moderator" icon={ShieldCheck} tone="verified" />
-          </View>
-        )}
-      </View>
-      <RoundButton
-        icon={Pencil}
-        variant="plain"
-        color="primary"
-        accessibilityLabel="Change handle"
-        onPress={() => navigation.navigate('EditHandle')}
+      <AccountIdentity
+        handle={handle}
+        role={user.role}
+        joinDate={format(user.created_at, 'MMMM yyyy')}
+        trailing={
+          <RoundButton
+            icon={Pencil}
+            variant="plain"
+            color="primary"
+            accessibilityLabel="Change handle"
+            onPress={() => navigation.navigate('EditHandle')}
+          />
+        }
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACING.xs,
-  },
-  text: { flex: 1, marginLeft: SPACING.md },
-  role: { alignItems: 'flex-start', marginTop: SPACING.xs },
+  card: { paddingRight: SPACING.xs },
 });
