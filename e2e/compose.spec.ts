@@ -56,7 +56,7 @@ test.describe('a garage sale with a photo', () => {
     const post = await postGarageSale(page);
     await getButton(page, 'Back').click();
 
-    await expect(getCard(page, post)).toContainText(/Unverified.*0\.0 km/);
+    await expect(getCard(page, post)).toContainText(/Unverified.*0\.0\skm/);
   });
 
   test('serves its photo without EXIF', async ({ api, openApp, request }) => {

@@ -32,7 +32,7 @@ export function formatAge(timestamp: string, { now }: Clock): string {
 }
 
 function formatTimeOfDay(date: Date, { is24Hour }: Clock): string {
-  return format(date, is24Hour ? 'HH:mm' : 'h:mm a');
+  return format(date, is24Hour ? 'HH:mm' : 'h:mm\u00A0a');
 }
 
 function formatDay(date: Date, { now }: Clock): string {

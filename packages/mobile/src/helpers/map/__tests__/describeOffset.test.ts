@@ -5,10 +5,10 @@ import { describeOffset } from '../describeOffset';
 
 it.each([
   [10, 0, 'at the park'],
-  [50, 20, '50 m north of the park'],
-  [120, 45, '120 m northeast of the park'],
-  [998, 270, '1.0 km west of the park'],
-  [4_400, 200, '4.4 km south of the park'],
+  [50, 20, '50\u00A0m north of the park'],
+  [120, 45, '120\u00A0m northeast of the park'],
+  [998, 270, '1.0\u00A0km west of the park'],
+  [4_400, 200, '4.4\u00A0km south of the park'],
 ])('describes %i m at %i° as "%s"', (distanceM, bearingDegrees, expected) => {
   const position = offsetPosition(CITY_CENTER, distanceM, bearingDegrees);
 

@@ -20,7 +20,7 @@ it('contains the text, summary, dated times and state, and ends with the link', 
     'By the fountain.',
     '',
     'Tacos · No line',
-    'Mon, Jun 15, 12:00 PM to 2:00 PM',
+    'Mon, Jun 15, 12:00\u00A0PM to 2:00\u00A0PM',
     '',
     'Marked “Verified” on Hereabouts. See the place and the latest news:',
     'https://example.org/p/post-id',
@@ -31,7 +31,7 @@ it.each([
   [
     'lost_pet',
     { last_seen_at: '2026-06-14T13:15:00Z' },
-    'Last seen: Sun, Jun 14, 8:15 AM',
+    'Last seen: Sun, Jun 14, 8:15\u00A0AM',
   ],
   ['lost_pet', { contact_text: '555-0142' }, 'Contact: 555-0142'],
   ['deal', { coupon_code: 'BEAN' }, 'Code: BEAN'],
@@ -41,7 +41,7 @@ it.each([
 
 it('includes the date of ends_at when it is on another day', () => {
   expect(listLines({ ends_at: '2026-06-16T14:00:00Z' })).toContain(
-    'Mon, Jun 15, 12:00 PM to Tue, Jun 16, 9:00 AM'
+    'Mon, Jun 15, 12:00\u00A0PM to Tue, Jun 16, 9:00\u00A0AM'
   );
 });
 
