@@ -35,8 +35,8 @@ export function App({ deviceServices }: { deviceServices: DeviceServices }) {
               <SessionProvider initialSession={startup.session}>
                 <RealtimeProvider>
                   <LocationProvider>
-                    <SearchAreaProvider>
-                      <FeedFilterProvider>
+                    <FeedFilterProvider>
+                      <SearchAreaProvider>
                         <GestureHandlerRootView>
                           <SafeAreaProvider>
                             <KeyboardProvider>
@@ -44,8 +44,8 @@ export function App({ deviceServices }: { deviceServices: DeviceServices }) {
                             </KeyboardProvider>
                           </SafeAreaProvider>
                         </GestureHandlerRootView>
-                      </FeedFilterProvider>
-                    </SearchAreaProvider>
+                      </SearchAreaProvider>
+                    </FeedFilterProvider>
                   </LocationProvider>
                 </RealtimeProvider>
               </SessionProvider>

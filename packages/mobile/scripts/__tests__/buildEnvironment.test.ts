@@ -4,7 +4,7 @@ const RELEASE = { isRelease: true };
 const DEBUG = { isRelease: false };
 
 describe('readApiUrl', () => {
-  it('drops surrounding spaces and a trailing slash', () => {
+  it('trims surrounding whitespace and a trailing slash', () => {
     const environment = { HEREABOUTS_API_URL: ' https://api.example.org/ ' };
 
     expect(readApiUrl(environment, RELEASE)).toBe('https://api.example.org');

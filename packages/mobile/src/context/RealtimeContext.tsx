@@ -1,10 +1,12 @@
 // Context for the socket, which is connected while online and in the foreground.
 
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { createRequiredContext } from './createRequiredContext';
 import { useIsForeground, useIsOnline } from './useAppStatus';
 import { QUERY_KEYS } from '../services/api/queryKeys';
+import { socketStatusStore } from '../services/network';
 import {
   createRealtimeClient,
   type RealtimeClient,
@@ -29,7 +31,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
-  const [isConnected, setIsConnected] = useState(false);
+  const isConnected = useStore(socketStatusStore) === 'connected';
   const client = useMemo(
     () => createRealtimeClient(createSocket(token)),
     [createSocket, token]
@@ -38,7 +40,6 @@ export function RealtimeProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!isForeground || !isOnline) return undefined;
     return client.openConnection({
-      onConnectionChange: setIsConnected,
       onMissedEvents: () =>
         void queryClient.invalidateQueries({
           queryKey: [QUERY_KEYS.notifications],

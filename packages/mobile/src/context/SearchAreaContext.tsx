@@ -5,6 +5,7 @@ import type { Position, RadiusKm } from '@hereabouts/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ManualPlace } from '../services/storage/preferences';
 import { createRequiredContext } from './createRequiredContext';
+import { useFeedFilters } from './FeedFilterContext';
 import { useLocation } from './LocationContext';
 import { usePreferences } from './PreferencesContext';
 
@@ -37,6 +38,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const { preferences, updatePreferences } = usePreferences();
   const { manualPlace, radiusKm } = preferences;
   const { center: deviceCenter, fix, updateCenter } = useLocation();
+  const { updateFilters } = useFeedFilters();
   const [mapCenter, setMapCenter] = useState<Position | null>(null);
   const placeCenter = useMemo(
     () => manualPlace && { lat: manualPlace.lat, lng: manualPlace.lng },
@@ -46,40 +48,51 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const center = manualCenter ?? deviceCenter;
   const isManual = manualCenter !== null || (center !== null && !fix);
   const placeName = mapCenter ? null : (manualPlace?.name ?? null);
-  const unnamedCenter = manualCenter ? 'map center' : 'last position';
+  const unnamedCenter = manualCenter ? 'search center' : 'last position';
   const centerName = isManual ? (placeName ?? unnamedCenter) : null;
 
-  const value = useMemo<SearchAreaValue>(
-    () => ({
+  const value = useMemo<SearchAreaValue>(() => {
+    // A City pulse cell would keep the feed in the previous area.
+    const clearCellFilter = () => updateFilters({ cell: null });
+
+    function storeManualPlace(place: ManualPlace | null) {
+      clearCellFilter();
+      setMapCenter(null);
+      updatePreferences({ manualPlace: place, hasPassedLocationGate: true });
+    }
+
+    return {
       center,
       isManual,
       placeName,
       centerName,
       radiusKm,
       areaId: JSON.stringify([isManual && center, radiusKm]),
-      setRadiusKm: newRadiusKm => updatePreferences({ radiusKm: newRadiusKm }),
-      centerOnPlace(place) {
-        setMapCenter(null);
-        updatePreferences({ manualPlace: place, hasPassedLocationGate: true });
+      setRadiusKm(newRadiusKm) {
+        clearCellFilter();
+        updatePreferences({ radiusKm: newRadiusKm });
       },
-      centerOnMapPosition: setMapCenter,
+      centerOnPlace: storeManualPlace,
+      centerOnMapPosition(position) {
+        clearCellFilter();
+        setMapCenter(position);
+      },
       centerOnDevice() {
-        setMapCenter(null);
-        updatePreferences({ manualPlace: null, hasPassedLocationGate: true });
+        storeManualPlace(null);
         updateCenter();
       },
       updateCenter,
-    }),
-    [
-      center,
-      centerName,
-      isManual,
-      placeName,
-      radiusKm,
-      updateCenter,
-      updatePreferences,
-    ]
-  );
+    };
+  }, [
+    center,
+    centerName,
+    isManual,
+    placeName,
+    radiusKm,
+    updateCenter,
+    updateFilters,
+    updatePreferences,
+  ]);
 
   return <SearchAreaContext value={value}>{children}</SearchAreaContext>;
 }

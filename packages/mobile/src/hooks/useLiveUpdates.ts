@@ -9,14 +9,15 @@ import type { SocketEventPayloads } from '../services/deviceServices';
 export const POLLING_INTERVAL_MS = 10_000;
 
 /**
- * Joins `roomIds`; undefined keeps the current rooms. Calls `refetch` after a
- * join or a reconnection, to fetch missed changes.
+ * Joins `roomIds`; undefined keeps the current rooms. Calls `refetch` to fetch missed
+ * changes: after a join, a reconnection, or a return to the screen while disconnected.
  */
 export function useRooms(
   roomIds: string[] | undefined,
   refetch: () => void
 ): void {
-  const { setSubscription } = useRealtime();
+  const { isConnected, setSubscription } = useRealtime();
+  const isFocused = useIsFocused();
   const subscriberId = useId();
   const handleRefetch = useEffectEvent(refetch);
   const roomList = roomIds?.join(' ');
@@ -36,6 +37,14 @@ export function useRooms(
       refetch: () => handleRefetch(),
     });
   }, [roomList, setSubscription, subscriberId]);
+
+  // Polling pauses in an unfocused screen, and resumes only after a whole interval.
+  const handleFocus = useEffectEvent(() => {
+    if (roomList && !isConnected) refetch();
+  });
+  useEffect(() => {
+    if (isFocused) handleFocus();
+  }, [isFocused]);
 }
 
 /** `handler` receives the events of every room that any screen has joined. */

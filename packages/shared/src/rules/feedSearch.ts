@@ -144,7 +144,7 @@ export function sortInFeedOrder<Item extends PostOrPin>(
 
 /** Returns false if "Nearest to you" is empty regardless of the unlisted posts. */
 export function mayHaveNearestPosts(
-  listedPosts: Post[],
+  listedPosts: Pick<Post, 'id'>[],
   search: FeedSearch
 ): boolean {
   return (
@@ -161,7 +161,7 @@ export function mayHaveNearestPosts(
  */
 export function selectNearestPosts(
   allPosts: Post[],
-  listedPosts: Post[],
+  listedPosts: Pick<Post, 'id'>[],
   search: FeedSearch
 ): Post[] {
   if (!mayHaveNearestPosts(listedPosts, search)) return [];

@@ -46,14 +46,21 @@ export function getTabWindow(
   }
 }
 
+/** Returns isInTabWindow for parsed times, which is faster over many posts. */
+export function createTabWindowFilter(tabWindow: TabWindow) {
+  const startsAtOrAfterMs = tabWindow.startsAtOrAfter?.getTime() ?? -Infinity;
+  const startsBeforeMs = tabWindow.startsBefore.getTime();
+  const endsAfterMs = tabWindow.endsAfter.getTime();
+  return (startTimeMs: number, endTimeMs: number): boolean =>
+    startTimeMs >= startsAtOrAfterMs &&
+    startTimeMs < startsBeforeMs &&
+    endTimeMs > endsAfterMs;
+}
+
 export function isInTabWindow(
   post: Pick<Post, 'starts_at' | 'ends_at'>,
-  { startsAtOrAfter, startsBefore, endsAfter }: TabWindow
+  tabWindow: TabWindow
 ): boolean {
-  const startsAt = new Date(post.starts_at);
-  return (
-    (!startsAtOrAfter || startsAt >= startsAtOrAfter) &&
-    startsAt < startsBefore &&
-    new Date(post.ends_at) > endsAfter
-  );
+  const isInWindow = createTabWindowFilter(tabWindow);
+  return isInWindow(Date.parse(post.starts_at), Date.parse(post.ends_at));
 }

@@ -1,4 +1,4 @@
-// The ways to set the search area without typing a town.
+// The "Use my location" and "Choose on the map" rows of the search screens.
 
 import { useNavigation } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';

@@ -1,4 +1,4 @@
-// Says why the device's position is missing, and offers the remedy.
+// A Notice with the location failure, and a retry or a link to the system settings.
 
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { LOCATION_FAILURES } from '../../config/locationFailures';

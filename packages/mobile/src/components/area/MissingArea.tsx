@@ -1,5 +1,5 @@
-// What a tab shows while there is no search area: it waits for the device's
-// position, then offers a manual choice.
+// The fallback while the search center is null: `skeleton`, and after a location
+// failure a link to Place search.
 
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';

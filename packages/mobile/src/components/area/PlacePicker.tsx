@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSearchText } from '../../hooks/area/usePlaces';
 import { SPACING } from '../../theme/metrics';
 import { SearchField } from '../common/SearchField';
 import { PlaceResults } from './PlaceResults';
@@ -24,6 +25,7 @@ export function PlacePicker({
 }: PlacePickerProps) {
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
+  const searchText = useSearchText(text);
 
   return (
     <>
@@ -40,11 +42,11 @@ export function PlacePicker({
           { paddingBottom: insets.bottom + SPACING.lg },
         ]}
       >
-        {text.trim() === '' ? (
+        {searchText === '' ? (
           children
         ) : (
           <PlaceResults
-            text={text}
+            searchText={searchText}
             onSelect={onSelect}
             alternatives={alternatives}
           />

@@ -14,7 +14,7 @@ import { Section } from '../common/Section';
 import { Skeleton } from '../common/Skeleton';
 
 interface PlaceResultsProps {
-  text: string;
+  searchText: string;
   onSelect: (place: Place) => void;
   /** Shown when no place matches. */
   alternatives?: ReactNode;
@@ -46,13 +46,13 @@ export function PlaceSection({ places, onSelect }: PlaceSectionProps) {
 }
 
 export function PlaceResults({
-  text,
+  searchText,
   onSelect,
   alternatives,
 }: PlaceResultsProps) {
-  const query = usePlaceSearch(text);
+  const query = usePlaceSearch(searchText);
 
-  if (!query.data || query.isPaused)
+  if (!query.data)
     return <QueryFallback query={query} skeleton={<Skeleton />} />;
   if (query.data.length === 0) {
     return (

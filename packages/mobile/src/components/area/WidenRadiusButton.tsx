@@ -1,4 +1,4 @@
-// Offers the next larger radius, unless the radius is already the largest.
+// A button that sets the next larger radius. Renders nothing at the largest.
 
 import { RADIUS_OPTIONS_KM } from '@hereabouts/shared';
 import { useDistanceFormat } from '../../context/PreferencesContext';

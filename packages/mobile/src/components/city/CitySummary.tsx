@@ -1,4 +1,4 @@
-// The city's total and legend, or what to do where nothing has been posted.
+// The city's total and legend, or its empty state.
 
 import {
   CITY_RADIUS_M,

@@ -1,4 +1,4 @@
-// What an area without posts offers: following it, and inviting neighbors.
+// The Follow and Invite rows under the feed's empty state.
 
 import { calculateDistanceM } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';

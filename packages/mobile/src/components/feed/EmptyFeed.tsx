@@ -1,4 +1,4 @@
-// What the feed says when no post matches, with the next step.
+// The feed's empty state for the current filters.
 
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';

@@ -48,7 +48,7 @@ export const GroupMarker = memo(
 
     return (
       <ViewMarker
-        // The description names every count and trust state that is drawn.
+        // The description contains every count and trust state that is drawn.
         key={`${description} ${category} ${scale} ${String(isCompact)}`}
         testID={`map-${kind}-${pins[0].id}`}
         accessibilityRole="button"

@@ -1,4 +1,4 @@
-// Offers to move the search area to where the user has panned.
+// The "Search this area" button over the map.
 
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';

@@ -12,7 +12,7 @@ const MIN_OFFSET_M = 15;
 // sin(22.5°): a smaller component lies outside the 45° sector of a direction.
 const MIN_COMPONENT_RATIO = 0.38;
 
-/** "120 m northeast of you" or "at the center of Chicago". */
+/** "120 m northeast of your position" or "at the center of Chicago". */
 export function describeOffset(
   position: Position,
   origin: Position,
@@ -22,16 +22,16 @@ export function describeOffset(
   const distanceM = calculateDistanceM(origin, position);
   if (distanceM < MIN_OFFSET_M) return `at ${originName}`;
 
-  const nameComponent = (target: Position, name: string) =>
+  const formatComponent = (target: Position, name: string) =>
     calculateDistanceM(origin, target) > MIN_COMPONENT_RATIO * distanceM
       ? name
       : '';
   const direction =
-    nameComponent(
+    formatComponent(
       { ...origin, lat: position.lat },
       position.lat > origin.lat ? 'north' : 'south'
     ) +
-    nameComponent(
+    formatComponent(
       { ...origin, lng: position.lng },
       wrapLongitude(position.lng - origin.lng) > 0 ? 'east' : 'west'
     );

@@ -18,9 +18,12 @@ export function describeTrustMix(pins: MapPin[]): string {
 
 export function describeGroup({ kind, pins }: PinGroup): string {
   const [{ category, state }] = pins;
+  // A MapPin has no `details`, so its `report_type` is unknown.
+  const kindLabel =
+    category === 'lost_pet' ? 'Lost or found pet' : POST_KINDS[category].label;
   const description =
     pins.length === 1
-      ? `${POST_KINDS[category].label}, ${POST_STATES[state].label}`
+      ? `${kindLabel}, ${POST_STATES[state].label}`
       : `${formatCount(pins.length, 'post')}: ${describeTrustMix(pins)}`;
   return kind === 'area' ? `Approx. area, ${description}` : description;
 }

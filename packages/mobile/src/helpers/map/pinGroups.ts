@@ -1,4 +1,4 @@
-// The posts that one marker stands for.
+// PinGroup, the posts of one marker, and functions that build and compare groups.
 
 import {
   calculateDistanceM,

@@ -2,24 +2,17 @@
 
 import type { Place } from '@hereabouts/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useLocateUser } from './useLocateUser';
 
 export function useAreaSelection() {
   const navigation = useNavigation();
   const { centerOnPlace } = useSearchArea();
-  const { updateFilters } = useFeedFilters();
-
-  function closeScreen() {
-    updateFilters({ cell: null });
-    navigation.goBack();
-  }
 
   function selectPlace(place: Place) {
-    closeScreen();
+    navigation.goBack();
     centerOnPlace(place);
   }
 
-  return { selectPlace, ...useLocateUser(closeScreen) };
+  return { selectPlace, ...useLocateUser(() => navigation.goBack()) };
 }

@@ -5,6 +5,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useSession } from '../../context/SessionContext';
+import { useIsOnline } from '../../context/useAppStatus';
 import { reverseGeocode, searchPlaces } from '../../services/api/places';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
 import {
@@ -14,16 +15,22 @@ import {
 } from '../../services/storage/savedPlace';
 import { useDebouncedValue } from '../useDebouncedValue';
 
-export const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 
-export function usePlaceSearch(text: string) {
+/** Returns the normalized and debounced `text` of a search field. */
+export function useSearchText(text: string): string {
+  return useDebouncedValue(normalizeText(text), SEARCH_DEBOUNCE_MS);
+}
+
+export function usePlaceSearch(searchText: string) {
   const origin = useSearchArea().center ?? undefined;
-  const query = useDebouncedValue(normalizeText(text), SEARCH_DEBOUNCE_MS);
+  const isOnline = useIsOnline();
 
   return useQuery({
-    queryKey: [QUERY_KEYS.places, query, origin],
-    queryFn: query ? () => searchPlaces(query, origin) : skipToken,
-    placeholderData: query ? keepPreviousData : undefined,
+    queryKey: [QUERY_KEYS.places, searchText, origin],
+    queryFn: () => searchPlaces(searchText, origin),
+    // Offline, no response would replace the places of the previous text.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }
 

@@ -7,11 +7,19 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useReducer } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 import { useSearchArea } from '../../context/SearchAreaContext';
+import { useSession } from '../../context/SessionContext';
 import {
   useForegroundTimeMs,
   useIsForeground,
+  useIsOnline,
 } from '../../context/useAppStatus';
 import {
   applyCardOrder,
@@ -21,13 +29,10 @@ import {
   reduceCardOrder,
   type CardList,
 } from '../../helpers/post/cardOrder';
-import {
-  selectCards,
-  selectNearestPostIds,
-  selectSavedAtMs,
-} from '../../services/stores/postLists';
+import { createFeedSelector } from '../../services/stores/postLists';
 import { getFeedQueryOptions } from '../../services/stores/postQueries';
 import { usePostSelector } from '../post/usePostSelector';
+import { useSavedAtMs } from '../post/useSavedAtMs';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { useQueuedFetch } from '../useQueuedFetch';
@@ -67,8 +72,19 @@ function useNearestRefetch(
   }, [fetchedAtMs, isEnabled]);
 }
 
+/** Unlike useIsFocused, stays true while another screen is open over the tab. */
+function useIsTabSelected(): boolean {
+  const routeKey = useRoute().key;
+  return useNavigationState(
+    ({ type, routes, index }) =>
+      type !== 'tab' || routes[index]?.key === routeKey
+  );
+}
+
 export function useFeed(overrides?: SearchOverrides) {
   const { updateCenter } = useSearchArea();
+  const userId = useSession().user?.id ?? null;
+  const isTabSelected = useIsTabSelected();
   const { search, searchId, follows } = usePostSearch(overrides);
   const query = useInfiniteQuery({
     ...getFeedQueryOptions(search, searchId),
@@ -85,15 +101,19 @@ export function useFeed(overrides?: SearchOverrides) {
     return search.center ? query.refetch() : Promise.resolve();
   });
 
-  const { cards, nearestPostIds } = usePostSelector((state, now) => ({
-    cards: selectCards(state, search, follows, now),
-    // Only a response proves that the area is sparse. Saved posts need no proof.
-    nearestPostIds: selectNearestPostIds(state, search, now).filter(
-      postId =>
-        firstPage?.hasNearestPosts ??
-        state.entries.get(postId)?.status === 'saved'
-    ),
-  }));
+  // Only a response proves that the area is sparse. Offline and at startup, the
+  // saved posts need no proof.
+  const isOnline = useIsOnline();
+  const [initialSearchId] = useState(searchId);
+  const hasNearestPosts =
+    firstPage?.hasNearestPosts ?? (!isOnline || searchId === initialSearchId);
+  const selectFeed = useMemo(
+    () => createFeedSelector(search, follows, userId, hasNearestPosts),
+    [follows, hasNearestPosts, search, userId]
+  );
+  const { cards, nearestPostIds } = usePostSelector(selectFeed, {
+    isEnabled: isTabSelected,
+  });
   useNearestRefetch(
     firstPage !== undefined &&
       !query.isPlaceholderData &&
@@ -106,12 +126,7 @@ export function useFeed(overrides?: SearchOverrides) {
   );
 
   // Cards are sorted when the user arrives or refreshes, and by the first response
-  // after that. A screen opened over the tab does not count as leaving it.
-  const routeKey = useRoute().key;
-  const isTabSelected = useNavigationState(
-    ({ type, routes, index }) =>
-      type !== 'tab' || routes[index]?.key === routeKey
-  );
+  // after that.
   const hasResponse = query.dataUpdatedAt >= useForegroundTimeMs();
   const list = {
     sortId: hashKey([searchId, isTabSelected, hasResponse, isRefreshing]),
@@ -119,11 +134,10 @@ export function useFeed(overrides?: SearchOverrides) {
     endKey: query.data?.pages.at(-1)?.end?.sortKey ?? null,
   };
   const { postIds, pendingCards, sortCards } = useCardOrder(list);
-  const savedAtMs = usePostSelector(state =>
-    selectSavedAtMs(state, [
-      ...listLoadedCards(list).map(card => card.id),
-      ...nearestPostIds,
-    ])
+  const savedAtMs = useSavedAtMs(
+    query,
+    [...listLoadedCards(list).map(card => card.id), ...nearestPostIds],
+    { isEnabled: isTabSelected }
   );
 
   return {

@@ -2,6 +2,7 @@
 
 import type { Follow, SearchTab } from '@hereabouts/shared';
 import { hashKey, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import {
   useFeedFilters,
@@ -13,6 +14,7 @@ import { followsQueryOptions } from '../../services/stores/postQueries';
 import { usePostSelector } from '../post/usePostSelector';
 
 export interface ActiveSearch {
+  /** Keeps its reference between renders, as `follows` does. */
   search: PostSearch;
   /** Identifies the search as the user sees it, so it stays the same while they walk. */
   searchId: string;
@@ -24,9 +26,11 @@ export interface SearchOverrides extends Partial<Omit<FeedFilters, 'tab'>> {
   searchText?: string;
 }
 
+const NO_FOLLOWS: Follow[] = [];
+
 /** `overrides` replace the shared filters. `cell` applies only as an override. */
 export function usePostSearch(overrides: SearchOverrides = {}): ActiveSearch {
-  const { getTimeZone } = useDeviceServices();
+  const timeZone = useDeviceServices().getTimeZone();
   const { center, radiusKm, areaId } = useSearchArea();
   const { tab, category, isFollowedOnly } = {
     ...useFeedFilters().filters,
@@ -38,17 +42,31 @@ export function usePostSearch(overrides: SearchOverrides = {}): ActiveSearch {
   // A tab of calendar days becomes another search at midnight.
   const day = usePostSelector((_state, now) => tab !== 'now' && now.getDate());
 
-  return {
-    search: {
+  const search = useMemo(
+    () => ({
       center,
       radius_km: radiusKm,
       tab,
-      time_zone: getTimeZone(),
+      time_zone: timeZone,
       category: category ?? undefined,
       q: searchText,
       followed: isFollowedOnly || undefined,
       h3_cell: cell ?? undefined,
-    },
+    }),
+    [
+      category,
+      cell,
+      center,
+      isFollowedOnly,
+      radiusKm,
+      searchText,
+      tab,
+      timeZone,
+    ]
+  );
+
+  return {
+    search,
     searchId: hashKey([
       areaId,
       tab,
@@ -58,6 +76,6 @@ export function usePostSearch(overrides: SearchOverrides = {}): ActiveSearch {
       cell,
       searchText,
     ]),
-    follows: follows ?? [],
+    follows: follows ?? NO_FOLLOWS,
   };
 }

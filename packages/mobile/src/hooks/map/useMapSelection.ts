@@ -2,6 +2,7 @@
 // map was opened on, and whether the sheet is expanded.
 
 import type { MapPin } from '@hereabouts/shared';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useReducer } from 'react';
 import { arePinsEqual } from '../../helpers/map/pinGroups';
 import { selectLivePosts } from '../../services/stores/postLists';
@@ -59,7 +60,7 @@ export function useMapSelection(areaPins: MapPin[], searchId: string) {
       linkedPostId
         ? selectLivePosts(state, now).filter(pin => pin.id === linkedPostId)
         : [],
-    arePinsEqual
+    { isEqual: arePinsEqual, isEnabled: useIsFocused() }
   );
 
   const pins = useMemo(

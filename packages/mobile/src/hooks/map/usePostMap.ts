@@ -1,6 +1,6 @@
 // The state and actions of the Map tab: pins, selection, sheet and camera.
 
-import { sortInFeedOrder, type MapPin } from '@hereabouts/shared';
+import { sortInFeedOrder } from '@hereabouts/shared';
 import {
   useIsFocused,
   useNavigation,
@@ -15,7 +15,6 @@ import {
   useState,
 } from 'react';
 import type { MapPressEvent } from 'react-native-maps';
-import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
   getPostRegion,
@@ -30,11 +29,12 @@ import {
   type PinGroup,
 } from '../../helpers/map/pinGroups';
 import type { TabScreenProps } from '../../navigation/types';
-import { selectPins, selectSavedAtMs } from '../../services/stores/postLists';
+import { createPinSelector } from '../../services/stores/postLists';
 import { getMapQueryOptions } from '../../services/stores/postQueries';
 import { useLocateUser } from '../area/useLocateUser';
 import { usePostSearch } from '../feed/usePostSearch';
 import { usePostSelector } from '../post/usePostSelector';
+import { useSavedAtMs } from '../post/useSavedAtMs';
 import { useBackButton } from '../useBackButton';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { useMapCamera } from './useMapCamera';
@@ -54,16 +54,16 @@ function useMapPins() {
   useRooms(isFocused ? query.data?.roomIds : [], () => void query.refetch());
 
   const maxDistanceM = query.data?.maxDistanceM ?? null;
-  const areaPins = usePostSelector<MapPin[]>(
-    (state, now) => selectPins(state, search, follows, now, maxDistanceM),
-    arePinsEqual
+  const selectPins = useMemo(
+    () => createPinSelector(search, follows, maxDistanceM),
+    [follows, maxDistanceM, search]
   );
-  const savedAtMs = usePostSelector(state =>
-    selectSavedAtMs(
-      state,
-      areaPins.map(pin => pin.id)
-    )
-  );
+  const areaPins = usePostSelector(selectPins, {
+    isEqual: arePinsEqual,
+    isEnabled: isFocused,
+  });
+  const pinIds = useMemo(() => areaPins.map(pin => pin.id), [areaPins]);
+  const savedAtMs = useSavedAtMs(query, pinIds, { isEnabled: isFocused });
 
   return {
     query,
@@ -78,7 +78,6 @@ export function usePostMap() {
   const navigation = useNavigation<MapScreenProps['navigation']>();
   const linkedPostId = useRoute<MapScreenProps['route']>().params?.postId;
   const { center, radiusKm } = useSearchArea();
-  const { updateFilters } = useFeedFilters();
   const [hasTriedLocating, setHasTriedLocating] = useState(false);
 
   const { searchId, ...area } = useMapPins();
@@ -92,12 +91,7 @@ export function usePostMap() {
   );
   const camera = useMapCamera(defaultRegion);
   const { resetCamera, centerOnGroup, zoomToGroup } = camera;
-  // A City pulse cell would keep the feed in the previous area.
-  const clearCellFilter = () => updateFilters({ cell: null });
-  const { locateUser, isLocating } = useLocateUser(() => {
-    clearCellFilter();
-    resetCamera();
-  });
+  const { locateUser, isLocating } = useLocateUser(resetCamera);
 
   // Stable, so that the memoized markers do not render again.
   const openGroup = useCallback(
@@ -126,11 +120,6 @@ export function usePostMap() {
     showSummary();
     setHasTriedLocating(true);
     locateUser();
-  }
-
-  function searchVisibleArea() {
-    clearCellFilter();
-    camera.centerSearchOnCamera();
   }
 
   /** A Circle has no press event, so a press on the map selects the area under it. */
@@ -181,7 +170,7 @@ export function usePostMap() {
     openGroup,
     showSummary,
     returnToUser,
-    searchVisibleArea,
+    searchVisibleArea: camera.centerSearchOnCamera,
   };
 }
 

@@ -4,10 +4,7 @@ import { MINUTE_MS, type Post } from '@hereabouts/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { RequestError } from '../../helpers/errors/RequestError';
-import {
-  groupByStartDay,
-  selectSavedAtMs,
-} from '../../services/stores/postLists';
+import { groupByStartDay } from '../../services/stores/postLists';
 import { getPostQueryOptions } from '../../services/stores/postQueries';
 import {
   isPostRemoved,
@@ -17,6 +14,7 @@ import {
 } from '../../services/stores/postStore';
 import { usePollingInterval, useRooms } from '../useLiveUpdates';
 import { usePostSelector } from './usePostSelector';
+import { useSavedAtMs } from './useSavedAtMs';
 
 const NOT_FOUND_ERROR = new RequestError({
   code: 'not_found',
@@ -34,13 +32,12 @@ export function usePostIdsByStartDay(postIds: string[]) {
 /** Loads the post and joins its room. */
 export function usePost(postId: string) {
   const post = useStoredPost(postId);
-  const { isRemoved, roomIds, savedAtMs } = usePostSelector(state => {
+  const { isRemoved, roomIds } = usePostSelector(state => {
     const fields = state.entries.get(postId)?.fields;
     return {
       isRemoved: isPostRemoved(state, postId),
       // A removed post keeps `room_id`, to receive the event that restores it.
       roomIds: fields && isWholePost(fields) ? [fields.room_id] : undefined,
-      savedAtMs: selectSavedAtMs(state, [postId]),
     };
   });
   const query = useQuery({
@@ -48,6 +45,7 @@ export function usePost(postId: string) {
     refetchInterval: usePollingInterval() || (!roomIds && MINUTE_MS),
   });
   useRooms(roomIds, () => void query.refetch());
+  const savedAtMs = useSavedAtMs(query, [postId]);
 
   const isNotFound = !post && (isRemoved || query.data === false);
   const error = isNotFound ? NOT_FOUND_ERROR : query.error;

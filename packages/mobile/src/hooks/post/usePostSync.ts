@@ -1,7 +1,8 @@
 // Connects the post store to the socket and to storage. Mounted once, for all screens.
 
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { usePreferences } from '../../context/PreferencesContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { useIsForeground, useIsOnline } from '../../context/useAppStatus';
 import {
@@ -13,7 +14,7 @@ import {
 import { savePosts } from '../../services/storage/savedPosts';
 import { subscribeToClock } from '../../services/stores/clock';
 import { evictPosts } from '../../services/stores/evictPosts';
-import { markPostsSaved, postStore } from '../../services/stores/postStore';
+import { markPostsStale, postStore } from '../../services/stores/postStore';
 import { useSocketEvent } from '../useLiveUpdates';
 
 const SAVE_INTERVAL_MS = 5_000;
@@ -21,6 +22,7 @@ const SAVE_INTERVAL_MS = 5_000;
 export function usePostSync(): void {
   const queryClient = useQueryClient();
   const { center } = useSearchArea();
+  const { manualPlace } = usePreferences().preferences;
   const isForeground = useIsForeground();
   const isActive = useIsOnline() && isForeground;
 
@@ -30,8 +32,11 @@ export function usePostSync(): void {
   useSocketEvent('post:state', applyStateEvent);
   useSocketEvent('post:removed', applyRemovalEvent);
 
-  // Also runs on activation, because a response can arrive while the app is inactive.
-  useEffect(markPostsSaved, [isActive]);
+  useEffect(() => {
+    if (!isActive) markPostsStale();
+  }, [isActive]);
+  // A layout effect, so that it precedes the requests for the new place.
+  useLayoutEffect(markPostsStale, [manualPlace]);
 
   const evictAndSavePosts = useEffectEvent(() => {
     evictPosts(queryClient, center);

@@ -24,6 +24,8 @@ import { usePrecisePosition } from '../area/usePrecisePosition';
 interface Vote {
   post: Post;
   kind: VoteKind;
+  /** Starts at the tap, so that the position timeouts of queued votes overlap. */
+  positionRead: Promise<Position | null>;
 }
 
 const VOTE_MUTATION_KEY = ['vote'];
@@ -75,11 +77,11 @@ export function useVote(onVoted?: (post: Post) => void) {
     // Serializes the mutations, so that the server stores votes in tap order.
     scope: { id: 'vote' },
     async mutationFn(vote: Vote) {
-      const position = await readPosition();
+      const position = await vote.positionRead;
       if (position) await castVote(vote, position);
     },
   });
 
   return (post: Post, kind: VoteKind) =>
-    runAsMember(() => mutate({ post, kind }));
+    runAsMember(() => mutate({ post, kind, positionRead: readPosition() }));
 }

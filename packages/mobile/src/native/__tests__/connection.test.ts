@@ -1,7 +1,9 @@
+import { InMemorySocketServer } from '@hereabouts/dev/standIns/inMemorySocketServer';
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { watchReachability } from '../../services/network';
+import { createRealtimeClient } from '../../services/realtime/realtimeClient';
 import { watchConnection } from '../connection';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -76,4 +78,60 @@ it('stops polling when the connection is lost', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(reportedStates).toEqual([true, false]);
+});
+
+describe('with a connected socket', () => {
+  let socket;
+  let closeConnection;
+
+  beforeEach(async () => {
+    await emitNetworkState({ isConnected: true });
+    socket = new InMemorySocketServer().createSocket(null);
+    closeConnection = createRealtimeClient(socket).openConnection({
+      onMissedEvents: jest.fn(),
+    });
+    server.resetHistory();
+    onHealthCheck().networkError();
+  });
+
+  afterEach(() => closeConnection());
+
+  it('sends no /health request in 10 minutes', async () => {
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(server.history.head).toEqual([]);
+  });
+
+  it('reports offline at once after a change to a network that blocks /health', async () => {
+    await emitNetworkState({ isConnected: true });
+
+    expect(reportedStates).toEqual([true, false]);
+  });
+
+  it('reports offline at once after a ping timeout', async () => {
+    socket.dropConnection('ping timeout');
+
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(reportedStates).toEqual([true, false]);
+  });
+
+  it('reports offline within 60 s after the server stops', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+    socket.dropConnection('transport close');
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(reportedStates).toEqual([true, false]);
+  });
+
+  it('sends no /health request during a server restart of 5 s', async () => {
+    socket.dropConnection('transport close');
+    await jest.advanceTimersByTimeAsync(5_000);
+    socket.connect();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(server.history.head).toEqual([]);
+  });
 });

@@ -67,7 +67,7 @@ describe('from the location gate', () => {
     ).toBeDisabled();
   });
 
-  it('offers the map when no town matches the text', async () => {
+  it('shows "Choose on the map" when no town matches the text', async () => {
     api.onGet('/places').reply(200, { places: [] });
 
     await typeText('Town or city', 'Montmartre');

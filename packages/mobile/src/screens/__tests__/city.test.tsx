@@ -117,7 +117,7 @@ describe('the pulse', () => {
     expect(screen.queryByTestId('city-pulse')).toBeNull();
   });
 
-  it('plays on two cells at once', async () => {
+  it('plays on two cells concurrently', async () => {
     await openCity([]);
     await publishCell(createCell(1));
 

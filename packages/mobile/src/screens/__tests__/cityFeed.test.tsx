@@ -107,7 +107,17 @@ describe('pressing a cell', () => {
     expect(screen.queryByText('Area from City pulse')).toBeNull();
   });
 
-  it('opens its feed when Android sends the press to its pulse', async () => {
+  it('sets a filter that a new radius clears', async () => {
+    await openCity([createCell(1)]);
+    await pressFeature();
+
+    await pressControl('Radius, 3 km');
+    await pressControl(/10 km/, 'radio');
+
+    expect(getFeedParams().h3_cell).toBeUndefined();
+  });
+
+  it('opens the cell’s feed when Android sends the press to the pulse marker', async () => {
     await openCity([]);
     await publishCell(createCell(1));
 

@@ -80,7 +80,7 @@ describe('picking photos', () => {
     expect(listUploadIds()).toHaveLength(1);
   });
 
-  it('offers the system settings when the permission is denied', async () => {
+  it('prompts for the system settings when the permission is denied', async () => {
     device.photos.pickPhotos.mockResolvedValue({ status: 'permission_denied' });
     await startPost();
 

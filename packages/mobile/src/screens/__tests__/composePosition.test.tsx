@@ -241,7 +241,7 @@ describe('duplicate suggestions', () => {
     expect(await readStoredDraftJson()).toContain('Half-price espresso');
   });
 
-  it('offers no confirmation of the user’s own post', async () => {
+  it('omit the Confirm button for the user’s own post', async () => {
     await startPost('Deal', { user: createUser({ id: post.author.id }) });
 
     expect(screen.getByText('You posted this')).toBeVisible();

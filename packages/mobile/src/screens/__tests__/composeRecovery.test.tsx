@@ -77,7 +77,7 @@ describe('after a lost response', () => {
     expect(await readStoredDraftJson()).toBeNull();
   });
 
-  it('offers to apply later edits to the stored post', async () => {
+  it('prompts to apply later edits to the stored post', async () => {
     await typeText('Title', 'Free espresso');
     await setOnline(true);
 
@@ -87,7 +87,7 @@ describe('after a lost response', () => {
     expect(listStoredTitles()).toEqual(['Free espresso']);
   });
 
-  it('offers no edit after a change that PATCH cannot apply', async () => {
+  it('omits the edit option after a change that PATCH cannot apply', async () => {
     await pressControl('Sensitive location', 'switch');
     await setOnline(true);
 
@@ -97,7 +97,7 @@ describe('after a lost response', () => {
     expect(screen.queryByText('Update that post')).toBeNull();
   });
 
-  it('offers a new post when the stored one has ended', async () => {
+  it('prompts for a new post when the stored one has ended', async () => {
     for (const post of storedPosts.values()) post.state = 'expired';
     await setOnline(true);
 

@@ -60,7 +60,7 @@ describe('deleting the account', () => {
     }
   );
 
-  it('finishes when the server accepts it', async () => {
+  it('completes when the server accepts the request', async () => {
     api.onPost('/me/deletion', { confirmation: 'DELETE' }).reply(202);
 
     await requestDeletion();

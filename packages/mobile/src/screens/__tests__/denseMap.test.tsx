@@ -4,14 +4,18 @@ import { publishEvent } from '../../__tests__/support/liveFeed';
 import {
   createDensePins,
   createMapResponse,
+  createPin,
 } from '../../__tests__/support/mapFactories';
 import {
   advanceTime,
   api,
   device,
   moveDevice,
+  pressControl,
+  withholdResponse,
 } from '../../__tests__/support/testApp';
 import { openMap, reportRegion } from '../../__tests__/support/testMap';
+import * as postLists from '../../services/stores/postLists';
 
 describe('with 2,000 posts', () => {
   let Marker;
@@ -83,5 +87,60 @@ describe('with 2,000 posts', () => {
     await moveDevice(offsetNorth(CITY_CENTER, 20));
 
     expect(listRenderedFeatures()).toEqual(['user-dot']);
+  });
+});
+
+describe('the pin selector', () => {
+  const pin = createPin();
+  const { createPinSelector } = postLists;
+  const selectPins = jest.fn();
+
+  function publishVote() {
+    return publishEvent('post:state', {
+      post_id: pin.id,
+      revision: 1,
+      state: 'verified',
+    });
+  }
+
+  beforeEach(async () => {
+    jest
+      .spyOn(postLists, 'createPinSelector')
+      .mockImplementation((...parameters) =>
+        selectPins.mockImplementation(createPinSelector(...parameters))
+      );
+    api.onGet('/map').reply(200, createMapResponse([pin]));
+    await openMap();
+    selectPins.mockClear();
+  });
+
+  afterEach(() => postLists.createPinSelector.mockRestore());
+
+  it('runs once for a vote that re-renders the map', async () => {
+    await publishVote();
+
+    expect(selectPins).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not run for a vote or a clock tick while the Feed tab is focused', async () => {
+    await pressControl(/^Feed/);
+    selectPins.mockClear();
+
+    await publishVote();
+    await advanceTime(5_000);
+
+    expect(selectPins).toHaveBeenCalledTimes(0);
+  });
+
+  it('applies a vote from while the Map tab was unfocused, before any response', async () => {
+    await pressControl(/^Feed/);
+    await publishVote();
+    api.onGet('/map').reply(withholdResponse);
+
+    await pressControl(/^Map/);
+
+    expect(screen.getByTestId(`map-pin-${pin.id}`)).toHaveAccessibleName(
+      /Verified/
+    );
   });
 });

@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
 } from '../../__tests__/support/testApp';
+import { openMap, servePosts } from '../../__tests__/support/testMap';
 
 const post = createPost({ position: offsetNorth(CITY_CENTER, 2_400) });
 
@@ -46,4 +47,12 @@ it('shows the range of a rejected vote in miles', async () => {
   expect(
     screen.getByText('You’re 1.5 mi away. Get within 1.2 mi.')
   ).toBeOnTheScreen();
+});
+
+it('shows the radius of the map summary in miles', async () => {
+  servePosts([post]);
+
+  await openMap({ preferences: { distanceUnit: 'mi' } });
+
+  expect(screen.getByText('1 post within 1.9 mi')).toBeOnTheScreen();
 });

@@ -75,7 +75,7 @@ describe('the connection', () => {
     expect(urls).not.toContain('/me');
   });
 
-  it('drops a post that was removed while the socket was down', async () => {
+  it('omits a post that was removed while the socket was disconnected', async () => {
     await triggerEvent(() => socketServer.stop());
     respondWithPosts([secondPost]);
     await triggerEvent(() => socketServer.restart());
@@ -85,7 +85,7 @@ describe('the connection', () => {
     expect(listTitles()).toEqual(['Second post']);
   });
 
-  it('rejoins its rooms after a reconnect', async () => {
+  it('rejoins the feed’s rooms after a reconnection', async () => {
     await triggerEvent(() => socketServer.stop());
     await triggerEvent(() => socketServer.restart());
 

@@ -50,7 +50,7 @@ describe('the vote buttons of a post 2.5 km away', () => {
 
   beforeEach(() => renderFeed({ posts: [post] }));
 
-  it('are marked as out of range', () => {
+  it('have the "Out of range" hint', () => {
     expect(screen.getAllByHintText('Out of range')).toHaveLength(2);
   });
 
@@ -64,7 +64,7 @@ describe('the vote buttons of a post 2.5 km away', () => {
     expect(screen.getByText('Too far to verify')).toBeOnTheScreen();
   });
 
-  it('lose the mark when the device moves 1 km closer', async () => {
+  it('have no "Out of range" hint after the device moves 1 km closer', async () => {
     await moveDevice(offsetNorth(CITY_CENTER, 1_000));
 
     expect(screen.queryByHintText('Out of range')).toBeNull();
@@ -102,7 +102,7 @@ describe('the empty feed of a town', () => {
     });
   });
 
-  it('shares an invitation that names the town', async () => {
+  it('shares an invitation that contains the town name', async () => {
     await pressControl(/^Invite neighbors/);
 
     expect(device.shareText).toHaveBeenCalledWith(

@@ -55,13 +55,23 @@ describe('paging', () => {
     expect(listRequests('get', '/feed')).toHaveLength(1);
   });
 
-  it('shows no stale-data notice after a failed page', async () => {
+  it('shows no stale-data notice 2 s after a failed page', async () => {
     const respond = deferResponses(api.onGet('/feed'));
     await scrollFeed(2_100);
 
     await respond(500, createErrorBody('internal_error'));
+    await advanceTime(2_000);
 
-    expect(screen.queryByText(/showing last update/)).toBeNull();
+    expect(screen.queryByText(/showing last update/i)).toBeNull();
+  });
+
+  it('shows no stale-data notice after a page has been loading for 2 s', async () => {
+    deferResponses(api.onGet('/feed'));
+    await scrollFeed(2_100);
+
+    await advanceTime(2_000);
+
+    expect(screen.queryByText(/showing last update/i)).toBeNull();
   });
 
   it('loads a failed page on "Load more"', async () => {

@@ -34,7 +34,7 @@ beforeEach(async () => {
 });
 
 describe('live events', () => {
-  it('changes a badge without moving its card', async () => {
+  it('changes a card’s badge without changing its index', async () => {
     await publishEvent(
       'post:state',
       createStateEvent(secondPost, { state: 'verified' })
@@ -70,7 +70,7 @@ describe('live events', () => {
     expect(listTitles()).toEqual(['Edited post', 'Second post']);
   });
 
-  it('drops a post that an edit has moved to another tab', async () => {
+  it('removes a post that an edit has moved to another tab', async () => {
     await publishEvent('post:updated', {
       ...firstPost,
       starts_at: getTimestamp(HOUR_MS),
@@ -80,19 +80,19 @@ describe('live events', () => {
     expect(listTitles()).toEqual(['Second post']);
   });
 
-  it('drops a removed post', async () => {
+  it('removes a card on post:removed', async () => {
     await publishEvent('post:removed', { post_id: firstPost.id, revision: 1 });
 
     expect(listTitles()).toEqual(['Second post']);
   });
 
-  it('does not insert a new post before its pill is pressed', async () => {
+  it('does not insert a new post before "1 new post" is pressed', async () => {
     await publishEvent('post:created', newPost);
 
     expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 
-  it('shows a new post when its pill is pressed', async () => {
+  it('inserts a new post when "1 new post" is pressed', async () => {
     await publishEvent('post:created', newPost);
 
     await pressControl('1 new post');
@@ -234,13 +234,13 @@ describe('“Nearest to you”', () => {
     api.resetHistory();
   });
 
-  it('inserts a closer post from its event', async () => {
+  it('inserts a closer post on post:created', async () => {
     await publishEvent('post:created', closerPost);
 
     expect(listTitles()).toEqual(['Nearest to you', 'Closer post', 'Far post']);
   });
 
-  it('fetches a closer post from outside its rooms within a minute', async () => {
+  it('fetches a closer post from outside the joined rooms within a minute', async () => {
     api
       .onGet('/feed')
       .reply(200, createFeed({ nearest_posts: [closerPost, farPost] }));

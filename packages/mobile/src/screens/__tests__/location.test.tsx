@@ -104,7 +104,7 @@ describe('a manual area', () => {
     expect(getFeedCenter()).toEqual({ lat: 48.14, lng: 11.58 });
   });
 
-  it('shows its chip again after a restart', async () => {
+  it('shows the "Manual area" chip after a restart', async () => {
     await chooseMunich();
 
     await restartApp();

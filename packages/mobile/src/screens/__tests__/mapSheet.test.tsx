@@ -146,7 +146,7 @@ describe('the map’s padding on a screen 514 points high', () => {
     reportHeight(screen.getByTestId('map-screen'), 514);
   });
 
-  it('equals the height of the card plus its handle', async () => {
+  it('is 220 points for a 200-point card and the sheet handle', async () => {
     await pressMarker(PIN_LABEL);
 
     reportHeight(screen.getByTestId(`post-card-${post.id}`), 200);
@@ -154,7 +154,7 @@ describe('the map’s padding on a screen 514 points high', () => {
     expect(screen.getByTestId('post-map').props.mapPadding.bottom).toBe(220);
   });
 
-  it('leaves 88 points uncovered above a 600-point card', async () => {
+  it('reserves 88 points of map above a 600-point card', async () => {
     await pressMarker(PIN_LABEL);
 
     reportHeight(screen.getByTestId(`post-card-${post.id}`), 600);
@@ -162,14 +162,14 @@ describe('the map’s padding on a screen 514 points high', () => {
     expect(getUncoveredHeight()).toBe(88);
   });
 
-  it('leaves 56 points uncovered above the expanded list', async () => {
+  it('reserves 56 points of map above the expanded list', async () => {
     await pressControl(SUMMARY_LABEL);
 
     expect(getUncoveredHeight()).toBe(56);
   });
 });
 
-describe('states', () => {
+describe('the map sheet', () => {
   it('shows progress while the pins load', async () => {
     api.onGet('/map').reply(withholdResponse);
 
@@ -232,7 +232,17 @@ describe('states', () => {
     );
   });
 
-  it('shows the offline state when it has no pins', async () => {
+  it('shows the saved age above a list of colocated posts while offline', async () => {
+    servePosts([post, createPost()]);
+    await openMap();
+    await setOnline(false);
+
+    await pressMarker('2 posts: 2 unverified');
+
+    expect(screen.getByText('Saved just now')).toBeOnTheScreen();
+  });
+
+  it('shows "You’re offline" while offline with no stored pins', async () => {
     servePosts([]);
     await renderApp();
     await setOnline(false);

@@ -89,7 +89,7 @@ describe('a queue item', () => {
       ['Dismiss', 'Hide'],
     ],
   ])(
-    'offers the applicable actions when it %s',
+    'shows the applicable actions when it %s',
     async (_description, fields, expectedLabels) => {
       await openQueue(createQueueItem(fields));
 
@@ -97,7 +97,7 @@ describe('a queue item', () => {
     }
   );
 
-  it('offers Restore in the Hidden tab when hidden_by is moderator', async () => {
+  it('shows Restore in the Hidden tab when hidden_by is moderator', async () => {
     await openQueue(createQueueItem({ hidden_by: 'moderator' }), 'hidden');
 
     await pressControl('Hidden', 'tab');

@@ -180,7 +180,7 @@ describe('a notification about the open thread', () => {
 });
 
 describe('a pressed system notification', () => {
-  it('opens its thread', async () => {
+  it('opens the target thread', async () => {
     await renderApp();
 
     await pressNotification(answerNotification);
@@ -188,7 +188,7 @@ describe('a pressed system notification', () => {
     expect(listRequests('get', '/questions/question-1')).toHaveLength(1);
   });
 
-  it('opens its post when it launched the app', async () => {
+  it('opens the target post at app launch', async () => {
     device.notifications.subscribeToPresses.mockImplementation(listener => {
       listener(notification);
       return jest.fn();

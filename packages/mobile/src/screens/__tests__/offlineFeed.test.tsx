@@ -17,6 +17,10 @@ import {
   secondPost,
 } from '../../__tests__/support/liveFeed';
 import {
+  createMapResponse,
+  createPin,
+} from '../../__tests__/support/mapFactories';
+import {
   api,
   device,
   moveDevice,
@@ -191,6 +195,17 @@ describe('saved cards', () => {
     await pressControl(/^Map/);
 
     expect(screen.getByTestId(`map-pin-${secondPost.id}`)).toBeOnTheScreen();
+  });
+
+  it('include a pin whose card never loaded', async () => {
+    const pin = createPin();
+    api.onGet('/map').reply(200, createMapResponse([pin]));
+    await pressControl(/^Map/);
+    await restartOffline();
+
+    await pressControl(/^Map/);
+
+    expect(screen.getByTestId(`map-pin-${pin.id}`)).toBeOnTheScreen();
   });
 
   it('are loaded from the storage format of version 1.0', async () => {

@@ -60,7 +60,7 @@ describe('own posts', () => {
 });
 
 describe('an own answer', () => {
-  it('opens its thread', async () => {
+  it('opens the question’s thread', async () => {
     const answer = createOwnAnswer();
     await openAnswers(answer);
 
@@ -154,7 +154,7 @@ describe('account states', () => {
     expect(screen.getByLabelText('Handle')).toBeOnTheScreen();
   });
 
-  it('offers deletion to an account without a handle', async () => {
+  it('shows the deletion link for an account without a handle', async () => {
     await openProfile({ user: createUser({ handle: null }) });
 
     await pressControl('Delete my data');
@@ -162,7 +162,7 @@ describe('account states', () => {
     expect(screen.getByText('Request deletion')).toBeOnTheScreen();
   });
 
-  it('offers sign-in to a signed-out user', async () => {
+  it('shows "Sign in" to a signed-out user', async () => {
     await openProfile({ user: null });
 
     await pressControl('Sign in');

@@ -44,7 +44,7 @@ describe('the list', () => {
     expect(screen.getByText('Get closer to answer')).toBeOnTheScreen();
   });
 
-  it('still shows its questions after a 300 m move while offline', async () => {
+  it('shows the cached questions after a 300 m move while offline', async () => {
     await openPulse();
     await setOnline(false);
 
@@ -76,7 +76,7 @@ describe('reading a thread', () => {
     expect(screen.getByText(answer.text)).toBeOnTheScreen();
   });
 
-  it('drops a removed answer', async () => {
+  it('removes an answer on answer:removed', async () => {
     respondWithThread({ answers: [answer] });
     await openThread();
 

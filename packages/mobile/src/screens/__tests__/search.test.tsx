@@ -88,6 +88,16 @@ it('lists the matching stored posts while offline', async () => {
   expect(listTitles()).toEqual(['Second post']);
 });
 
+it('omits the towns of the previous text while offline', async () => {
+  await searchFor('chic', { places: [CHICAGO] });
+  await setOnline(false);
+
+  await typeText('Posts and places', 'zebra');
+  await advanceTime(200);
+
+  expect(screen.queryByText('Chicago')).toBeNull();
+});
+
 it('shows the radius when no post matches', async () => {
   await searchFor('zebra');
 

@@ -89,7 +89,7 @@ describe('the timeline', () => {
     ]);
   });
 
-  it('offers sign-in in place of the input when signed out', async () => {
+  it('shows a sign-in button instead of the input when signed out', async () => {
     await openPost({ user: null });
 
     expect(screen.getByText('Sign in to add an update')).toBeOnTheScreen();

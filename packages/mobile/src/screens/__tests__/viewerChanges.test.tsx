@@ -1,5 +1,6 @@
 import { DAY_MS } from '@hereabouts/shared';
 import { screen } from '@testing-library/react-native';
+import { mockNotifications } from '../../__tests__/support/alerts';
 import {
   createFeed,
   createUser,
@@ -12,6 +13,11 @@ import {
   respondWithPosts,
   secondPost,
 } from '../../__tests__/support/liveFeed';
+import {
+  createNotification,
+  openSettings,
+  signOut,
+} from '../../__tests__/support/profile';
 import {
   openThread,
   question,
@@ -88,11 +94,24 @@ describe('signing in from a tap on Confirm', () => {
   });
 });
 
+it('shows no viewer_vote after sign-out while no response arrives', async () => {
+  respondWithPosts([{ ...firstPost, viewer_vote: 'confirm' }]);
+  await openSettings();
+  api.onGet('/feed').reply(withholdResponse);
+
+  await signOut();
+  await pressControl(/^Feed/);
+
+  expect(screen.queryByRole('button', { name: /^Confirmed/ })).toBeNull();
+});
+
 describe('blocking an author while no response arrives', () => {
   beforeEach(async () => {
     respondWithPosts([firstPost, secondPost]);
     api.onPut(`/me/blocks/${firstPost.author.id}`).reply(204);
+    mockNotifications([createNotification({ body: 'Quoted text' })]);
     await renderApp();
+    api.onGet('/me/notifications').reply(withholdResponse);
     api.onGet('/feed').reply(withholdResponse);
     api.onGet('/map').reply(withholdResponse);
     await pressPostCard('First post');
@@ -111,6 +130,14 @@ describe('blocking an author while no response arrives', () => {
     expect(
       screen.getAllByTestId(/^map-pin/).map(pin => pin.props.testID)
     ).toEqual([`map-pin-${secondPost.id}`]);
+  });
+
+  it('removes the notifications that quote them', async () => {
+    await pressControl(/^Profile/);
+
+    await pressControl(/^Notifications/);
+
+    expect(screen.queryByText('Quoted text')).toBeNull();
   });
 
   it('removes their saved cards', async () => {

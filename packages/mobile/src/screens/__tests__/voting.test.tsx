@@ -15,6 +15,7 @@ import {
   respondWithPosts,
 } from '../../__tests__/support/liveFeed';
 import {
+  advanceTime,
   api,
   deferResponses,
   device,
@@ -121,7 +122,7 @@ describe('a vote that waits for a position fix', () => {
     await pressControl(/^Confirm, 2,/);
   });
 
-  it('marks its button as busy', () => {
+  it('marks the pressed button as busy', () => {
     expect(screen.getByRole('button', { name: /^Confirm, 2,/ })).toBeBusy();
   });
 
@@ -142,6 +143,22 @@ describe('a vote that waits for a position fix', () => {
 
     expect(device.shareText.mock.lastCall[0]).toContain('Unverified');
   });
+});
+
+it('ends two pending votes after one 10 s position timeout', async () => {
+  device.location.requestPosition.mockImplementation(
+    () =>
+      new Promise((_resolve, reject) =>
+        setTimeout(reject, 10_000, new LocationError('timeout'))
+      )
+  );
+  await renderApp();
+  await pressControl(/^Confirm, 2,/);
+  await pressControl(/^Confirm, 0,/);
+
+  await advanceTime(10_000);
+
+  expect(screen.queryAllByRole('button', { busy: true })).toHaveLength(0);
 });
 
 describe('a stored vote that differs from the card', () => {

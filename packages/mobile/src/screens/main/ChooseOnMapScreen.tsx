@@ -13,7 +13,6 @@ import { IconPin } from '../../components/map/IconPin';
 import { PinControls } from '../../components/map/PinControls';
 import { ShadedCircle } from '../../components/map/ShadedCircle';
 import { ThemedMap } from '../../components/map/ThemedMap';
-import { useFeedFilters } from '../../context/FeedFilterContext';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import { getSearchRegion } from '../../helpers/map/cameraRegions';
 import { toPosition } from '../../helpers/map/mapRegion';
@@ -31,7 +30,6 @@ export function ChooseOnMapScreen({
   navigation,
 }: StackScreenProps<'ChooseOnMap'>) {
   const { center, radiusKm, centerOnPlace } = useSearchArea();
-  const { updateFilters } = useFeedFilters();
   // `position` is null on the world map, until the first gesture or press.
   const [{ position, isFromGesture }, setPin] = useState({
     position: center,
@@ -45,7 +43,6 @@ export function ChooseOnMapScreen({
 
   function confirmPosition() {
     if (!position) return;
-    updateFilters({ cell: null });
     // Also closes the search screen under this one.
     navigation.pop(2);
     centerOnPlace({ ...roundPosition(position), name: null });

@@ -14,7 +14,7 @@ import { usePostMap } from '../../hooks/map/usePostMap';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight';
 
 const ESTIMATED_FILTERS_HEIGHT = 150;
-/** In a lower strip of map, the button would cover the selected pin. */
+/** Below this uncovered map height, the button would cover the selected pin. */
 const MIN_HEIGHT_FOR_SEARCH_BUTTON = 160;
 
 export function MapScreen() {
@@ -25,7 +25,7 @@ export function MapScreen() {
   );
   const [sheetHeight, setSheetHeight] = useState(0);
   const availableHeight = screenHeight - filtersHeight;
-  const hasRoomForButton =
+  const canShowSearchButton =
     availableHeight - sheetHeight >= MIN_HEIGHT_FOR_SEARCH_BUTTON;
 
   // Google's logo and the camera's center both stay inside the padding.
@@ -49,7 +49,7 @@ export function MapScreen() {
       </ThemedMap>
       <TopShade color="background" opacity={0.9} height={filtersHeight} />
       <MapFilters onLayout={measureFilters} />
-      {map.hasPannedAway && hasRoomForButton && (
+      {map.hasPannedAway && canShowSearchButton && (
         <SearchAreaButton onPress={map.searchVisibleArea} />
       )}
       <MapSheet

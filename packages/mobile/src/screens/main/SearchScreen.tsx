@@ -1,6 +1,6 @@
 // The feed's search: running and upcoming posts in the radius, and towns.
 
-import { normalizeText, POST_QUERY_LENGTH } from '@hereabouts/shared';
+import { POST_QUERY_LENGTH } from '@hereabouts/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,13 +11,12 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
 import { SearchResults } from '../../components/feed/SearchResults';
-import { SEARCH_DEBOUNCE_MS } from '../../hooks/area/usePlaces';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/area/usePlaces';
 import { SPACING } from '../../theme/metrics';
 
 export function SearchScreen() {
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(normalizeText(text), SEARCH_DEBOUNCE_MS);
+  const searchText = useSearchText(text);
 
   return (
     <Screen>

@@ -1,13 +1,16 @@
 // Merges the socket's post:* events into the post store.
 
 import {
+  EVENT_POST_DEFAULTS,
   isTrustState,
+  type EventPost,
   type Post,
   type ServerEventPayloads,
 } from '@hereabouts/shared';
 import { recordServerTime, takeTimestampMs } from '../stores/clock';
 import { reloadPost } from '../stores/postQueries';
 import {
+  isWholePost,
   mergePosts,
   postStore,
   selectPost,
@@ -31,10 +34,11 @@ function mayHaveNewViewerFields(previousPost: Post, post: Post): boolean {
 
 export function applyPostEvent(
   fields: PostFields,
-  status: PostStatus = 'current'
+  status: PostStatus = 'listed'
 ): void {
   const previousPost = selectPost(postStore.getState(), fields.id);
-  mergePosts([fields], {
+  const defaults = isWholePost(fields) && EVENT_POST_DEFAULTS;
+  mergePosts([{ ...defaults, ...fields }], {
     userId: null,
     status,
     reportedAtMs: takeTimestampMs(),
@@ -45,7 +49,7 @@ export function applyPostEvent(
     reloadPost(post.id);
 }
 
-export function applyStartEvent(post: Post): void {
+export function applyStartEvent(post: EventPost): void {
   recordServerTime(post.starts_at);
   applyPostEvent(post);
 }

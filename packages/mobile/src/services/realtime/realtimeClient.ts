@@ -2,10 +2,10 @@
 // queries after a disconnection.
 
 import type { RealtimeSocket } from '../deviceServices';
+import { socketStatusStore } from '../network';
 import { createRoomMembership, type RoomMembership } from './roomMembership';
 
 interface ConnectionListeners {
-  onConnectionChange: (isConnected: boolean) => void;
   /** Refetches the data of the user's own room, which has no subscription. */
   onMissedEvents: () => void;
   onUnauthenticated: () => void;
@@ -46,7 +46,7 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
     }
 
     function handleConnect(): void {
-      listeners.onConnectionChange(true);
+      socketStatusStore.setState('connected');
       void rooms.rejoinRooms().then(hasRooms => {
         if (socket.connected && (hasMissedEvents || hasRooms))
           scheduleRefetch();
@@ -55,7 +55,9 @@ export function createRealtimeClient(socket: RealtimeSocket): RealtimeClient {
     function handleDisconnect(reason: string): void {
       hasMissedEvents = true;
       hasConnectionFailed = reason !== 'io client disconnect';
-      listeners.onConnectionChange(false);
+      socketStatusStore.setState(
+        reason === 'ping timeout' ? 'timed_out' : 'disconnected'
+      );
       // A query polls relative to its last fetch, so this also jitters the polling.
       if (hasConnectionFailed) scheduleRefetch();
     }

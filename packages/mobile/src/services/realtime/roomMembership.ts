@@ -77,6 +77,8 @@ export function createRoomMembership(
       });
     },
     async rejoinRooms() {
+      // A response that is in flight can predate these joins.
+      coveredRoomIds.clear();
       const roomIds = listRoomIds();
       await Promise.all(roomIds.map(joinRoom));
       return roomIds.length > 0;

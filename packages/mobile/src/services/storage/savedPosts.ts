@@ -1,8 +1,17 @@
-// Persists the post store's nearest posts, and restores them at app start.
+// Persists the post store's nearest posts and latest pins, and restores them at app start.
 
-import { FEED_TABS, type Position, type Post } from '@hereabouts/shared';
+import {
+  FEED_TABS,
+  type MapPin,
+  type Position,
+  type Post,
+} from '@hereabouts/shared';
 import { getNow } from '../stores/clock';
-import { selectLivePosts, sortByDistance } from '../stores/postLists';
+import {
+  selectLivePosts,
+  sortByDistance,
+  sortLatestFirst,
+} from '../stores/postLists';
 import {
   isWholePost,
   mergePosts,
@@ -12,11 +21,12 @@ import {
 import { createAccountValue } from './storedValue';
 
 interface SavedPost {
-  post: Post;
+  post: Post | MapPin;
   reportedAtMs: number;
 }
 
 const MAX_SAVED_POST_COUNT = 200;
+const MAX_SAVED_PIN_COUNT = 300;
 
 /** The fields that posts saved by version 1.0 lack. */
 const ADDED_POST_FIELDS = {
@@ -65,22 +75,27 @@ export async function restorePosts(userId: string | null): Promise<void> {
     (await getSavedPosts(userId).load()) ?? (await migrateTabLists(userId));
 
   resetPostStore(userId);
+  const { staleBeforeMs } = postStore.getState();
   for (const { post, reportedAtMs } of savedPosts)
     mergePosts([post], {
       userId,
-      status: 'saved',
+      status: 'listed',
       // Must precede every response, even if the device clock was set back.
-      reportedAtMs: Math.min(reportedAtMs, Date.now() - 1),
+      reportedAtMs: Math.min(reportedAtMs, staleBeforeMs - 1),
     });
 }
 
 /** Omits exact positions and the order by distance, which would locate the viewer. */
 export function savePosts(center: Position | null): Promise<void> {
-  const state = postStore.getState();
-  const posts = selectLivePosts(state, getNow()).filter(isWholePost);
+  const state = sortLatestFirst(postStore.getState());
+  const livePins = selectLivePosts(state, getNow());
+  const posts = sortByDistance(livePins.filter(isWholePost), center);
+  const otherPins = livePins.filter(pin => !isWholePost(pin));
   return getSavedPosts(state.userId).save(
-    sortByDistance(posts, center)
-      .slice(0, MAX_SAVED_POST_COUNT)
+    [
+      ...posts.slice(0, MAX_SAVED_POST_COUNT),
+      ...otherPins.slice(0, MAX_SAVED_PIN_COUNT),
+    ]
       .sort((first, second) => (first.id < second.id ? -1 : 1))
       .map(post => ({
         post: { ...post, lat: undefined, lng: undefined },

@@ -3,7 +3,7 @@
 import { MAX_MAP_PINS, type Position } from '@hereabouts/shared';
 import type { QueryClient } from '@tanstack/react-query';
 import { getNow } from './clock';
-import { selectLivePosts, sortByDistance } from './postLists';
+import { selectLivePosts, sortByDistance, sortLatestFirst } from './postLists';
 import { getPostQueryOptions } from './postQueries';
 import { isWholePost, postStore, selectPost } from './postStore';
 
@@ -19,19 +19,15 @@ export function evictPosts(
   queryClient: QueryClient,
   center: Position | null
 ): void {
-  const { entries, userId } = postStore.getState();
-  if (entries.size <= MAX_ENTRY_COUNT) return;
+  if (postStore.getState().entries.size <= MAX_ENTRY_COUNT) return;
 
-  const latestEntries = [...entries].sort(
-    ([, first], [, second]) => second.reportedAtMs - first.reportedAtMs
-  );
-  const state = { userId, entries: new Map(latestEntries) };
+  const state = sortLatestFirst(postStore.getState());
   const latestIds = [...state.entries.keys()];
   const livePins = selectLivePosts(state, getNow());
   const livePosts = sortByDistance(livePins.filter(isWholePost), center);
   const isOpenOrOwn = (postId: string) =>
     queryClient.getQueryState(getPostQueryOptions(postId).queryKey) !==
-      undefined || selectPost(state, postId)?.author.id === userId;
+      undefined || selectPost(state, postId)?.author.id === state.userId;
   const rankedIds = new Set([
     ...latestIds.filter(isOpenOrOwn),
     ...[...livePosts, ...livePins].map(post => post.id),
@@ -40,6 +36,6 @@ export function evictPosts(
 
   const retainedIds = new Set([...rankedIds].slice(0, RETAINED_ENTRY_COUNT));
   postStore.setState({
-    entries: new Map(latestEntries.filter(([id]) => retainedIds.has(id))),
+    entries: new Map([...state.entries].filter(([id]) => retainedIds.has(id))),
   });
 }

@@ -2,14 +2,15 @@
 // the time.
 
 import {
-  calculateDistanceM,
+  calculatePostDistanceM,
   compareFeedSortKeys,
-  getDisplayPosition,
+  createTabWindowFilter,
   getFeedSortKey,
   getTabWindow,
   isTrustState,
   matchesSearch,
   matchesWorldwide,
+  mayHaveNearestPosts,
   selectNearestPosts,
   sortInFeedOrder,
   type FeedSearch,
@@ -20,7 +21,14 @@ import {
   type Position,
 } from '@hereabouts/shared';
 import { startOfDay } from 'date-fns/startOfDay';
-import { isWholePost, selectPost, type PostStoreState } from './postStore';
+import { memoizeByReference } from './memoizeByReference';
+import {
+  isWholePost,
+  selectPost,
+  type PostEntry,
+  type PostFields,
+  type PostStoreState,
+} from './postStore';
 
 export interface PostSearch extends Omit<MapQuery, 'lat' | 'lng'> {
   /** Null without a position or a manual area. Posts at any distance then match. */
@@ -42,89 +50,137 @@ export function resolveSearch(search: PostSearch, now: Date): FeedSearch {
   };
 }
 
+/** Returns false if only events without a position have reported the post. */
+function hasPinFields(fields: PostFields): fields is MapPin {
+  return 'ends_at' in fields;
+}
+
+function getListedPost({ status, fields }: PostEntry): MapPin | null {
+  return status === 'listed' && hasPinFields(fields) ? fields : null;
+}
+
 /** Returns the listed pins that have not ended. `isWholePost` narrows them to posts. */
 export function selectLivePosts(state: PostStoreState, now: Date): MapPin[] {
   const nowTimestamp = now.toISOString();
-  return [...state.entries.values()]
-    .filter(({ status }) => status === 'current' || status === 'saved')
-    .map(entry => entry.fields)
-    .filter((fields): fields is MapPin => 'ends_at' in fields)
+  return Array.from(state.entries.values(), getListedPost)
+    .filter(post => post !== null)
     .filter(post => isTrustState(post.state) && post.ends_at > nowTimestamp);
 }
 
-function filterMatches<Item extends MapPin>(
-  posts: Item[],
+/** Returns `state` with its entries in descending order of `reportedAtMs`. */
+export function sortLatestFirst(state: PostStoreState): PostStoreState {
+  const entries = [...state.entries].sort(
+    ([, first], [, second]) => second.reportedAtMs - first.reportedAtMs
+  );
+  return { ...state, entries: new Map(entries) };
+}
+
+/**
+ * Creates a selector that converts each match of `search` with `toItem`, and omits
+ * nulls. It evaluates all but the tab's time window once per entry.
+ */
+function createListSelector<Item>(
   search: PostSearch,
   follows: Follow[],
-  now: Date
-): Item[] {
-  const feedSearch = resolveSearch(search, now);
-  return posts.filter(post =>
+  toItem: (post: MapPin, feedSearch: FeedSearch) => Item | null
+) {
+  const allTimeSearch = resolveSearch({ ...search, tab: 'all' }, new Date(0));
+  const isMatch = (post: MapPin) =>
     search.center
-      ? matchesSearch(post, feedSearch, follows)
-      : !search.followed && matchesWorldwide(post, feedSearch)
-  );
+      ? matchesSearch(post, allTimeSearch, follows)
+      : !search.followed && matchesWorldwide(post, allTimeSearch);
+  const findMatch = memoizeByReference((entry: PostEntry) => {
+    const post = getListedPost(entry);
+    if (!post || !isMatch(post)) return null;
+    const item = toItem(post, allTimeSearch);
+    if (!item) return null;
+    return {
+      item,
+      startTimeMs: Date.parse(post.starts_at),
+      endTimeMs: Date.parse(post.ends_at),
+    };
+  });
+
+  return (state: PostStoreState, now: Date): Item[] => {
+    const isInWindow = createTabWindowFilter(getTabWindow(search.tab, now));
+    const items = [];
+    for (const entry of state.entries.values()) {
+      const match = findMatch(entry);
+      if (match && isInWindow(match.startTimeMs, match.endTimeMs))
+        items.push(match.item);
+    }
+    return items;
+  };
 }
 
 /** `maxDistanceM` is the distance at which a truncated response ends. */
-export function selectPins(
-  state: PostStoreState,
+export function createPinSelector(
   search: PostSearch,
   follows: Follow[],
-  now: Date,
   maxDistanceM: number | null
-): MapPin[] {
-  const { center } = search;
-  const pins = filterMatches(selectLivePosts(state, now), search, follows, now);
-  return pins.filter(
-    pin =>
-      !center ||
-      maxDistanceM === null ||
-      calculateDistanceM(center, getDisplayPosition(pin)) <= maxDistanceM
+) {
+  return createListSelector(search, follows, (pin, center) =>
+    maxDistanceM === null || calculatePostDistanceM(center, pin) <= maxDistanceM
+      ? pin
+      : null
   );
 }
 
-/** Returns the matching cards in feed order. */
-export function selectCards(
-  state: PostStoreState,
+/** The selector returns the matching cards in feed order. */
+export function createCardSelector(
   search: PostSearch,
   follows: Follow[],
-  now: Date
-): FeedCard[] {
-  const feedSearch = resolveSearch(search, now);
-  const posts = selectLivePosts(state, now).filter(isWholePost);
-  return filterMatches(posts, search, follows, now)
-    .map(post => ({
-      ...getFeedSortKey(post, feedSearch),
-      isOwnPost: post.author.id === state.userId,
-    }))
-    .sort(compareFeedSortKeys);
+  userId: string | null
+) {
+  const selectCards = createListSelector(search, follows, (post, order) =>
+    isWholePost(post)
+      ? { ...getFeedSortKey(post, order), isOwnPost: post.author.id === userId }
+      : null
+  );
+  return (state: PostStoreState, now: Date): FeedCard[] =>
+    selectCards(state, now).sort(compareFeedSortKeys);
 }
 
-/** Returns the ids of the stored posts for the "Nearest to you" section. */
-export function selectNearestPostIds(
+/** Returns the ids of the stored posts for the "Nearest to you" section below `cards`. */
+function selectNearestPostIds(
   state: PostStoreState,
   search: PostSearch,
+  cards: FeedCard[],
   now: Date
 ): string[] {
+  const feedSearch = resolveSearch(search, now);
+  if (!mayHaveNearestPosts(cards, feedSearch)) return [];
+
   const posts = selectLivePosts(state, now).filter(isWholePost);
-  return selectNearestPosts(
-    posts,
-    filterMatches(posts, search, [], now),
-    resolveSearch(search, now)
-  ).map(post => post.id);
+  return selectNearestPosts(posts, cards, feedSearch).map(post => post.id);
 }
 
-/** Returns the minimum `reportedAtMs` of the `saved` posts in `postIds`, or null. */
+export function createFeedSelector(
+  search: PostSearch,
+  follows: Follow[],
+  userId: string | null,
+  hasNearestPosts: boolean
+) {
+  const selectCards = createCardSelector(search, follows, userId);
+  return (state: PostStoreState, now: Date) => {
+    const cards = selectCards(state, now);
+    const nearestPostIds = hasNearestPosts
+      ? selectNearestPostIds(state, search, cards, now)
+      : [];
+    return { cards, nearestPostIds };
+  };
+}
+
+/** Returns the minimum `reportedAtMs` of `postIds` if it is below `staleBeforeMs`, or null. */
 export function selectSavedAtMs(
   state: PostStoreState,
-  postIds: string[]
+  postIds: string[],
+  staleBeforeMs: number
 ): number | null {
-  const times = postIds.flatMap(postId => {
-    const entry = state.entries.get(postId);
-    return entry?.status === 'saved' ? entry.reportedAtMs : [];
-  });
-  return times.length > 0 ? Math.min(...times) : null;
+  const oldestTimeMs = Math.min(
+    ...postIds.map(id => state.entries.get(id)?.reportedAtMs ?? Infinity)
+  );
+  return oldestTimeMs < staleBeforeMs ? oldestTimeMs : null;
 }
 
 /** Earliest local day first. Within a day, `postIds` keep their order. */

@@ -25,10 +25,10 @@ import { fetchOwnPosts } from '../api/profile';
 import { QUERY_KEYS } from '../api/queryKeys';
 import { getNow } from './clock';
 import {
+  createCardSelector,
+  createPinSelector,
   resolveSearch,
-  selectCards,
   selectLivePosts,
-  selectPins,
   type PostSearch,
 } from './postLists';
 import {
@@ -98,6 +98,7 @@ async function loadFeedPage(
 
   // A stored post that the page omits changed without an event being received.
   const state = postStore.getState();
+  const selectCards = createCardSelector(search, follows, state.userId);
   const expectedPosts = lastNearestPost
     ? selectLivePosts(state, now).filter(
         post =>
@@ -106,7 +107,7 @@ async function loadFeedPage(
             calculatePostDistanceM(center, post) <=
               calculatePostDistanceM(center, lastNearestPost))
       )
-    : selectCards(state, search, follows, now).filter(
+    : selectCards(state, now).filter(
         card =>
           (!previousEnd ||
             compareFeedSortKeys(card, previousEnd.sortKey) > 0) &&
@@ -137,11 +138,8 @@ async function loadPins(
   const maxDistanceM = response.is_truncated
     ? Math.max(...response.pins.map(pin => calculatePostDistanceM(center, pin)))
     : null;
-  markPostsMissing(
-    selectPins(postStore.getState(), search, follows, now, maxDistanceM),
-    'unlisted',
-    source
-  );
+  const selectPins = createPinSelector(search, follows, maxDistanceM);
+  markPostsMissing(selectPins(postStore.getState(), now), 'unlisted', source);
 
   return { maxDistanceM, roomIds: response.room_ids };
 }

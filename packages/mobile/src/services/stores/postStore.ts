@@ -11,12 +11,11 @@ import { recordServerTime, resetClock, takeTimestampMs } from './clock';
 export type PostFields = Pick<Post, 'id' | 'revision'> & Partial<Post | MapPin>;
 
 /**
- * - `current`: in a response or an event, and kept current since.
- * - `saved`: from before the app last started, went offline or to the background.
+ * - `listed`: in a response, an event or the saved posts.
  * - `unlisted`: missing from a list response that would have held it.
  * - `not_found`: the viewer may not read it.
  */
-export type PostStatus = 'current' | 'saved' | 'unlisted' | 'not_found';
+export type PostStatus = 'listed' | 'unlisted' | 'not_found';
 
 export interface PostEntry {
   fields: PostFields;
@@ -30,6 +29,8 @@ export interface PostEntry {
 export interface PostStoreState {
   userId: string | null;
   entries: ReadonlyMap<string, PostEntry>;
+  /** An entry with an earlier `reportedAtMs` may have missed events. */
+  staleBeforeMs: number;
 }
 
 export interface PostSource extends Pick<PostEntry, 'status' | 'reportedAtMs'> {
@@ -48,17 +49,26 @@ const VIEWER_FIELDS = {
 export const postStore = createStore<PostStoreState>(() => ({
   userId: null,
   entries: new Map(),
+  staleBeforeMs: 0,
 }));
+
+export function markPostsStale(): void {
+  postStore.setState({ staleBeforeMs: takeTimestampMs() });
+}
 
 export function resetPostStore(userId: string | null): void {
   resetClock();
-  postStore.setState({ userId, entries: new Map() });
+  postStore.setState({
+    userId,
+    entries: new Map(),
+    staleBeforeMs: takeTimestampMs(),
+  });
 }
 
 /** Call it before sending the request, because the response can be that old. */
 export function createResponseSource(): PostSource {
   const { userId } = postStore.getState();
-  return { userId, status: 'current', reportedAtMs: takeTimestampMs() };
+  return { userId, status: 'listed', reportedAtMs: takeTimestampMs() };
 }
 
 function mergeEntry(
@@ -110,34 +120,19 @@ export function storePost(post: Post): void {
   mergePosts([post], createResponseSource());
 }
 
-function updateEntries(
-  getChanges: (entry: PostEntry) => Partial<PostEntry> | false
-): void {
-  const entries = new Map(postStore.getState().entries);
-  for (const [postId, entry] of entries) {
-    const changes = getChanges(entry);
-    if (changes) entries.set(postId, { ...entry, ...changes });
-  }
-  postStore.setState({ entries });
-}
-
 /** Sets `status` on the `posts` that have no report later than `reportedAtMs`. */
 export function markPostsMissing(
   posts: Pick<Post, 'id'>[],
   status: 'unlisted' | 'not_found',
   { reportedAtMs } = createResponseSource()
 ): void {
-  const postIds = new Set(posts.map(post => post.id));
-  updateEntries(
-    entry =>
-      postIds.has(entry.fields.id) &&
-      entry.reportedAtMs < reportedAtMs && { status, reportedAtMs }
-  );
-}
-
-/** Changes `current` entries to `saved`. Call it when the socket closes. */
-export function markPostsSaved(): void {
-  updateEntries(entry => entry.status === 'current' && { status: 'saved' });
+  const entries = new Map(postStore.getState().entries);
+  for (const { id } of posts) {
+    const entry = entries.get(id);
+    if (entry && entry.reportedAtMs < reportedAtMs)
+      entries.set(id, { ...entry, status, reportedAtMs });
+  }
+  postStore.setState({ entries });
 }
 
 export function isWholePost<Fields extends PostFields>(

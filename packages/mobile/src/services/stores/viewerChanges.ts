@@ -2,6 +2,7 @@
 
 import type { QueryClient } from '@tanstack/react-query';
 import { fetchBlockedUsers } from '../api/blocks';
+import { QUERY_KEYS } from '../api/queryKeys';
 import { updateStoredAlerts } from '../storage/storedAlerts';
 import { markPostsMissing, postStore } from './postStore';
 
@@ -33,6 +34,8 @@ export function applyBlock(queryClient: QueryClient, authorId: string): void {
     if (JSON.stringify(query.state.data ?? null).includes(authorId))
       query.reset();
   }
+  // A notification quotes a post or an answer without the id of its author.
+  void queryClient.resetQueries({ queryKey: [QUERY_KEYS.notifications] });
   void refetchAllQueries(queryClient);
   removeAuthors(queryClient, [authorId]);
 }

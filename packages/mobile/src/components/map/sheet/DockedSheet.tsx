@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { SheetBackground } from './SheetBackground';
 import { HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
-/** What the screen decides, whatever the sheet holds. */
+/** The props that do not depend on the sheet's content. */
 export interface SheetFrame {
   /** From the bottom of the map to the controls over its top. */
   availableHeight: number;

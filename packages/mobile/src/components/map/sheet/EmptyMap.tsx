@@ -1,4 +1,4 @@
-// What the sheet says when no post matches. It is short, to leave room for panning.
+// The sheet's empty state. It is compact, so that most of the map stays visible.
 
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';

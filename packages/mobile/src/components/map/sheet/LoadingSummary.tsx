@@ -1,4 +1,4 @@
-// Stands in for the summary, at its height, so that the sheet does not jump.
+// The summary's skeleton. It has the same height, so that the sheet does not resize.
 
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';

@@ -1,4 +1,4 @@
-// The most urgent caveat about the map, if any. One at a time keeps the sheet low.
+// The map's highest-priority notice, if any. Showing only one limits the sheet's height.
 
 import Layers from 'lucide-react-native/icons/layers';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,7 @@ export function MapNotice({ map }: { map: PostMap }) {
     if (!query.data && map.areaPins.length === 0) return null;
     if (!isOnline || query.isError || savedAtMs !== null)
       return <StaleDataNotice query={query} savedAtMs={savedAtMs} />;
+    if (map.selectedIds.size > 0) return null;
     if (failure && map.hasTriedLocating) return <LocationNotice />;
     if (!map.isTruncated) return null;
     return (

@@ -1,4 +1,4 @@
-// What the sheet shows while there are no posts to count.
+// The sheet's loading, error and empty states.
 
 import { StyleSheet, View } from 'react-native';
 import { useSearchArea } from '../../../context/SearchAreaContext';

@@ -6,8 +6,8 @@ import { formatCount } from '../../../helpers/format/formatText';
 import type { PostMap } from '../../../hooks/map/usePostMap';
 import { useMeasuredHeight } from '../../../hooks/useMeasuredHeight';
 import { SPACING } from '../../../theme/metrics';
-import { StaleDataNotice } from '../../common/StaleDataNotice';
 import { DockedSheet, type SheetFrame } from './DockedSheet';
+import { MapNotice } from './MapNotice';
 import { PinCard } from './PinCard';
 import { SheetList } from './SheetList';
 import { SheetToggle } from './SheetToggle';
@@ -41,14 +41,17 @@ export function SelectionSheet({ map, frame }: SelectionSheetProps) {
     >
       {singlePostId ? (
         <BottomSheetScrollView testID="map-card">
-          <View onLayout={measureCard} style={styles.card}>
-            <StaleDataNotice query={map.query} savedAtMs={map.savedAtMs} />
-            <PinCard key={singlePostId} postId={singlePostId} />
+          <View onLayout={measureCard}>
+            <MapNotice map={map} />
+            <View style={styles.card}>
+              <PinCard key={singlePostId} postId={singlePostId} />
+            </View>
           </View>
         </BottomSheetScrollView>
       ) : (
         <>
           <SheetToggle frame={frame} title={title} />
+          <MapNotice map={map} />
           <SheetList
             key={postIds[0]}
             items={postIds}
@@ -62,5 +65,5 @@ export function SelectionSheet({ map, frame }: SelectionSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: 14 },
+  card: { paddingHorizontal: SPACING.lg, paddingBottom: 14 },
 });

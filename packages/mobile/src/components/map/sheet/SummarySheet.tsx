@@ -1,9 +1,10 @@
 // The sheet while nothing is selected: a summary that is also the map's legend,
-// and that pulls up into the list.
+// and that expands into the list.
 
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useDistanceFormat } from '../../../context/PreferencesContext';
 import { useSearchArea } from '../../../context/SearchAreaContext';
 import { describeTrustMix } from '../../../helpers/map/describePins';
 import { formatCount } from '../../../helpers/format/formatText';
@@ -25,6 +26,7 @@ const ESTIMATED_SUMMARY_HEIGHT = 66;
 
 export function SummarySheet({ map, frame }: SummarySheetProps) {
   const { center, radiusKm } = useSearchArea();
+  const { formatRadius } = useDistanceFormat();
   const [peekHeight, measurePeek] = useMeasuredHeight(ESTIMATED_SUMMARY_HEIGHT);
   const [isRaised, setIsRaised] = useState(false);
   const pins = map.areaPins;
@@ -34,7 +36,7 @@ export function SummarySheet({ map, frame }: SummarySheetProps) {
   const postCount = formatCount(pins.length, 'post');
   const title = map.isTruncated
     ? `Nearest ${postCount}`
-    : `${postCount} within ${radiusKm}\u00A0km`;
+    : `${postCount} within ${formatRadius(radiusKm * 1_000)}`;
 
   return (
     <DockedSheet

@@ -13,7 +13,6 @@ afterEach(() => jest.clearAllTimers());
 async function connectClient() {
   const client = createRealtimeClient(server.createSocket(null));
   client.openConnection({
-    onConnectionChange: jest.fn(),
     onMissedEvents: jest.fn(),
     onUnauthenticated: jest.fn(),
   });
@@ -73,4 +72,16 @@ it('does not refetch a subscriber whose room was joined before it started loadin
   const refetch = await subscribeToRooms(client, 'map', ['area:1']);
 
   expect(refetch).not.toHaveBeenCalled();
+});
+
+it('refetches a subscriber whose room was joined again while it was loading', async () => {
+  const client = await connectClient();
+  await subscribeToRooms(client, 'feed', ['area:1']);
+  await subscribeToRooms(client, 'map', []);
+  server.stop();
+  server.restart();
+
+  const refetch = await subscribeToRooms(client, 'map', ['area:1']);
+
+  expect(refetch).toHaveBeenCalledTimes(1);
 });

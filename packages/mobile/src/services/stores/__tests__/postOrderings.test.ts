@@ -16,7 +16,7 @@ import {
   applyRemovalEvent,
   applyStateEvent,
 } from '../../realtime/postEvents';
-import { selectCards, selectPins } from '../postLists';
+import { createCardSelector, createPinSelector } from '../postLists';
 import { getFeedQueryOptions, getMapQueryOptions } from '../postQueries';
 import { postStore, resetPostStore, selectPost, storePost } from '../postStore';
 
@@ -139,6 +139,8 @@ it('shows the server’s cards and pins after any order of responses, events, vo
       async (operations, generate) => {
         resetPostStore('viewer');
         const server = createServerModel();
+        const selectCards = createCardSelector(SEARCH, [], 'viewer');
+        const selectPins = createPinSelector(SEARCH, [], null);
         // The store must converge even if every refetch fails.
         findPost.mockRejectedValue(new Error('The request failed'));
         const deliveries = [
@@ -148,18 +150,22 @@ it('shows the server’s cards and pins after any order of responses, events, vo
 
         for (const deliver of generate(fc.shuffledSubarray, deliveries, {
           minLength: deliveries.length,
-        }))
+        })) {
           await deliver();
+          // Fills the selectors' caches with each intermediate state.
+          selectCards(postStore.getState(), NOW);
+          selectPins(postStore.getState(), NOW);
+        }
 
         const state = postStore.getState();
         expect(
-          selectCards(state, SEARCH, [], NOW)
+          selectCards(state, NOW)
             .map(({ id }) => describeCard(selectPost(state, id)))
             .sort()
         ).toEqual(server.listPosts().map(describeCard));
-        expect(
-          selectPins(state, SEARCH, [], NOW, null).map(describePin).sort()
-        ).toEqual(server.listPosts().map(describePin));
+        expect(selectPins(state, NOW).map(describePin).sort()).toEqual(
+          server.listPosts().map(describePin)
+        );
       }
     ),
     { seed: 1, numRuns: 300 }

@@ -103,6 +103,24 @@ describe('mergePosts', () => {
   });
 });
 
+describe('a post:state event with a whole post and without id and update_count', () => {
+  const { id, update_count, ...fields } = createPost({ revision: 2 });
+
+  it('inserts an unknown post with update_count 0', () => {
+    applyStateEvent({ post_id: id, ...fields });
+
+    expect(getStoredPost(id)).toMatchObject({ id, update_count: 0 });
+  });
+
+  it('resets a stored update_count to 0', () => {
+    storePost({ id, ...fields, update_count: update_count + 1, revision: 1 });
+
+    applyStateEvent({ post_id: id, ...fields });
+
+    expect(getStoredPost(id).update_count).toBe(0);
+  });
+});
+
 describe('evictPosts with 5,001 posts, each 1 m farther than the previous', () => {
   const posts = Array.from({ length: 5_001 }, (_, index) =>
     createPost({ position: offsetNorth(CITY_CENTER, index) })
