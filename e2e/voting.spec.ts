@@ -77,6 +77,20 @@ test('the fourth dispute changes a post with 3 confirmations to Disputed', async
   await expect(getText(watcherPage, 'Disputed')).toBeVisible();
 });
 
+test('a confirmation on one phone shows as Confirmed on the account’s other phone', async ({
+  api,
+  openApp,
+}) => {
+  await api.createPost(await api.createUser());
+  const user = await api.createUser();
+  const otherPage = await openApp({ user });
+  await getButton(otherPage, /^Confirm, 0,/).waitFor();
+
+  await pressVoteButton(await openApp({ user }), /^Confirm, 0,/);
+
+  await expect(getButton(otherPage, /^Confirmed, 1,/)).toBeVisible();
+});
+
 test('a confirmation from 5 km away is rejected and not stored', async ({
   api,
   area,

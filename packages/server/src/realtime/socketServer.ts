@@ -32,6 +32,8 @@ export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
 export function createEventPublisher(socketServer: Server): EventPublisher {
   return {
     publish({ roomId, excludedUserIds = [] }, name, payload) {
+      // Socket.IO sends an event with an empty room list to every socket.
+      if (roomId.length === 0) return;
       socketServer
         .to(roomId)
         .except(excludedUserIds.map(getUserRoomId))

@@ -60,6 +60,8 @@ export interface ServerEventPayloads {
   'post:state': (VoteResult | EventPostFields) & { post_id: string };
   /** For an ended post, follows a `post:state` with the same `revision`. */
   'post:removed': { post_id: string; revision: number };
+  /** Sent to the user's own room when their vote is stored, or deleted by an edit. */
+  'vote:changed': { post_id: string; revision: number };
   'answer:created': PulseAnswer;
   'answer:removed': { answer_id: string; question_id: string };
   /** A sighting or claim is redacted. */

@@ -15,6 +15,7 @@ import { savePosts } from '../../services/storage/savedPosts';
 import { subscribeToClock } from '../../services/stores/clock';
 import { evictPosts } from '../../services/stores/evictPosts';
 import { markPostsStale, postStore } from '../../services/stores/postStore';
+import { applyVoteEvent } from '../../services/stores/viewerVotes';
 import { useSocketEvent } from '../useLiveUpdates';
 
 const SAVE_INTERVAL_MS = 5_000;
@@ -31,6 +32,7 @@ export function usePostSync(): void {
   useSocketEvent('post:started', applyStartEvent);
   useSocketEvent('post:state', applyStateEvent);
   useSocketEvent('post:removed', applyRemovalEvent);
+  useSocketEvent('vote:changed', event => void applyVoteEvent(event));
 
   useEffect(() => {
     if (!isActive) markPostsStale();

@@ -13,12 +13,8 @@ import { useDistanceFormat } from '../../context/PreferencesContext';
 import { describeError } from '../../helpers/errors/describeError';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { describeVoteRange } from '../../helpers/post/describeTrust';
-import { sendVote } from '../../services/api/posts';
 import { reloadPost } from '../../services/stores/postQueries';
-import {
-  createResponseSource,
-  mergePosts,
-} from '../../services/stores/postStore';
+import { submitVote } from '../../services/stores/viewerVotes';
 import { usePrecisePosition } from '../area/usePrecisePosition';
 
 interface Vote {
@@ -49,9 +45,7 @@ export function useVote(onVoted?: (post: Post) => void) {
 
   async function castVote({ post, kind }: Vote, position: Position) {
     try {
-      const source = createResponseSource();
-      const storedPost = await sendVote(post.id, { kind, ...position });
-      mergePosts([storedPost], source);
+      const storedPost = await submitVote(post.id, { kind, ...position });
       if (
         post.viewer_vote === kind &&
         storedPost.viewer_voted_at === post.viewer_voted_at

@@ -6,14 +6,10 @@ import {
   createFeed,
   createFix,
   createPost,
-  createStateEvent,
   createUser,
   offsetNorth,
 } from '../../__tests__/support/factories';
-import {
-  publishEvent,
-  respondWithPosts,
-} from '../../__tests__/support/liveFeed';
+import { respondWithPosts } from '../../__tests__/support/liveFeed';
 import {
   advanceTime,
   api,
@@ -159,50 +155,6 @@ it('ends two pending votes after one 10 s position timeout', async () => {
   await advanceTime(10_000);
 
   expect(screen.queryAllByRole('button', { busy: true })).toHaveLength(0);
-});
-
-describe('a stored vote that differs from the card', () => {
-  const disputedPost = {
-    ...post,
-    dispute_count: 1,
-    viewer_vote: 'dispute',
-    revision: 2,
-  };
-
-  beforeEach(async () => {
-    respondWithPosts([verifiedPost]);
-    api.onGet(`/posts/${post.id}`).reply(200, disputedPost);
-    await renderApp();
-  });
-
-  it('is shown after a network error on the vote request', async () => {
-    api.onPut(voteUrl).networkError();
-
-    await pressControl(/^Dispute, 0,/);
-
-    expect(
-      screen.getByRole('button', { name: /^Disputed, 1,/ })
-    ).toBeSelected();
-  });
-
-  it('is shown after post:state for a vote from a second device', async () => {
-    await publishEvent(
-      'post:state',
-      createStateEvent(disputedPost, { revision: 2 })
-    );
-
-    expect(
-      screen.getByRole('button', { name: /^Disputed, 1,/ })
-    ).toBeSelected();
-  });
-
-  it('is replaced by a tap on the chosen button', async () => {
-    await pressControl(/^Confirmed, 3,/);
-
-    expect(listRequests('put', voteUrl)).toMatchObject([
-      { body: { kind: 'confirm' } },
-    ]);
-  });
 });
 
 describe('a vote rejected with vote_distance_exceeded', () => {

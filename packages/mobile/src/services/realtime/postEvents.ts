@@ -4,7 +4,6 @@ import {
   EVENT_POST_DEFAULTS,
   isTrustState,
   type EventPost,
-  type Post,
   type ServerEventPayloads,
 } from '@hereabouts/shared';
 import { recordServerTime, takeTimestampMs } from '../stores/clock';
@@ -18,25 +17,10 @@ import {
   type PostStatus,
 } from '../stores/postStore';
 
-/**
- * Events omit the viewer's fields. A lower count can mean that `viewer_vote`
- * was changed on another device or reset by an edit. Only the author gets
- * `hidden_status`, and the `contact_text` of an expired post.
- */
-function mayHaveNewViewerFields(previousPost: Post, post: Post): boolean {
-  const countName = post.viewer_vote && (`${post.viewer_vote}_count` as const);
-  const isOwnPost = post.author.id === postStore.getState().userId;
-  return (
-    (isOwnPost && !isTrustState(post.state)) ||
-    (countName !== null && post[countName] < previousPost[countName])
-  );
-}
-
 export function applyPostEvent(
   fields: PostFields,
   status: PostStatus = 'listed'
 ): void {
-  const previousPost = selectPost(postStore.getState(), fields.id);
   const defaults = isWholePost(fields) && EVENT_POST_DEFAULTS;
   mergePosts([{ ...defaults, ...fields }], {
     userId: null,
@@ -44,8 +28,10 @@ export function applyPostEvent(
     reportedAtMs: takeTimestampMs(),
   });
 
-  const post = selectPost(postStore.getState(), fields.id);
-  if (post && mayHaveNewViewerFields(previousPost ?? post, post))
+  // Only the author's response has `hidden_status`, and an ended post's `contact_text`.
+  const state = postStore.getState();
+  const post = selectPost(state, fields.id);
+  if (post?.author.id === state.userId && !isTrustState(post.state))
     reloadPost(post.id);
 }
 

@@ -16,6 +16,7 @@ import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { flagPostText } from '../moderation/autoFlags';
 import { allowRepeatedReports } from '../moderation/reports';
+import { publishVoteChanged } from '../votes/publishVoteChanged';
 import { assertValidTimeWindow } from './assertValidTimeWindow';
 import {
   applyPostChanges,
@@ -49,7 +50,7 @@ export async function editPost(
 ): Promise<Post> {
   const now = dependencies.clock.getNow();
 
-  const changedPost = await dependencies.database
+  const change = await dependencies.database
     .transaction()
     .execute(async transaction => {
       await lockActiveUser(transaction, author.id);
@@ -67,9 +68,10 @@ export async function editPost(
       assertPostNotEnded(post, now);
       assertValidTimeWindow(content.starts_at, content.ends_at, now);
 
-      await transaction
+      const deletedVotes = await transaction
         .deleteFrom('votes')
         .where('post_id', '=', postId)
+        .returning('user_id')
         .execute();
       const editedPost = await applyPostChanges(
         transaction,
@@ -81,12 +83,13 @@ export async function editPost(
         await schedulePostStart(transaction, editedPost);
       await flagPostText(transaction, editedPost);
       await allowRepeatedReports(transaction, postId);
-      return editedPost;
+      return { editedPost, voterIds: deletedVotes.map(vote => vote.user_id) };
     });
 
-  if (changedPost && !changedPost.hidden_by) {
+  if (change && !change.editedPost.hidden_by) {
     await publishPostUpdated(dependencies, postId);
-    await publishVoteCounts(dependencies, changedPost);
+    await publishVoteCounts(dependencies, change.editedPost);
+    publishVoteChanged(dependencies, change.voterIds, change.editedPost);
   }
   return getPost(dependencies, { id: author.id, position: null }, postId);
 }

@@ -23,6 +23,7 @@ import {
 } from '../posts/postChanges';
 import { publishPostState, publishVoteCounts } from '../posts/postEvents';
 import { getPost } from '../posts/readPosts';
+import { publishVoteChanged } from './publishVoteChanged';
 import { assertInVotingRange } from './votingRange';
 
 function assertMayVote(
@@ -94,6 +95,7 @@ export async function castVote(
   });
 
   if (change) {
+    publishVoteChanged(dependencies, [voter.id], change.after);
     await (change.after.state === change.before.state
       ? publishVoteCounts(dependencies, change.after, change.before)
       : publishPostState(dependencies, postId));
