@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@hereabouts/shared';
-import { screen } from '@testing-library/react-native';
 import {
   CITY_CENTER,
   createFeed,
@@ -9,14 +7,17 @@ import {
 import {
   firstPost,
   listTitles,
-  publishEvent,
   secondPost,
 } from '../../__tests__/support/liveFeed';
-import { createMapResponse } from '../../__tests__/support/mapFactories';
+import {
+  getSavedMark,
+  serveOtherRooms,
+  skipTenMinutes,
+  withholdLists,
+} from '../../__tests__/support/savedMark';
 import {
   advanceTime,
   api,
-  moveDevice,
   pressControl,
   pressPostCard,
   renderApp,
@@ -26,29 +27,7 @@ import {
   typeText,
   withholdResponse,
 } from '../../__tests__/support/testApp';
-import { openMap, panMap, servePosts } from '../../__tests__/support/testMap';
-
-const CLOCK_TICK_MS = 20_000;
-const OTHER_ROOMS = { room_ids: ['area:872664c1affffff'] };
-
-function getSavedMark() {
-  return screen.queryByText(/^Saved /)?.children.join('') ?? null;
-}
-
-function serveOtherRooms(posts) {
-  api.onGet('/feed').reply(200, createFeed({ posts, ...OTHER_ROOMS }));
-  api.onGet('/map').reply(200, createMapResponse(posts, OTHER_ROOMS));
-}
-
-function withholdLists() {
-  api.onGet('/feed').reply(withholdResponse);
-  api.onGet('/map').reply(withholdResponse);
-}
-
-function skipTenMinutes() {
-  jest.setSystemTime(Date.now() + 10 * MINUTE_MS - CLOCK_TICK_MS);
-  return advanceTime(CLOCK_TICK_MS);
-}
+import { servePosts } from '../../__tests__/support/testMap';
 
 async function selectRadius(radiusKm) {
   await pressControl(/^Radius/);
@@ -62,11 +41,6 @@ async function selectTown(name, position) {
   await typeText('Posts and places', name);
   await advanceTime(200);
   await pressControl(new RegExp(`^${name}`));
-}
-
-async function searchAround(center) {
-  await panMap(center);
-  await pressControl('Search this area');
 }
 
 beforeEach(() => servePosts([firstPost, secondPost]));
@@ -173,85 +147,6 @@ it('shows the saved mark at once on a return to an earlier town', async () => {
   await selectTown('Chicago', CITY_CENTER);
 
   expect(getSavedMark()).toBe('Saved 10 min ago');
-});
-
-it('shows no saved mark after "Search this area" 2 km away, before the response', async () => {
-  await openMap();
-  withholdLists();
-
-  await searchAround(offsetNorth(CITY_CENTER, 2_000));
-
-  expect(screen.getByTestId(`map-pin-${firstPost.id}`)).toBeOnTheScreen();
-  expect(getSavedMark()).toBeNull();
-});
-
-describe('after a search of another town on the map', () => {
-  const otherTown = offsetNorth(CITY_CENTER, 50_000);
-
-  beforeEach(() => openMap());
-
-  it('shows the saved mark on the return, after 2 s without a response', async () => {
-    serveOtherRooms([]);
-    await searchAround(otherTown);
-    await skipTenMinutes();
-    withholdLists();
-
-    await searchAround(CITY_CENTER);
-    await advanceTime(2_000);
-
-    expect(getSavedMark()).toBe('Saved 10 min ago');
-  });
-
-  it('lists no post of the first town as nearest, before the response', async () => {
-    withholdLists();
-    await searchAround(otherTown);
-
-    await pressControl(/^Feed/);
-
-    expect(listTitles()).toEqual([]);
-  });
-});
-
-describe('when a walk brings a stale post into the radius, the saved mark', () => {
-  const edgePost = createPost({ position: offsetNorth(CITY_CENTER, 3_200) });
-  const walkNorth = () => moveDevice(offsetNorth(CITY_CENTER, 300));
-
-  beforeEach(async () => {
-    await openMap();
-    await publishEvent('post:created', edgePost);
-    await skipTenMinutes();
-    withholdLists();
-  });
-
-  it('is absent at first', async () => {
-    await walkNorth();
-
-    expect(screen.getByText(/^3 posts/)).toBeOnTheScreen();
-    expect(getSavedMark()).toBeNull();
-  });
-
-  it('is shown after 2 s without a response', async () => {
-    await walkNorth();
-
-    await advanceTime(2_000);
-
-    expect(getSavedMark()).toBe('Saved 10 min ago');
-  });
-});
-
-it('shows no saved mark on pins after a walk on the Feed tab changes the rooms', async () => {
-  api.onGet('/map').reply(200, createMapResponse([firstPost, createPost()]));
-  await openMap();
-  await pressControl(/^Feed/);
-  serveOtherRooms([firstPost]);
-  await moveDevice(offsetNorth(CITY_CENTER, 300));
-  await skipTenMinutes();
-  withholdLists();
-
-  await pressControl(/^Map/);
-
-  expect(screen.getByText(/^2 posts/)).toBeOnTheScreen();
-  expect(getSavedMark()).toBeNull();
 });
 
 describe('for a nearest post outside all rooms, the saved mark', () => {
