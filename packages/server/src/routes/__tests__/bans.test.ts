@@ -1,5 +1,5 @@
 import { DAY_MS } from '@hereabouts/shared';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createAnswer,
   createPost,
@@ -20,6 +20,7 @@ import {
 import {
   advanceClock,
   baseUrl,
+  dependencies,
   selectRows,
 } from '../../__tests__/support/testServer';
 import { connectSocket } from '../../__tests__/support/testSocket';
@@ -48,7 +49,45 @@ async function createVerifiedPost() {
   return post;
 }
 
+/** Resolves when the ban waits for the row lock of `post`. The test's end releases it. */
+async function startStalledBan(post) {
+  const { pool } = dependencies;
+  const client = await pool.connect();
+  await client.query('begin');
+  await client.query('select from posts where id = $1 for update', [post.id]);
+  const ban = banUser();
+  onTestFinished(async () => {
+    client.release(true);
+    await ban;
+  });
+  await expect
+    .poll(() =>
+      pool.query(
+        'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+        [client.processID]
+      )
+    )
+    .toMatchObject({ rowCount: 1 });
+}
+
 describe('ban', () => {
+  it('does not block a vote on a new post while it recounts an older one', async () => {
+    const oldPost = await createPost({
+      id: 'ffffffff-0000-4000-8000-000000000000',
+    });
+    await sendVote(user, oldPost);
+    advanceClock(DAY_MS);
+    const newPost = await createPost({
+      id: '00000000-0000-4000-8000-000000000000',
+    });
+    await sendVote(user, newPost);
+    await startStalledBan(oldPost);
+
+    const response = await sendVote(await createUser(), newPost);
+
+    expect(response.status).toBe(200);
+  });
+
   it('removes all 12 identical posts of a spammer from the feed and the queue', async () => {
     for (let index = 0; index < 12; index++) await createPost({ author: user });
 

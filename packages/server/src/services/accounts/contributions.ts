@@ -9,7 +9,7 @@ import type { Dependencies } from '../dependencies';
 import { lockContent } from '../moderation/content';
 import { publishVisibilityChange } from '../moderation/publishVisibilityChange';
 import { recountReports } from '../moderation/reports';
-import { recountPost } from '../posts/postChanges';
+import { recountPost, selectPostForUpdate } from '../posts/postChanges';
 import { publishPostState } from '../posts/postEvents';
 
 interface Recount {
@@ -49,11 +49,14 @@ async function listCurrentContent(
   return rows;
 }
 
-function lockAffectedPosts(transaction: Database, userId: string, now: Date) {
-  // Locking in id order prevents a deadlock between two recounts.
+/**
+ * In locking order. A fixed order prevents a deadlock between two recounts, and
+ * oldest first keeps the locks on live posts, which block votes, short.
+ */
+function listAffectedPosts(transaction: Database, userId: string, now: Date) {
   return transaction
     .selectFrom('posts')
-    .selectAll()
+    .select('id')
     .where(
       sql<boolean>`id = any(array(
       ${selectCurrentPostIds(userId, now)}
@@ -67,8 +70,8 @@ function lockAffectedPosts(transaction: Database, userId: string, now: Date) {
       where reporter_id = ${userId} and status = 'open'
     ))`
     )
+    .orderBy('created_at')
     .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }
 
@@ -78,8 +81,15 @@ export async function recountContributions(
   userId: string,
   now: Date
 ): Promise<Recount> {
-  const posts = await lockAffectedPosts(transaction, userId, now);
-  for (const post of posts) await recountPost(transaction, post, now);
+  const livePostIds = [];
+  for (const { id } of await listAffectedPosts(transaction, userId, now)) {
+    const post = await selectPostForUpdate(transaction, id).executeTakeFirst();
+    // Deleted since it was listed.
+    if (!post) continue;
+    await recountPost(transaction, post, now);
+    if (isTrustState(post.state) && post.author_id !== userId)
+      livePostIds.push(id);
+  }
 
   const reportedTargets = await transaction
     .selectFrom('reports')
@@ -97,12 +107,7 @@ export async function recountContributions(
       changedTargets.push(target);
   }
 
-  return {
-    livePostIds: posts
-      .filter(post => isTrustState(post.state) && post.author_id !== userId)
-      .map(post => post.id),
-    changedTargets,
-  };
+  return { livePostIds, changedTargets };
 }
 
 export async function publishRecount(

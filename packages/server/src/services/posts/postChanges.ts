@@ -44,7 +44,7 @@ export function assertPostNotEnded(post: PostRow, now: Date): void {
     throw new ApiError('post_expired', `Post ${post.id} has ended`);
 }
 
-function selectPostForUpdate(transaction: Database, postId: string) {
+export function selectPostForUpdate(transaction: Database, postId: string) {
   return transaction
     .selectFrom('posts')
     .selectAll()
