@@ -33,6 +33,8 @@ export const VOTE_RADIUS_M = 2_000;
 export const QUESTION_RADIUS_M = 1_000;
 /** Covers any resolution-8 H3 cell from its center. */
 export const SENSITIVE_AREA_RADIUS_M = 600;
+/** The maximum distance from a position to the center of the town that names it. */
+export const GEOCODE_RADIUS_M = 40_000;
 export const MAX_POSITION_AGE_MS = MINUTE_MS;
 export const MAX_POSITION_ACCURACY_M = 1_000;
 

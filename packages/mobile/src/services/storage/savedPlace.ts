@@ -2,12 +2,11 @@
 
 import {
   calculateDistanceM,
+  GEOCODE_RADIUS_M,
   type Place,
   type Position,
 } from '@hereabouts/shared';
 import { createAccountValue } from './storedValue';
-
-const MAX_PLACE_DISTANCE_M = 15_000;
 
 export function getSavedPlace(userId: string | null) {
   return createAccountValue<Place>(userId, 'place');
@@ -15,10 +14,10 @@ export function getSavedPlace(userId: string | null) {
 
 /** False if `center` is too far from `place` to take its name. */
 export function isNearPlace(center: Position | null, place: Place): boolean {
-  return !center || calculateDistanceM(center, place) <= MAX_PLACE_DISTANCE_M;
+  return !center || calculateDistanceM(center, place) <= GEOCODE_RADIUS_M;
 }
 
-/** Resolves with null if `center` is over MAX_PLACE_DISTANCE_M from the saved town. */
+/** Resolves with null if `center` is over GEOCODE_RADIUS_M from the saved town. */
 export async function loadSavedPlace(
   userId: string | null,
   center: Position | null

@@ -1,11 +1,13 @@
 // Finds the town at a position. The gazetteer has town centers, not boundaries.
 
-import type { Place, Position } from '@hereabouts/shared';
+import {
+  GEOCODE_RADIUS_M,
+  type Place,
+  type Position,
+} from '@hereabouts/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { isWithinRadius, measureDistanceM } from '../../db/geography';
-
-const GEOCODE_RADIUS_M = 40_000;
 
 export async function reverseGeocode(
   database: Database,
