@@ -10,6 +10,7 @@ import {
 import { useFeedback } from '../../context/FeedbackContext';
 import { useMemberAction } from '../../context/MemberActionContext';
 import { useDistanceFormat } from '../../context/PreferencesContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
 import { describeError } from '../../helpers/errors/describeError';
 import { hasErrorCode } from '../../helpers/errors/RequestError';
 import { describeVoteRange } from '../../helpers/post/describeTrust';
@@ -40,6 +41,7 @@ export function usePendingVote(postId: string): VoteKind | null {
 export function useVote(onVoted?: (post: Post) => void) {
   const { showError, showToast, showWarning } = useFeedback();
   const { runAsMember } = useMemberAction();
+  const { updateCenter } = useSearchArea();
   const readPosition = usePrecisePosition();
   const distanceFormat = useDistanceFormat();
 
@@ -54,6 +56,8 @@ export function useVote(onVoted?: (post: Post) => void) {
       onVoted?.(storedPost);
     } catch (error) {
       if (hasErrorCode(error, 'vote_distance_exceeded')) {
+        // The card's distance must equal the warning's, which is from the latest fix.
+        updateCenter();
         showWarning(
           describeError(error),
           describeVoteRange(post, position, distanceFormat)

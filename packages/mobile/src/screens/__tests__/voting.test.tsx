@@ -195,6 +195,16 @@ describe('a vote rejected with vote_distance_exceeded', () => {
     }
   );
 
+  it('updates the card’s distance after a walk of 200 m', async () => {
+    await moveDevice(offsetNorth(CITY_CENTER, 1_900));
+    await renderApp();
+    await moveDevice(offsetNorth(CITY_CENTER, 2_100));
+
+    await pressControl(/^Confirm, 2,/);
+
+    expect(getCard().getByText('2.1 km')).toBeOnTheScreen();
+  });
+
   it('shows "Too far to verify"', async () => {
     await renderApp();
 
