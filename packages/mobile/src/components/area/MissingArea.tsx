@@ -4,30 +4,50 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLocation } from '../../context/LocationContext';
+import { SPACING } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { LocationNotice } from './LocationNotice';
 
-export function MissingArea({ skeleton }: { skeleton: ReactNode }) {
+interface MissingAreaProps {
+  skeleton: ReactNode;
+  /** Omits the icon and the text, so that saved posts stay visible. */
+  isCompact?: boolean;
+}
+
+export function MissingArea({ skeleton, isCompact }: MissingAreaProps) {
   const navigation = useNavigation();
   const { failure } = useLocation();
   if (!failure) return skeleton;
 
+  const button = (
+    <Button
+      label="Choose a place"
+      size="small"
+      onPress={() => navigation.navigate('PlaceSearch')}
+    />
+  );
+
   return (
     <>
       <LocationNotice />
-      <EmptyState
-        icon={MapPin}
-        title="Where should we look?"
-        message="Without your position, you can still browse any town."
-      >
-        <Button
-          label="Choose a place"
-          size="small"
-          onPress={() => navigation.navigate('PlaceSearch')}
-        />
-      </EmptyState>
+      {isCompact ? (
+        <View style={styles.compactButton}>{button}</View>
+      ) : (
+        <EmptyState
+          icon={MapPin}
+          title="Where should we look?"
+          message="Without your position, you can still browse any town."
+        >
+          {button}
+        </EmptyState>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  compactButton: { marginVertical: SPACING.md },
+});

@@ -28,7 +28,13 @@ export function FeedStatus({ feed }: { feed: Feed }) {
     return <EmptyFeed />;
   }
 
-  if (!center) return <MissingArea skeleton={!hasPosts && <PostSkeleton />} />;
+  if (!center)
+    return (
+      <MissingArea
+        isCompact={hasPosts}
+        skeleton={!hasPosts && <PostSkeleton />}
+      />
+    );
   return (
     <>
       {failure && (

@@ -125,11 +125,17 @@ export function useFeed(overrides?: SearchOverrides) {
     queueRefetch
   );
 
-  // Cards are sorted when the user arrives or refreshes, and by the first response
-  // after that.
+  // Cards are sorted when the user arrives or refreshes, and by the first position
+  // and the first response after that.
   const hasResponse = query.dataUpdatedAt >= useForegroundTimeMs();
   const list = {
-    sortId: hashKey([searchId, isTabSelected, hasResponse, isRefreshing]),
+    sortId: hashKey([
+      searchId,
+      isTabSelected,
+      search.center !== null,
+      hasResponse,
+      isRefreshing,
+    ]),
     cards,
     endKey: query.data?.pages.at(-1)?.end?.sortKey ?? null,
   };

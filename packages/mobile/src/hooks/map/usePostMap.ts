@@ -1,6 +1,6 @@
 // The state and actions of the Map tab: pins, selection, sheet and camera.
 
-import { sortInFeedOrder } from '@hereabouts/shared';
+import { getDisplayPosition, sortInFeedOrder } from '@hereabouts/shared';
 import {
   useIsFocused,
   useNavigation,
@@ -17,6 +17,7 @@ import {
 import type { MapPressEvent } from 'react-native-maps';
 import { useSearchArea } from '../../context/SearchAreaContext';
 import {
+  getBoundingRegion,
   getPostRegion,
   getSearchRegion,
   isStreetZoom,
@@ -84,11 +85,13 @@ export function usePostMap() {
   const { pins, linkedPin, selectedIds, isSheetExpanded, dispatch } =
     useMapSelection(area.areaPins, searchId);
 
-  const defaultRegion = useMemo(
-    () =>
-      linkedPin ? getPostRegion(linkedPin) : getSearchRegion(center, radiusKm),
-    [center, linkedPin, radiusKm]
-  );
+  const savedPins = center ? null : area.areaPins;
+  const defaultRegion = useMemo(() => {
+    if (linkedPin) return getPostRegion(linkedPin);
+    return savedPins?.length
+      ? getBoundingRegion(savedPins.map(getDisplayPosition), radiusKm * 1_000)
+      : getSearchRegion(center, radiusKm);
+  }, [center, linkedPin, radiusKm, savedPins]);
   const camera = useMapCamera(defaultRegion);
   const { resetCamera, centerOnGroup, zoomToGroup } = camera;
   const { locateUser, isLocating } = useLocateUser(resetCamera);

@@ -22,7 +22,7 @@ const SAVE_INTERVAL_MS = 5_000;
 
 export function usePostSync(): void {
   const queryClient = useQueryClient();
-  const { center } = useSearchArea();
+  const { center, radiusKm } = useSearchArea();
   const { manualPlace } = usePreferences().preferences;
   const isForeground = useIsForeground();
   const isActive = useIsOnline() && isForeground;
@@ -42,7 +42,7 @@ export function usePostSync(): void {
 
   const evictAndSavePosts = useEffectEvent(() => {
     evictPosts(queryClient, center);
-    void savePosts(center);
+    void savePosts(center, radiusKm);
   });
 
   useEffect(() => {

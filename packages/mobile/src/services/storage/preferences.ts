@@ -19,7 +19,7 @@ export interface Preferences {
   theme: ThemePreference;
   distanceUnit: DistanceUnit;
   radiusKm: RadiusKm;
-  /** Chosen in place search. Never a device position. */
+  /** Chosen in place search, or on the map and rounded to about 100 m. */
   manualPlace: ManualPlace | null;
   hasRequestedLocation: boolean;
   hasPassedLocationGate: boolean;

@@ -1,6 +1,7 @@
 // Persists the post store's nearest posts and latest pins, and restores them at app start.
 
 import {
+  calculatePostDistanceM,
   FEED_TABS,
   type MapPin,
   type Position,
@@ -23,6 +24,8 @@ import { createAccountValue } from './storedValue';
 interface SavedPost {
   post: Post | MapPin;
   reportedAtMs: number;
+  /** True inside the search radius. A start without a position lists only these. */
+  isInArea: boolean;
 }
 
 const MAX_SAVED_POST_COUNT = 200;
@@ -61,6 +64,7 @@ async function migrateTabLists(userId: string | null): Promise<SavedPost[]> {
       return posts.map(post => ({
         post: { ...ADDED_POST_FIELDS, ...post },
         reportedAtMs,
+        isInArea: true,
       }));
     });
 
@@ -74,7 +78,10 @@ export async function restorePosts(userId: string | null): Promise<void> {
   const savedPosts =
     (await getSavedPosts(userId).load()) ?? (await migrateTabLists(userId));
 
-  resetPostStore(userId);
+  resetPostStore(
+    userId,
+    savedPosts.filter(({ isInArea }) => isInArea).map(({ post }) => post.id)
+  );
   const { staleBeforeMs } = postStore.getState();
   for (const { post, reportedAtMs } of savedPosts)
     mergePosts([post], {
@@ -86,7 +93,10 @@ export async function restorePosts(userId: string | null): Promise<void> {
 }
 
 /** Omits exact positions and the order by distance, which would locate the viewer. */
-export function savePosts(center: Position | null): Promise<void> {
+export function savePosts(
+  center: Position | null,
+  radiusKm: number
+): Promise<void> {
   const state = sortLatestFirst(postStore.getState());
   const livePins = selectLivePosts(state, getNow());
   const posts = sortByDistance(livePins.filter(isWholePost), center);
@@ -100,6 +110,9 @@ export function savePosts(center: Position | null): Promise<void> {
       .map(post => ({
         post: { ...post, lat: undefined, lng: undefined },
         reportedAtMs: state.entries.get(post.id)?.reportedAtMs ?? 0,
+        isInArea: center
+          ? calculatePostDistanceM(center, post) <= radiusKm * 1_000
+          : state.savedAreaPostIds.has(post.id),
       }))
   );
 }

@@ -31,7 +31,7 @@ import {
 } from './postStore';
 
 export interface PostSearch extends Omit<MapQuery, 'lat' | 'lng'> {
-  /** Null without a position or a manual area. Posts at any distance then match. */
+  /** Null without a position or a manual area. The area is then `savedAreaPostIds`. */
   center: Position | null;
 }
 
@@ -106,7 +106,11 @@ function createListSelector<Item>(
     const items = [];
     for (const entry of state.entries.values()) {
       const match = findMatch(entry);
-      if (match && isInWindow(match.startTimeMs, match.endTimeMs))
+      if (
+        match &&
+        isInWindow(match.startTimeMs, match.endTimeMs) &&
+        (search.center || state.savedAreaPostIds.has(entry.fields.id))
+      )
         items.push(match.item);
     }
     return items;
@@ -149,7 +153,7 @@ function selectNearestPostIds(
   now: Date
 ): string[] {
   const feedSearch = resolveSearch(search, now);
-  if (!mayHaveNearestPosts(cards, feedSearch)) return [];
+  if (!search.center || !mayHaveNearestPosts(cards, feedSearch)) return [];
 
   const posts = selectLivePosts(state, now).filter(isWholePost);
   return selectNearestPosts(posts, cards, feedSearch).map(post => post.id);

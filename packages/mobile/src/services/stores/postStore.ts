@@ -31,6 +31,8 @@ export interface PostStoreState {
   entries: ReadonlyMap<string, PostEntry>;
   /** An entry with an earlier `reportedAtMs` may have missed events. */
   staleBeforeMs: number;
+  /** The restored posts that were inside the radius when they were saved. */
+  savedAreaPostIds: ReadonlySet<string>;
 }
 
 export interface PostSource extends Pick<PostEntry, 'status' | 'reportedAtMs'> {
@@ -50,18 +52,23 @@ export const postStore = createStore<PostStoreState>(() => ({
   userId: null,
   entries: new Map(),
   staleBeforeMs: 0,
+  savedAreaPostIds: new Set(),
 }));
 
 export function markPostsStale(): void {
   postStore.setState({ staleBeforeMs: takeTimestampMs() });
 }
 
-export function resetPostStore(userId: string | null): void {
+export function resetPostStore(
+  userId: string | null,
+  savedAreaPostIds: string[] = []
+): void {
   resetClock();
   postStore.setState({
     userId,
     entries: new Map(),
     staleBeforeMs: takeTimestampMs(),
+    savedAreaPostIds: new Set(savedAreaPostIds),
   });
 }
 

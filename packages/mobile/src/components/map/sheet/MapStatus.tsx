@@ -16,6 +16,7 @@ export function MapStatus({ query }: Pick<PostMap, 'query'>) {
     if (!center)
       return (
         <MissingArea
+          isCompact
           skeleton={<LoadingSummary title="Finding your position…" />}
         />
       );

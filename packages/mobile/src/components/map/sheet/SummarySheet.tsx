@@ -62,8 +62,8 @@ export function SummarySheet({ map, frame }: SummarySheetProps) {
       ) : (
         <BottomSheetScrollView>
           <View onLayout={measurePeek}>
-            <MapStatus query={map.query} />
             <MapNotice map={map} />
+            <MapStatus query={map.query} />
           </View>
         </BottomSheetScrollView>
       )}
