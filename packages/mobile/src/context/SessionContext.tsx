@@ -17,7 +17,7 @@ import { markSessionExpired, queueSignOut } from '../services/endedSessions';
 import { clearAccountData } from '../services/storage/clearAccountData';
 import { QUERY_KEYS } from '../services/api/queryKeys';
 import { activateSession, storedUser } from '../services/storage/storedSession';
-import { applySignIn } from '../services/stores/viewerChanges';
+import { refetchAllQueries } from '../services/stores/viewerChanges';
 import { useDeviceServices } from './DeviceServicesContext';
 import { useFeedback } from './FeedbackContext';
 
@@ -76,7 +76,8 @@ export function SessionProvider({
     async (newSession: SessionResponse) => {
       await activateSession(deviceServices.tokenStorage, newSession);
       setSession(newSession);
-      void applySignIn(queryClient);
+      // Signed-out responses lack `viewer_vote` and ignore blocks.
+      void refetchAllQueries(queryClient);
     },
     [deviceServices, queryClient]
   );

@@ -13,6 +13,7 @@ import { useTheme } from '../context/ThemeContext';
 import { formatBadgeCount } from '../helpers/format/formatBadgeCount';
 import { useSessionCleanup } from '../hooks/auth/useSignOut';
 import { useDraftRecovery } from '../hooks/compose/useDraft';
+import { useBlockSync } from '../hooks/moderation/useBlocks';
 import { useModerationEvents } from '../hooks/moderation/useModeration';
 import { useNotificationEvents } from '../hooks/notifications/useNotificationEvents';
 import { useUnreadCount } from '../hooks/notifications/useNotifications';
@@ -48,6 +49,7 @@ export function TabNavigator() {
   const answerableCount = useAnswerableQuestions().length;
   useQuestionEvents();
   usePostSync();
+  useBlockSync();
   useNotificationEvents();
   useModerationEvents();
   useDeviceRegistration();

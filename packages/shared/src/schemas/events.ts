@@ -73,6 +73,8 @@ export interface ServerEventPayloads {
   'city:cell': CityCell;
   /** Sent to the user's own room after a suspension, a ban or a reinstatement. */
   'user:updated': User;
+  /** Sent to the user's own room when they block or unblock a user. */
+  'blocks:changed': Record<string, never>;
   'notification:created': UserNotification;
 }
 export type ServerEventName = keyof ServerEventPayloads;

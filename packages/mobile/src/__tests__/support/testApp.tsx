@@ -37,6 +37,7 @@ beforeEach(async () => {
   api.onGet('/feed').reply(200, createFeed());
   api.onGet('/geocode').reply(200, { place: CHICAGO });
   api.onGet('/follows').reply(200, { follows: [] });
+  api.onGet('/me/blocks').reply(200, { users: [] });
   api
     .onGet('/me/notifications')
     .reply(200, { notifications: [], unread_count: 0, next_cursor: null });

@@ -2,20 +2,45 @@
 
 import type { Author } from '@hereabouts/shared';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useSearchArea } from '../../context/SearchAreaContext';
+import { useSession } from '../../context/SessionContext';
 import {
   blockUser,
   fetchBlockedUsers,
   unblockUser,
 } from '../../services/api/blocks';
 import { QUERY_KEYS } from '../../services/api/queryKeys';
-import { applyBlock } from '../../services/stores/viewerChanges';
+import { savePosts } from '../../services/storage/savedPosts';
+import {
+  applyBlock,
+  refetchAllQueries,
+  removeAuthors,
+} from '../../services/stores/viewerChanges';
+import { useSocketEvent } from '../useLiveUpdates';
 
 export function useBlockedUsers() {
   return useQuery({
     queryKey: [QUERY_KEYS.blocks],
     queryFn: fetchBlockedUsers,
+    enabled: useSession().user !== null,
   });
+}
+
+/** Applies the blocks from before sign-in and from other devices. Mount it once. */
+export function useBlockSync(): void {
+  const queryClient = useQueryClient();
+  const blockedUsers = useBlockedUsers().data;
+
+  useSocketEvent('blocks:changed', () => void refetchAllQueries(queryClient));
+  useEffect(() => {
+    if (!blockedUsers?.length) return;
+    removeAuthors(
+      queryClient,
+      blockedUsers.map(user => user.id)
+    );
+  }, [blockedUsers, queryClient]);
 }
 
 export function useUnblock() {
@@ -39,6 +64,7 @@ export function useUnblock() {
 export function useBlockAuthor(onBlocked?: () => void) {
   const queryClient = useQueryClient();
   const { askConfirmation, showError, showToast } = useFeedback();
+  const { center, radiusKm } = useSearchArea();
 
   const { mutate } = useMutation({
     mutationFn: (author: Author) => blockUser(author.id),
@@ -46,6 +72,7 @@ export function useBlockAuthor(onBlocked?: () => void) {
       showToast(`Blocked @${author.handle}.`);
       onBlocked?.();
       applyBlock(queryClient, author.id);
+      void savePosts(center, radiusKm);
     },
     onError: showError,
   });

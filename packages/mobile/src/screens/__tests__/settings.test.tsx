@@ -143,11 +143,11 @@ describe('the theme', () => {
 describe('blocked users', () => {
   it('are removed from the list when unblocked', async () => {
     const author = createAuthor();
-    api.onGet('/me/blocks').replyOnce(200, { users: [author] });
-    api.onGet('/me/blocks').reply(withholdResponse);
+    api.onGet('/me/blocks').reply(200, { users: [author] });
     api.onDelete(`/me/blocks/${author.id}`).reply(204);
     await openSettings({ user });
     await pressControl('Blocked users');
+    api.onGet('/me/blocks').reply(withholdResponse);
 
     await pressControl('Unblock @north_ave');
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@hereabouts/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { mockNotifications } from '../../__tests__/support/alerts';
 import {
@@ -24,13 +25,17 @@ import {
   respondWithThread,
 } from '../../__tests__/support/pulse';
 import {
+  advanceTime,
   api,
   deferResponses,
   pressControl,
   pressPostCard,
   renderApp,
   restartApp,
+  setAppState,
   setOnline,
+  socketServer,
+  triggerEvent,
   typeText,
   withholdResponse,
 } from '../../__tests__/support/testApp';
@@ -111,6 +116,7 @@ describe('blocking an author while no response arrives', () => {
     api.onPut(`/me/blocks/${firstPost.author.id}`).reply(204);
     mockNotifications([createNotification({ body: 'Quoted text' })]);
     await renderApp();
+    await advanceTime(5_000);
     api.onGet('/me/notifications').reply(withholdResponse);
     api.onGet('/feed').reply(withholdResponse);
     api.onGet('/map').reply(withholdResponse);
@@ -144,6 +150,56 @@ describe('blocking an author while no response arrives', () => {
     await restartApp();
 
     expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('removes their posts from storage before the next periodic save', async () => {
+    const storedValues = await AsyncStorage.getMany(
+      await AsyncStorage.getAllKeys()
+    );
+
+    expect(Object.values(storedValues).join()).not.toContain('First post');
+  });
+});
+
+describe('a block on another device', () => {
+  beforeEach(async () => {
+    respondWithPosts([firstPost, secondPost]);
+    await renderApp();
+    api.onGet('/feed').reply(withholdResponse);
+    api.onGet('/me/blocks').reply(200, { users: [firstPost.author] });
+  });
+
+  const publishBlocksChanged = () =>
+    triggerEvent(() => socketServer.publish(null, 'blocks:changed', {}));
+
+  it('removes the author’s cards on blocks:changed', async () => {
+    await publishBlocksChanged();
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('removes the author’s saved cards after a restart', async () => {
+    await restartApp();
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('removes the author’s cards after a return to the foreground', async () => {
+    await setAppState('background');
+
+    await setAppState('active');
+
+    expect(listTitles()).toEqual(['Second post']);
+  });
+
+  it('is reverted on blocks:changed for the unblock', async () => {
+    await publishBlocksChanged();
+    respondWithPosts([firstPost, secondPost]);
+    api.onGet('/me/blocks').reply(200, { users: [] });
+
+    await publishBlocksChanged();
+
+    expect(listTitles()).toEqual(['First post', 'Second post']);
   });
 });
 

@@ -8,7 +8,12 @@ import {
   sendPersonFollow,
   sendVote,
 } from '../../__tests__/support/factories';
-import { requestAs, selectRows } from '../../__tests__/support/testServer';
+import {
+  baseUrl,
+  requestAs,
+  selectRows,
+} from '../../__tests__/support/testServer';
+import { connectSocket } from '../../__tests__/support/testSocket';
 
 let blocker;
 let blockedUser;
@@ -89,5 +94,28 @@ describe('unblocking a user', () => {
     await requestAs(blocker).delete(`/me/blocks/${blockedUser.id}`);
 
     expect((await fetchPost(blocker, post)).status).toBe(200);
+  });
+});
+
+describe('blocks:changed', () => {
+  it.each(['put', 'delete'])(
+    'is sent to the blocker after %s',
+    async method => {
+      const listener = await connectSocket(baseUrl, { user: blocker });
+
+      await requestAs(blocker)[method](`/me/blocks/${blockedUser.id}`);
+
+      expect(await listener.waitForEvent('blocks:changed')).toEqual({});
+    }
+  );
+
+  it('is not sent to the blocked user', async () => {
+    const blockedListener = await connectSocket(baseUrl, { user: blockedUser });
+    const blockerListener = await connectSocket(baseUrl, { user: blocker });
+
+    await sendBlock(blocker, blockedUser);
+    await blockerListener.waitForEvent('blocks:changed');
+
+    expect(blockedListener.listPayloads('blocks:changed')).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@
 import { MAX_BLOCKS, type BlocksResponse } from '@hereabouts/shared';
 import { ApiError, createValidationError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
+import { getUserRoomId } from '../events/rooms';
 import { isUserVisibleTo } from '../visibility';
 import { assertAuthorVisible, lockActiveUser } from './users';
 
@@ -24,7 +25,7 @@ export async function listBlockedUsers(
 
 /** Also deletes the follow of `blockedId`. */
 export async function blockUser(
-  { database }: Dependencies,
+  { database, events }: Dependencies,
   blockerId: string,
   blockedId: string
 ): Promise<void> {
@@ -58,10 +59,11 @@ export async function blockUser(
       .where('person_id', '=', blockedId)
       .execute();
   });
+  events.publish({ roomId: getUserRoomId(blockerId) }, 'blocks:changed', {});
 }
 
 export async function unblockUser(
-  { database }: Dependencies,
+  { database, events }: Dependencies,
   blockerId: string,
   blockedId: string
 ): Promise<void> {
@@ -70,4 +72,5 @@ export async function unblockUser(
     .where('blocker_id', '=', blockerId)
     .where('blocked_id', '=', blockedId)
     .execute();
+  events.publish({ roomId: getUserRoomId(blockerId) }, 'blocks:changed', {});
 }
