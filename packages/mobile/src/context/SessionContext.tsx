@@ -56,6 +56,7 @@ export function SessionProvider({
     queryKey: [QUERY_KEYS.user, session?.user.id],
     queryFn: fetchUser,
     enabled: session !== null,
+    refetchOnReconnect: true,
   });
   const user = session && (userQuery.data ?? session.user);
 
@@ -85,6 +86,8 @@ export function SessionProvider({
   const clearSession = useCallback(async () => {
     // resetQueries() alone would restore each query's initial data, from this account.
     queryClient.removeQueries({ type: 'inactive' });
+    // A queued mutation would be sent with the next account's token.
+    queryClient.getMutationCache().clear();
     setSession(null);
     await activateSession(deviceServices.tokenStorage, null);
     void queryClient.resetQueries();

@@ -23,8 +23,12 @@ export interface StartupState {
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // apiClient already retries.
-      queries: { retry: false },
+      queries: {
+        // apiClient already retries.
+        retry: false,
+        // realtimeClient refetches the queries that missed events.
+        refetchOnReconnect: query => query.state.status === 'error',
+      },
       // An offline mutation fails immediately instead of pausing until reconnection.
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -25,6 +25,7 @@ export function useBlockedUsers() {
     queryKey: [QUERY_KEYS.blocks],
     queryFn: fetchBlockedUsers,
     enabled: useSession().user !== null,
+    refetchOnReconnect: true,
   });
 }
 

@@ -18,6 +18,7 @@ import {
   renderApp,
   restartApp,
   setAppState,
+  setOnline,
   socketServer,
   triggerEvent,
 } from '../../__tests__/support/testApp';
@@ -73,6 +74,15 @@ describe('the connection', () => {
     const urls = api.history.get.map(request => request.url);
     expect(urls).toContain('/feed');
     expect(urls).not.toContain('/me');
+  });
+
+  it('refetches /feed once after being offline', async () => {
+    await setOnline(false);
+
+    await setOnline(true);
+    await advanceTime(10_000);
+
+    expect(countFeedRequests()).toBe(1);
   });
 
   it('omits a post that was removed while the socket was disconnected', async () => {

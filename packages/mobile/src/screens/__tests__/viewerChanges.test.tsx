@@ -28,6 +28,7 @@ import {
   advanceTime,
   api,
   deferResponses,
+  listRequests,
   pressControl,
   pressPostCard,
   renderApp,
@@ -108,6 +109,22 @@ it('shows no viewer_vote after sign-out while no response arrives', async () => 
   await pressControl(/^Feed/);
 
   expect(screen.queryByRole('button', { name: /^Confirmed/ })).toBeNull();
+});
+
+it('does not send a queued vote after sign-out', async () => {
+  respondWithPosts([firstPost]);
+  const voteUrl = `/posts/${firstPost.id}/vote`;
+  const respond = deferResponses(api.onPut(voteUrl));
+  await renderApp();
+  await pressControl(/^Confirm, 0,/);
+  await pressControl(/^Dispute, 0,/);
+  await pressControl(/^Profile/);
+  await pressControl(/^Settings/);
+
+  await signOut();
+  await respond(200, firstPost);
+
+  expect(listRequests('put', voteUrl)).toHaveLength(1);
 });
 
 describe('blocking an author while no response arrives', () => {
