@@ -62,6 +62,8 @@ export interface ServerEventPayloads {
   'post:removed': { post_id: string; revision: number };
   /** Sent to the user's own room when their vote is stored, or deleted by an edit. */
   'vote:changed': { post_id: string; revision: number };
+  /** Sent to each voter's own room with an event that can insert the post into a list. */
+  'vote:exists': { post_id: string };
   'answer:created': PulseAnswer;
   'answer:removed': { answer_id: string; question_id: string };
   /** A sighting or claim is redacted. */

@@ -15,7 +15,10 @@ import { savePosts } from '../../services/storage/savedPosts';
 import { subscribeToClock } from '../../services/stores/clock';
 import { evictPosts } from '../../services/stores/evictPosts';
 import { markPostsStale, postStore } from '../../services/stores/postStore';
-import { applyVoteEvent } from '../../services/stores/viewerVotes';
+import {
+  applyVoteChangedEvent,
+  applyVoteExistsEvent,
+} from '../../services/stores/viewerVotes';
 import { useSocketEvent } from '../useLiveUpdates';
 
 const SAVE_INTERVAL_MS = 5_000;
@@ -32,7 +35,8 @@ export function usePostSync(): void {
   useSocketEvent('post:started', applyStartEvent);
   useSocketEvent('post:state', applyStateEvent);
   useSocketEvent('post:removed', applyRemovalEvent);
-  useSocketEvent('vote:changed', event => void applyVoteEvent(event));
+  useSocketEvent('vote:changed', event => void applyVoteChangedEvent(event));
+  useSocketEvent('vote:exists', event => void applyVoteExistsEvent(event));
 
   useEffect(() => {
     if (!isActive) markPostsStale();

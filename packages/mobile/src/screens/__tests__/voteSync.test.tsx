@@ -38,6 +38,12 @@ function publishVoteChanged({ id, revision }) {
   );
 }
 
+function publishVoteExists({ id }) {
+  return triggerEvent(() =>
+    socketServer.publish(null, 'vote:exists', { post_id: id })
+  );
+}
+
 function getDisputedButton() {
   return screen.getByRole('button', { name: /^Disputed, 1,/ });
 }
@@ -74,6 +80,14 @@ describe('a stored vote that differs from the card', () => {
     expect(getDisputedButton()).toBeSelected();
   });
 
+  it('clears the card’s vote if the fetch after vote:changed fails', async () => {
+    api.onGet(postUrl).networkError();
+
+    await publishVoteChanged(disputedPost);
+
+    expect(screen.queryByRole('button', { name: /^Confirmed/ })).toBeNull();
+  });
+
   it('is replaced by a tap on the chosen button', async () => {
     api.onPut(voteUrl).reply(200, confirmedPost);
 
@@ -85,7 +99,26 @@ describe('a stored vote that differs from the card', () => {
   });
 });
 
+it('shows the vote on a card that an event inserted after vote:exists', async () => {
+  const post = createPost({ confirm_count: 1, revision: 1 });
+  api
+    .onGet(`/posts/${post.id}`)
+    .reply(200, { ...post, viewer_vote: 'confirm' });
+  await publishEvent('post:started', post);
+  await pressControl('1 new post');
+
+  await publishVoteExists(post);
+
+  expect(screen.getByRole('button', { name: /^Confirmed, 1,/ })).toBeSelected();
+});
+
 describe('the post is not fetched', () => {
+  it('on vote:exists if the card has the vote', async () => {
+    await publishVoteExists(confirmedPost);
+
+    expect(listRequests('get', postUrl)).toEqual([]);
+  });
+
   it('when another user changes their vote', async () => {
     await publishEvent(
       'post:state',

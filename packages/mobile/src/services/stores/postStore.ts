@@ -22,7 +22,7 @@ export interface PostEntry {
   /** The revision that last set each field. */
   fieldRevisions: Partial<Record<string, number>>;
   status: PostStatus;
-  /** The time of the last response or event. An older source cannot set `status`. */
+  /** The time of the last whole post or pin. An older source cannot set `status`. */
   reportedAtMs: number;
 }
 
@@ -76,6 +76,11 @@ export function resetPostStore(
 export function createResponseSource(): PostSource {
   const { userId } = postStore.getState();
   return { userId, status: 'listed', reportedAtMs: takeTimestampMs() };
+}
+
+/** The source of some of a post's fields. It changes neither `status` nor `reportedAtMs`. */
+export function createPartialSource(userId: string | null): PostSource {
+  return { userId, status: 'listed', reportedAtMs: 0 };
 }
 
 function mergeEntry(

@@ -8,7 +8,13 @@ import type {
 } from '@hereabouts/shared';
 import { sendVote } from '../api/posts';
 import { reloadPost } from './postQueries';
-import { createResponseSource, mergePosts, postStore } from './postStore';
+import {
+  createPartialSource,
+  createResponseSource,
+  mergePosts,
+  postStore,
+  selectPost,
+} from './postStore';
 
 let lastVoteRequest: Promise<Post> | undefined;
 
@@ -21,14 +27,34 @@ export function submitVote(postId: string, vote: VoteRequest): Promise<Post> {
   return lastVoteRequest;
 }
 
+/** The events for this device's own vote arrive before its response. */
+async function waitForVoteResponse(): Promise<void> {
+  await lastVoteRequest?.catch(() => null);
+}
+
 /** Fetches the post unless a response has set its `viewer_vote` at `revision` or later. */
-export async function applyVoteEvent({
+export async function applyVoteChangedEvent({
   post_id,
   revision,
 }: ServerEventPayloads['vote:changed']): Promise<void> {
-  // The event for this device's own vote arrives before the response.
-  await lastVoteRequest?.catch(() => null);
+  await waitForVoteResponse();
+  const { entries, userId } = postStore.getState();
+  if ((entries.get(post_id)?.fieldRevisions.viewer_vote ?? 0) >= revision)
+    return;
 
-  const entry = postStore.getState().entries.get(post_id);
-  if ((entry?.fieldRevisions.viewer_vote ?? 0) < revision) reloadPost(post_id);
+  // Clears the outdated vote, because the fetch can fail.
+  mergePosts(
+    [{ id: post_id, revision, viewer_vote: null }],
+    createPartialSource(userId)
+  );
+  reloadPost(post_id);
+}
+
+/** Fetches the post unless it is stored with a `viewer_vote`. */
+export async function applyVoteExistsEvent({
+  post_id,
+}: ServerEventPayloads['vote:exists']): Promise<void> {
+  await waitForVoteResponse();
+  if (!selectPost(postStore.getState(), post_id)?.viewer_vote)
+    reloadPost(post_id);
 }

@@ -16,7 +16,7 @@ import { ApiError } from '../errors/ApiError';
 import type { Dependencies } from '../dependencies';
 import { flagPostText } from '../moderation/autoFlags';
 import { allowRepeatedReports } from '../moderation/reports';
-import { publishVoteChanged } from '../votes/publishVoteChanged';
+import { publishVoteChanged } from '../votes/voteEvents';
 import { assertValidTimeWindow } from './assertValidTimeWindow';
 import {
   applyPostChanges,
@@ -86,10 +86,11 @@ export async function editPost(
       return { editedPost, voterIds: deletedVotes.map(vote => vote.user_id) };
     });
 
+  if (change)
+    publishVoteChanged(dependencies, change.voterIds, change.editedPost);
   if (change && !change.editedPost.hidden_by) {
     await publishPostUpdated(dependencies, postId);
     await publishVoteCounts(dependencies, change.editedPost);
-    publishVoteChanged(dependencies, change.voterIds, change.editedPost);
   }
   return getPost(dependencies, { id: author.id, position: null }, postId);
 }

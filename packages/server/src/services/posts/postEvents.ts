@@ -11,6 +11,7 @@ import { publishCityCell } from '../city/cityCells';
 import type { Dependencies } from '../dependencies';
 import { listAreaRoomIdsAt } from '../events/rooms';
 import { findAreaAudience, isVisibleTo } from '../visibility';
+import { publishVoteExists } from '../votes/voteEvents';
 import { hasPostEnded, type PostRow } from './postChanges';
 import { SIGNED_OUT_VIEWER } from './postView';
 import { findPost } from './readPosts';
@@ -25,60 +26,59 @@ function omitDefaultFields(post: Post): EventPost {
   ) as EventPost;
 }
 
-/** Resolves with null if a signed-out viewer may not see the post. */
-async function findBroadcast(dependencies: Dependencies, postId: string) {
-  const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
-  if (!post) return null;
-
+/** `post` must be the signed-out view. */
+async function publishWholePost(
+  dependencies: Dependencies,
+  name: 'post:created' | 'post:updated' | 'post:started' | 'post:state',
+  post: Post
+): Promise<void> {
+  const { database, events } = dependencies;
   const audience = await findAreaAudience(
-    dependencies.database,
+    database,
     getDisplayPosition(post),
     post.author.id
   );
-  return { post: omitDefaultFields(post), audience };
+  const { id, ...fields } = omitDefaultFields(post);
+  events.publish(
+    audience,
+    name,
+    name === 'post:state' ? { post_id: id, ...fields } : { id, ...fields }
+  );
+
+  if (isTrustState(post.state) && post.confirm_count + post.dispute_count > 0)
+    await publishVoteExists(dependencies, id, audience.excludedUserIds);
 }
 
 export async function publishPostCreated(
   dependencies: Dependencies,
-  post: PostRow
+  row: PostRow
 ): Promise<void> {
-  const broadcast = await findBroadcast(dependencies, post.id);
-  if (broadcast)
-    dependencies.events.publish(
-      broadcast.audience,
-      'post:created',
-      broadcast.post
-    );
-  await publishCityCell(dependencies, post);
+  const post = await findPost(dependencies, SIGNED_OUT_VIEWER, row.id);
+  if (post) await publishWholePost(dependencies, 'post:created', post);
+  await publishCityCell(dependencies, row);
 }
 
 export async function publishPostUpdated(
   dependencies: Dependencies,
   postId: string
 ): Promise<void> {
-  const broadcast = await findBroadcast(dependencies, postId);
-  if (broadcast)
-    dependencies.events.publish(
-      broadcast.audience,
-      'post:updated',
-      broadcast.post
-    );
+  const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
+  if (post) await publishWholePost(dependencies, 'post:updated', post);
 }
 
 export async function publishPostStarted(
   dependencies: Dependencies,
   postId: string
 ): Promise<void> {
-  const broadcast = await findBroadcast(dependencies, postId);
-  if (!broadcast) return;
+  const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
+  if (!post) return;
 
-  const { audience, post } = broadcast;
   // An edit can postpone starts_at while the job is running.
   const isPostponed =
     Date.parse(post.starts_at) >
     dependencies.clock.getNow().getTime() + MAX_CLOCK_SKEW_MS;
   if (isTrustState(post.state) && !isPostponed)
-    dependencies.events.publish(audience, 'post:started', post);
+    await publishWholePost(dependencies, 'post:started', post);
 }
 
 /** Publishes post:state with the whole post, for a change of `state`. */
@@ -86,14 +86,8 @@ export async function publishPostState(
   dependencies: Dependencies,
   postId: string
 ): Promise<void> {
-  const broadcast = await findBroadcast(dependencies, postId);
-  if (!broadcast) return;
-
-  const { id, ...fields } = broadcast.post;
-  dependencies.events.publish(broadcast.audience, 'post:state', {
-    post_id: id,
-    ...fields,
-  });
+  const post = await findPost(dependencies, SIGNED_OUT_VIEWER, postId);
+  if (post) await publishWholePost(dependencies, 'post:state', post);
 }
 
 /**

@@ -23,7 +23,7 @@ import {
 } from '../posts/postChanges';
 import { publishPostState, publishVoteCounts } from '../posts/postEvents';
 import { getPost } from '../posts/readPosts';
-import { publishVoteChanged } from './publishVoteChanged';
+import { publishVoteChanged } from './voteEvents';
 import { assertInVotingRange } from './votingRange';
 
 function assertMayVote(

@@ -19,7 +19,7 @@ import {
 import { createCardSelector, createPinSelector } from '../postLists';
 import { getFeedQueryOptions, getMapQueryOptions } from '../postQueries';
 import { postStore, resetPostStore, selectPost, storePost } from '../postStore';
-import { applyVoteEvent } from '../viewerVotes';
+import { applyVoteChangedEvent } from '../viewerVotes';
 
 jest.mock('../../api/feed');
 jest.mock('../../api/posts');
@@ -86,7 +86,7 @@ function createServerModel() {
     const post = readPost(postId, 'viewer');
     return async () => {
       findPost.mockResolvedValue(post);
-      await applyVoteEvent({ post_id: postId, revision: post.revision });
+      await applyVoteChangedEvent({ post_id: postId, revision: post.revision });
     };
   }
 
