@@ -33,14 +33,17 @@ interface LocationState {
    * foreground and when `fix` is RECENTER_DISTANCE_M away.
    */
   center: Position | null;
+  /** True if `center` last followed the user by under MAX_STEP_DISTANCE_M, in the foreground. */
+  isMoving: boolean;
 }
 
 interface LocationValue extends LocationState {
   /** Moves `center` to the latest fix. */
-  updateCenter: () => void;
+  updateCenter: (options?: { isMoving: boolean }) => void;
 }
 
 export const RECENTER_DISTANCE_M = 250;
+const MAX_STEP_DISTANCE_M = 1_000;
 
 // Separate contexts, so that a new fix does not re-render every VoteButtons.
 const [LocationStateContext, useLocation] =
@@ -72,16 +75,25 @@ async function settleRead(read: Promise<PositionFix>): Promise<LocationResult> {
   }
 }
 
+/** `isArrival` marks the first read after a start or a return to the foreground. */
 function applyResult(
-  { center }: LocationState,
+  state: LocationState,
   result: LocationResult,
-  recenterDistanceM = RECENTER_DISTANCE_M
+  { isArrival = false } = {}
 ): LocationState {
-  if (!result.fix) return { ...result, center };
+  if (!result.fix) return { ...state, ...result };
   const { position } = result.fix;
-  const isNearCenter =
-    center && calculateDistanceM(center, position) < recenterDistanceM;
-  return { ...result, center: isNearCenter ? center : position };
+  const distanceM =
+    state.center && !isArrival
+      ? calculateDistanceM(state.center, position)
+      : Infinity;
+  return distanceM < RECENTER_DISTANCE_M
+    ? { ...state, ...result }
+    : {
+        ...result,
+        center: position,
+        isMoving: distanceM < MAX_STEP_DISTANCE_M,
+      };
 }
 
 export function LocationProvider({ children }: { children: ReactNode }) {
@@ -91,6 +103,7 @@ export function LocationProvider({ children }: { children: ReactNode }) {
     fix: null,
     failure: null,
     center: null,
+    isMoving: false,
   });
   const isActive = useIsForeground() && preferences.hasRequestedLocation;
   const isWatching =
@@ -98,7 +111,7 @@ export function LocationProvider({ children }: { children: ReactNode }) {
 
   const storeResult = useCallback(
     (result: LocationResult) =>
-      setState(current => applyResult(current, result, 0)),
+      setState(current => applyResult(current, result, { isArrival: true })),
     []
   );
 
@@ -128,9 +141,10 @@ export function LocationProvider({ children }: { children: ReactNode }) {
   }, [location, updatePreferences]);
 
   const updateCenter = useCallback(
-    () =>
+    ({ isMoving } = { isMoving: false }) =>
       setState(current => ({
         ...current,
+        isMoving,
         center: current.fix?.position ?? current.center,
       })),
     []

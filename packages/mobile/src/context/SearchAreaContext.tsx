@@ -14,6 +14,8 @@ interface SearchAreaValue {
   center: Position | null;
   /** True when `center` does not follow the device. */
   isManual: boolean;
+  /** True if the last change of `center` was a short move of the device. */
+  isMoving: boolean;
   /** The name of the town chosen in place search, while it is the center. */
   placeName: string | null;
   /** The display name of `center` in distances. Null if it is the device position. */
@@ -27,7 +29,7 @@ interface SearchAreaValue {
   centerOnMapPosition: (position: Position) => void;
   centerOnDevice: () => void;
   /** Moves `center` to the latest fix, unless `isManual`. */
-  updateCenter: () => void;
+  updateCenter: (options?: { isMoving: boolean }) => void;
 }
 
 const [SearchAreaContext, useSearchArea] =
@@ -37,7 +39,7 @@ export { useSearchArea };
 export function SearchAreaProvider({ children }: { children: ReactNode }) {
   const { preferences, updatePreferences } = usePreferences();
   const { manualPlace, radiusKm } = preferences;
-  const { center: deviceCenter, fix, updateCenter } = useLocation();
+  const { center: deviceCenter, fix, isMoving, updateCenter } = useLocation();
   const { updateFilters } = useFeedFilters();
   const [mapCenter, setMapCenter] = useState<Position | null>(null);
   const placeCenter = useMemo(
@@ -64,6 +66,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
     return {
       center,
       isManual,
+      isMoving,
       placeName,
       centerName,
       radiusKm,
@@ -87,6 +90,7 @@ export function SearchAreaProvider({ children }: { children: ReactNode }) {
     center,
     centerName,
     isManual,
+    isMoving,
     placeName,
     radiusKm,
     updateCenter,

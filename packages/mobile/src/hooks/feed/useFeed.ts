@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -82,7 +83,7 @@ function useIsTabSelected(): boolean {
 }
 
 export function useFeed(overrides?: SearchOverrides) {
-  const { updateCenter } = useSearchArea();
+  const { isMoving, updateCenter } = useSearchArea();
   const userId = useSession().user?.id ?? null;
   const isTabSelected = useIsTabSelected();
   const { search, searchId, follows } = usePostSearch(overrides);
@@ -111,9 +112,14 @@ export function useFeed(overrides?: SearchOverrides) {
     () => createFeedSelector(search, follows, userId, hasNearestPosts),
     [follows, hasNearestPosts, search, userId]
   );
-  const { cards, nearestPostIds } = usePostSelector(selectFeed, {
-    isEnabled: isTabSelected,
-  });
+  const coverage = firstPage?.coverage;
+  const { cards, nearestPostIds } = usePostSelector(
+    useCallback(
+      (state, now) => selectFeed(state, now, coverage),
+      [coverage, selectFeed]
+    ),
+    { isEnabled: isTabSelected }
+  );
   useNearestRefetch(
     firstPage !== undefined &&
       !query.isPlaceholderData &&
@@ -126,8 +132,11 @@ export function useFeed(overrides?: SearchOverrides) {
   );
 
   // Cards are sorted when the user arrives or refreshes, and by the first position
-  // and the first response after that.
-  const hasResponse = query.dataUpdatedAt >= useForegroundTimeMs();
+  // and the first response after that. While the user moves, the previous center's
+  // response counts, so the cards keep their order.
+  const hasResponse =
+    query.dataUpdatedAt >= useForegroundTimeMs() ||
+    (isMoving && query.isPlaceholderData);
   const list = {
     sortId: hashKey([
       searchId,

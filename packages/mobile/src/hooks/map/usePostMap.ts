@@ -59,10 +59,17 @@ function useMapPins() {
     () => createPinSelector(search, follows, maxDistanceM),
     [follows, maxDistanceM, search]
   );
-  const areaPins = usePostSelector(selectPins, {
-    isEqual: arePinsEqual,
-    isEnabled: isFocused,
-  });
+  const coverage = query.data?.coverage;
+  const areaPins = usePostSelector(
+    useCallback(
+      (state, now) => selectPins(state, now, coverage),
+      [coverage, selectPins]
+    ),
+    {
+      isEqual: arePinsEqual,
+      isEnabled: isFocused,
+    }
+  );
   const pinIds = useMemo(() => areaPins.map(pin => pin.id), [areaPins]);
   const savedAtMs = useSavedAtMs(query, pinIds, { isEnabled: isFocused });
 

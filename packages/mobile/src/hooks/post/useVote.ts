@@ -57,7 +57,7 @@ export function useVote(onVoted?: (post: Post) => void) {
     } catch (error) {
       if (hasErrorCode(error, 'vote_distance_exceeded')) {
         // The card's distance must equal the warning's, which is from the latest fix.
-        updateCenter();
+        updateCenter({ isMoving: true });
         showWarning(
           describeError(error),
           describeVoteRange(post, position, distanceFormat)

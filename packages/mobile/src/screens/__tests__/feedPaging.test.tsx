@@ -19,6 +19,7 @@ import {
   api,
   deferResponses,
   listRequests,
+  moveDevice,
   pressControl,
   setOnline,
   socketServer,
@@ -112,6 +113,17 @@ describe('paging', () => {
 
     expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
     expect(screen.getByText('Post 29')).toBeOnTheScreen();
+  });
+
+  it('keeps the cards of the second page after a walk of 300 m', async () => {
+    api.onGet('/feed').reply(200, createFeed({ posts: [nextPagePost] }));
+    await scrollFeed(2_100);
+    const respond = deferResponses(api.onGet('/feed'));
+
+    await moveDevice(offsetNorth(CITY_CENTER, -300));
+    await respond(200, createFeed({ posts, next_cursor: 'page2' }));
+
+    expect(screen.getByText('Tacos on Damen')).toBeOnTheScreen();
   });
 
   it('counts a post of an unloaded page as new when it turns Verified', async () => {

@@ -9,24 +9,24 @@ import {
 import { recordServerTime, takeTimestampMs } from '../stores/clock';
 import { reloadPost } from '../stores/postQueries';
 import {
+  createPartialSource,
   isWholePost,
   mergePosts,
   postStore,
   selectPost,
   type PostFields,
-  type PostStatus,
 } from '../stores/postStore';
 
-export function applyPostEvent(
-  fields: PostFields,
-  status: PostStatus = 'listed'
-): void {
-  const defaults = isWholePost(fields) && EVENT_POST_DEFAULTS;
-  mergePosts([{ ...defaults, ...fields }], {
-    userId: null,
-    status,
-    reportedAtMs: takeTimestampMs(),
-  });
+export function applyPostEvent(fields: PostFields): void {
+  if (isWholePost(fields)) {
+    mergePosts([{ ...EVENT_POST_DEFAULTS, ...(fields as EventPost) }], {
+      userId: null,
+      status: 'listed',
+      reportedAtMs: takeTimestampMs(),
+    });
+  } else {
+    mergePosts([fields], createPartialSource(null));
+  }
 
   // Only the author's response has `hidden_status`, and an ended post's `contact_text`.
   const state = postStore.getState();
@@ -54,5 +54,5 @@ export function applyRemovalEvent({
   const entry = postStore.getState().entries.get(post_id);
   // An expired post has already arrived at this `revision`, and stays readable.
   if (entry?.fields.revision === revision) return;
-  applyPostEvent({ id: post_id, revision, state: 'hidden' }, entry?.status);
+  applyPostEvent({ id: post_id, revision, state: 'hidden' });
 }

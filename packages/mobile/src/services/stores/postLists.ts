@@ -39,6 +39,12 @@ export interface FeedCard extends FeedSortKey {
   isOwnPost: boolean;
 }
 
+/** The time of a list's last response, and the end of its window of start times. */
+export interface ListCoverage {
+  reportedAtMs: number;
+  startsBeforeMs: number;
+}
+
 /** Makes the order of saved posts deterministic while `center` is null. */
 const FALLBACK_CENTER: Position = { lat: 0, lng: 0 };
 
@@ -76,6 +82,22 @@ export function sortLatestFirst(state: PostStoreState): PostStoreState {
 }
 
 /**
+ * Returns true if neither the response nor a later event has reported the post, which
+ * may have been removed while events were missed. Offline, no post:started can arrive.
+ */
+function isAwaitingStartEvent(
+  { staleBeforeMs }: PostStoreState,
+  post: { reportedAtMs: number; startTimeMs: number },
+  coverage: ListCoverage
+): boolean {
+  return (
+    post.startTimeMs >= coverage.startsBeforeMs &&
+    post.reportedAtMs < coverage.reportedAtMs &&
+    coverage.reportedAtMs >= staleBeforeMs
+  );
+}
+
+/**
  * Creates a selector that converts each match of `search` with `toItem`, and omits
  * nulls. It evaluates all but the tab's time window once per entry.
  */
@@ -96,12 +118,17 @@ function createListSelector<Item>(
     if (!item) return null;
     return {
       item,
+      reportedAtMs: entry.reportedAtMs,
       startTimeMs: Date.parse(post.starts_at),
       endTimeMs: Date.parse(post.ends_at),
     };
   });
 
-  return (state: PostStoreState, now: Date): Item[] => {
+  return (
+    state: PostStoreState,
+    now: Date,
+    coverage?: ListCoverage
+  ): Item[] => {
     const isInWindow = createTabWindowFilter(getTabWindow(search.tab, now));
     const items = [];
     for (const entry of state.entries.values()) {
@@ -109,6 +136,7 @@ function createListSelector<Item>(
       if (
         match &&
         isInWindow(match.startTimeMs, match.endTimeMs) &&
+        !(coverage && isAwaitingStartEvent(state, match, coverage)) &&
         (search.center || state.savedAreaPostIds.has(entry.fields.id))
       )
         items.push(match.item);
@@ -141,8 +169,11 @@ export function createCardSelector(
       ? { ...getFeedSortKey(post, order), isOwnPost: post.author.id === userId }
       : null
   );
-  return (state: PostStoreState, now: Date): FeedCard[] =>
-    selectCards(state, now).sort(compareFeedSortKeys);
+  return (
+    state: PostStoreState,
+    now: Date,
+    coverage?: ListCoverage
+  ): FeedCard[] => selectCards(state, now, coverage).sort(compareFeedSortKeys);
 }
 
 /** Returns the ids of the stored posts for the "Nearest to you" section below `cards`. */
@@ -166,8 +197,8 @@ export function createFeedSelector(
   hasNearestPosts: boolean
 ) {
   const selectCards = createCardSelector(search, follows, userId);
-  return (state: PostStoreState, now: Date) => {
-    const cards = selectCards(state, now);
+  return (state: PostStoreState, now: Date, coverage?: ListCoverage) => {
+    const cards = selectCards(state, now, coverage);
     const nearestPostIds = hasNearestPosts
       ? selectNearestPostIds(state, search, cards, now)
       : [];

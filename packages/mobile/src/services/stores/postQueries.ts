@@ -4,6 +4,7 @@
 import {
   compareFeedSortKeys,
   getFeedSortKey,
+  getTabWindow,
   matchesWorldwide,
   calculatePostDistanceM,
   NEAREST_POST_COUNT,
@@ -29,6 +30,7 @@ import {
   createPinSelector,
   resolveSearch,
   selectLivePosts,
+  type ListCoverage,
   type PostSearch,
 } from './postLists';
 import {
@@ -36,6 +38,7 @@ import {
   markPostsMissing,
   mergePosts,
   postStore,
+  type PostSource,
 } from './postStore';
 
 interface PageEnd {
@@ -47,6 +50,7 @@ interface PageEnd {
 interface FeedPage {
   /** Null on the last page. */
   end: PageEnd | null;
+  coverage: ListCoverage;
   hasNearestPosts: boolean;
   roomIds: string[];
 }
@@ -68,6 +72,17 @@ async function loadFollows(
   client: QueryClient
 ): Promise<Follow[]> {
   return search.followed ? client.query(followsQueryOptions) : [];
+}
+
+function getCoverage(
+  { tab }: PostSearch,
+  now: Date,
+  { reportedAtMs }: PostSource
+): ListCoverage {
+  return {
+    reportedAtMs,
+    startsBeforeMs: getTabWindow(tab, now).startsBefore.getTime(),
+  };
 }
 
 async function loadFeedPage(
@@ -117,6 +132,7 @@ async function loadFeedPage(
 
   return {
     end,
+    coverage: getCoverage(search, now, source),
     hasNearestPosts: lastNearestPost !== undefined,
     roomIds: response.room_ids,
   };
@@ -141,7 +157,11 @@ async function loadPins(
   const selectPins = createPinSelector(search, follows, maxDistanceM);
   markPostsMissing(selectPins(postStore.getState(), now), 'unlisted', source);
 
-  return { maxDistanceM, roomIds: response.room_ids };
+  return {
+    coverage: getCoverage(search, now, source),
+    maxDistanceM,
+    roomIds: response.room_ids,
+  };
 }
 
 /** Resolves with whether the viewer may read the post. */
