@@ -18,9 +18,9 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }
 
-/** Returns the time of the last return to the foreground, initially the mount time. */
+/** Returns the time of the last return to the foreground since mounting, or 0. */
 export function useForegroundTimeMs(): number {
-  const [timeMs, setTimeMs] = useState(Date.now);
+  const [timeMs, setTimeMs] = useState(0);
 
   useEffect(
     () =>

@@ -134,9 +134,10 @@ export function useFeed(overrides?: SearchOverrides) {
   // Cards are sorted when the user arrives or refreshes, and by the first position
   // and the first response after that. While the user moves, the previous center's
   // response counts, so the cards keep their order.
-  const hasResponse =
-    query.dataUpdatedAt >= useForegroundTimeMs() ||
-    (isMoving && query.isPlaceholderData);
+  const foregroundTimeMs = useForegroundTimeMs();
+  const hasResponse = query.isPlaceholderData
+    ? isMoving
+    : firstPage !== undefined && query.dataUpdatedAt >= foregroundTimeMs;
   const list = {
     sortId: hashKey([
       searchId,

@@ -15,6 +15,7 @@ import {
 import {
   advanceTime,
   api,
+  pressControl,
   renderApp,
   restartApp,
   setAppState,
@@ -22,6 +23,7 @@ import {
   socketServer,
   triggerEvent,
 } from '../../__tests__/support/testApp';
+import { servePosts } from '../../__tests__/support/testMap';
 
 beforeEach(async () => {
   respondWithPosts([firstPost, secondPost]);
@@ -126,6 +128,24 @@ describe('the connection', () => {
     respondWithPosts([newPost, firstPost]);
 
     await setAppState('active');
+
+    expect(listTitles()).toContain('New post');
+  });
+});
+
+describe('the map’s list, opened after the feed has loaded', () => {
+  beforeEach(async () => {
+    servePosts([firstPost, secondPost]);
+    await pressControl(/^Map/);
+    await pressControl(/^2 posts within/);
+  });
+
+  it('does not refetch /feed', () => {
+    expect(countFeedRequests()).toBe(0);
+  });
+
+  it('inserts a post on post:created', async () => {
+    await publishEvent('post:created', newPost);
 
     expect(listTitles()).toContain('New post');
   });

@@ -200,6 +200,8 @@ export function getFeedQueryOptions(search: PostSearch, searchId: string) {
       previousQuery?.meta?.searchId === searchId ? previousData : undefined,
     // postStore caches the posts.
     gcTime: 0,
+    // Data exists only while another list observes the query and receives its events.
+    refetchOnMount: false,
   });
 }
 
