@@ -1,4 +1,8 @@
-import { CITY_CENTER, offsetNorth } from '../../__tests__/support/factories';
+import {
+  CITY_CENTER,
+  createFix,
+  offsetNorth,
+} from '../../__tests__/support/factories';
 import {
   firstPost,
   listTitles,
@@ -6,9 +10,11 @@ import {
   secondPost,
 } from '../../__tests__/support/liveFeed';
 import {
+  device,
   moveDevice,
   renderApp,
   setAppState,
+  triggerEvent,
 } from '../../__tests__/support/testApp';
 
 beforeEach(async () => {
@@ -34,6 +40,24 @@ describe('after a move that makes the second post the nearest, the cards', () =>
     await moveDevice(offsetNorth(CITY_CENTER, 900));
 
     await setAppState('active');
+
+    expect(listTitles()).toEqual(['Second post', 'First post']);
+  });
+
+  // In src/native, getPosition and watchPosition share one subscription.
+  it('are sorted if the first foreground fix reaches watchPosition before getPosition', async () => {
+    const fix = createFix(offsetNorth(CITY_CENTER, 900));
+    let resolveFix;
+    device.location.getPosition.mockReturnValue(
+      new Promise(resolve => (resolveFix = resolve))
+    );
+    await setAppState('background');
+    await setAppState('active');
+
+    await triggerEvent(() => {
+      device.location.watchPosition.mock.lastCall[0](fix);
+      resolveFix(fix);
+    });
 
     expect(listTitles()).toEqual(['Second post', 'First post']);
   });
